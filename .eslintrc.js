@@ -1,0 +1,121 @@
+/** The folders of src/, top first. A folder imports only from its own row and those below. */
+const LAYERS = [
+  ['pages'],
+  ['components'],
+  ['hooks'],
+  ['stores'],
+  ['api', 'storage', 'billing'],
+  ['device'],
+  ['rules'],
+  ['type', 'style', 'i18n', 'assets'],
+];
+
+const NATIVE_LIBRARIES = {
+  group: [
+    '@dr.pogodin/react-native-fs',
+    '@react-native-async-storage/*',
+    '@react-native-camera-roll/*',
+    '@react-native-clipboard/*',
+    '@react-native-community/geolocation',
+    '@react-native-documents/*',
+    '@rnmapbox/*',
+    'expo-crypto',
+    'expo-font',
+    'expo-image-manipulator',
+    'expo-sqlite',
+    'react-native-haptic-feedback',
+    'react-native-image-picker',
+    'react-native-localize',
+    'react-native-permissions',
+    'react-native-share',
+    'react-native-view-shot',
+  ],
+  message: 'Only src/device talks to a native library.',
+};
+
+const FRAMEWORKS = {
+  group: ['react', 'react-native', 'react-native-*', 'zustand'],
+  message: 'Rules are pure TypeScript.',
+};
+
+const BANNED_PATHS = [
+  {
+    name: 'dayjs/plugin/timezone',
+    message: 'It gives wrong dates on Hermes. Use @/rules/dates.',
+  },
+  {
+    name: 'lucide-react-native',
+    message: 'The root import adds 2 MB. Use lucide-react-native/icons/<name>.',
+  },
+];
+
+const MISSING_IN_HERMES = [
+  ...['toSorted', 'toReversed', 'toSpliced'].map(property => ({ property })),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'crypto', property: 'randomUUID' },
+  { object: 'crypto', property: 'getRandomValues' },
+  ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat'].map(
+    property => ({ object: 'Intl', property }),
+  ),
+].map(entry => ({ ...entry, message: 'Hermes does not have this.' }));
+
+const TESTS = ['**/*.test.{js,ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
+
+const importRules = (folder, foldersAbove) => ({
+  files: [`src/${folder}/**`],
+  excludedFiles: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        paths: BANNED_PATHS,
+        patterns: [
+          {
+            group: [
+              '../*',
+              '@/router',
+              ...foldersAbove.map(above => `@/${above}/*`),
+            ],
+            message: 'Imports use @/ and point down the list of layers.',
+          },
+          ...(folder === 'device' ? [] : [NATIVE_LIBRARIES]),
+          ...(folder === 'rules' ? [FRAMEWORKS] : []),
+        ],
+      },
+    ],
+  },
+});
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['dist/', 'build/', 'android/', 'ios/', 'test-results/'],
+  env: { es2022: true, node: true },
+  rules: {
+    'react/react-in-jsx-scope': 'off',
+    'no-void': ['error', { allowAsStatement: true }],
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/no-unused-vars': [
+          'error',
+          { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+        ],
+      },
+    },
+    { files: ['*.mjs'], parserOptions: { sourceType: 'module' } },
+    {
+      files: ['App.tsx', 'src/**', 'contract/**'],
+      excludedFiles: TESTS,
+      rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+    },
+    { files: TESTS, env: { jest: true, browser: true } },
+    ...LAYERS.flatMap((row, depth) =>
+      row.map(folder => importRules(folder, LAYERS.slice(0, depth).flat())),
+    ),
+  ],
+};

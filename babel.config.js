@@ -1,0 +1,6 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: [
+    ['module-resolver', { alias: { '@': './src', '@contract': './contract' } }],
+  ],
+};

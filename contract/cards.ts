@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+export const MAX_TEAM_NAME_LENGTH = 100;
+
+const teamName = z.string().trim().min(1).max(MAX_TEAM_NAME_LENGTH);
+
+/** The text parts of `POST /cards`. The file part is named `image`. */
+export const cardFieldsSchema = z.object({
+  homeTeam: teamName,
+  awayTeam: teamName,
+  date: z.iso.date(),
+});
+
+/**
+ * A sender may choose the `shareId` itself and pass it in this header, so that
+ * it can still revoke a card whose reply never arrived.
+ */
+export const SHARE_ID_HEADER = 'x-share-id';
+
+/** 32 random bytes in hex. It is the secret that revokes a card. */
+export const shareIdSchema = z.string().regex(/^[0-9a-f]{64}$/);
+
+export const cardReplySchema = z.object({
+  shareId: shareIdSchema,
+  url: z.url({ protocol: /^https?$/ }),
+});
+
+export const errorReplySchema = z.object({ error: z.string() });
+
+export type CardFields = z.infer<typeof cardFieldsSchema>;
+export type CardReply = z.infer<typeof cardReplySchema>;

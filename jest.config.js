@@ -1,0 +1,50 @@
+const path = require('node:path');
+
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@rnmapbox',
+  '@dr.pogodin',
+  '@svg-maps',
+  'lucide-react-native',
+];
+
+const onNode = (displayName, folders) => ({
+  displayName,
+  testEnvironment: 'node',
+  testMatch: folders.map(folder => `<rootDir>/${folder}/**/*.test.ts`),
+});
+
+/** The whole app, over fakes that behave as that platform's native libraries do. */
+const onPhone = platform => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: [path.join(__dirname, 'test/setup.ts')],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    onNode('rules', ['src', 'contract']),
+    onNode('server', ['server']),
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};

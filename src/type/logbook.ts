@@ -1,0 +1,142 @@
+import { z } from 'zod';
+
+import { scoreSchema, teamSchema, arenaSchema } from '@contract/content';
+
+import { cardSchema, linkSchema } from './card';
+
+export const MAX_PHOTOS = 5;
+
+const id = z.string().min(1).max(200);
+const instant = z.iso.datetime();
+
+/** A path under the documents folder, whose absolute form changes between launches on iOS. */
+const photoPath = z.string().regex(/^photos\/[\w-]+\.jpg$/);
+
+export const photoSchema = z.object({
+  id,
+  /** Our own upright copy: long side at most 2,048 px, no metadata. */
+  localUri: photoPath,
+  thumbnailUri: photoPath,
+  libraryUri: z.string().nullable(),
+  width: z.int().positive(),
+  height: z.int().positive(),
+  /** The clock time written in the photo, `YYYY-MM-DDTHH:mm:ss`, in no zone. */
+  takenAt: z.iso.datetime({ local: true }).nullable(),
+  lat: z.number().min(-90).max(90).nullable(),
+  lon: z.number().min(-180).max(180).nullable(),
+});
+
+const sideSchema = z.enum(['home', 'away']);
+
+export const recordSchema = z.object({
+  id,
+  gameDate: z.iso.date(),
+  arenaId: id,
+  homeTeamId: id,
+  awayTeamId: id,
+  homeScore: scoreSchema.nullable(),
+  awayScore: scoreSchema.nullable(),
+  /** Sync may correct a score that came from the schedule, never a typed one. */
+  scoreTyped: z.boolean(),
+  /** Likewise for the arena: true when the fan chose it. */
+  arenaChosen: z.boolean(),
+  scheduleGameId: id.nullable(),
+  companions: z.array(z.string()),
+  memo: z.string(),
+  favouriteSide: sideSchema.nullable(),
+  /** In display order; the first is the cover. */
+  photos: z.array(photoSchema).max(MAX_PHOTOS),
+  createdAt: instant,
+  /** The fan's last edit. Sync leaves it alone, so that a merge compares edits only. */
+  updatedAt: instant,
+});
+
+/** The editor's fields as typed, valid or not. */
+export const recordFormSchema = recordSchema
+  .pick({
+    scoreTyped: true,
+    arenaChosen: true,
+    scheduleGameId: true,
+    companions: true,
+    memo: true,
+    favouriteSide: true,
+    photos: true,
+  })
+  .extend({
+    gameDate: z.string(),
+    arenaId: id.nullable(),
+    homeTeamId: id.nullable(),
+    awayTeamId: id.nullable(),
+    homeScore: z.string(),
+    awayScore: z.string(),
+    /** Text in the companion box that is not a chip yet. */
+    companionText: z.string(),
+  });
+
+export const draftSchema = z.object({
+  /** The id that the record has, or will have once saved. */
+  id,
+  origin: z.enum(['editor', 'discovery']),
+  form: recordFormSchema,
+  updatedAt: instant,
+});
+
+/** What a record needs of a team, kept beside it so that it outlives the content. */
+export const knownTeamSchema = teamSchema.pick({
+  id: true,
+  name: true,
+  shortName: true,
+  nameEn: true,
+  shortNameEn: true,
+  colour: true,
+  formerNames: true,
+});
+
+/** The same for an arena. A typed one has no region and no position. */
+export const knownArenaSchema = arenaSchema
+  .pick({ id: true, name: true, nameEn: true, region: true })
+  .extend({
+    lat: arenaSchema.shape.lat.nullable(),
+    lon: arenaSchema.shape.lon.nullable(),
+  });
+
+export const earnedBadgeSchema = z.object({
+  id,
+  unlockedAt: instant,
+  /** The arenas that completed a collection, so that one published later cannot take the badge back. */
+  arenaIds: z.array(id),
+});
+
+/** One SQLite table each, with one JSON document a row. */
+export const tableSchemas = {
+  records: recordSchema,
+  drafts: draftSchema,
+  cards: cardSchema,
+  links: linkSchema,
+  badges: earnedBadgeSchema,
+  teams: knownTeamSchema,
+  arenas: knownArenaSchema,
+};
+
+export type Photo = z.infer<typeof photoSchema>;
+export type Side = z.infer<typeof sideSchema>;
+export type GameRecord = z.infer<typeof recordSchema>;
+export type RecordForm = z.infer<typeof recordFormSchema>;
+export type Draft = z.infer<typeof draftSchema>;
+export type KnownTeam = z.infer<typeof knownTeamSchema>;
+export type KnownArena = z.infer<typeof knownArenaSchema>;
+export type EarnedBadge = z.infer<typeof earnedBadgeSchema>;
+
+export type TableName = keyof typeof tableSchemas;
+export type Row<Name extends TableName> = z.infer<(typeof tableSchemas)[Name]>;
+
+export const TABLE_NAMES = Object.keys(tableSchemas) as TableName[];
+
+/** Everything that the fan has stored, by id. A table that did not change keeps its identity. */
+export type Logbook = { [Name in TableName]: ReadonlyMap<string, Row<Name>> };
+
+/** Written in one transaction: removals first, then rows. */
+export type LogbookChange = {
+  remove?: { [Name in TableName]?: string[] };
+  put?: { [Name in TableName]?: Row<Name>[] };
+};
