@@ -1,0 +1,61 @@
+import type * as Phone from './files';
+import { discardTempFile, tempBlob } from './tempFiles.web';
+
+// The origin private file system stands in for the documents folder.
+
+const objectUrls = new Map<string, string>();
+
+async function openFolder(folder: string, create = false) {
+  const root = await navigator.storage.getDirectory();
+  return root.getDirectoryHandle(folder, { create });
+}
+
+function split(path: string) {
+  const slash = path.lastIndexOf('/');
+  return { folder: path.slice(0, slash), name: path.slice(slash + 1) };
+}
+
+function ignoreMissing(error: unknown): undefined {
+  if (!(error instanceof DOMException && error.name === 'NotFoundError')) {
+    throw error;
+  }
+}
+
+export const listFiles: typeof Phone.listFiles = async folder => {
+  const directory = await openFolder(folder).catch(ignoreMissing);
+  const paths: string[] = [];
+  for await (const name of directory?.keys() ?? []) {
+    paths.push(`${folder}/${name}`);
+  }
+  return paths;
+};
+
+export const keepFile: typeof Phone.keepFile = async (tempUri, path) => {
+  const { folder, name } = split(path);
+  const blob = await tempBlob(tempUri);
+  const directory = await openFolder(folder, true);
+  const file = await directory.getFileHandle(name, { create: true });
+  await blob.stream().pipeTo(await file.createWritable());
+  await discardTempFile(tempUri);
+};
+
+export const removeFile: typeof Phone.removeFile = async path => {
+  const { folder, name } = split(path);
+  URL.revokeObjectURL(objectUrls.get(path) ?? '');
+  objectUrls.delete(path);
+  await openFolder(folder)
+    .then(directory => directory.removeEntry(name))
+    .catch(ignoreMissing);
+};
+
+export const fileUri: typeof Phone.fileUri = async path => {
+  const { folder, name } = split(path);
+  const handle = await (await openFolder(folder)).getFileHandle(name);
+  const file = await handle.getFile();
+  const url = objectUrls.get(path) ?? URL.createObjectURL(file);
+  objectUrls.set(path, url);
+  return url;
+};
+
+export const knownFileUri: typeof Phone.knownFileUri = path =>
+  objectUrls.get(path);

@@ -1,0 +1,5 @@
+import type * as Phone from './systemSettings';
+
+/** A page cannot open the browser's settings. */
+export const openSystemSettings: typeof Phone.openSystemSettings =
+  async () => {};

@@ -1,0 +1,32 @@
+import { read, stat, unlink } from '@dr.pogodin/react-native-fs';
+import { toByteArray } from 'base64-js';
+
+import { pathOfUri } from './nativePaths';
+
+// Files that the system may delete at any time, addressed by `file://` URI.
+
+/** Bytes cross to JavaScript as base64 text, so a large file is read in pieces. */
+const PIECE_BYTES = 1024 * 1024;
+
+/** Reads as `slice` does: a negative start counts from the end, and the end may lie past the file's. */
+export async function readTempFile(
+  uri: string,
+  start: number,
+  end = Infinity,
+): Promise<Uint8Array> {
+  const path = pathOfUri(uri);
+  const { size } = await stat(path);
+  const from = start < 0 ? Math.max(0, size + start) : start;
+  const bytes = new Uint8Array(Math.max(0, Math.min(end, size) - from));
+  for (let done = 0; done < bytes.length; done += PIECE_BYTES) {
+    const length = Math.min(PIECE_BYTES, bytes.length - done);
+    const piece = await read(path, length, from + done, 'base64');
+    bytes.set(toByteArray(piece), done);
+  }
+  return bytes;
+}
+
+/** Never fails: a file that stays behind is cleared by the system. */
+export async function discardTempFile(uri: string): Promise<void> {
+  await unlink(pathOfUri(uri)).catch(() => {});
+}

@@ -1,0 +1,19 @@
+import type * as Phone from './tempFiles';
+
+// In the browser a temporary file is a blob, addressed by its object URL.
+
+export async function tempBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+export const readTempFile: typeof Phone.readTempFile = async (
+  uri,
+  start,
+  end,
+) => {
+  const blob = await tempBlob(uri);
+  return new Uint8Array(await blob.slice(start, end).arrayBuffer());
+};
+
+export const discardTempFile: typeof Phone.discardTempFile = async uri =>
+  URL.revokeObjectURL(uri);

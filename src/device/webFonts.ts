@@ -1,0 +1,51 @@
+import yomogiRanges from '@fontsource/yomogi/unicode.json';
+import zenRanges from '@fontsource/zen-maru-gothic/unicode.json';
+
+/** One small WOFF2 file with the characters of `range`. Browser only. */
+export type FontSlice = { family: string; range: string; url: string };
+
+type Files = (name: string) => string;
+
+/** Metro's way to bundle every matching file of a folder. */
+declare const require: {
+  context: (folder: string, deep: boolean, filter: RegExp) => Files;
+};
+
+const zenFiles = require.context(
+  '../../node_modules/@fontsource/zen-maru-gothic/files',
+  false,
+  /-(\d+|latin|latin-ext)-[57]00-normal\.woff2$/,
+);
+const yomogiFiles = require.context(
+  '../../node_modules/@fontsource/yomogi/files',
+  false,
+  /-(\d+|latin|latin-ext)-400-normal\.woff2$/,
+);
+
+function slicesOf(
+  family: string,
+  ranges: Record<string, string>,
+  urlOf: (subset: string) => string,
+): FontSlice[] {
+  return Object.entries(ranges).flatMap(([key, range]) => {
+    const subset = /^\[?(\d+|latin|latin-ext)\]?$/.exec(key)?.[1];
+    return subset ? [{ family, range, url: urlOf(subset) }] : [];
+  });
+}
+
+/** Under the same family names as on a phone. */
+export const FONT_SLICES: FontSlice[] = [
+  ...slicesOf('ZenMaruGothic-Medium', zenRanges, subset =>
+    zenFiles(`./zen-maru-gothic-${subset}-500-normal.woff2`),
+  ),
+  ...slicesOf('ZenMaruGothic-Bold', zenRanges, subset =>
+    zenFiles(`./zen-maru-gothic-${subset}-700-normal.woff2`),
+  ),
+  ...slicesOf('Yomogi-Regular', yomogiRanges, subset =>
+    yomogiFiles(`./yomogi-${subset}-400-normal.woff2`),
+  ),
+];
+
+export function fontFaceRule({ family, range, url }: FontSlice): string {
+  return `@font-face{font-family:"${family}";font-display:swap;src:url("${url}");unicode-range:${range}}`;
+}

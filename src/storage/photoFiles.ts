@@ -1,0 +1,115 @@
+import { decodeImage, type Bitmap } from '@/device/bitmap';
+import { keepFile, listFiles, removeFile } from '@/device/files';
+import { newId } from '@/device/ids';
+import type { PickedFile } from '@/device/photoPicker';
+import { discardTempFile, readTempFile } from '@/device/tempFiles';
+import { readPhotoFacts, type PhotoFacts } from '@/rules/photoFacts';
+import type { Photo } from '@/type/logbook';
+
+const FOLDER = 'photos';
+const COPY = { longSide: 2048, quality: 0.85 };
+const THUMBNAIL = { longSide: 400, quality: 0.8 };
+
+/** A JPEG has its metadata at the start. A HEIC or PNG usually does, but may have it anywhere. */
+const HEAD_BYTES = 256 * 1024;
+const MAX_SEARCHED_BYTES = 32 * 1024 * 1024;
+
+type PhotoPaths = Pick<Photo, 'localUri' | 'thumbnailUri'>;
+type PhotoErrorReason = 'unreadable' | 'storage';
+
+export class PhotoError extends Error {
+  readonly reason: PhotoErrorReason;
+
+  constructor(reason: PhotoErrorReason, cause: unknown) {
+    super(
+      reason === 'unreadable'
+        ? 'The file could not be read as a photo.'
+        : 'The photo could not be written to storage.',
+      { cause },
+    );
+    this.name = 'PhotoError';
+    this.reason = reason;
+  }
+}
+
+/** An open editor may hold these although nothing stored names them yet. */
+const writtenThisRun = new Set<string>();
+
+export function photoPaths(photo: PhotoPaths): string[] {
+  return [photo.localUri, photo.thumbnailUri];
+}
+
+/** Makes our own upright copy and thumbnail, and consumes the picked file either way. */
+export async function keepPhoto(file: PickedFile): Promise<Photo> {
+  const id = newId();
+  const paths = {
+    localUri: `${FOLDER}/${id}.jpg`,
+    thumbnailUri: `${FOLDER}/${id}-thumb.jpg`,
+  };
+  photoPaths(paths).forEach(path => writtenThisRun.add(path));
+
+  const bitmaps: Bitmap[] = [];
+  const held = async (loading: Promise<Bitmap>) => {
+    const bitmap = await loading;
+    bitmaps.push(bitmap);
+    return bitmap;
+  };
+  let reason: PhotoErrorReason = 'unreadable';
+  try {
+    const facts = await readFacts(file.uri);
+    const original = await held(decodeImage(file.uri));
+    const copy = await held(shrink(original, COPY.longSide));
+    const thumbnail = await held(shrink(copy, THUMBNAIL.longSide));
+    reason = 'storage';
+    await store(copy, COPY.quality, paths.localUri);
+    await store(thumbnail, THUMBNAIL.quality, paths.thumbnailUri);
+    const { width, height } = copy;
+    const { libraryUri } = file;
+    return { id, ...paths, libraryUri, width, height, ...facts };
+  } catch (error) {
+    await Promise.allSettled(photoPaths(paths).map(removeFile));
+    throw new PhotoError(reason, error);
+  } finally {
+    bitmaps.forEach(bitmap => bitmap.release());
+    await discardTempFile(file.uri);
+  }
+}
+
+/** For launch: deletes what an interrupted edit or import left behind. */
+export async function removeStrayPhotos(
+  inUse: ReadonlySet<string>,
+): Promise<void> {
+  for (const path of await listFiles(FOLDER)) {
+    if (!inUse.has(path) && !writtenThisRun.has(path)) {
+      await removeFile(path);
+    }
+  }
+}
+
+async function readFacts(uri: string): Promise<PhotoFacts> {
+  const head = await readTempFile(uri, 0, HEAD_BYTES);
+  const facts = readPhotoFacts(head);
+  const isJpeg = head[0] === 0xff && head[1] === 0xd8;
+  return facts.takenAt !== null || isJpeg || head.length < HEAD_BYTES
+    ? facts
+    : readPhotoFacts(await readTempFile(uri, 0, MAX_SEARCHED_BYTES));
+}
+
+function shrink(bitmap: Bitmap, longSide: number): Promise<Bitmap> {
+  const scale = Math.min(1, longSide / Math.max(bitmap.width, bitmap.height));
+  const scaled = (length: number) => Math.max(1, Math.round(length * scale));
+  return bitmap.resize({
+    width: scaled(bitmap.width),
+    height: scaled(bitmap.height),
+  });
+}
+
+async function store(bitmap: Bitmap, quality: number, path: string) {
+  const tempUri = await bitmap.saveJpeg(quality);
+  try {
+    await keepFile(tempUri, path);
+  } catch (error) {
+    await discardTempFile(tempUri);
+    throw error;
+  }
+}
