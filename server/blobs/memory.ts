@@ -1,0 +1,17 @@
+import type { BlobStore } from './store';
+
+export function memoryStore(blobs = new Map<string, Buffer>()): BlobStore {
+  return {
+    get: async key => blobs.get(key) ?? null,
+    async create(key, bytes) {
+      if (blobs.has(key)) return false;
+      blobs.set(key, bytes);
+      return true;
+    },
+    async remove(key) {
+      blobs.delete(key);
+    },
+    list: async folder =>
+      [...blobs.keys()].filter(key => key.startsWith(`${folder}/`)).sort(),
+  };
+}

@@ -1,0 +1,71 @@
+import type { Team } from '../../contract/content';
+import { asCode, asColour, asId, asList, asSeason, asText } from './cells';
+import type { CellParser } from './cells';
+import type { Row } from './row';
+
+export const TEAMS = {
+  columns: [
+    'id',
+    'name',
+    'shortName',
+    'nameEn',
+    'shortNameEn',
+    'league',
+    'colour',
+    'prefecture',
+    'aliases',
+  ],
+  required: ['id', 'name', 'colour'],
+} as const;
+
+export function readTeam(row: Row<(typeof TEAMS.columns)[number]>): Team {
+  const id = row.required('id', asId) ?? '';
+  const name = row.required('name', asText) ?? '';
+  return {
+    id,
+    name,
+    shortName: row.text('shortName') || name,
+    nameEn: row.text('nameEn'),
+    shortNameEn: row.text('shortNameEn') || row.text('nameEn'),
+    league: row.optional('league', asCode) ?? '',
+    colour: row.required('colour', asColour) ?? '',
+    prefecture: row.optional('prefecture', asText),
+    aliases: row.optional('aliases', asList) ?? [],
+    formerNames: [],
+  };
+}
+
+export const FORMER_NAMES = {
+  columns: ['teamId', 'name', 'shortName', 'nameEn', 'untilSeason'],
+  required: ['teamId', 'name', 'untilSeason'],
+} as const;
+
+export function readFormerName(
+  row: Row<(typeof FORMER_NAMES.columns)[number]>,
+  findTeam: CellParser<string>,
+) {
+  const teamId = row.required('teamId', findTeam);
+  const name = row.required('name', asText) ?? '';
+  const untilSeason = row.required('untilSeason', asSeason) ?? '';
+  return {
+    id: teamId && untilSeason ? `${teamId} until ${untilSeason}` : '',
+    teamId,
+    former: {
+      name,
+      shortName: row.text('shortName') || name,
+      nameEn: row.text('nameEn'),
+      untilSeason,
+    },
+  };
+}
+
+export const withFormerNames = (
+  team: Team,
+  names: ReturnType<typeof readFormerName>[],
+): Team => ({
+  ...team,
+  formerNames: names
+    .filter(({ teamId }) => teamId === team.id)
+    .map(({ former }) => former)
+    .sort((a, b) => a.untilSeason.localeCompare(b.untilSeason)),
+});
