@@ -13,10 +13,8 @@ import { type BlobStore, StoreError } from '../blobs/store';
 import { Refusal } from '../errors';
 import { renderImages } from './images';
 import { cardPage, NOTICES, pagePolicy } from './page';
-import { findCard, revokeCard, saveCard, slugOf } from './shelf';
+import { findCard, PAGE_PREFIX, revokeCard, saveCard, slugOf } from './shelf';
 import { readUpload } from './upload';
-
-export const PAGE_PREFIX = '/c/';
 
 /** Bounds the memory that uploads hold while they arrive and wait their turn. */
 export const MAX_UPLOADS_AT_ONCE = 64;

@@ -1,10 +1,10 @@
-import { startServer } from '../app';
-import { openStore } from '../blobs/open';
-import { StoreError } from '../blobs/store';
-import { publishFolders } from '../content/publish';
-import { InputError } from '../errors';
-import type { Settings } from '../settings';
-import { hasBrowserApp } from '../web';
+import { startServer } from './app';
+import { openStore } from './blobs/open';
+import { StoreError } from './blobs/store';
+import { publishFolders } from './content/publish';
+import { InputError } from './errors';
+import type { Settings } from './settings';
+import { hasBrowserApp } from './web';
 
 export async function serve(
   settings: Settings,
