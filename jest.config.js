@@ -25,6 +25,7 @@ const onPhone = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+  clearMocks: true,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',

@@ -16,8 +16,8 @@ export type Bitmap = Size & {
   release: () => void;
 };
 
-/** Android does not report a full disk here: it leaves a file without the closing marker. */
-async function requireWholeJpeg(uri: string) {
+/** Android does not report a full disk while it encodes: it leaves a file without the closing marker. */
+export async function requireWholeJpeg(uri: string): Promise<void> {
   const [first, second] = await readTempFile(uri, -2);
   if (first !== 0xff || second !== 0xd9) {
     await discardTempFile(uri);

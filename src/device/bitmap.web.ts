@@ -1,13 +1,13 @@
 import type * as Phone from './bitmap';
 import { tempBlob } from './tempFiles.web';
 
-function wrap(image: ImageBitmap): Phone.Bitmap {
+export function bitmapOf(image: ImageBitmap): Phone.Bitmap {
   const { width, height } = image;
   return {
     width,
     height,
     resize: async size =>
-      wrap(
+      bitmapOf(
         await createImageBitmap(image, {
           resizeWidth: size.width,
           resizeHeight: size.height,
@@ -39,5 +39,5 @@ async function decodeHeic(blob: Blob): Promise<ImageBitmap> {
 
 export const decodeImage: typeof Phone.decodeImage = async uri => {
   const blob = await tempBlob(uri);
-  return wrap(await createImageBitmap(blob).catch(() => decodeHeic(blob)));
+  return bitmapOf(await createImageBitmap(blob).catch(() => decodeHeic(blob)));
 };

@@ -5,6 +5,9 @@ import { pathOfUri } from './nativePaths';
 
 // Files that the system may delete at any time, addressed by `file://` URI.
 
+/** With what another app or a server needs to know about it. */
+export type TempFile = { uri: string; name: string; type: string };
+
 /** Bytes cross to JavaScript as base64 text, so a large file is read in pieces. */
 const PIECE_BYTES = 1024 * 1024;
 
@@ -29,4 +32,14 @@ export async function readTempFile(
 /** Never fails: a file that stays behind is cleared by the system. */
 export async function discardTempFile(uri: string): Promise<void> {
   await unlink(pathOfUri(uri)).catch(() => {});
+}
+
+/** Adds the file to a multipart upload. Send it with axios: Expo's `fetch` cannot read a part from a URI. */
+export async function appendToForm(
+  form: FormData,
+  field: string,
+  { uri, name, type }: TempFile,
+): Promise<void> {
+  // The DOM's types do not know this kind of part.
+  form.append(field, { uri, name, type } as unknown as Blob);
 }

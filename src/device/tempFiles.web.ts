@@ -6,6 +6,17 @@ export async function tempBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
+export async function browserFile({ uri, name, type }: Phone.TempFile) {
+  return new File([await tempBlob(uri)], name, { type });
+}
+
+export function download({ uri, name }: Phone.TempFile): void {
+  Object.assign(document.createElement('a'), {
+    href: uri,
+    download: name,
+  }).click();
+}
+
 export const readTempFile: typeof Phone.readTempFile = async (
   uri,
   start,
@@ -17,3 +28,9 @@ export const readTempFile: typeof Phone.readTempFile = async (
 
 export const discardTempFile: typeof Phone.discardTempFile = async uri =>
   URL.revokeObjectURL(uri);
+
+export const appendToForm: typeof Phone.appendToForm = async (
+  form,
+  field,
+  file,
+) => form.append(field, await browserFile(file));

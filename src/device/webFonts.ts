@@ -1,5 +1,6 @@
 import yomogiRanges from '@fontsource/yomogi/unicode.json';
 import zenRanges from '@fontsource/zen-maru-gothic/unicode.json';
+import { fromByteArray } from 'base64-js';
 
 /** One small WOFF2 file with the characters of `range`. Browser only. */
 export type FontSlice = { family: string; range: string; url: string };
@@ -48,4 +49,36 @@ export const FONT_SLICES: FontSlice[] = [
 
 export function fontFaceRule({ family, range, url }: FontSlice): string {
   return `@font-face{font-family:"${family}";font-display:swap;src:url("${url}");unicode-range:${range}}`;
+}
+
+function covers(range: string, codePoints: number[]): boolean {
+  return range.split(',').some(span => {
+    const [first = 0, last = first] = span
+      .replace('U+', '')
+      .split('-')
+      .map(hex => parseInt(hex, 16));
+    return codePoints.some(point => point >= first && point <= last);
+  });
+}
+
+async function dataUrlOf(url: string): Promise<string> {
+  const bytes = await (await fetch(url)).arrayBuffer();
+  return `data:font/woff2;base64,${fromByteArray(new Uint8Array(bytes))}`;
+}
+
+/** Self-contained rules for just the slices that `text` needs. One that cannot be fetched is left out. */
+export async function embeddedFontRules(text: string): Promise<string> {
+  const codePoints = Array.from(
+    new Set(text),
+    char => char.codePointAt(0) ?? 0,
+  );
+  const rules = FONT_SLICES.filter(({ range }) =>
+    covers(range, codePoints),
+  ).map(slice =>
+    dataUrlOf(slice.url).then(
+      url => fontFaceRule({ ...slice, url }),
+      () => '',
+    ),
+  );
+  return (await Promise.all(rules)).join('');
 }
