@@ -20,7 +20,6 @@ const NATIVE_LIBRARIES = {
     '@react-native-documents/*',
     '@rnmapbox/*',
     'expo-crypto',
-    'expo-font',
     'expo-image-manipulator',
     'expo-sqlite',
     'react-native-haptic-feedback',
@@ -107,7 +106,10 @@ module.exports = {
         ],
       },
     },
-    { files: ['*.mjs'], parserOptions: { sourceType: 'module' } },
+    {
+      files: ['*.mjs'],
+      parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
+    },
     {
       files: ['App.tsx', 'src/**', 'contract/**'],
       excludedFiles: TESTS,

@@ -45,6 +45,7 @@ module.exports = {
   projects: [
     onNode('rules', ['src', 'contract']),
     onNode('server', ['server']),
+    onNode('build', ['scripts']),
     onPhone('ios'),
     onPhone('android'),
   ],

@@ -1,10 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { publicSettings, releaseProblem } = require('./scripts/build-settings');
+
 const config = getDefaultConfig(__dirname);
 
-config.transformer.babelTransformerPath = require.resolve(
-  'react-native-svg-transformer/expo',
-);
+config.transformer.babelTransformerPath =
+  require.resolve('react-native-svg-transformer/expo');
 // SVG files become components; the browser's SQLite and fonts are assets.
 config.resolver.assetExts = [
   ...config.resolver.assetExts.filter(extension => extension !== 'svg'),
@@ -12,5 +13,17 @@ config.resolver.assetExts = [
   'woff2',
 ];
 config.resolver.sourceExts.push('svg');
+
+// Settings are written into the code, so cached code must not outlive them.
+config.cacheVersion = publicSettings();
+
+// Xcode and Gradle both bundle through here, so neither can ship a bad setting.
+const problem = releaseProblem(process.env);
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (problem && !context.dev && ['ios', 'android'].includes(platform)) {
+    throw new Error(`Cannot build a release: ${problem} See docs/phone.md.`);
+  }
+  return context.resolveRequest(context, name, platform);
+};
 
 module.exports = config;

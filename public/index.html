@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="ja">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="only light" />
+    <meta name="theme-color" content="#ffffff" />
+    <title>アリーナ観戦帳 Arena Logbook</title>
+    <link rel="icon" href="/favicon.png" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+      }
+      /* The launch screen, until the app has drawn. */
+      #root:empty::before {
+        content: '';
+        width: 90px;
+        height: 90px;
+        margin: auto;
+        border-radius: 20px;
+        background: url('/apple-touch-icon.png') center / cover;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>
+      このアプリを使うにはJavaScriptを有効にしてください。
+      <span lang="en">Turn on JavaScript to use this app.</span>
+    </noscript>
+    <div id="root"></div>
+  </body>
+</html>
