@@ -13,6 +13,9 @@ export type Size = { width: number; height: number };
 /** Throws for bytes that are not an image. */
 export function uprightSize(bytes: Buffer): Size {
   const { width, height, orientation = 1 } = imageSize(bytes);
+  if (!width || !height) {
+    throw new Error('Empty image');
+  }
   return orientation >= 5
     ? { width: height, height: width }
     : { width, height };
