@@ -17,6 +17,7 @@ const ES_MODULE_PACKAGES = [
 const onNode = (displayName, folders) => ({
   displayName,
   testEnvironment: 'node',
+  transformIgnorePatterns: ['/node_modules/(?!content-disposition/)'],
   testMatch: folders.map(folder => `<rootDir>/${folder}/**/*.test.ts`),
 });
 

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 
 import Fastify, { type FastifyError } from 'fastify';
 
+import type { HealthReply } from '../contract/health';
 import { type BlobStore, StoreError } from './blobs/store';
 import { cardRoutes } from './cards/routes';
 import { followContent } from './content/live';
@@ -65,7 +66,7 @@ export async function startServer(
   app.get('/health', (_request, reply) =>
     reply
       .header('cache-control', 'no-store')
-      .send({ status: 'ok', ...content.status() }),
+      .send({ status: 'ok', ...content.status() } satisfies HealthReply),
   );
   serveContent(app, content);
   await app.register(cardRoutes, {

@@ -6,6 +6,7 @@ import { StoreError } from './blobs/store';
 import { removeCardAt } from './cards/remove';
 import { countContent, describeLoaded, loadContent } from './content/load';
 import { publishFolders } from './content/publish';
+import { checkEncoding } from './content/text';
 import { codeOf, InputError, messageOf } from './errors';
 import { describeImport, importGames } from './import/run';
 import { LOCAL_CONTENT, readSettings, type Settings } from './settings';
@@ -130,6 +131,7 @@ async function main(): Promise<void> {
     given => !command.options.some(option => option === given),
   );
   if (stray) misuse(`${name} does not take --${stray}.`);
+  checkEncoding(options.encoding);
   await command.run(readSettings(process.env), options, operands);
 }
 
@@ -137,7 +139,7 @@ main().catch(error => {
   const expected =
     error instanceof InputError ||
     error instanceof StoreError ||
-    /^ERR_(PARSE_ARGS|ENCODING_NOT_SUPPORTED)/.test(codeOf(error));
+    codeOf(error).startsWith('ERR_PARSE_ARGS');
   console.error(expected ? messageOf(error) : error);
   process.exitCode = 1;
 });

@@ -11,13 +11,16 @@ import type { S3Settings } from '../settings';
 import type { BlobStore } from './store';
 
 /** With its retries. The app gives up after 15 s and should hear the cause first. */
-const DEADLINE_MS = 5_000;
+const DEADLINE_MS = 10_000;
 
-export function s3Store(settings: S3Settings): BlobStore {
-  const { endpoint, region, bucket: Bucket } = settings;
-  const { accessKeyId, secretAccessKey } = settings;
-  // Each is given so that the SDK never consults a profile or instance metadata.
-  const client = new S3Client({
+/** Everything is given, so that the SDK never looks for credentials in a profile or instance metadata. */
+export const s3Client = ({
+  endpoint,
+  region,
+  accessKeyId,
+  secretAccessKey,
+}: S3Settings) =>
+  new S3Client({
     endpoint,
     region,
     credentials: { accessKeyId, secretAccessKey },
@@ -27,6 +30,10 @@ export function s3Store(settings: S3Settings): BlobStore {
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
   });
+
+export function s3Store(settings: S3Settings): BlobStore {
+  const client = s3Client(settings);
+  const Bucket = settings.bucket;
   const deadline = () => ({ abortSignal: AbortSignal.timeout(DEADLINE_MS) });
 
   return {

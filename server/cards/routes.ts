@@ -33,6 +33,9 @@ export async function cardRoutes(
   app: FastifyInstance,
   { store, uploadsPerMinute, publicUrl }: Options,
 ): Promise<void> {
+  // Any other body is left unread, for the route to refuse or ignore.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', async () => undefined);
   await app.register(multipart);
   await app.register(rateLimit, {
     global: false,

@@ -33,7 +33,11 @@ export async function readUpload(
   if (Number(request.headers['content-length']) > MAX_BODY_BYTES) {
     throw tooLarge();
   }
-  const { texts, image } = await readParts(request).catch(explain);
+  const { texts, image } = await readParts(request).catch(error => {
+    // The rest is discarded, or a sender that is still writing would never read the refusal.
+    request.raw.unpipe().resume();
+    return explain(error);
+  });
   if (!image) throw new Refusal(400, 'the file part "image" is missing');
   const fields = cardFieldsSchema.safeParse(Object.fromEntries(texts));
   if (fields.success) return { fields: fields.data, image };
@@ -52,6 +56,8 @@ async function readParts(request: FastifyRequest) {
     if (part.type === 'field') {
       texts.set(part.fieldname, part.valueTruncated ? null : part.value);
     } else if (part.fieldname === 'image') {
+      // Left to itself, the parser reads an oversized file to its end.
+      part.file.once('limit', () => part.file.destroy(tooLarge()));
       image = await part.toBuffer();
     } else {
       throw new Refusal(400, 'the only file part is "image"');

@@ -25,7 +25,10 @@ export const asText: CellParser<string> = text => text;
 export const asList: CellParser<string[]> = text =>
   text.split('|').flatMap(item => item.trim() || []);
 
-export const asCode: CellParser<string> = fold;
+export const asCode: CellParser<string> = text =>
+  /^[a-z0-9]+([._-][a-z0-9]+)*$/.test(fold(text))
+    ? fold(text)
+    : refuse(text, 'is not a code: use a-z and 0-9, joined by "-", "_" or "."');
 
 export const asId: CellParser<string> = text => {
   const id = text.normalize('NFKC');
@@ -96,7 +99,7 @@ export const asWholeNumber =
 export const asDegrees =
   (limit: number): CellParser<number> =>
   text => {
-    const figures = foldFigures(text);
+    const figures = foldFigures(text).replace(',', '.');
     return /^[+-]?\d+(\.\d+)?$/.test(figures) &&
       Math.abs(Number(figures)) <= limit
       ? Number(figures)

@@ -28,6 +28,10 @@ const MAX_TITLE_ROWS = 20;
 /** The apostrophe that keeps a spreadsheet from running a cell as a formula. */
 const FORMULA_GUARD = /^'(?=[=+\-@＝＋－＠\t\r])/;
 
+/** What a wrong encoding or a failed formula leaves in a cell. */
+const DAMAGE =
+  /\ufffd|(?![\t\n])\p{Cc}|^#(N\/A|(NAME|REF|VALUE|NUM|DIV\/0|ERROR)[?!])$/u;
+
 const headerKey = (cell: string) => fold(cell).replace(/[_-]/g, '');
 
 export function readTable<Column extends string>(
@@ -67,13 +71,22 @@ export function readTable<Column extends string>(
     const textOf = (column: Column) => cells[positions.get(column) ?? -1] ?? '';
     const row = new Row(place, textOf, faults);
     for (const column of positions.keys()) {
-      if (textOf(column).includes('\ufffd')) {
-        row.fault(column, 'holds garbled text (\ufffd): type it again');
-      }
+      const [damage] = DAMAGE.exec(textOf(column)) ?? [];
+      if (damage) row.fault(column, `holds ${quote(damage)}: type it again`);
     }
     rows.push(row);
   });
+  if (isCutOff(text, grid.slice(headerIndex))) {
+    const cause = 'has too few cells: the file seems to be cut off';
+    faults.push({ file, row: grid.length, cause });
+  }
   return { file, grid, headerIndex, positions, rows };
+}
+
+/** A half-copied file could otherwise publish 6 for a score of 65. */
+function isCutOff(text: string, [header = [], ...rows]: string[][]): boolean {
+  const short = rows.filter(row => row.some(Boolean) && row.length < header.length);
+  return rows.length > 1 && short[0] === rows.at(-1) && !/[\r\n]$/.test(text);
 }
 
 /** The header is the row, and the delimiter the one, that gives the most known columns. */
@@ -112,8 +125,9 @@ function parseGrid(text: string, delimiter: string, firstRows?: number) {
       delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
-      relax_quotes: true,
-      ltrim: delimiter !== '\t',
+      // Tab-separated files are often written with no quoting at all.
+      relax_quotes: delimiter === '\t' || firstRows !== undefined,
+      trim: delimiter !== '\t',
       to: firstRows,
       // A look at the top with the wrong delimiter must not fail.
       skip_records_with_error: firstRows !== undefined,
@@ -127,7 +141,7 @@ function parseGrid(text: string, delimiter: string, firstRows?: number) {
 }
 
 const cleanCell = (cell: string) =>
-  cell.trim().replace(FORMULA_GUARD, '').replace(/\r\n?/g, '\n').normalize();
+  cell.trim().replace(FORMULA_GUARD, '').replaceAll('\u00a0', ' ').replace(/\r\n?/g, '\n').normalize();
 
 /** Excel reads UTF-8 only after a byte order mark. */
 export const formatCsv = (grid: string[][]): string =>

@@ -1,7 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { BlobStore } from '../blobs/store';
 import { codeOf, InputError } from '../errors';
 import { type Answer, prepareAnswers } from './answers';
 import { readLatest } from './publish';
+
+/** The longest that a request waits for the store. */
+const CATCH_UP_MS = 2_000;
 
 export type LiveContent = {
   answer(since: string | null): Promise<Answer>;
@@ -44,7 +49,7 @@ export async function followContent(
     async answer(since) {
       // Another replica may have handed out a cursor that this one has yet to see.
       if (since !== null && since > answers.cursor && storeReachable) {
-        await refresh();
+        await Promise.race([refresh(), sleep(CATCH_UP_MS, null, { ref: false })]);
       }
       return answers.since(since);
     },

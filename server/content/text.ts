@@ -39,6 +39,16 @@ export function unreadable(error: unknown): never {
 export const readBytes = (file: string): Promise<Buffer> =>
   readLimited(createReadStream(file)).catch(unreadable);
 
+export function checkEncoding(encoding: string | undefined): void {
+  try {
+    new TextDecoder(encoding).decode();
+  } catch {
+    throw new InputError(
+      `"${encoding}" is not a known encoding: try shift_jis, euc-jp or utf-16le`,
+    );
+  }
+}
+
 /** `encoding` is for files that are not UTF-8, as one run also reads the project's own. */
 export function decode(bytes: Buffer, encoding = 'utf-8'): string {
   const label = isUtf8(bytes) ? 'utf-8' : encoding;
