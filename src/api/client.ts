@@ -1,0 +1,44 @@
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
+
+import { serverUrl } from '@/device/config';
+
+const TIMEOUT_MS = 15_000;
+
+export type ApiFailure = 'offline' | 'timeout' | 'refused' | 'malformed';
+
+export class ApiError extends Error {
+  constructor(
+    readonly failure: ApiFailure,
+    cause?: unknown,
+  ) {
+    super(`The request failed: ${failure}`, { cause });
+  }
+}
+
+// React Native sends and keeps cookies unless told not to.
+const http = axios.create({ baseURL: serverUrl, withCredentials: false });
+
+/** Calls our server and checks the reply. Every failure is an `ApiError`. */
+export async function request<Reply>(
+  config: AxiosRequestConfig,
+  replySchema: z.ZodType<Reply>,
+): Promise<Reply> {
+  // axios's own timeout counts only idle time on iOS.
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
+  try {
+    const reply = await http.request({ ...config, signal: deadline.signal });
+    return replySchema.parse(reply.data);
+  } catch (error) {
+    if (deadline.signal.aborted) {
+      throw new ApiError('timeout', error);
+    }
+    if (isAxiosError(error)) {
+      throw new ApiError(error.response ? 'refused' : 'offline', error);
+    }
+    throw new ApiError('malformed', error);
+  } finally {
+    clearTimeout(timer);
+  }
+}

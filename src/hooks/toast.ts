@@ -1,0 +1,30 @@
+import { t } from 'i18next';
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export type ToastAction = { label: string; onPress: () => void };
+export type ToastKind = 'success' | 'error' | 'info';
+
+export function showToast(
+  kind: ToastKind,
+  message: string,
+  action?: ToastAction,
+): void {
+  Toast.show({
+    type: kind,
+    text1: message,
+    props: { action },
+    visibilityTime: action || kind === 'error' ? 8000 : 3000,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Awaits a write to the phone's storage and tells the fan if it failed. */
+export const stored = (write: Promise<unknown>): Promise<boolean> =>
+  write.then(
+    () => true,
+    () => {
+      showToast('error', t('common.writeFailed'));
+      return false;
+    },
+  );

@@ -1,0 +1,48 @@
+import type { GameRecord, Logbook } from '@/type/logbook';
+
+import { compareText, groupBy, memoized } from './collections';
+
+type Records = Logbook['records'];
+
+// Each view is worked out once for a state of the table, however many screens read it.
+
+export const newestFirst = memoized((records: Records): GameRecord[] =>
+  [...records.values()].sort(
+    (first, second) =>
+      compareText(second.gameDate, first.gameDate) ||
+      compareText(second.createdAt, first.createdAt),
+  ),
+);
+
+/** The visits to each arena, newest first. An arena is visited while it has one. */
+export const recordsByArena = memoized((records: Records) =>
+  groupBy(newestFirst(records), record => record.arenaId),
+);
+
+export const recordsByGame = memoized((records: Records) =>
+  groupBy(newestFirst(records), record => record.scheduleGameId),
+);
+
+/** Another record of the same schedule game. */
+export function findDuplicate(
+  records: Records,
+  { id, scheduleGameId }: Pick<GameRecord, 'id' | 'scheduleGameId'>,
+): GameRecord | undefined {
+  return scheduleGameId === null
+    ? undefined
+    : recordsByGame(records)
+        .get(scheduleGameId)
+        ?.find(record => record.id !== id);
+}
+
+/** Everyone the fan has gone with, most often first. */
+export const usualCompanions = memoized((records: Records): string[] =>
+  [
+    ...groupBy(
+      newestFirst(records).flatMap(record => record.companions),
+      name => name,
+    ),
+  ]
+    .sort(([, first], [, second]) => second.length - first.length)
+    .map(([name]) => name),
+);

@@ -1,0 +1,56 @@
+import { openDatabase, type Database } from '@/device/database';
+import { byId } from '@/rules/collections';
+import { logbookOf } from '@/rules/logbookChange';
+import {
+  TABLE_NAMES,
+  type Logbook,
+  type LogbookChange,
+  type TableName,
+} from '@/type/logbook';
+
+import { migrate } from './migrations';
+
+// A table crosses to SQLite as one JSON text: a call per row would cost a second for a few thousand.
+
+let database: Database | undefined;
+
+async function opened(): Promise<Database> {
+  database ??= await openDatabase();
+  return database;
+}
+
+export async function readLogbook(): Promise<Logbook> {
+  const source = await opened();
+  await migrate(source);
+  const columns = TABLE_NAMES.map(
+    name => `(SELECT json_group_array(json(body)) FROM ${name}) AS ${name}`,
+  );
+  const tables = await source.getFirstAsync<Record<TableName, string>>(
+    `SELECT ${columns.join(', ')}`,
+  );
+  if (!tables) {
+    throw new Error('The database returned no tables.');
+  }
+  return logbookOf(name => byId(JSON.parse(tables[name])));
+}
+
+/** Callers take turns: a second transaction would join the first. */
+export async function writeChange({ remove, put }: LogbookChange) {
+  const target = await opened();
+  await target.withTransactionAsync(async () => {
+    for (const name of TABLE_NAMES) {
+      if (remove?.[name]?.length) {
+        await target.runAsync(
+          `DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`,
+          JSON.stringify(remove[name]),
+        );
+      }
+      if (put?.[name]?.length) {
+        await target.runAsync(
+          `INSERT OR REPLACE INTO ${name} SELECT value ->> 'id', value FROM json_each(?)`,
+          JSON.stringify(put[name]),
+        );
+      }
+    }
+  });
+}

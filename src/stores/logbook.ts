@@ -1,0 +1,65 @@
+import { create } from 'zustand';
+
+import { removeFile } from '@/device/files';
+import { changeAfterSync } from '@/rules/followContent';
+import {
+  applyChange,
+  EMPTY_LOGBOOK,
+  isEmptyChange,
+  photosIn,
+  photosTouchedBy,
+  withNames,
+} from '@/rules/logbookChange';
+import { readLogbook, writeChange } from '@/storage/logbookTables';
+import { photoPaths, removeStrayPhotos } from '@/storage/photoFiles';
+import type { Logbook, LogbookChange, Photo } from '@/type/logbook';
+
+import { useContent } from './content';
+import { createTurns } from './inTurn';
+
+/** A copy of what is on disk: it changes only after a write has succeeded. */
+export const useLogbook = create<Logbook>(() => EMPTY_LOGBOOK);
+
+const inTurn = createTurns();
+
+const pathsInUse = () =>
+  new Set(photosIn(useLogbook.getState()).flatMap(photoPaths));
+
+export const loadLogbook = (): Promise<void> =>
+  inTurn(async () => useLogbook.setState(await readLogbook()));
+
+/** Clears the photo files that an earlier run left behind when it was killed. */
+export const tidyPhotos = (): Promise<void> => removeStrayPhotos(pathsInUse());
+
+/** Deletes the files of those photos that no record or draft holds. One that will not go is tidied at the next launch. */
+export async function releasePhotos(photos: Photo[]): Promise<void> {
+  if (photos.length > 0) {
+    const inUse = pathsInUse();
+    const unused = photos.flatMap(photoPaths).filter(path => !inUse.has(path));
+    await Promise.allSettled(unused.map(removeFile));
+  }
+}
+
+/**
+ * The only way to write. `plan` sees the logbook as it is when its turn comes,
+ * and its change is stored in one transaction or not at all.
+ */
+export const changeLogbook = (
+  plan: (logbook: Logbook) => LogbookChange,
+): Promise<void> =>
+  inTurn(async () => {
+    const before = useLogbook.getState();
+    const { catalog } = useContent.getState();
+    const change = withNames(plan(before), before, catalog);
+    if (!isEmptyChange(change)) {
+      await writeChange(change);
+      useLogbook.setState(applyChange(before, change));
+      await releasePhotos(photosTouchedBy(before, change));
+    }
+  });
+
+/** Brings scores, moved games and names from the content into the records. */
+export const updateFromContent = (): Promise<void> =>
+  changeLogbook(logbook =>
+    changeAfterSync(logbook, useContent.getState().catalog),
+  );

@@ -1,0 +1,45 @@
+import { followContent } from '@/rules/followContent';
+import type { RecordFields } from '@/rules/validateRecord';
+import type { Draft, GameRecord } from '@/type/logbook';
+
+import { useContent } from './content';
+import { changeLogbook } from './logbook';
+
+const edited = (record: Omit<GameRecord, 'updatedAt'>): GameRecord =>
+  followContent(
+    { ...record, updatedAt: new Date().toISOString() },
+    useContent.getState().catalog,
+  );
+
+/** Creates or replaces the record with this id, and drops its draft. */
+export const saveRecord = (id: string, fields: RecordFields): Promise<void> =>
+  changeLogbook(({ records }) => {
+    const createdAt = records.get(id)?.createdAt ?? new Date().toISOString();
+    return {
+      put: { records: [edited({ ...fields, id, createdAt })] },
+      remove: { drafts: [id] },
+    };
+  });
+
+export const amendRecord = (
+  id: string,
+  amend: (record: GameRecord) => GameRecord,
+): Promise<void> =>
+  changeLogbook(({ records }) => {
+    const record = records.get(id);
+    return record ? { put: { records: [edited(amend(record))] } } : {};
+  });
+
+/** Links stay: their handles are the only way to revoke a public card. */
+export const deleteRecords = (ids: string[]): Promise<void> =>
+  changeLogbook(() => ({ remove: { records: ids, drafts: ids, cards: ids } }));
+
+export const saveDraft = (draft: Omit<Draft, 'updatedAt'>): Promise<void> =>
+  changeLogbook(() => ({
+    put: { drafts: [{ ...draft, updatedAt: new Date().toISOString() }] },
+  }));
+
+export const discardDraft = (id: string): Promise<void> =>
+  changeLogbook(({ drafts }) =>
+    drafts.has(id) ? { remove: { drafts: [id] } } : {},
+  );

@@ -1,0 +1,28 @@
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+
+export const radius = {
+  input: 4,
+  tile: 6,
+  button: 8,
+  panel: 16,
+  sheet: 24,
+  pill: 999,
+} as const;
+
+export const shadow = {
+  paper: '1px 2px 6px rgba(0, 0, 0, 0.22)',
+  panel: '0px 0px 16px rgba(0, 0, 0, 0.18)',
+  bar: '0px -2px 10px rgba(0, 0, 0, 0.08)',
+} as const;
+
+/** Android picks a font by file name, so a weight is a family of its own. */
+export const font = {
+  regular: 'ZenMaruGothic-Medium',
+  bold: 'ZenMaruGothic-Bold',
+  hand: 'Yomogi-Regular',
+} as const;
+
+export const TOUCH_TARGET = 44;
+
+/** Tablets and browsers show the app as one phone-wide column. */
+export const MAX_COLUMN_WIDTH = 480;
