@@ -13,22 +13,29 @@ import { onlyOneNamed, type Named } from './search';
 
 const NO_SCORE = { homeScore: null, awayScore: null };
 
-function linkedId(id: string, published: ReadonlyMap<string, Named>): string {
-  return isLocalId(id)
-    ? (onlyOneNamed(published.values(), localName(id))?.id ?? id)
-    : id;
-}
-
-function withTypedNamesLinked(record: GameRecord, catalog: Catalog) {
-  const homeTeamId = linkedId(record.homeTeamId, catalog.teams);
-  const awayTeamId = linkedId(record.awayTeamId, catalog.teams);
+/** The record with its arena and teams exchanged for others. */
+export function relinked(
+  record: GameRecord,
+  exchange: (kind: 'arena' | 'team', id: string) => string,
+): GameRecord {
+  const homeTeamId = exchange('team', record.homeTeamId);
+  const awayTeamId = exchange('team', record.awayTeamId);
   return {
     ...record,
-    arenaId: linkedId(record.arenaId, catalog.arenas),
+    arenaId: exchange('arena', record.arenaId),
     // Two names of one club must not make it play itself.
     ...(homeTeamId !== awayTeamId && { homeTeamId, awayTeamId }),
   };
 }
+
+const withTypedNamesLinked = (record: GameRecord, catalog: Catalog) =>
+  relinked(record, (kind, id) => {
+    if (!isLocalId(id)) {
+      return id;
+    }
+    const published = kind === 'arena' ? catalog.arenas : catalog.teams;
+    return onlyOneNamed<Named>(published.values(), localName(id))?.id ?? id;
+  });
 
 /** The record with the game's day and teams. The score and the fan's side stay with their teams. */
 function alignedWith(record: GameRecord, game: Game): GameRecord {

@@ -35,6 +35,11 @@ export function formOf(record: GameRecord): RecordForm {
   };
 }
 
+/** Whether the form holds anything that the schedule could not fill in again. */
+export const hasOwnContent = (form: RecordForm): boolean =>
+  form.photos.length + form.companions.length > 0 ||
+  `${form.memo}${form.companionText}`.trim() !== '';
+
 export const dayTaken = (photo: Photo): string | null =>
   photo.takenAt?.slice(0, 10) ?? null;
 

@@ -1,6 +1,8 @@
 import type { KnownArena, KnownTeam } from '@/type/logbook';
 
 import { memoized } from './collections';
+import { parseDay } from './dates';
+import { placeOf, prefectureOf, type Located } from './prefectures';
 
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
@@ -19,18 +21,14 @@ export const fold = (text: string): string =>
     )
     .replace(SEPARATORS, '');
 
-/** The folded words of a query. */
+/** The folded words of a query. A date in any spelling becomes `YYYYMMDD`, as a folded day is. */
 export const wordsOf = (query: string): string[] =>
   query
     .split(/[\s、]+/)
-    .map(fold)
+    .map(word => fold(parseDay(word) ?? word))
     .filter(Boolean);
 
-export type Named = (KnownTeam | KnownArena) & {
-  aliases?: string[];
-  prefecture?: string | null;
-  city?: string;
-};
+export type Named = (KnownTeam | KnownArena) & Located & { aliases?: string[] };
 
 /** Every folded name of a team or arena: both languages, nicknames and former names. */
 export const namesOf = memoized((item: Named): string[] => {
@@ -52,11 +50,11 @@ export const namesOf = memoized((item: Named): string[] => {
 });
 
 /** All that a search looks in: the names and the place, a line each. */
-export const searchTextOf = memoized((item: Named): string =>
-  [...namesOf(item), fold(`${item.prefecture ?? ''}${item.city ?? ''}`)].join(
-    '\n',
-  ),
-);
+export const searchTextOf = memoized((item: Named): string => {
+  const reading = prefectureOf(item)?.reading ?? '';
+  const place = [placeOf(item, 'ja'), placeOf(item, 'en'), reading];
+  return [...namesOf(item), ...place.map(fold)].join('\n');
+});
 
 /** The items that match every word of the query: whole names first, then beginnings. */
 export function searchByName<Item extends Named>(

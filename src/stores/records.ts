@@ -1,4 +1,6 @@
-import { followContent } from '@/rules/followContent';
+import { dequal } from 'dequal/lite';
+
+import { followContent, relinked } from '@/rules/followContent';
 import type { RecordFields } from '@/rules/validateRecord';
 import type { Draft, GameRecord } from '@/type/logbook';
 
@@ -29,6 +31,23 @@ export const amendRecord = (
     const record = records.get(id);
     return record ? { put: { records: [edited(amend(record))] } } : {};
   });
+
+/** Replaces a typed arena or team in every record that names it. */
+export const relinkTypedName = (
+  kind: 'arena' | 'team',
+  typedId: string,
+  id: string,
+): Promise<void> =>
+  changeLogbook(({ records }) => ({
+    put: {
+      records: [...records.values()].flatMap(record => {
+        const changed = relinked(record, (named, namedId) =>
+          named === kind && namedId === typedId ? id : namedId,
+        );
+        return dequal(changed, record) ? [] : edited(changed);
+      }),
+    },
+  }));
 
 /** Links stay: their handles are the only way to revoke a public card. */
 export const deleteRecords = (ids: string[]): Promise<void> =>

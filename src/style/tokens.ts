@@ -26,3 +26,6 @@ export const TOUCH_TARGET = 44;
 
 /** Tablets and browsers show the app as one phone-wide column. */
 export const MAX_COLUMN_WIDTH = 480;
+
+/** The tab bar's rounded corners lie over this much of a tab's screen. */
+export const TAB_BAR_OVERLAP = radius.sheet;

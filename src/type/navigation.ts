@@ -12,7 +12,8 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  NewRecord: { game?: string; draft?: string } | undefined;
+  NewRecord: { game?: string } | undefined;
+  /** The id of a record or of a draft. */
   EditRecord: { id: string };
   RecordDetail: { id: string };
   ArenaDetail: { id: string };

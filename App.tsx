@@ -1,0 +1,71 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import { Breakdown } from '@/components/Breakdown';
+import { Column } from '@/components/Column';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ToastHost } from '@/components/ToastHost';
+import { useFontsReady } from '@/device/fonts';
+import { phoneLanguage } from '@/device/locale';
+import { useFreshContent } from '@/hooks/useContentRefresh';
+import { useLaunch } from '@/hooks/useLaunch';
+import { startTranslations } from '@/i18n/start';
+import { Router } from '@/router';
+import { NewerDatabaseError } from '@/storage/migrations';
+
+startTranslations(phoneLanguage());
+
+// Nothing is worth collecting: there are only a few queries, and none holds data.
+const QUERY_DEFAULTS = { queries: { gcTime: Infinity } };
+
+export default function App() {
+  const [queries] = useState(
+    () => new QueryClient({ defaultOptions: QUERY_DEFAULTS }),
+  );
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <QueryClientProvider client={queries}>
+          <StatusBar barStyle="dark-content" />
+          <Column>
+            <ErrorBoundary FallbackComponent={BrokenScreen}>
+              <Launch />
+            </ErrorBoundary>
+          </Column>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function BrokenScreen({ resetErrorBoundary }: FallbackProps) {
+  return <Breakdown cause="screen" onRetry={resetErrorBoundary} />;
+}
+
+function Launch() {
+  const { isSuccess, error, refetch } = useLaunch();
+  const fontsReady = useFontsReady();
+  if (error) {
+    const cause = error instanceof NewerDatabaseError ? 'newerStore' : 'store';
+    return <Breakdown cause={cause} onRetry={() => refetch()} />;
+  }
+  return isSuccess && fontsReady ? <OpenLogbook /> : null;
+}
+
+function OpenLogbook() {
+  useFreshContent();
+  return (
+    <>
+      <Router />
+      <ToastHost />
+      <ConfirmDialog />
+    </>
+  );
+}

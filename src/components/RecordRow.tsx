@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDateWords } from '@/hooks/useDateWords';
+import { useGameWords } from '@/hooks/useGameWords';
+import { useNames } from '@/hooks/useNames';
+import { resultFor } from '@/rules/result';
+import { space } from '@/style/tokens';
+import type { GameRecord } from '@/type/logbook';
+
+import { Polaroid } from './Polaroid';
+import { Stamp } from './Stamp';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+const TILTS = [-2, 1.5, -1, 2];
+
+export const RecordRow = memo(function Row({ record }: { record: GameRecord }) {
+  const navigation = useNavigation();
+  const names = useNames();
+  const dates = useDateWords();
+  const words = useGameWords();
+  const result = resultFor(record, record.favouriteSide);
+  const dayOfMonth = Number(record.gameDate.slice(8));
+  return (
+    <Tap
+      testID={`record-row-${record.id}`}
+      onPress={() => navigation.navigate('RecordDetail', { id: record.id })}
+      style={styles.row}>
+      <Polaroid
+        photo={record.photos[0]}
+        colour={names.team(record.homeTeamId).colour}
+        tilt={TILTS[dayOfMonth % TILTS.length] ?? 0}
+      />
+      <View style={styles.words}>
+        <Text variant="hand">{dates.dotted(record.gameDate)}</Text>
+        <Text variant="strong">{words.ofRecord(record)}</Text>
+        <Text variant="caption" numberOfLines={2}>
+          {names.arena(record.arenaId)}
+        </Text>
+      </View>
+      {result && <Stamp result={result} size={48} />}
+    </Tap>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1, marginLeft: space.sm },
+});

@@ -1,0 +1,47 @@
+import { Image, type ImageProps } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFileUri } from '@/hooks/useFileUri';
+import { palette } from '@/style/palette';
+
+type Props = Pick<ImageProps, 'contentFit'> & { path: string; label?: string };
+
+/** One of our photo files, filling its parent. A file that has gone is shown as missing. */
+export function StoredPhoto({ path, label = '', contentFit }: Props) {
+  const { t } = useTranslation();
+  const uri = useFileUri(path);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  if (uri === null || uri === failedUri) {
+    return (
+      <View
+        role="img"
+        aria-label={t('common.photoMissing')}
+        style={[StyleSheet.absoluteFill, styles.missing]}>
+        <ImageOff size={24} color={palette.muted} />
+      </View>
+    );
+  }
+  return uri === undefined ? null : (
+    <Image
+      source={{ uri }}
+      recyclingKey={path}
+      // The file is already on disk; a second copy would outlive its deletion.
+      cachePolicy="memory"
+      contentFit={contentFit}
+      accessibilityLabel={label}
+      onError={() => setFailedUri(uri)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  missing: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.mist,
+  },
+});

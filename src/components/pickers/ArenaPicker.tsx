@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { seasonOf } from '@contract/season';
+
+import { ListRow } from '@/components/ListRow';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useNames } from '@/hooks/useNames';
+import { todayInJapan } from '@/rules/dates';
+import { usualArenaIds } from '@/rules/games';
+import { placeOf } from '@/rules/prefectures';
+import { recordsByArena } from '@/rules/records';
+import { searchByName, type Named } from '@/rules/search';
+import { useContent } from '@/stores/content';
+import { useLogbook } from '@/stores/logbook';
+
+import { PickerHeading, PickerSheet } from './PickerSheet';
+import { TypedNameRow } from './TypedNameRow';
+
+type Props = {
+  title: string;
+  /** That club's usual arenas around that day come first. */
+  homeTeamId: string | null;
+  day: string | null;
+  onPick: (arenaId: string) => void;
+  onClose: () => void;
+};
+
+export function ArenaPicker({ title, homeTeamId, day, onPick, onClose }: Props) {
+  const { t } = useTranslation();
+  const names = useNames();
+  const language = useLanguage();
+  const catalog = useContent(state => state.catalog);
+  const records = useLogbook(logbook => logbook.records);
+  const [query, setQuery] = useState('');
+
+  const groups = useMemo(() => {
+    const usual = homeTeamId
+      ? usualArenaIds(catalog, homeTeamId, seasonOf(day ?? todayInJapan()))
+      : [];
+    const listed = new Set<string>();
+    const group = (heading: string, ids: Iterable<string>) => ({
+      heading,
+      arenas: [...ids]
+        .filter(id => !listed.has(id) && listed.add(id))
+        .map(names.directory.arena),
+    });
+    const team = homeTeamId && names.team(homeTeamId, day).short;
+    return [
+      group(t('pickers.usualArenas', { team }), usual),
+      group(t('pickers.visitedArenas'), recordsByArena(records).keys()),
+      group(t('pickers.allArenas'), catalog.arenas.keys()),
+    ].filter(({ arenas }) => arenas.length > 0);
+  }, [catalog, records, homeTeamId, day, names, t]);
+
+  const found = searchByName(
+    groups.flatMap(group => group.arenas),
+    query,
+  );
+  const rows: (string | Named)[] = query.trim()
+    ? found
+    : groups.flatMap(({ heading, arenas }) => [heading, ...arenas]);
+
+  return (
+    <PickerSheet
+      title={title}
+      searchLabel={t('pickers.searchArenas')}
+      query={query}
+      onQueryChange={setQuery}
+      onClose={onClose}>
+      <FlashList
+        data={rows}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyExtractor={row => (typeof row === 'string' ? row : row.id)}
+        getItemType={row => typeof row}
+        ListEmptyComponent={
+          query ? null : <PickerHeading>{t('pickers.typeAName')}</PickerHeading>
+        }
+        ListFooterComponent={
+          <TypedNameRow query={query} found={found} onPick={onPick} />
+        }
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <PickerHeading>{item}</PickerHeading>
+          ) : (
+            <ListRow
+              testID={`arena-option-${item.id}`}
+              label={names.arena(item.id)}
+              detail={placeOf(item, language)}
+              trailing={null}
+              onPress={() => onPick(item.id)}
+            />
+          )
+        }
+      />
+    </PickerSheet>
+  );
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { NeedsContent } from '@/components/NeedsContent';
+import { Page } from '@/components/Page';
+
+export function Arenas() {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('tabs.Arenas')}>
+      <NeedsContent>{null}</NeedsContent>
+    </Page>
+  );
+}

@@ -1,0 +1,135 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { StoredPhoto } from '@/components/StoredPhoto';
+import { Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
+import { stored } from '@/hooks/toast';
+import { useNames } from '@/hooks/useNames';
+import { compareText } from '@/rules/collections';
+import { parseDay } from '@/rules/dates';
+import { ask } from '@/stores/dialog';
+import { useLogbook } from '@/stores/logbook';
+import { discardDraft } from '@/stores/records';
+import { palette } from '@/style/palette';
+import { radius, space } from '@/style/tokens';
+import type { Draft } from '@/type/logbook';
+
+const PAGE = 3;
+
+/** Unsaved edits and confirmed discoveries, latest first. */
+export function Drafts() {
+  const { t } = useTranslation();
+  const current = useLogbook(logbook => logbook.drafts);
+  // The open editor's own draft would come and go behind it.
+  const [drafts, setDrafts] = useState(current);
+  if (useIsFocused() && drafts !== current) {
+    setDrafts(current);
+  }
+  const [shown, setShown] = useState(PAGE);
+  if (drafts.size === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.drafts}>
+      {[...drafts.values()]
+        .sort((first, second) => compareText(second.updatedAt, first.updatedAt))
+        .slice(0, shown)
+        .map(draft => (
+          <DraftRow key={draft.id} {...draft} />
+        ))}
+      {drafts.size > shown && (
+        <Button
+          compact
+          kind="text"
+          label={t('records.drafts.more', { count: drafts.size - shown })}
+          onPress={() => setShown(shown + 10 * PAGE)}
+        />
+      )}
+    </View>
+  );
+}
+
+function DraftRow({ id, form }: Draft) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const names = useNames();
+  const isEdit = useLogbook(({ records }) => records.has(id));
+  const day = parseDay(form.gameDate);
+  const teams = [form.homeTeamId, form.awayTeamId]
+    .flatMap(teamId => (teamId ? names.team(teamId, day).short : []))
+    .join(' vs ');
+  const summary = [day, teams || (form.arenaId && names.arena(form.arenaId))]
+    .filter(Boolean)
+    .join(' · ');
+  const [photo] = form.photos;
+
+  async function discard() {
+    const answer = await ask({
+      title: t('records.drafts.discardTitle'),
+      message: t('records.drafts.discardMessage'),
+      choices: [
+        { id: 'discard', label: t('editor.leave.discard'), kind: 'danger' },
+      ],
+    });
+    if (answer) {
+      await stored(discardDraft(id));
+    }
+  }
+
+  return (
+    <View style={styles.row}>
+      <Tap
+        testID={`draft-row-${id}`}
+        onPress={() => navigation.navigate('EditRecord', { id })}
+        style={styles.open}>
+        {photo && (
+          <View style={styles.photo}>
+            <StoredPhoto path={photo.thumbnailUri} />
+          </View>
+        )}
+        <View style={styles.words}>
+          <Text variant="label" colour={palette.link}>
+            {t(isEdit ? 'records.drafts.edit' : 'records.drafts.new')}
+          </Text>
+          <Text variant="secondary" numberOfLines={2}>
+            {summary || form.memo || t('editor.newTitle')}
+          </Text>
+        </View>
+      </Tap>
+      <IconButton
+        icon={Trash}
+        label={t('records.drafts.discard')}
+        colour={palette.muted}
+        onPress={discard}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  drafts: { gap: space.sm },
+  row: {
+    flexDirection: 'row',
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.border,
+    backgroundColor: palette.paper,
+  },
+  open: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.md,
+    paddingVertical: space.sm,
+  },
+  photo: { width: 44, height: 44 },
+  words: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { stored } from '@/hooks/toast';
+import { useDateWords } from '@/hooks/useDateWords';
+import { useGameWords } from '@/hooks/useGameWords';
+import { useNames } from '@/hooks/useNames';
+import { acceptOffer, offersFor, type Offer } from '@/rules/followContent';
+import { findDuplicate } from '@/rules/records';
+import { useContent } from '@/stores/content';
+import { useLogbook } from '@/stores/logbook';
+import { amendRecord } from '@/stores/records';
+import type { GameRecord } from '@/type/logbook';
+
+import { TypedNameOffers } from './TypedNameOffers';
+
+/** Where the content and the record differ, lets the fan take the content's word. */
+export function RecordOffers({ record }: { record: GameRecord }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const names = useNames();
+  const dates = useDateWords();
+  const words = useGameWords();
+  const catalog = useContent(state => state.catalog);
+  const records = useLogbook(logbook => logbook.records);
+
+  function subjectOf(offer: Offer): string {
+    switch (offer.kind) {
+      case 'score':
+        return words.ofRecord({ ...record, ...offer.score });
+      case 'arena':
+        return names.arena(offer.arenaId);
+      default:
+        return `${dates.day(offer.game.date)} ${words.ofGame(offer.game)}`;
+    }
+  }
+
+  return (
+    <>
+      {offersFor(record, catalog).map(offer => {
+        const subject = subjectOf(offer);
+        const duplicate =
+          offer.kind === 'matchingGame' &&
+          findDuplicate(records, { id: record.id, scheduleGameId: offer.game.id });
+        return duplicate ? (
+          <Notice key={subject} message={t('editor.duplicate.title')}>
+            <Button
+              compact
+              kind="outline"
+              label={t('editor.duplicate.open')}
+              onPress={() =>
+                navigation.navigate('RecordDetail', { id: duplicate.id })
+              }
+            />
+          </Notice>
+        ) : (
+          <Notice
+            key={subject}
+            message={t(`records.offers.${offer.kind}.message`, { subject })}>
+            <Button
+              compact
+              kind="outline"
+              label={t(`records.offers.${offer.kind}.accept`)}
+              onPress={() =>
+                stored(amendRecord(record.id, now => acceptOffer(now, offer)))
+              }
+            />
+          </Notice>
+        );
+      })}
+      {catalog.arenas.size > 0 && <TypedNameOffers record={record} />}
+    </>
+  );
+}

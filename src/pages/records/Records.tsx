@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Page } from '@/components/Page';
+import { useLogbook } from '@/stores/logbook';
+import { palette } from '@/style/palette';
+import { radius, shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
+
+import { RecordList } from './RecordList';
+
+export function Records() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isEmpty = useLogbook(
+    ({ records, drafts }) => records.size + drafts.size === 0,
+  );
+  const addManually = () => navigation.navigate('NewRecord');
+
+  return (
+    <Page testID="records" title={t('tabs.Records')}>
+      {isEmpty ? (
+        <EmptyState
+          icon={NotebookPen}
+          title={t('records.empty.title')}
+          message={t('records.empty.message')}>
+          <Button
+            label={t('records.empty.fromSchedule')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Schedule' })}
+          />
+          <Button
+            kind="outline"
+            label={t('records.empty.manually')}
+            onPress={addManually}
+          />
+        </EmptyState>
+      ) : (
+        <RecordList />
+      )}
+      <IconButton
+        icon={Plus}
+        label={t('records.add')}
+        onPress={addManually}
+        style={styles.add}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  add: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: TAB_BAR_OVERLAP + space.md,
+    width: 60,
+    height: 60,
+    borderRadius: radius.pill,
+    backgroundColor: palette.green,
+    boxShadow: shadow.paper,
+  },
+});

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/Chip';
+import { ArenaPicker } from '@/components/pickers/ArenaPicker';
+import { Text } from '@/components/Text';
+import { useNames } from '@/hooks/useNames';
+import { parseDay } from '@/rules/dates';
+import { usualArenaIds } from '@/rules/games';
+import { withArena } from '@/rules/recordForm';
+import { useContent } from '@/stores/content';
+
+import { ChipRow, Choice, Field } from './Field';
+import type { FieldProps } from './fieldProps';
+
+const SHOWN_ARENAS = 3;
+
+export function ArenaField({ form, change, errors }: FieldProps) {
+  const { t } = useTranslation();
+  const names = useNames();
+  const catalog = useContent(state => state.catalog);
+  const [picking, setPicking] = useState(false);
+  const game = catalog.games.get(form.scheduleGameId ?? '');
+  const pick = (arenaId: string) => {
+    change(current => withArena(current, arenaId));
+    setPicking(false);
+  };
+
+  return (
+    <Field
+      label={t('editor.arena')}
+      source={!!form.arenaId && game?.arenaId === form.arenaId && 'schedule'}
+      error={errors.arenaId}>
+      <Choice
+        testID="field-arena"
+        label={t('editor.arena')}
+        value={form.arenaId && names.arena(form.arenaId)}
+        placeholder={t('editor.chooseArena')}
+        invalid={!!errors.arenaId}
+        onPress={() => setPicking(true)}
+      />
+      {game && !form.arenaId && (
+        <>
+          <Text variant="secondary">{t('editor.whichArena')}</Text>
+          <ChipRow>
+            {usualArenaIds(catalog, game.homeTeamId, game.season)
+              .slice(0, SHOWN_ARENAS)
+              .map(id => (
+                <Chip key={id} label={names.arena(id)} onPress={() => pick(id)} />
+              ))}
+          </ChipRow>
+        </>
+      )}
+      {picking && (
+        <ArenaPicker
+          title={t('editor.arena')}
+          homeTeamId={form.homeTeamId}
+          day={parseDay(form.gameDate)}
+          onPick={pick}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,92 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Input } from '@/components/Input';
+import { withCompanion } from '@/rules/recordForm';
+import { usualCompanions } from '@/rules/records';
+import { fold } from '@/rules/search';
+import { useLogbook } from '@/stores/logbook';
+import { space } from '@/style/tokens';
+
+import { ChipRow, Field } from './Field';
+import type { FieldProps } from './fieldProps';
+
+const SHOWN_SUGGESTIONS = 5;
+
+export function CompanionsField({ form, change, errors }: FieldProps) {
+  const { t } = useTranslation();
+  const input = useRef<TextInput>(null);
+  const [firstText] = useState(form.companionText);
+  const earlier = useLogbook(logbook => usualCompanions(logbook.records));
+  const typed = fold(form.companionText);
+  const suggestions = earlier
+    .filter(name => !form.companions.includes(name))
+    .filter(name => typed === '' || fold(name).includes(typed))
+    .slice(0, SHOWN_SUGGESTIONS);
+
+  // Never on a typed space or comma: both are part of converting Japanese.
+  function add(name?: string) {
+    change(current => withCompanion(current, name));
+    input.current?.clear();
+  }
+
+  const remove = (name: string) =>
+    change(current => ({
+      ...current,
+      companions: current.companions.filter(other => other !== name),
+    }));
+
+  return (
+    <Field label={t('editor.companions')} error={errors.companionText}>
+      <View style={styles.row}>
+        <Input
+          ref={input}
+          testID="field-companion"
+          label={t('editor.companions')}
+          placeholder={t('editor.companionPlaceholder')}
+          defaultValue={firstText}
+          invalid={!!errors.companionText}
+          enterKeyHint="done"
+          submitBehavior="submit"
+          onChangeText={companionText =>
+            change(current => ({ ...current, companionText }))
+          }
+          onSubmitEditing={() => add()}
+          style={styles.input}
+        />
+        <Button kind="outline" label={t('editor.add')} onPress={() => add()} />
+      </View>
+      <ChipRow>
+        {form.companions.map(name => (
+          <Chip
+            key={name}
+            selected
+            label={name}
+            icon={X}
+            aria-label={t('editor.removeCompanion', { name })}
+            onPress={() => remove(name)}
+          />
+        ))}
+        {suggestions.map(name => (
+          <Chip
+            key={name}
+            label={name}
+            icon={Plus}
+            aria-label={t('editor.addCompanion', { name })}
+            onPress={() => add(name)}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  input: { flex: 1 },
+});

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import type { FormErrors } from '@/rules/validateRecord';
+import { space } from '@/style/tokens';
+import type { RecordForm } from '@/type/logbook';
+
+import { ArenaField } from './ArenaField';
+import { CompanionsField } from './CompanionsField';
+import { DateField } from './DateField';
+import { GameLink } from './GameLink';
+import { MemoField } from './MemoField';
+import { PhotoField } from './PhotoField';
+import { TeamFields } from './TeamFields';
+import { useDraftKeeping } from './useDraftKeeping';
+import { useFormPhotos } from './useFormPhotos';
+import { useRecordForm } from './useRecordForm';
+import { useSaveRecord } from './useSaveRecord';
+
+const SECTIONS = [
+  { Fields: DateField, shows: ['gameDate'] },
+  { Fields: ArenaField, shows: ['arenaId'] },
+  {
+    Fields: TeamFields,
+    shows: ['homeTeamId', 'awayTeamId', 'homeScore', 'awayScore'],
+  },
+  { Fields: CompanionsField, shows: ['companionText'] },
+  { Fields: MemoField, shows: ['memo'] },
+] as const;
+
+type Props = {
+  id: string;
+  title: string;
+  initial: RecordForm;
+  /** Shown on top until the first edit. */
+  opening?: ReactNode;
+};
+
+export function EditorForm({ id, title, initial, opening }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const scroller = useRef<ScrollView>(null);
+  const sections = useRef<(View | null)[]>([]);
+  const content = useRef<View>(null);
+
+  function revealFirst(found: FormErrors) {
+    const at = SECTIONS.findIndex(({ shows }) => shows.some(key => found[key]));
+    if (content.current) {
+      sections.current[at]?.measureLayout(content.current, (_x, y) =>
+        scroller.current?.scrollTo({ y: y - space.sm }),
+      );
+    }
+  }
+
+  const handle = useRecordForm(initial);
+  const photos = useFormPhotos(handle);
+  const draft = useDraftKeeping(id, initial, handle.form);
+  const { save, errors, writeFailed } = useSaveRecord(
+    id,
+    handle,
+    draft,
+    revealFirst,
+  );
+
+  return (
+    <Screen
+      testID="record-editor"
+      title={title}
+      footer={
+        <>
+          <Button
+            kind="outline"
+            label={t('common.cancel')}
+            onPress={navigation.goBack}
+            style={styles.action}
+          />
+          <Button
+            label={t('common.save')}
+            disabled={photos.busy}
+            onPress={save}
+            style={styles.action}
+          />
+        </>
+      }>
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        <View ref={content} collapsable={false} style={styles.form}>
+          {handle.form === initial && opening}
+          {draft.restored && <Notice message={t('editor.draftRestored')} />}
+          <PhotoField photos={handle.form.photos} actions={photos} />
+          <GameLink {...handle} />
+          {SECTIONS.map(({ Fields, shows }, at) => (
+            <View
+              key={shows[0]}
+              collapsable={false}
+              ref={view => {
+                sections.current[at] = view;
+              }}>
+              <Fields {...handle} errors={errors} />
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+      {writeFailed && (
+        <View style={styles.failure}>
+          <Notice isError message={t('common.writeFailed')} />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.md, padding: space.lg },
+  action: { flex: 1 },
+  failure: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

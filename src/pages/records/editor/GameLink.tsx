@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Game } from '@contract/content';
+
+import { Notice } from '@/components/Notice';
+import { withGame } from '@/rules/recordForm';
+import { useSettings } from '@/stores/settings';
+
+import { GameSuggestion } from './GameSuggestion';
+import type { FormHandle } from './useRecordForm';
+
+/** The ways to link the form to a schedule game, and the word that an edit unlinked it. */
+export function GameLink({ form, change }: FormHandle) {
+  const { t } = useTranslation();
+  const favouriteId = useSettings(settings => settings.favouriteTeamId);
+  const linked = form.scheduleGameId !== null;
+  const [wasLinked, setWasLinked] = useState(linked);
+  if (linked && !wasLinked) {
+    setWasLinked(true);
+  }
+  const pick = (game: Game) =>
+    change(current => withGame(current, game, favouriteId));
+
+  return (
+    <>
+      <GameSuggestion form={form} onPick={pick} />
+      {wasLinked && !linked && <Notice message={t('editor.unlinked')} />}
+    </>
+  );
+}

@@ -1,0 +1,151 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Input } from '@/components/Input';
+import { TeamPicker } from '@/components/pickers/TeamPicker';
+import { Segmented } from '@/components/Segmented';
+import { TeamDot } from '@/components/TeamDot';
+import { Text } from '@/components/Text';
+import { useNames } from '@/hooks/useNames';
+import { parseDay, todayInJapan } from '@/rules/dates';
+import { calledOff } from '@/rules/games';
+import { withScore, withTeam } from '@/rules/recordForm';
+import { useContent } from '@/stores/content';
+import { useSettings } from '@/stores/settings';
+import { palette } from '@/style/palette';
+import { font, space } from '@/style/tokens';
+import type { Side } from '@/type/logbook';
+
+import { Choice, Field, FieldError } from './Field';
+import type { FieldProps } from './fieldProps';
+
+export function TeamFields(props: FieldProps) {
+  const { form, change } = props;
+  const { t } = useTranslation();
+  const names = useNames();
+  const { homeTeamId, awayTeamId } = form;
+  const shortName = (id: string) => names.team(id, parseDay(form.gameDate)).short;
+  return (
+    <View style={styles.fields}>
+      <TeamAndScore side="home" {...props} />
+      <TeamAndScore side="away" {...props} />
+      <ScoreHint {...props} />
+      {homeTeamId && awayTeamId && (
+        <Field label={t('editor.side')}>
+          <Segmented<Side | null>
+            label={t('editor.side')}
+            value={form.favouriteSide}
+            options={[
+              { value: 'home', label: shortName(homeTeamId) },
+              { value: 'away', label: shortName(awayTeamId) },
+              { value: null, label: t('editor.neither') },
+            ]}
+            onChange={favouriteSide =>
+              change(current => ({ ...current, favouriteSide }))
+            }
+          />
+        </Field>
+      )}
+    </View>
+  );
+}
+
+function TeamAndScore({
+  side,
+  form,
+  change,
+  errors,
+}: FieldProps & { side: Side }) {
+  const { t } = useTranslation();
+  const names = useNames();
+  const favouriteId = useSettings(settings => settings.favouriteTeamId);
+  const [picking, setPicking] = useState(false);
+  const teamField = `${side}TeamId` as const;
+  const scoreField = `${side}Score` as const;
+  const teamId = form[teamField];
+  const day = parseDay(form.gameDate);
+  const team = teamId ? names.team(teamId, day) : null;
+  const label = t(`editor.${side}Team`);
+
+  return (
+    <Field
+      label={label}
+      source={form.scheduleGameId !== null && 'schedule'}
+      error={errors[teamField]}>
+      <View style={styles.row}>
+        <Choice
+          testID={`field-${side}`}
+          label={label}
+          value={team?.full ?? null}
+          placeholder={t('editor.chooseTeam')}
+          invalid={!!errors[teamField]}
+          leading={team && <TeamDot colour={team.colour} />}
+          onPress={() => setPicking(true)}
+        />
+        <Input
+          testID={`field-${side}-score`}
+          label={t(`editor.${side}Score`)}
+          placeholder={t('editor.score')}
+          keyboardType="number-pad"
+          value={form[scoreField]}
+          invalid={!!errors[scoreField]}
+          onChangeText={text =>
+            change(current => withScore(current, scoreField, text))
+          }
+          style={styles.score}
+        />
+      </View>
+      <FieldError error={errors[scoreField]} />
+      {picking && (
+        <TeamPicker
+          acceptsTyped
+          title={label}
+          selectedId={teamId}
+          day={day}
+          onPick={id => {
+            change(current => withTeam(current, teamField, id, favouriteId));
+            setPicking(false);
+          }}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+/** Says where a linked game's score came from, or why it has none. */
+function ScoreHint({ form }: FieldProps) {
+  const { t } = useTranslation();
+  const game = useContent(state =>
+    state.catalog.games.get(form.scheduleGameId ?? ''),
+  );
+  if (!game || form.scoreTyped) {
+    return null;
+  }
+  if (form.homeScore !== '') {
+    return (
+      <Text variant="secondary" colour={palette.link}>
+        {t('editor.scoreHint.official')}
+      </Text>
+    );
+  }
+  const pending = game.date < todayInJapan() ? 'noResult' : 'later';
+  return (
+    <Text variant="secondary">
+      {t(`editor.scoreHint.${calledOff(game) ?? pending}`)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.md },
+  row: { flexDirection: 'row', gap: space.sm },
+  score: {
+    flexShrink: 0,
+    width: 76,
+    paddingHorizontal: space.xs,
+    fontFamily: font.bold,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDateWords } from '@/hooks/useDateWords';
+import { datingBy, withDate } from '@/rules/recordForm';
+import { ask } from '@/stores/dialog';
+import type { Photo } from '@/type/logbook';
+
+import type { FormHandle } from './useRecordForm';
+
+/** Lets a form's first photo set its date, asking first when a game is already linked. */
+export function usePhotoDating({ form, latest, change }: FormHandle) {
+  const { t } = useTranslation();
+  const words = useDateWords();
+  const [undatedId, setUndatedId] = useState<string | null>(null);
+
+  const confirmSwitch = async (day: string) =>
+    (await ask({
+      title: t('editor.otherDay.title'),
+      message: t('editor.otherDay.message', {
+        photoDay: words.day(day),
+        gameDay: words.day(latest().gameDate),
+      }),
+      choices: [
+        { id: 'switch', label: t('editor.otherDay.switch'), kind: 'outline' },
+      ],
+      dismissLabel: t('editor.otherDay.keep'),
+    })) === 'switch';
+
+  async function dateBy(photo: Photo): Promise<void> {
+    const dating = datingBy(photo, latest());
+    setUndatedId(dating.kind === 'noDate' ? photo.id : null);
+    if (
+      dating.kind === 'setsDate' ||
+      (dating.kind === 'conflicts' && (await confirmSwitch(dating.day)))
+    ) {
+      change(current => withDate(current, dating.day));
+    }
+  }
+
+  const undated =
+    form.scheduleGameId === null &&
+    form.photos.some(photo => photo.id === undatedId);
+  return { dateBy, undated };
+}

@@ -1,0 +1,135 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapIcon from 'lucide-react-native/icons/map';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Cog from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { TabBar } from '@/components/TabBar';
+import { UnreachableWhenCovered } from '@/components/UnreachableWhenCovered';
+import { ArenaDetail } from '@/pages/arenas/ArenaDetail';
+import { Arenas } from '@/pages/arenas/Arenas';
+import { ArenaMap } from '@/pages/map/ArenaMap';
+import { EditRecord, NewRecord } from '@/pages/records/editor/RecordEditor';
+import { RecordDetail } from '@/pages/records/RecordDetail';
+import { Records } from '@/pages/records/Records';
+import { Schedule } from '@/pages/schedule/Schedule';
+import { Settings } from '@/pages/settings/Settings';
+import { palette } from '@/style/palette';
+import type { Icon } from '@/type/icon';
+import type { RootRoutes, TabRoutes } from '@/type/navigation';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const inBrowser = Platform.OS === 'web';
+
+const LINKING: LinkingOptions<RootRoutes> = {
+  enabled: inBrowser,
+  prefixes: [],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Records: 'records',
+          Map: 'map',
+          Schedule: 'schedule',
+          Arenas: 'arenas',
+          Settings: 'settings',
+        },
+      },
+      NewRecord: 'records/new',
+      EditRecord: 'records/:id/edit',
+      RecordDetail: 'records/:id',
+
+      ArenaDetail: 'arenas/:id',
+    },
+  },
+};
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: palette.white },
+};
+
+// No screen is a native modal: iOS could not show a dialog or a toast over one.
+const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  contentStyle: { backgroundColor: palette.white },
+  // A browser hides a covered screen, and a hidden list loses its place.
+  ...(inBrowser && { presentation: 'transparentModal' }),
+};
+
+const tabIcon =
+  (Glyph: Icon) =>
+  ({ color, size }: { color: string; size: number }) => (
+    <Glyph color={color} size={size} strokeWidth={1.8} />
+  );
+
+const TABS = [
+  { name: 'Records', component: Records, icon: tabIcon(NotebookPen) },
+  { name: 'Map', component: ArenaMap, icon: tabIcon(MapIcon) },
+  { name: 'Schedule', component: Schedule, icon: tabIcon(CalendarDays) },
+  { name: 'Arenas', component: Arenas, icon: tabIcon(Landmark) },
+  { name: 'Settings', component: Settings, icon: tabIcon(Cog) },
+] as const;
+
+const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+const screenLayout = ({ children }: { children: ReactNode }) => (
+  <UnreachableWhenCovered>{children}</UnreachableWhenCovered>
+);
+
+export function Router() {
+  const { t } = useTranslation();
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={THEME}
+      documentTitle={{ formatter: () => t('common.appName') }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={screenLayout}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="NewRecord" component={NewRecord} />
+        <Stack.Screen name="EditRecord" component={EditRecord} />
+        <Stack.Screen name="RecordDetail" component={RecordDetail} />
+
+        <Stack.Screen name="ArenaDetail" component={ArenaDetail} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function Tabs() {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator
+      tabBar={tabBar}
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, component, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title: t(`tabs.${name}`), tabBarIcon: icon }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
