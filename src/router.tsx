@@ -103,7 +103,9 @@ export function Router() {
       linking={LINKING}
       theme={THEME}
       documentTitle={{ formatter: () => t('common.appName') }}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={screenLayout}>
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewRecord" component={NewRecord} />
         <Stack.Screen name="EditRecord" component={EditRecord} />

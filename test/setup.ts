@@ -52,6 +52,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./fakes/modal'));
+
 jest.mock('react-native/Libraries/Utilities/Platform', () => {
   const actual = jest.requireActual(
     'react-native/Libraries/Utilities/Platform',

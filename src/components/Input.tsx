@@ -22,7 +22,12 @@ export function Input({ label, invalid, style, ...rest }: Props) {
       aria-label={label}
       placeholderTextColor={palette.muted}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[inputStyles.box, styles.text, invalid && inputStyles.invalid, style]}
+      style={[
+        inputStyles.box,
+        styles.text,
+        invalid && inputStyles.invalid,
+        style,
+      ]}
       {...rest}
     />
   );

@@ -27,7 +27,13 @@ type Props = {
   onClose: () => void;
 };
 
-export function ArenaPicker({ title, homeTeamId, day, onPick, onClose }: Props) {
+export function ArenaPicker({
+  title,
+  homeTeamId,
+  day,
+  onPick,
+  onClose,
+}: Props) {
   const { t } = useTranslation();
   const names = useNames();
   const language = useLanguage();

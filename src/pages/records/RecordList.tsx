@@ -40,7 +40,10 @@ export function RecordList() {
   const rows = useMemo(() => {
     const found = searchRecords(newestFirst(records), sought, directory);
     return [...groupBy(found, record => seasonOf(record.gameDate))].flatMap(
-      ([season, games]): Row[] => [{ id: season, count: games.length }, ...games],
+      ([season, games]): Row[] => [
+        { id: season, count: games.length },
+        ...games,
+      ],
     );
   }, [records, sought, directory]);
 
@@ -59,10 +62,18 @@ export function RecordList() {
         <View style={styles.top}>
           <View style={styles.notes}>
             <Count tilt={-3} unit="games" count={records.size} />
-            <Count tilt={2} unit="arenas" count={recordsByArena(records).size} />
+            <Count
+              tilt={2}
+              unit="arenas"
+              count={recordsByArena(records).size}
+            />
           </View>
           <Drafts />
-          <SearchBox label={t('records.search')} query={query} onChange={setQuery} />
+          <SearchBox
+            label={t('records.search')}
+            query={query}
+            onChange={setQuery}
+          />
         </View>
       }
       ListEmptyComponent={
@@ -80,7 +91,11 @@ const renderRow = ({ item }: ListRenderItemInfo<Row>) =>
 function Season({ id, count }: SeasonHeading) {
   const { t } = useTranslation();
   return (
-    <Text role="heading" variant="label" colour={palette.muted} style={styles.season}>
+    <Text
+      role="heading"
+      variant="label"
+      colour={palette.muted}
+      style={styles.season}>
       {t('records.season', { season: id, count })}
     </Text>
   );
@@ -93,7 +108,8 @@ function Count({ count, unit, tilt }: CountProps) {
   return (
     <StickyNote testID={`count-${unit}`} tilt={tilt} style={styles.note}>
       <Text centred variant="hand">
-        <Text variant="handLarge">{count}</Text> {t(`records.${unit}`, { count })}
+        <Text variant="handLarge">{count}</Text>{' '}
+        {t(`records.${unit}`, { count })}
       </Text>
     </StickyNote>
   );

@@ -43,7 +43,10 @@ export function RecordOffers({ record }: { record: GameRecord }) {
         const subject = subjectOf(offer);
         const duplicate =
           offer.kind === 'matchingGame' &&
-          findDuplicate(records, { id: record.id, scheduleGameId: offer.game.id });
+          findDuplicate(records, {
+            id: record.id,
+            scheduleGameId: offer.game.id,
+          });
         return duplicate ? (
           <Notice key={subject} message={t('editor.duplicate.title')}>
             <Button

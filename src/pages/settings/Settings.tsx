@@ -1,13 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { NeedsContent } from '@/components/NeedsContent';
-import { Page } from '@/components/Page';
+import { SettingsSection } from '@/components/SettingsSection';
+import { Text } from '@/components/Text';
+import { useAccent } from '@/hooks/useAccent';
+import { palette } from '@/style/palette';
+import { shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
+
+import { FavouriteTeamRow } from './FavouriteTeamRow';
+import { LanguageRow } from './LanguageRow';
+
+const PANEL_OVERLAP = 32;
 
 export function Settings() {
   const { t } = useTranslation();
+  const backgroundColor = useAccent();
+  const { top } = useSafeAreaInsets();
   return (
-    <Page title={t('tabs.Settings')}>
-      <NeedsContent>{null}</NeedsContent>
-    </Page>
+    <View testID="settings" style={styles.screen}>
+      {useIsFocused() && <StatusBar barStyle="light-content" />}
+      <View style={{ height: top, backgroundColor }} />
+      <ScrollView contentContainerStyle={styles.scrolled}>
+        <View style={[styles.header, { backgroundColor }]}>
+          <Text role="heading" variant="title" colour={palette.white}>
+            {t('tabs.Settings')}
+          </Text>
+        </View>
+        <View style={styles.panel}>
+          <SettingsSection title={t('settings.you')}>
+            <FavouriteTeamRow />
+
+            <LanguageRow />
+          </SettingsSection>
+        </View>
+      </ScrollView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  scrolled: { paddingBottom: TAB_BAR_OVERLAP + space.xl },
+  header: {
+    paddingHorizontal: space.xl,
+    paddingTop: 56,
+    paddingBottom: PANEL_OVERLAP + space.xl,
+  },
+  panel: {
+    marginHorizontal: space.lg,
+    marginTop: -PANEL_OVERLAP,
+    backgroundColor: palette.white,
+    boxShadow: shadow.panel,
+  },
+});

@@ -46,7 +46,11 @@ export function ArenaField({ form, change, errors }: FieldProps) {
             {usualArenaIds(catalog, game.homeTeamId, game.season)
               .slice(0, SHOWN_ARENAS)
               .map(id => (
-                <Chip key={id} label={names.arena(id)} onPress={() => pick(id)} />
+                <Chip
+                  key={id}
+                  label={names.arena(id)}
+                  onPress={() => pick(id)}
+                />
               ))}
           </ChipRow>
         </>

@@ -45,7 +45,9 @@ export function DateField({ form, change, errors }: FieldProps) {
           icon={CalendarDays}
           label={t('editor.calendar')}
           aria-expanded={shownMonth !== null}
-          onPress={() => setShownMonth(shownMonth ? null : monthOf(day ?? today))}
+          onPress={() =>
+            setShownMonth(shownMonth ? null : monthOf(day ?? today))
+          }
           style={styles.opener}
         />
       </View>

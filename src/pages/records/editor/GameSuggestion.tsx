@@ -70,7 +70,9 @@ export function GameSuggestion({ form, onPick }: Props) {
         />
       )}
       {listing && (
-        <Sheet title={dates.day(likeliest.date)} onClose={() => setListing(false)}>
+        <Sheet
+          title={dates.day(likeliest.date)}
+          onClose={() => setListing(false)}>
           <ScrollView>
             {games.map(game => (
               <ListRow

@@ -25,7 +25,8 @@ export function TeamFields(props: FieldProps) {
   const { t } = useTranslation();
   const names = useNames();
   const { homeTeamId, awayTeamId } = form;
-  const shortName = (id: string) => names.team(id, parseDay(form.gameDate)).short;
+  const shortName = (id: string) =>
+    names.team(id, parseDay(form.gameDate)).short;
   return (
     <View style={styles.fields}>
       <TeamAndScore side="home" {...props} />

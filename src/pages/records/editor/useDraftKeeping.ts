@@ -28,7 +28,8 @@ export function useDraftKeeping(
   const finished = useRef(false);
   const edited = !dequal(form, initial);
 
-  const keep = () => saveDraft({ id, origin: opened?.origin ?? 'editor', form });
+  const keep = () =>
+    saveDraft({ id, origin: opened?.origin ?? 'editor', form });
 
   const autosave = useEffectEvent(() => {
     if (!finished.current) {

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ListRow';
+import { stored } from '@/hooks/toast';
+import { ask } from '@/stores/dialog';
+import { changeSettings, useSettings } from '@/stores/settings';
+
+const CHOICES = ['phone', 'ja', 'en'] as const;
+
+export function LanguageRow() {
+  const { t } = useTranslation();
+  const current = useSettings(settings => settings.language) ?? 'phone';
+
+  async function choose() {
+    const answer = await ask({
+      title: t('settings.language'),
+      choices: CHOICES.map(id => ({
+        id,
+        label: t(`settings.languages.${id}`),
+        kind: id === current ? 'primary' : 'outline',
+      })),
+    });
+    if (answer) {
+      await stored(
+        changeSettings({ language: answer === 'phone' ? null : answer }),
+      );
+    }
+  }
+
+  return (
+    <ListRow
+      testID="language"
+      label={t('settings.language')}
+      detail={t(`settings.languages.${current}`)}
+      onPress={choose}
+    />
+  );
+}
