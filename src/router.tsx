@@ -24,6 +24,7 @@ import { TabBar } from '@/components/TabBar';
 import { UnreachableWhenCovered } from '@/components/UnreachableWhenCovered';
 import { ArenaDetail } from '@/pages/arenas/ArenaDetail';
 import { Arenas } from '@/pages/arenas/Arenas';
+import { CardEditor } from '@/pages/cards/editor/CardEditor';
 import { ArenaMap } from '@/pages/map/ArenaMap';
 import { EditRecord, NewRecord } from '@/pages/records/editor/RecordEditor';
 import { RecordDetail } from '@/pages/records/RecordDetail';
@@ -56,6 +57,7 @@ const LINKING: LinkingOptions<RootRoutes> = {
       },
       NewRecord: 'records/new',
       EditRecord: 'records/:id/edit',
+      CardEditor: 'records/:id/card',
       RecordDetail: 'records/:id',
 
       ArenaDetail: 'arenas/:id',
@@ -109,6 +111,7 @@ export function Router() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewRecord" component={NewRecord} />
         <Stack.Screen name="EditRecord" component={EditRecord} />
+        <Stack.Screen name="CardEditor" component={CardEditor} />
         <Stack.Screen name="RecordDetail" component={RecordDetail} />
 
         <Stack.Screen name="ArenaDetail" component={ArenaDetail} />

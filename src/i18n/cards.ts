@@ -1,5 +1,5 @@
 import type { Translation } from './translation';
 
-export const en = {};
+export const en = { title: 'Card' };
 
-export const ja: Translation<typeof en> = {};
+export const ja: Translation<typeof en> = { title: 'カード' };

@@ -16,6 +16,7 @@ export type RootRoutes = {
   /** The id of a record or of a draft. */
   EditRecord: { id: string };
   RecordDetail: { id: string };
+  CardEditor: { id: string };
   ArenaDetail: { id: string };
 };
 
