@@ -17,7 +17,9 @@ const ES_MODULE_PACKAGES = [
 const onNode = (displayName, folders) => ({
   displayName,
   testEnvironment: 'node',
-  transformIgnorePatterns: ['/node_modules/(?!content-disposition/)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!content-disposition/|@svg-maps/)',
+  ],
   testMatch: folders.map(folder => `<rootDir>/${folder}/**/*.test.ts`),
 });
 
