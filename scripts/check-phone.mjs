@@ -2,7 +2,7 @@
 // bundle compiled by Hermes. It then checks what went into each bundle.
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -104,12 +104,10 @@ async function bundle(platform, folder) {
       String(value),
     ]),
   );
-  await run(HERMESC, '-O', '-w', '-emit-binary', '-out', `${file}.hbc`, file);
+  // Optimising takes five times as long and accepts the same code.
+  await run(HERMESC, '-O0', '-w', '-emit-binary', '-out', `${file}.hbc`, file);
   const { sources } = await readJson(`${file}.map`);
-  return {
-    sources: sources.map(source => source.replace(process.cwd(), '')),
-    bytes: (await stat(`${file}.hbc`)).size,
-  };
+  return sources.map(source => source.replace(process.cwd(), ''));
 }
 
 async function check(platform) {
@@ -117,7 +115,7 @@ async function check(platform) {
   await mkdir(folder, { recursive: true });
   const linked = await linkedPackages(platform);
   await generateCode(platform, folder);
-  const { sources, bytes } = await bundle(platform, folder);
+  const sources = await bundle(platform, folder);
 
   const bundled = new Set(
     sources.flatMap(
@@ -152,7 +150,7 @@ async function check(platform) {
     ),
   );
   console.log(
-    `${platform}: ${linked.size} native libraries, ${sources.length} modules, ${(bytes / 1e6).toFixed(1)} MB of bytecode`,
+    `${platform}: ${linked.size} native libraries, ${sources.length} modules compiled`,
   );
 }
 
