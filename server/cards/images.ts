@@ -11,6 +11,8 @@ export const PAPER = '#f6f1e7';
 
 const CARD = { width: 1080, height: 1350 };
 const PREVIEW_MARGIN = 24;
+/** Optimised coding would more than double the encoding time, to save a few bytes in a hundred. */
+const JPEG = { quality: 88, optimiseCoding: false };
 
 const SIGNATURES = ['ffd8ff', '89504e470d0a1a0a'];
 
@@ -38,12 +40,13 @@ export async function renderImages(upload: Buffer): Promise<CardImages> {
     const { data, info } = await decode(upload);
     const { width, height, channels } = info;
     const pixels = () => sharp(data, { raw: { width, height, channels } });
-    const card = await pixels().jpeg({ quality: 88 }).toBuffer();
+    const card = await pixels().jpeg(JPEG).toBuffer();
     const preview = await pixels()
       .resize({
         width: PREVIEW.width - 2 * PREVIEW_MARGIN,
         height: PREVIEW.height - 2 * PREVIEW_MARGIN,
         fit: 'contain',
+        kernel: 'cubic',
         background: PAPER,
       })
       .extend({
@@ -53,7 +56,7 @@ export async function renderImages(upload: Buffer): Promise<CardImages> {
         right: PREVIEW_MARGIN,
         background: PAPER,
       })
-      .jpeg({ quality: 85 })
+      .jpeg(JPEG)
       .toBuffer();
     return { width, height, card, preview };
   });
