@@ -44,7 +44,8 @@ const onPhone = platform => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first launch in a run also compiles the whole app.
+  testTimeout: 180_000,
   projects: [
     onNode('rules', ['src', 'contract']),
     onNode('server', ['server']),

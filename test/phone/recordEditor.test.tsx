@@ -128,7 +128,7 @@ test('leaving an edited form asks first, and a killed app offers the draft again
   await app.tapId('add-photo');
   await app.tap('Keep this game');
   await app.waitFor(() =>
-    expect(app.screen.queryByTestId('dialog')).toBeNull(),
+    expect(app.screen.queryAllByTestId('dialog').length).toBe(0),
   );
   await app.type('field-companion', 'やまだ、 ');
   await app.tap('Cancel');
