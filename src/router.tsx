@@ -22,6 +22,7 @@ import { Platform } from 'react-native';
 
 import { TabBar } from '@/components/TabBar';
 import { UnreachableWhenCovered } from '@/components/UnreachableWhenCovered';
+import { PAYWALL_SLIDE_MS } from '@/hooks/useGate';
 import { ArenaDetail } from '@/pages/arenas/ArenaDetail';
 import { Arenas } from '@/pages/arenas/Arenas';
 import { CardEditor } from '@/pages/cards/editor/CardEditor';
@@ -31,6 +32,7 @@ import { RecordDetail } from '@/pages/records/RecordDetail';
 import { Records } from '@/pages/records/Records';
 import { Schedule } from '@/pages/schedule/Schedule';
 import { Settings } from '@/pages/settings/Settings';
+import { Paywall } from '@/pages/subscription/Paywall';
 import { palette } from '@/style/palette';
 import type { Icon } from '@/type/icon';
 import type { RootRoutes, TabRoutes } from '@/type/navigation';
@@ -55,6 +57,7 @@ const LINKING: LinkingOptions<RootRoutes> = {
           Settings: 'settings',
         },
       },
+      Paywall: 'subscribe',
       NewRecord: 'records/new',
       EditRecord: 'records/:id/edit',
       CardEditor: 'records/:id/card',
@@ -76,6 +79,11 @@ const STACK_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: palette.white },
   // A browser hides a covered screen, and a hidden list loses its place.
   ...(inBrowser && { presentation: 'transparentModal' }),
+};
+
+const PAYWALL_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: PAYWALL_SLIDE_MS,
 };
 
 const tabIcon =
@@ -109,6 +117,11 @@ export function Router() {
         screenOptions={STACK_OPTIONS}
         screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen
+          name="Paywall"
+          component={Paywall}
+          options={PAYWALL_OPTIONS}
+        />
         <Stack.Screen name="NewRecord" component={NewRecord} />
         <Stack.Screen name="EditRecord" component={EditRecord} />
         <Stack.Screen name="CardEditor" component={CardEditor} />

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { phoneLanguage } from '@/device/locale';
 import { loadLogbook, tidyPhotos } from '@/stores/logbook';
 import { loadSettings, useSettings } from '@/stores/settings';
+import { loadSubscription, recheckSubscription } from '@/stores/subscription';
 
 import { useOnReturn } from './useOnReturn';
 
@@ -16,9 +17,10 @@ function applyLanguage(): void {
 }
 
 async function openStores() {
-  await Promise.all([loadSettings(), loadLogbook()]);
+  await Promise.all([loadSettings(), loadLogbook(), loadSubscription()]);
   applyLanguage();
   tidyPhotos().catch(() => {});
+  void recheckSubscription();
   return null;
 }
 
@@ -26,6 +28,7 @@ async function openStores() {
 export function useLaunch() {
   useEffect(() => useSettings.subscribe(applyLanguage), []);
   useOnReturn(applyLanguage);
+  useOnReturn(recheckSubscription);
   return useQuery({
     queryKey: ['launch'],
     queryFn: openStores,

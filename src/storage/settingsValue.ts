@@ -1,10 +1,9 @@
-import { keyValue } from '@/device/keyValue';
-import { settingsSchema, type Settings } from '@/type/settings';
+import { settingsSchema } from '@/type/settings';
 
-const KEY = 'settings';
+import { storedValue } from './storedValue';
 
-export const readSettings = async (): Promise<Settings> =>
-  settingsSchema.parse(JSON.parse((await keyValue.get(KEY)) ?? '{}'));
-
-export const writeSettings = (settings: Settings): Promise<void> =>
-  keyValue.set(KEY, JSON.stringify(settings));
+export const { read: readSettings, write: writeSettings } = storedValue(
+  'settings',
+  settingsSchema,
+  {},
+);

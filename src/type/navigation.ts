@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { Benefit } from './subscription';
+
 export type TabRoutes = {
   Records: undefined;
   Map: undefined;
@@ -12,6 +14,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Paywall: { benefit: Benefit } | undefined;
   NewRecord: { game?: string } | undefined;
   /** The id of a record or of a draft. */
   EditRecord: { id: string };

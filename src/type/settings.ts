@@ -2,14 +2,24 @@ import { z } from 'zod';
 
 const languageSchema = z.enum(['ja', 'en']);
 
+const homeSchema = z.object({
+  label: z.string(),
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+
 /** Every field has a default, so settings saved before it existed still load. */
 export const settingsSchema = z.object({
   favouriteTeamId: z.string().nullable().default(null),
   /** The schedule asks for a favourite team only once. */
   favouriteAsked: z.boolean().default(false),
+  /** Where trips to arenas start. */
+  home: homeSchema.nullable().default(null),
+  lastExportAt: z.iso.datetime().nullable().default(null),
   /** Null follows the phone. */
   language: languageSchema.nullable().default(null),
 });
 
+export type Home = z.infer<typeof homeSchema>;
 export type Language = z.infer<typeof languageSchema>;
 export type Settings = z.infer<typeof settingsSchema>;

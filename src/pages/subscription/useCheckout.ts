@@ -1,0 +1,45 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/hooks/toast';
+import { purchase, restorePurchases } from '@/stores/subscription';
+
+type Task = 'purchase' | 'restore';
+type Problem = 'refused' | 'nothingToRestore' | 'failed';
+type Outcome = Problem | 'purchased' | 'restored' | 'cancelled';
+
+/** Buying and restoring, one at a time, with the message for whatever went wrong. */
+export function useCheckout() {
+  const { t } = useTranslation();
+  const [task, setTask] = useState<Task | null>(null);
+  const [problem, setProblem] = useState<Problem | null>(null);
+  // State would change too late for the second of a double tap.
+  const running = useRef(false);
+
+  async function run(next: Task, call: () => Promise<Outcome>) {
+    if (running.current) {
+      return;
+    }
+    running.current = true;
+    setTask(next);
+    setProblem(null);
+    const outcome = await call().catch(() => 'failed' as const);
+    if (outcome === 'purchased' || outcome === 'restored') {
+      showToast('success', t(`subscription.done.${outcome}`));
+    } else if (outcome !== 'cancelled') {
+      setProblem(outcome);
+    }
+    running.current = false;
+    setTask(null);
+  }
+
+  return {
+    task,
+    message: problem && t(`subscription.problems.${problem}`),
+    buy: (productId: string) => run('purchase', () => purchase(productId)),
+    restore: () =>
+      run('restore', async () =>
+        (await restorePurchases()) ? 'restored' : 'nothingToRestore',
+      ),
+  };
+}
