@@ -16,6 +16,7 @@ import { useFontsReady } from '@/device/fonts';
 import { phoneLanguage } from '@/device/locale';
 import { useFreshContent } from '@/hooks/useContentRefresh';
 import { useLaunch } from '@/hooks/useLaunch';
+import { useRevocationRetries } from '@/hooks/useRevocationRetries';
 import { startTranslations } from '@/i18n/start';
 import { Router } from '@/router';
 import { NewerDatabaseError } from '@/storage/migrations';
@@ -61,6 +62,7 @@ function Launch() {
 
 function OpenLogbook() {
   useFreshContent();
+  useRevocationRetries();
   return (
     <>
       <Router />

@@ -28,6 +28,10 @@ const pathsInUse = () =>
 export const loadLogbook = (): Promise<void> =>
   inTurn(async () => useLogbook.setState(await readLogbook()));
 
+/** The logbook once the writes that were already asked for have ended. */
+export const settledLogbook = (): Promise<Logbook> =>
+  inTurn(async () => useLogbook.getState());
+
 /** Clears the photo files that an earlier run left behind when it was killed. */
 export const tidyPhotos = (): Promise<void> => removeStrayPhotos(pathsInUse());
 

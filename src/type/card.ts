@@ -36,7 +36,9 @@ export const linkSchema = z.object({
   awayTeam: z.string(),
   date: z.iso.date(),
   sharedAt: z.iso.datetime(),
-  /** The fan asked to revoke it and the server has not confirmed yet. */
+  /** What the card showed when it was uploaded, to tell whether it has been edited since. */
+  snapshot: z.string().optional(),
+  /** It is to be revoked, and the server has not confirmed that yet. */
   revoking: z.boolean(),
 });
 

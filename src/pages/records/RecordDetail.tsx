@@ -19,6 +19,7 @@ import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';
 import type { RootRoutes } from '@/type/navigation';
 
+import { RecordFooter } from './RecordFooter';
 import { RecordOffers } from './RecordOffers';
 import { RecordPaper } from './RecordPaper';
 import { useDeleteRecord } from './useDeleteRecord';
@@ -47,6 +48,7 @@ export function RecordDetail({
       scroll
       testID="record-detail"
       title={t('records.detailTitle')}
+      footer={<RecordFooter record={record} />}
       actions={
         <>
           <IconButton

@@ -11,6 +11,7 @@ import { shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
 import { FavouriteTeamRow } from './FavouriteTeamRow';
 import { LanguageRow } from './LanguageRow';
+import { SharedLinks } from './SharedLinks';
 
 const PANEL_OVERLAP = 32;
 
@@ -34,6 +35,8 @@ export function Settings() {
 
             <LanguageRow />
           </SettingsSection>
+
+          <SharedLinks />
         </View>
       </ScrollView>
     </View>

@@ -1,0 +1,96 @@
+import { create } from 'zustand';
+
+import type { CardFields } from '@contract/cards';
+
+import { deleteCard, uploadCard } from '@/api/cards';
+import { newSecret } from '@/device/ids';
+import type { TempFile } from '@/device/tempFiles';
+import { liveLinksOf, type LiveLink } from '@/rules/links';
+import type { Link } from '@/type/card';
+
+import { changeLogbook, useLogbook } from './logbook';
+
+/** The ids of the links that are being uploaded or revoked at this moment. */
+export const useLinksInFlight = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+async function inFlight<Value>(id: string, work: () => Promise<Value>) {
+  useLinksInFlight.setState(({ ids }) => ({ ids: [...ids, id] }));
+  try {
+    return await work();
+  } finally {
+    useLinksInFlight.setState(({ ids }) => ({
+      ids: ids.filter(other => other !== id),
+    }));
+  }
+}
+
+const toRevoke = (link: Link): Link => ({ ...link, revoking: true });
+
+/**
+ * Makes the image public, in place of the record's earlier link. The handle is stored
+ * first, as one to revoke, and only the server's reply lifts that. So a lost reply or
+ * a killed app cannot leave a card that nobody can take down.
+ */
+export async function createLink(
+  card: CardFields & { recordId: string; snapshot: string },
+  image: TempFile,
+): Promise<LiveLink> {
+  const pending: Link = {
+    ...card,
+    id: newSecret(),
+    url: null,
+    sharedAt: new Date().toISOString(),
+    revoking: true,
+  };
+  try {
+    return await inFlight(pending.id, async () => {
+      await changeLogbook(() => ({ put: { links: [pending] } }));
+      const { shareId, url } = await uploadCard(pending.id, card, image);
+      const link = { ...pending, id: shareId, url, revoking: false };
+      await changeLogbook(({ links, records }) => ({
+        remove: { links: [pending.id] },
+        put: {
+          links: records.has(card.recordId)
+            ? [...liveLinksOf(links, card.recordId).map(toRevoke), link]
+            : [toRevoke(link)],
+        },
+      }));
+      return link;
+    });
+  } finally {
+    retryRevocations();
+  }
+}
+
+const sendRevocation = (id: string): Promise<boolean> =>
+  inFlight(id, async () => {
+    await deleteCard(id);
+    await changeLogbook(() => ({ remove: { links: [id] } }));
+  }).then(
+    () => true,
+    () => false,
+  );
+
+/** Whether the server confirmed them all. The others stay stored, to be retried. */
+export async function revokeLinks(links: Link[]): Promise<boolean> {
+  const marked = changeLogbook(logbook => ({
+    put: {
+      links: links.filter(({ id }) => logbook.links.has(id)).map(toRevoke),
+    },
+  }));
+  // A full phone must not keep a card public.
+  await marked.catch(() => {});
+  const confirmed = await Promise.all(
+    links.map(({ id }) => sendRevocation(id)),
+  );
+  return confirmed.every(Boolean);
+}
+
+export function retryRevocations(): void {
+  const { ids } = useLinksInFlight.getState();
+  for (const { id, revoking } of useLogbook.getState().links.values()) {
+    if (revoking && !ids.includes(id)) {
+      void sendRevocation(id);
+    }
+  }
+}
