@@ -28,6 +28,7 @@ const NATIVE_LIBRARIES = {
     'react-native-permissions',
     'react-native-share',
     'react-native-view-shot',
+    'react-native-zip-archive',
   ],
   message: 'Only src/device talks to a native library.',
 };

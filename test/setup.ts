@@ -48,6 +48,10 @@ jest.mock(
 jest.mock('react-native-share', () => require('./fakes/share').library);
 jest.mock('react-native-view-shot', () => require('./fakes/viewShot').library);
 jest.mock(
+  'react-native-zip-archive',
+  () => require('./fakes/zipArchive').library,
+);
+jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );

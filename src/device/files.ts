@@ -11,7 +11,7 @@ import { pathOfUri, uriOfPath } from './nativePaths';
 
 // The documents folder, addressed by relative path: iOS moves it on every update.
 
-const absolute = (path: string) => `${DocumentDirectoryPath}/${path}`;
+export const absolute = (path: string) => `${DocumentDirectoryPath}/${path}`;
 
 /** Relative paths, such as `photos/x.jpg`. An absent folder is empty. */
 export async function listFiles(folder: string): Promise<string[]> {

@@ -15,6 +15,11 @@ function split(path: string) {
   return { folder: path.slice(0, slash), name: path.slice(slash + 1) };
 }
 
+export async function fileHandle(path: string, create = false) {
+  const { folder, name } = split(path);
+  return (await openFolder(folder, create)).getFileHandle(name, { create });
+}
+
 function ignoreMissing(error: unknown): undefined {
   if (!(error instanceof DOMException && error.name === 'NotFoundError')) {
     throw error;
@@ -31,10 +36,8 @@ export const listFiles: typeof Phone.listFiles = async folder => {
 };
 
 export const keepFile: typeof Phone.keepFile = async (tempUri, path) => {
-  const { folder, name } = split(path);
   const blob = await tempBlob(tempUri);
-  const directory = await openFolder(folder, true);
-  const file = await directory.getFileHandle(name, { create: true });
+  const file = await fileHandle(path, true);
   await blob.stream().pipeTo(await file.createWritable());
   await discardTempFile(tempUri);
 };
@@ -49,9 +52,7 @@ export const removeFile: typeof Phone.removeFile = async path => {
 };
 
 export const fileUri: typeof Phone.fileUri = async path => {
-  const { folder, name } = split(path);
-  const handle = await (await openFolder(folder)).getFileHandle(name);
-  const file = await handle.getFile();
+  const file = await (await fileHandle(path)).getFile();
   const url = objectUrls.get(path) ?? URL.createObjectURL(file);
   objectUrls.set(path, url);
   return url;

@@ -9,7 +9,7 @@ import { pathOfUri } from './nativePaths';
 export type TempFile = { uri: string; name: string; type: string };
 
 /** Bytes cross to JavaScript as base64 text, so a large file is read in pieces. */
-const PIECE_BYTES = 1024 * 1024;
+export const PIECE_BYTES = 1024 * 1024;
 
 /** Reads as `slice` does: a negative start counts from the end, and the end may lie past the file's. */
 export async function readTempFile(

@@ -2,7 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { useEffect } from 'react';
 
+import { clearArchives } from '@/device/archive';
 import { phoneLanguage } from '@/device/locale';
+import { finishImport } from '@/stores/importedSettings';
 import { loadLogbook, tidyPhotos } from '@/stores/logbook';
 import { loadSettings, useSettings } from '@/stores/settings';
 import { loadSubscription, recheckSubscription } from '@/stores/subscription';
@@ -18,9 +20,11 @@ function applyLanguage(): void {
 
 async function openStores() {
   await Promise.all([loadSettings(), loadLogbook(), loadSubscription()]);
+  await finishImport();
   applyLanguage();
   tidyPhotos().catch(() => {});
   void recheckSubscription();
+  void clearArchives();
   return null;
 }
 

@@ -20,6 +20,11 @@ export const byId = <Item extends { id: string }>(
   items: readonly Item[],
 ): Map<string, Item> => new Map(items.map(item => [item.id, item]));
 
+export const chunks = <Item>(items: Item[], size: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
+    items.slice(at * size, (at + 1) * size),
+  );
+
 /** Orders ISO dates and ids; `localeCompare` is a slow native call on Hermes. */
 export const compareText = (first: string, second: string): number =>
   first < second ? -1 : first > second ? 1 : 0;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { newId } from '@/device/ids';
 import { keyValue } from '@/device/keyValue';
-import { groupBy } from '@/rules/collections';
+import { chunks, groupBy } from '@/rules/collections';
 import type { CachedContent, Content } from '@/type/content';
 
 // The parts are written under new keys and the manifest last, so a refresh applies whole or not at all.
@@ -49,11 +49,6 @@ export async function readContentCache(): Promise<CachedContent | null> {
     return null;
   }
 }
-
-const chunks = <Item>(items: Item[], size: number): Item[][] =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
-    items.slice(at * size, (at + 1) * size),
-  );
 
 async function writeParts({ teams, arenas, games }: Content) {
   const parts: Partial<Content>[] = [

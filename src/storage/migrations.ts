@@ -8,7 +8,8 @@ const MIGRATIONS = [
    CREATE TABLE links (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE badges (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE teams (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
-   CREATE TABLE arenas (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;`,
+   CREATE TABLE arenas (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
+   CREATE TABLE imports (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;`,
 ];
 
 export class NewerDatabaseError extends Error {}

@@ -39,6 +39,15 @@ export function photoPaths(photo: PhotoPaths): string[] {
   return [photo.localUri, photo.thumbnailUri];
 }
 
+export const storedPhotoPaths = async () => new Set(await listFiles(FOLDER));
+
+/** Where a file from a backup may go: under its own name unless that is taken. */
+export function claimPhotoPath(wanted: string, taken: ReadonlySet<string>) {
+  const path = taken.has(wanted) ? `${FOLDER}/${newId()}.jpg` : wanted;
+  writtenThisRun.add(path);
+  return path;
+}
+
 /** Makes our own upright copy and thumbnail, and consumes the picked file either way. */
 export async function keepPhoto(file: PickedFile): Promise<Photo> {
   const id = newId();

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { scoreSchema, teamSchema, arenaSchema } from '@contract/content';
 
 import { cardSchema, linkSchema } from './card';
+import { portableSettingsSchema } from './settings';
 
 export const MAX_PHOTOS = 5;
 
@@ -107,6 +108,12 @@ export const earnedBadgeSchema = z.object({
   arenaIds: z.array(id),
 });
 
+/**
+ * The latest import. Settings live outside SQLite, so the ones it brings are
+ * committed here with its records and copied out afterwards.
+ */
+const importSchema = z.object({ id, settings: portableSettingsSchema });
+
 /** One SQLite table each, with one JSON document a row. */
 export const tableSchemas = {
   records: recordSchema,
@@ -116,6 +123,7 @@ export const tableSchemas = {
   badges: earnedBadgeSchema,
   teams: knownTeamSchema,
   arenas: knownArenaSchema,
+  imports: importSchema,
 };
 
 export type Photo = z.infer<typeof photoSchema>;

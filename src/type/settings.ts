@@ -16,10 +16,19 @@ export const settingsSchema = z.object({
   /** Where trips to arenas start. */
   home: homeSchema.nullable().default(null),
   lastExportAt: z.iso.datetime().nullable().default(null),
+  /** The import whose settings have been taken over. */
+  lastImportId: z.string().nullable().default(null),
   /** Null follows the phone. */
   language: languageSchema.nullable().default(null),
+});
+
+/** What travels in a backup: all but this install's own bookkeeping. */
+export const portableSettingsSchema = settingsSchema.omit({
+  lastExportAt: true,
+  lastImportId: true,
 });
 
 export type Home = z.infer<typeof homeSchema>;
 export type Language = z.infer<typeof languageSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
+export type PortableSettings = z.infer<typeof portableSettingsSchema>;

@@ -9,6 +9,7 @@ import { useAccent } from '@/hooks/useAccent';
 import { palette } from '@/style/palette';
 import { shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
+import { BackupSection } from './backup/BackupSection';
 import { FavouriteTeamRow } from './FavouriteTeamRow';
 import { LanguageRow } from './LanguageRow';
 import { SharedLinks } from './SharedLinks';
@@ -35,6 +36,8 @@ export function Settings() {
 
             <LanguageRow />
           </SettingsSection>
+
+          <BackupSection />
 
           <SharedLinks />
         </View>

@@ -1,0 +1,125 @@
+import { readFileSync } from 'node:fs';
+
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import {
+  backupFiles,
+  backupZip,
+  filesIn,
+  withByteChanged,
+  zipOf,
+} from '../test/backups';
+import { aPhoto, aRecord } from '../test/builders';
+import { jpegPhoto } from '../test/photos';
+import { button, goOffline, logGame, openTab } from './support/fan';
+import { chooseBackup, confirmImport, seedLogbook } from './support/seed';
+import { buy, subscribe } from './support/subscription';
+import { expect, test } from './support/test';
+
+/** The SHA-256 of every stored photo file, by name. */
+const storedPhotos = (page: Page) =>
+  page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle('photos', { create: true });
+    const hashes = {};
+    for await (const [name, handle] of folder.entries()) {
+      const bytes = await (await handle.getFile()).arrayBuffer();
+      const hash = await crypto.subtle.digest('SHA-256', bytes);
+      hashes[name] = new Uint8Array(hash).join();
+    }
+    return hashes;
+  });
+
+const rows = (page: Page) => page.getByTestId(/^record-row-/);
+
+test('check 10: three records and their photos return in a new, offline profile', async ({
+  page,
+  newProfile,
+}) => {
+  await subscribe(page);
+  const games = ['t-saga', 't-sunday', 't-home'];
+  for (const [at, game] of games.entries()) {
+    await logGame(page, game, jpegPhoto({ colour: [80 * at, 90, 200] }));
+  }
+  await page.goto('/records');
+  await expect(rows(page)).toHaveCount(3);
+  const before = await rows(page).allInnerTexts();
+  await openTab(page, 'Settings');
+  await page.getByTestId('export').click();
+  await expect(page.getByTestId('backup-contents')).toContainText('3 photos');
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Save to Files').click();
+  await button(page, 'Done').click();
+  const download = await downloading;
+  expect(download.suggestedFilename()).toBe('arena-logbook-2027-01-06.zip');
+  const zip = readFileSync(await download.path());
+  expect(Object.keys(filesIn(zip))).toHaveLength(7);
+
+  const reinstalled = await newProfile();
+  await goOffline(reinstalled);
+  await reinstalled.goto('/settings');
+  await reinstalled.getByTestId('import').click();
+  await buy(reinstalled);
+  await button(reinstalled, 'Choose a file').waitFor();
+  await chooseBackup(reinstalled, zip);
+  await confirmImport(reinstalled);
+  await reinstalled.goto('/records');
+
+  await expect(rows(reinstalled)).toHaveCount(3);
+  expect(await rows(reinstalled).allInnerTexts()).toEqual(before);
+  await expect(rows(reinstalled).locator('img')).toHaveCount(3);
+  const photos = await storedPhotos(page);
+  expect(Object.keys(photos)).toHaveLength(6);
+  expect(await storedPhotos(reinstalled)).toEqual(photos);
+});
+
+test('bad files are refused with their cause, and a re-zipped one replaces the logbook', async ({
+  page,
+}) => {
+  const own = aRecord({ id: 'own', photos: [aPhoto({ id: 'own' })] });
+  await seedLogbook(page, { records: [own] });
+  const photos = await storedPhotos(page);
+  await openTab(page, 'Settings');
+
+  const contents = { records: [aRecord({ photos: [aPhoto()] })] };
+  const files = backupFiles(contents);
+  const whole = backupZip(contents);
+  for (const [file, cause] of [
+    [whole.subarray(0, -200), 'damaged or incomplete'],
+    [jpegPhoto(), 'not a zip file'],
+    [withByteChanged(whole, 'photo-thumb.jpg'), 'damaged or incomplete'],
+    [zipOf({ ...files, '../a.jpg': whole }), 'leads outside it: ../a.jpg'],
+    [backupZip({ records: [aRecord({ homeScore: 201 })] }), '[0].homeScore'],
+  ] as const) {
+    await chooseBackup(page, file);
+    await expect(page.getByRole('alert')).toContainText(cause);
+  }
+  expect(await storedPhotos(page)).toEqual(photos);
+
+  const inFolder = Object.entries(files).flatMap(([name, bytes]) => [
+    [`観戦帳/${name}`, bytes],
+    [`__MACOSX/観戦帳/._${name}`, Buffer.from('resource fork')],
+  ]);
+  await chooseBackup(
+    page,
+    zipOf({ '観戦帳/': Buffer.alloc(0), ...Object.fromEntries(inFolder) }),
+  );
+  await expect(page.getByText(/recorded this game separately/)).toBeVisible();
+  const scan = await new AxeBuilder({ page })
+    .include('[role=dialog]')
+    .analyze();
+  expect(scan.violations.filter(({ impact }) => impact === 'serious')).toEqual(
+    [],
+  );
+  await button(page, 'Replace everything').click();
+  await button(page, 'Replace').click();
+  await button(page, 'Done').click();
+  await openTab(page, 'Records');
+  await expect(page.getByTestId('record-row-record')).toBeVisible();
+  await expect(rows(page)).toHaveCount(1);
+  expect(Object.keys(await storedPhotos(page)).sort()).toEqual([
+    'photo-thumb.jpg',
+    'photo.jpg',
+  ]);
+});

@@ -1,0 +1,15 @@
+import type * as Phone from './documents';
+import { chooseFiles } from './fileInput';
+import { download } from './tempFiles.web';
+
+export const pickDocument: typeof Phone.pickDocument = async () => {
+  const [file] = await chooseFiles({});
+  return file
+    ? { size: file.size, fetch: async () => URL.createObjectURL(file) }
+    : null;
+};
+
+export const saveDocument: typeof Phone.saveDocument = async file => {
+  download(file);
+  return true;
+};

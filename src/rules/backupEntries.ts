@@ -1,0 +1,65 @@
+import {
+  BACKUP_LIMITS,
+  BackupError,
+  MANIFEST_NAME,
+  type ArchiveEntry,
+} from '@/type/backup';
+
+// An export is flat, but one that was unzipped and zipped again may sit in a
+// folder, beside Finder's own files, and with Windows's backslashes.
+
+const SEPARATOR = /[/\\]/;
+const ESCAPES = /^([/\\]|[a-z]:)|(^|[/\\])\.\.([/\\]|$)/i;
+
+const fileName = (path: string) => path.split(SEPARATOR).at(-1) ?? '';
+
+export function checkArchiveSize(bytes: number): void {
+  if (bytes > BACKUP_LIMITS.archiveBytes) {
+    throw new BackupError('tooLarge');
+  }
+}
+
+/** Judges an archive by its directory, before anything is unpacked, and finds its manifest. */
+export function findManifest(entries: ArchiveEntry[]): ArchiveEntry {
+  const escaping = entries.find(({ name }) => ESCAPES.test(name));
+  if (escaping) {
+    throw new BackupError('unsafePath', escaping.name);
+  }
+  const [manifest, another] = entries.filter(
+    ({ name }) =>
+      fileName(name) === MANIFEST_NAME && !name.startsWith('__MACOSX/'),
+  );
+  if (!manifest || another) {
+    throw new BackupError(manifest ? 'severalBackups' : 'foreign');
+  }
+  if (entries.some(entry => entry.encrypted)) {
+    throw new BackupError('encrypted');
+  }
+  if (entries.length > BACKUP_LIMITS.files) {
+    throw new BackupError('tooManyFiles');
+  }
+  const oversized = entries.find(({ size }) => size > BACKUP_LIMITS.fileBytes);
+  if (oversized) {
+    throw new BackupError('fileTooLarge', oversized.name);
+  }
+  checkArchiveSize(entries.reduce((sum, { size }) => sum + size, 0));
+  return manifest;
+}
+
+/** The entry that holds each of the photo files at these paths: it lies beside the manifest. */
+export function findPhotoFiles(
+  entries: ArchiveEntry[],
+  paths: string[],
+): Map<string, ArchiveEntry> {
+  const folder = findManifest(entries).name.slice(0, -MANIFEST_NAME.length);
+  const named = new Map(entries.map(entry => [entry.name, entry]));
+  return new Map(
+    paths.map(path => {
+      const entry = named.get(folder + fileName(path));
+      if (!entry) {
+        throw new BackupError('missingPhoto', fileName(path));
+      }
+      return [path, entry];
+    }),
+  );
+}

@@ -1,0 +1,112 @@
+import path from 'node:path';
+
+import AdmZip from 'adm-zip';
+
+import type { Manifest } from '../src/type/backup';
+import type { Link } from '../src/type/card';
+import type { Draft, Photo } from '../src/type/logbook';
+import { jpegPhoto, withJpegSegment } from './photos';
+
+export type BackupContents = Partial<Omit<Manifest, 'settings'>> & {
+  settings?: Partial<Manifest['settings']>;
+};
+
+export const VERSION_1_EXPORT = path.join(__dirname, 'backups/version-1.zip');
+
+export const aManifest = (contents: BackupContents = {}) =>
+  ({
+    format: 'arena-logbook',
+    version: 1,
+    exportedAt: '2027-01-05T03:00:00.000Z',
+    settings: {},
+    records: [],
+    drafts: [],
+    cards: [],
+    links: [],
+    badges: [],
+    teams: [],
+    arenas: [],
+    missingFiles: [],
+    ...contents,
+  }) as Manifest;
+
+export const aDraft = (id: string, photos: Photo[] = []): Draft => ({
+  id,
+  origin: 'editor',
+  updatedAt: '2024-11-04T10:00:00.000Z',
+  form: {
+    gameDate: '2024/11',
+    arenaId: null,
+    homeTeamId: 'local:町内会',
+    awayTeamId: null,
+    homeScore: '8',
+    awayScore: '',
+    scoreTyped: true,
+    arenaChosen: false,
+    scheduleGameId: null,
+    companions: [],
+    companionText: 'ゆ',
+    memo: '書きかけ',
+    favouriteSide: null,
+    photos,
+  },
+});
+
+/** `digit` fills the handle. */
+export const aLiveLink = (digit: string, recordId: string): Link => ({
+  id: digit.repeat(64),
+  recordId,
+  url: `https://cards.example/c/${digit}`,
+  homeTeam: '秋田',
+  awayTeam: '千葉J',
+  date: '2024-11-03',
+  sharedAt: '2024-11-04T10:00:00.000Z',
+  revoking: false,
+});
+
+const PLAIN_JPEG = jpegPhoto({ width: 64, height: 48 });
+
+/** A small real JPEG whose bytes differ for each name. */
+export const jpegNamed = (name: string): Buffer =>
+  withJpegSegment(PLAIN_JPEG, 0xfe, Buffer.from(name));
+
+export const filePathsOf = ({ records = [], drafts = [] }: BackupContents) =>
+  [...records, ...drafts.map(draft => draft.form)]
+    .flatMap(({ photos }) => photos)
+    .flatMap(photo => [photo.localUri, photo.thumbnailUri]);
+
+/** The files of an export with these contents, by name. */
+export const backupFiles = (
+  contents: BackupContents,
+  bytesAt: (path: string) => Buffer = jpegNamed,
+): Record<string, Buffer> => ({
+  'logbook.json': Buffer.from(JSON.stringify(aManifest(contents))),
+  ...Object.fromEntries(
+    filePathsOf(contents).map(file => [path.basename(file), bytesAt(file)]),
+  ),
+});
+
+/** Deflated, and under exactly these names, however unsafe. */
+export function zipOf(files: Record<string, Buffer>): Buffer {
+  const zip = new AdmZip({ noSort: true });
+  Object.entries(files).forEach(([name, bytes], at) => {
+    zip.addFile(name.endsWith('/') ? `${at}/` : `${at}`, bytes).entryName =
+      name;
+  });
+  return zip.toBuffer();
+}
+
+export const filesIn = (zip: Buffer): Record<string, Buffer> =>
+  Object.fromEntries(
+    new AdmZip(zip).getEntries().map(file => [file.entryName, file.getData()]),
+  );
+
+export const backupZip = (...parts: Parameters<typeof backupFiles>) =>
+  zipOf(backupFiles(...parts));
+
+/** The zip with one wrong byte inside that file's data. */
+export function withByteChanged(zip: Buffer, name: string): Buffer {
+  const changed = Buffer.from(zip);
+  changed[zip.indexOf(name) + 60] += 1;
+  return changed;
+}
