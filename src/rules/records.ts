@@ -1,6 +1,9 @@
+import type { Game } from '@contract/content';
+
 import type { GameRecord, Logbook } from '@/type/logbook';
 
 import { compareText, groupBy, memoized } from './collections';
+import { samePairing } from './games';
 
 type Records = Logbook['records'];
 
@@ -22,6 +25,22 @@ export const recordsByArena = memoized((records: Records) =>
 export const recordsByGame = memoized((records: Records) =>
   groupBy(newestFirst(records), record => record.scheduleGameId),
 );
+
+export const recordsByDay = memoized((records: Records) =>
+  groupBy(newestFirst(records), record => record.gameDate),
+);
+
+/** The record of a game: one linked to it, or one entered by hand with its day and teams. */
+export const recordOfGame = (
+  records: Records,
+  game: Game,
+): GameRecord | undefined =>
+  recordsByGame(records).get(game.id)?.[0] ??
+  recordsByDay(records)
+    .get(game.date)
+    ?.find(
+      record => record.scheduleGameId === null && samePairing(record, game),
+    );
 
 /** Another record of the same schedule game. */
 export function findDuplicate(

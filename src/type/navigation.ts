@@ -2,12 +2,15 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Benefit } from './subscription';
 
+/** As a link gives them, so any of them may be missing or nonsense. */
+export type ScheduleParams = Partial<
+  Record<'season' | 'team' | 'month' | 'view' | 'competition', string>
+>;
+
 export type TabRoutes = {
   Records: undefined;
   Map: undefined;
-  Schedule:
-    | { season?: string; team?: string; month?: string; view?: string }
-    | undefined;
+  Schedule: ScheduleParams | undefined;
   Arenas: undefined;
   Settings: undefined;
 };

@@ -1,13 +1,83 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
+import { GameList, type GameListHandle } from '@/components/games/GameList';
+import { useGameBrowsing } from '@/components/games/useGameBrowsing';
+import { ViewButtons } from '@/components/games/ViewButtons';
 import { NeedsContent } from '@/components/NeedsContent';
 import { Page } from '@/components/Page';
+import { useContent } from '@/stores/content';
+
+import { FavouriteQuestion } from './FavouriteQuestion';
+import { MissingArenas } from './MissingArenas';
+import { RecordableRow, SelectableRow } from './ScheduleRows';
+import { BatchSummary, SelectionBar } from './SelectionBar';
+import { useRouteFilters } from './useRouteFilters';
+import { useSelection } from './useSelection';
 
 export function Schedule() {
   const { t } = useTranslation();
+  const hasContent = useContent(state => state.status === 'ready');
+  const browsing = useGameBrowsing(...useRouteFilters());
+  const { today, view } = browsing.query;
+  const selection = useSelection(today);
+  const { selected } = selection;
+  const list = useRef<GameListHandle>(null);
+  useScrollToTop(list);
+
+  function startSelecting() {
+    selection.start();
+    if (view === 'upcoming') {
+      browsing.choose({ view: 'finished' });
+    }
+  }
+
   return (
-    <Page title={t('tabs.Schedule')}>
-      <NeedsContent>{null}</NeedsContent>
+    <Page
+      testID="schedule"
+      title={t('tabs.Schedule')}
+      actions={
+        hasContent && (
+          <>
+            <ViewButtons browsing={browsing} />
+            <Button
+              compact
+              kind="text"
+              label={t(selected ? 'common.cancel' : 'schedule.select.start')}
+              onPress={selected ? selection.cancel : startSelecting}
+            />
+          </>
+        )
+      }>
+      <NeedsContent>
+        <GameList
+          browsing={browsing}
+          list={list}
+          banner={<FavouriteQuestion />}
+          renderGame={game =>
+            selected ? (
+              <SelectableRow
+                game={game}
+                today={today}
+                checked={selected.has(game.id)}
+                onToggle={selection.toggle}
+              />
+            ) : (
+              <RecordableRow game={game} today={today} />
+            )
+          }
+        />
+        {selected ? (
+          <SelectionBar browsing={browsing} selection={selection} />
+        ) : (
+          <BatchSummary selection={selection} />
+        )}
+        {selection.asking && (
+          <MissingArenas plan={selection.asking} selection={selection} />
+        )}
+      </NeedsContent>
     </Page>
   );
 }

@@ -1,19 +1,23 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Game } from '@contract/content';
 
+import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { withGame } from '@/rules/recordForm';
 import { useSettings } from '@/stores/settings';
 
 import { GameSuggestion } from './GameSuggestion';
+import { SchedulePicker } from './SchedulePicker';
 import type { FormHandle } from './useRecordForm';
 
 /** The ways to link the form to a schedule game, and the word that an edit unlinked it. */
 export function GameLink({ form, change }: FormHandle) {
   const { t } = useTranslation();
   const favouriteId = useSettings(settings => settings.favouriteTeamId);
+  const [picking, setPicking] = useState(false);
   const linked = form.scheduleGameId !== null;
   const [wasLinked, setWasLinked] = useState(linked);
   if (linked && !wasLinked) {
@@ -26,6 +30,22 @@ export function GameLink({ form, change }: FormHandle) {
     <>
       <GameSuggestion form={form} onPick={pick} />
       {wasLinked && !linked && <Notice message={t('editor.unlinked')} />}
+      <Button
+        kind="outline"
+        icon={CalendarDays}
+        label={t('editor.pickFromSchedule')}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <SchedulePicker
+          form={form}
+          onPick={game => {
+            setPicking(false);
+            pick(game);
+          }}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,0 +1,110 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Game } from '@contract/content';
+
+import { Text } from '@/components/Text';
+import { useContentRefresh } from '@/hooks/useContentRefresh';
+import { useDateWords } from '@/hooks/useDateWords';
+import { rowNearest, withMonthHeadings } from '@/rules/scheduleRows';
+import { palette } from '@/style/palette';
+import { space, TAB_BAR_OVERLAP } from '@/style/tokens';
+
+import { FilterBar } from './FilterBar';
+import { Freshness } from './Freshness';
+import { GameCalendar } from './GameCalendar';
+import { NoGames } from './NoGames';
+import type { Browsing } from './useGameBrowsing';
+
+export type GameListHandle = FlashListRef<Game | string>;
+
+type Props = {
+  browsing: Browsing;
+  list: RefObject<GameListHandle | null>;
+  renderGame: (game: Game) => ReactElement;
+  /** Scrolls away with the list. */
+  banner?: ReactNode;
+  openAtDay?: string | null;
+};
+
+/** The filters and the games that they leave, as a list or under a calendar. */
+export function GameList(props: Props) {
+  const { browsing, list, renderGame, banner, openAtDay } = props;
+  const { games, query, listKey, inCalendar, day } = browsing;
+  const dates = useDateWords();
+  const { refresh } = useContentRefresh();
+  // The system's spinner pushes the list down, so only a pull shows it.
+  const [pulled, setPulled] = useState(false);
+  const rows = useMemo(() => withMonthHeadings(games), [games]);
+  const [firstRow] = useState(() => rowNearest(rows, openAtDay));
+
+  const shownKey = useRef(listKey);
+  useEffect(() => {
+    if (shownKey.current !== listKey) {
+      shownKey.current = listKey;
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [listKey, list]);
+
+  return (
+    <>
+      <FilterBar browsing={browsing} />
+      <View style={styles.court}>
+        <FlashList
+          ref={list}
+          testID="game-list"
+          data={rows}
+          initialScrollIndex={firstRow}
+          keyExtractor={row => (typeof row === 'string' ? row : row.id)}
+          getItemType={row => typeof row}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <Text role="heading" variant="label" style={styles.heading}>
+                {day ? dates.day(day) : dates.month(item)}
+              </Text>
+            ) : (
+              renderGame(item)
+            )
+          }
+          ListHeaderComponent={
+            <>
+              {inCalendar && query.month && (
+                <GameCalendar browsing={browsing} month={query.month} />
+              )}
+              <Freshness />
+              {banner}
+            </>
+          }
+          ListEmptyComponent={<NoGames browsing={browsing} />}
+          onEndReached={browsing.showMore}
+          onEndReachedThreshold={0.5}
+          refreshing={pulled}
+          onRefresh={async () => {
+            setPulled(true);
+            await refresh();
+            setPulled(false);
+          }}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={styles.rows}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  court: { flex: 1, backgroundColor: palette.mint },
+  rows: { paddingBottom: TAB_BAR_OVERLAP },
+  heading: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

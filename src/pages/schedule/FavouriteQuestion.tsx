@@ -1,0 +1,55 @@
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { FavouriteTeamPicker } from '@/components/pickers/FavouriteTeamPicker';
+import { StickyNote } from '@/components/StickyNote';
+import { Text } from '@/components/Text';
+import { stored } from '@/hooks/toast';
+import { changeSettings, useSettings } from '@/stores/settings';
+import { space } from '@/style/tokens';
+
+/** Asked until it is answered or dismissed, and then never again. */
+export function FavouriteQuestion() {
+  const { t } = useTranslation();
+  const settled = useSettings(
+    settings => settings.favouriteAsked || settings.favouriteTeamId !== null,
+  );
+  const [picking, setPicking] = useState(false);
+  if (settled) {
+    return null;
+  }
+  return (
+    <StickyNote testID="favourite-question" tilt={-0.6} style={styles.note}>
+      <Text variant="hand" style={styles.question}>
+        {t('schedule.favourite.question')}
+      </Text>
+      <Button
+        compact
+        label={t('schedule.favourite.choose')}
+        onPress={() => setPicking(true)}
+      />
+      <IconButton
+        icon={X}
+        label={t('schedule.favourite.dismiss')}
+        onPress={() => stored(changeSettings({ favouriteAsked: true }))}
+      />
+      {picking && <FavouriteTeamPicker onClose={() => setPicking(false)} />}
+    </StickyNote>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: space.md,
+    marginVertical: space.xs,
+    paddingVertical: 6,
+    paddingRight: 0,
+  },
+  question: { flex: 1, marginRight: space.xs },
+});

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check-big';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Game } from '@contract/content';
+
+import { Button } from '@/components/Button';
+import {
+  GameRow,
+  RecordedMark,
+  useRecordIdOf,
+} from '@/components/games/GameRow';
+import { Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
+import { wasPlayed } from '@/rules/recordMany';
+import { palette } from '@/style/palette';
+
+type Props = { game: Game; today: string };
+
+export const RecordableRow = memo(function Recordable({ game, today }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const id = useRecordIdOf(game);
+  const record = () => navigation.navigate('NewRecord', { game: game.id });
+  const open = id && (() => navigation.navigate('RecordDetail', { id }));
+  return (
+    <GameRow
+      game={game}
+      today={today}
+      onPress={open || record}
+      buttons={
+        open ? (
+          <>
+            <Tap
+              aria-label={t('schedule.openRecord')}
+              onPress={open}
+              style={styles.open}>
+              <RecordedMark />
+            </Tap>
+            <Tap onPress={record} style={styles.centred}>
+              <Text centred variant="caption" colour={palette.link}>
+                {t('schedule.recordAgain')}
+              </Text>
+            </Tap>
+          </>
+        ) : (
+          <Button
+            compact
+            label={t('schedule.record')}
+            onPress={record}
+            style={styles.record}
+          />
+        )
+      }
+    />
+  );
+});
+
+type SelectableProps = Props & {
+  checked: boolean;
+  onToggle: (gameId: string) => void;
+};
+
+export const SelectableRow = memo(function Selectable(props: SelectableProps) {
+  const { game, today, checked, onToggle } = props;
+  const recorded = useRecordIdOf(game) !== undefined;
+  // A game that was selected before a refresh called it off can still be let go.
+  const selectable = checked || (!recorded && wasPlayed(game, today));
+  const Box = checked ? SquareCheck : Square;
+  return (
+    <GameRow
+      game={game}
+      today={today}
+      role="checkbox"
+      aria-checked={checked}
+      disabled={!selectable}
+      highlighted={checked}
+      onPress={() => onToggle(game.id)}
+      mark={
+        <View style={styles.centred}>
+          {selectable ? (
+            <Box size={28} color={checked ? palette.link : palette.border} />
+          ) : (
+            recorded && <RecordedMark />
+          )}
+        </View>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  record: { paddingHorizontal: 2 },
+  open: { justifyContent: 'flex-end' },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,121 @@
+import X from 'lucide-react-native/icons/x';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import type { Browsing } from '@/components/games/useGameBrowsing';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { selectableAtOnce } from '@/rules/recordMany';
+import { useContent } from '@/stores/content';
+import { useLogbook } from '@/stores/logbook';
+import { palette } from '@/style/palette';
+import { shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
+
+import type { Selection } from './useSelection';
+
+type Props = { browsing: Browsing; selection: Selection };
+
+export function SelectionBar({ browsing: { query, day }, selection }: Props) {
+  const { t } = useTranslation();
+  const catalog = useContent(state => state.catalog);
+  const records = useLogbook(logbook => logbook.records);
+  const listed = useMemo(
+    () => (day ? [] : selectableAtOnce(catalog, query, records)),
+    [catalog, query, records, day],
+  );
+  const selected = [...(selection.selected ?? [])];
+  const count = selected.length;
+  const hasAll = listed.every(id => selection.selected?.has(id));
+  const toggleAll = () =>
+    selection.setSelected(
+      new Set(
+        hasAll
+          ? selected.filter(id => !listed.includes(id))
+          : [...selected, ...listed],
+      ),
+    );
+  return (
+    <View style={styles.bar}>
+      {listed.length > 1 && (
+        <Button
+          compact
+          kind="text"
+          label={t(`schedule.select.${hasAll ? 'none' : 'all'}`, {
+            total: listed.length,
+          })}
+          onPress={toggleAll}
+        />
+      )}
+      <Button
+        compact
+        testID="record-selected"
+        label={
+          count > 0
+            ? t('schedule.select.record', { count })
+            : t('schedule.select.prompt')
+        }
+        disabled={count === 0}
+        onPress={selection.record}
+        style={styles.main}
+      />
+    </View>
+  );
+}
+
+/** Stays until it is closed: a toast would be gone before a long batch was checked. */
+export function BatchSummary({ selection }: { selection: Selection }) {
+  const { t } = useTranslation();
+  if (!selection.result) {
+    return null;
+  }
+  const { created, skipped, withoutArena } = selection.result;
+  const arenas = new Set(created.map(record => record.arenaId)).size;
+  const details = (
+    [
+      ['arenas', arenas],
+      ['skipped', skipped],
+      ['withoutArena', withoutArena],
+    ] as const
+  )
+    .filter(([, count]) => count > 0)
+    .map(([detail, count]) => t(`schedule.summary.${detail}`, { count }));
+  return (
+    <View testID="batch-summary" style={styles.bar}>
+      <View style={styles.main}>
+        <Text variant="label">
+          {t('schedule.summary.recorded', { count: created.length })}
+        </Text>
+        <Text variant="caption">{details.join(' · ')}</Text>
+      </View>
+      {created.length > 0 && (
+        <Button
+          compact
+          kind="text"
+          label={t('schedule.summary.undo')}
+          onPress={selection.undo}
+        />
+      )}
+      <IconButton
+        icon={X}
+        label={t('schedule.summary.close')}
+        onPress={selection.closeResult}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingTop: 6,
+    paddingBottom: 6 + TAB_BAR_OVERLAP,
+    backgroundColor: palette.white,
+    boxShadow: shadow.bar,
+  },
+  main: { flex: 1 },
+});

@@ -1,0 +1,137 @@
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { playSuccessHaptic } from '@/device/haptics';
+import { showToast, stored } from '@/hooks/toast';
+import { planBatch, type Batch, type BatchPlan } from '@/rules/recordMany';
+import { useContent } from '@/stores/content';
+import { ask } from '@/stores/dialog';
+import { useLogbook } from '@/stores/logbook';
+import {
+  recordGames,
+  undoRecordGames,
+  type BatchResult,
+} from '@/stores/recordMany';
+import { useSettings } from '@/stores/settings';
+
+/** Fewer than this are quicker to select again than to confirm. */
+const WORTH_CONFIRMING = 5;
+
+/** Selecting several games, recording them at once, and taking that back. */
+export function useSelection(today: string) {
+  const { t } = useTranslation();
+  // Null while the fan is not selecting.
+  const [selected, setSelected] = useState<ReadonlySet<string> | null>(null);
+  const [arenas, setArenas] = useState<Batch['arenas']>(new Map());
+  const [asking, setAsking] = useState<BatchPlan | null>(null);
+  const [result, setResult] = useState<BatchResult | null>(null);
+  const writing = useRef(false);
+
+  const batch = (): Batch => ({
+    gameIds: selected ?? [],
+    arenas,
+    favouriteTeamId: useSettings.getState().favouriteTeamId,
+    today,
+  });
+
+  function finish() {
+    setSelected(null);
+    setAsking(null);
+    setArenas(new Map());
+  }
+
+  /** A second tap during a write does nothing. A failed write keeps everything for another try. */
+  async function once(write: () => Promise<void>) {
+    if (!writing.current) {
+      writing.current = true;
+      await stored(write());
+      writing.current = false;
+    }
+  }
+
+  const write = () =>
+    once(async () => {
+      const done = await recordGames(batch());
+      const count = done.created.length;
+      if (count > 0) {
+        playSuccessHaptic();
+      }
+      finish();
+      setResult(done);
+      AccessibilityInfo.announceForAccessibility(
+        t('schedule.summary.recorded', { count }),
+      );
+    });
+
+  function record() {
+    const plan = planBatch(
+      { ...batch(), arenas: new Map() },
+      useContent.getState().catalog,
+      useLogbook.getState().records,
+    );
+    return plan.needArena.length > 0 ? setAsking(plan) : write();
+  }
+
+  const undo = () =>
+    once(async () => {
+      const count = await undoRecordGames(result?.created ?? []);
+      setResult(null);
+      showToast(
+        'info',
+        count > 0
+          ? t('schedule.summary.undoneBut', { count })
+          : t('schedule.summary.undone'),
+      );
+    });
+
+  async function cancel() {
+    const count = selected?.size ?? 0;
+    const sure =
+      count < WORTH_CONFIRMING ||
+      (await ask({
+        title: t('schedule.select.discardTitle', { count }),
+        choices: [
+          {
+            id: 'discard',
+            label: t('schedule.select.discard'),
+            kind: 'danger',
+          },
+        ],
+        dismissLabel: t('schedule.select.keep'),
+      }));
+    if (sure) {
+      finish();
+    }
+  }
+
+  return {
+    selected,
+    start: () => setSelected(new Set()),
+    cancel,
+    toggle: useCallback(
+      (id: string) =>
+        setSelected(before => {
+          const after = new Set(before);
+          return after.delete(id) ? after : after.add(id);
+        }),
+      [],
+    ),
+    setSelected,
+    record,
+    /** The plan whose missing arenas the fan is being asked for. */
+    asking,
+    stopAsking: () => setAsking(null),
+    arenas,
+    answer: (gameIds: string[], arenaId: string) =>
+      setArenas(
+        new Map([...arenas, ...gameIds.map(id => [id, arenaId] as const)]),
+      ),
+    write,
+    result,
+    closeResult: () => setResult(null),
+    undo,
+  };
+}
+
+export type Selection = ReturnType<typeof useSelection>;
