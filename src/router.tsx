@@ -22,11 +22,14 @@ import { Platform } from 'react-native';
 
 import { TabBar } from '@/components/TabBar';
 import { UnreachableWhenCovered } from '@/components/UnreachableWhenCovered';
+import { discoveryEnabled } from '@/device/config';
 import { PAYWALL_SLIDE_MS } from '@/hooks/useGate';
 import { ArenaDetail } from '@/pages/arenas/ArenaDetail';
 import { Arenas } from '@/pages/arenas/Arenas';
 import { CardEditor } from '@/pages/cards/editor/CardEditor';
+import { CardReview } from '@/pages/cards/review/CardReview';
 import { ArenaMap } from '@/pages/map/ArenaMap';
+import { PhotoDiscovery } from '@/pages/records/discovery/PhotoDiscovery';
 import { EditRecord, NewRecord } from '@/pages/records/editor/RecordEditor';
 import { RecordDetail } from '@/pages/records/RecordDetail';
 import { Records } from '@/pages/records/Records';
@@ -62,6 +65,8 @@ const LINKING: LinkingOptions<RootRoutes> = {
       EditRecord: 'records/:id/edit',
       CardEditor: 'records/:id/card',
       RecordDetail: 'records/:id',
+      CardReview: 'review',
+      PhotoDiscovery: 'discovery',
 
       ArenaDetail: 'arenas/:id',
     },
@@ -126,6 +131,10 @@ export function Router() {
         <Stack.Screen name="EditRecord" component={EditRecord} />
         <Stack.Screen name="CardEditor" component={CardEditor} />
         <Stack.Screen name="RecordDetail" component={RecordDetail} />
+        <Stack.Screen name="CardReview" component={CardReview} />
+        {discoveryEnabled && (
+          <Stack.Screen name="PhotoDiscovery" component={PhotoDiscovery} />
+        )}
 
         <Stack.Screen name="ArenaDetail" component={ArenaDetail} />
       </Stack.Navigator>

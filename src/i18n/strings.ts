@@ -7,6 +7,7 @@ import * as editor from './editor';
 import * as links from './links';
 import * as map from './map';
 import * as records from './records';
+import * as review from './review';
 import * as schedule from './schedule';
 import * as settings from './settings';
 import * as stats from './stats';
@@ -22,6 +23,7 @@ export const en = {
   links: links.en,
   map: map.en,
   records: records.en,
+  review: review.en,
   schedule: schedule.en,
   settings: settings.en,
   stats: stats.en,
@@ -38,6 +40,7 @@ export const ja = {
   links: links.ja,
   map: map.ja,
   records: records.ja,
+  review: review.ja,
   schedule: schedule.ja,
   settings: settings.ja,
   stats: stats.ja,

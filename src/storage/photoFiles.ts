@@ -1,18 +1,15 @@
 import { decodeImage, type Bitmap } from '@/device/bitmap';
+import { readFileFacts } from '@/device/fileFacts';
 import { keepFile, listFiles, removeFile } from '@/device/files';
 import { newId } from '@/device/ids';
+import { copyLibraryPhoto } from '@/device/photoLibrary';
 import type { PickedFile } from '@/device/photoPicker';
-import { discardTempFile, readTempFile } from '@/device/tempFiles';
-import { readPhotoFacts, type PhotoFacts } from '@/rules/photoFacts';
+import { discardTempFile } from '@/device/tempFiles';
 import type { Photo } from '@/type/logbook';
 
 const FOLDER = 'photos';
 const COPY = { longSide: 2048, quality: 0.85 };
 const THUMBNAIL = { longSide: 400, quality: 0.8 };
-
-/** A JPEG has its metadata at the start. A HEIC or PNG usually does, but may have it anywhere. */
-const HEAD_BYTES = 256 * 1024;
-const MAX_SEARCHED_BYTES = 32 * 1024 * 1024;
 
 type PhotoPaths = Pick<Photo, 'localUri' | 'thumbnailUri'>;
 type PhotoErrorReason = 'unreadable' | 'storage';
@@ -65,7 +62,7 @@ export async function keepPhoto(file: PickedFile): Promise<Photo> {
   };
   let reason: PhotoErrorReason = 'unreadable';
   try {
-    const facts = await readFacts(file.uri);
+    const facts = await readFileFacts(file.uri);
     const original = await held(decodeImage(file.uri));
     const copy = await held(shrink(original, COPY.longSide));
     const thumbnail = await held(shrink(copy, THUMBNAIL.longSide));
@@ -84,6 +81,15 @@ export async function keepPhoto(file: PickedFile): Promise<Photo> {
   }
 }
 
+export async function keepLibraryPhoto(libraryUri: string): Promise<Photo> {
+  const file = await copyLibraryPhoto(libraryUri, COPY.longSide).catch(
+    error => {
+      throw new PhotoError('unreadable', error);
+    },
+  );
+  return keepPhoto(file);
+}
+
 /** For launch: deletes what an interrupted edit or import left behind. */
 export async function removeStrayPhotos(
   inUse: ReadonlySet<string>,
@@ -93,15 +99,6 @@ export async function removeStrayPhotos(
       await removeFile(path);
     }
   }
-}
-
-async function readFacts(uri: string): Promise<PhotoFacts> {
-  const head = await readTempFile(uri, 0, HEAD_BYTES);
-  const facts = readPhotoFacts(head);
-  const isJpeg = head[0] === 0xff && head[1] === 0xd8;
-  return facts.takenAt !== null || isJpeg || head.length < HEAD_BYTES
-    ? facts
-    : readPhotoFacts(await readTempFile(uri, 0, MAX_SEARCHED_BYTES));
 }
 
 function shrink(bitmap: Bitmap, longSide: number): Promise<Bitmap> {

@@ -1,5 +1,3 @@
-import { create } from 'zustand';
-
 import type { CardFields } from '@contract/cards';
 
 import { deleteCard, uploadCard } from '@/api/cards';
@@ -8,21 +6,12 @@ import type { TempFile } from '@/device/tempFiles';
 import { liveLinksOf, type LiveLink } from '@/rules/links';
 import type { Link } from '@/type/card';
 
+import { createInFlight } from './inFlight';
 import { changeLogbook, useLogbook } from './logbook';
 
 /** The ids of the links that are being uploaded or revoked at this moment. */
-export const useLinksInFlight = create<{ ids: string[] }>(() => ({ ids: [] }));
-
-async function inFlight<Value>(id: string, work: () => Promise<Value>) {
-  useLinksInFlight.setState(({ ids }) => ({ ids: [...ids, id] }));
-  try {
-    return await work();
-  } finally {
-    useLinksInFlight.setState(({ ids }) => ({
-      ids: ids.filter(other => other !== id),
-    }));
-  }
-}
+const [useLinksInFlight, inFlight] = createInFlight();
+export { useLinksInFlight };
 
 const toRevoke = (link: Link): Link => ({ ...link, revoking: true });
 

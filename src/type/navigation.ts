@@ -23,6 +23,8 @@ export type RootRoutes = {
   EditRecord: { id: string };
   RecordDetail: { id: string };
   CardEditor: { id: string };
+  CardReview: undefined;
+  PhotoDiscovery: undefined;
   ArenaDetail: { id: string };
 };
 

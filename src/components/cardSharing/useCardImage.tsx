@@ -49,7 +49,6 @@ export function useCardImage() {
 
 function Stage({ record, resolve, reject }: Order) {
   const view = useRef<View>(null);
-  const [laidOut, setLaidOut] = useState(false);
   const [drawn, setDrawn] = useState(false);
 
   useEffect(() => {
@@ -61,7 +60,7 @@ function Stage({ record, resolve, reject }: Order) {
   }, [reject]);
 
   useEffect(() => {
-    if (!laidOut || !drawn) {
+    if (!drawn) {
       return;
     }
     // A phone mounts what React has committed on its next frame.
@@ -69,7 +68,7 @@ function Stage({ record, resolve, reject }: Order) {
       resolve(captureView(view, IMAGE.width, IMAGE.height)),
     );
     return () => cancelAnimationFrame(frame);
-  }, [laidOut, drawn, resolve]);
+  }, [drawn, resolve]);
 
   // One pixel of the view for each of the image: Android would stretch a smaller one.
   const width = IMAGE.width / PixelRatio.get();
@@ -79,7 +78,6 @@ function Stage({ record, resolve, reject }: Order) {
         ref={view}
         testID="card-stage"
         collapsable={false}
-        onLayout={() => setLaidOut(true)}
         style={styles.paper}>
         <RecordCard
           record={record}

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal';
+import Images from 'lucide-react-native/icons/images';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +10,8 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Page } from '@/components/Page';
+import { discoveryEnabled } from '@/device/config';
+import { useGate } from '@/hooks/useGate';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { radius, shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
@@ -21,9 +25,34 @@ export function Records() {
     ({ records, drafts }) => records.size + drafts.size === 0,
   );
   const addManually = () => navigation.navigate('NewRecord');
+  const discover = () => navigation.navigate('PhotoDiscovery');
+  const gate = useGate();
+  async function review() {
+    if (await gate('review')) {
+      navigation.navigate('CardReview');
+    }
+  }
 
   return (
-    <Page testID="records" title={t('tabs.Records')}>
+    <Page
+      testID="records"
+      title={t('tabs.Records')}
+      actions={
+        <>
+          {discoveryEnabled && (
+            <IconButton
+              icon={Images}
+              label={t('discovery.title')}
+              onPress={discover}
+            />
+          )}
+          <IconButton
+            icon={GalleryHorizontal}
+            label={t('review.title')}
+            onPress={review}
+          />
+        </>
+      }>
       {isEmpty ? (
         <EmptyState
           icon={NotebookPen}
@@ -38,6 +67,14 @@ export function Records() {
             label={t('records.empty.manually')}
             onPress={addManually}
           />
+          {discoveryEnabled && (
+            <Button
+              kind="text"
+              icon={Images}
+              label={t('discovery.invitation')}
+              onPress={discover}
+            />
+          )}
         </EmptyState>
       ) : (
         <RecordList />

@@ -1,0 +1,63 @@
+import { groupBy } from '@/rules/collections';
+
+import { chooseFiles } from './fileInput';
+import { readFileFacts } from './fileFacts';
+import type * as Phone from './photoLibrary';
+import { tempBlob } from './tempFiles.web';
+
+const PHOTO_NAME = /\.(jpe?g|hei[cf]|png|webp|avif)$/i;
+
+export const librarySource: typeof Phone.librarySource = 'folder';
+
+let chosen: string[] = [];
+let index: ReturnType<typeof indexByDay> | undefined;
+
+/** A folder has no index, so every file's metadata is read once. */
+async function indexByDay(uris: string[]) {
+  const photos = [];
+  for (const uri of uris) {
+    // One unreadable file must not end the search.
+    const facts = await readFileFacts(uri).catch(() => null);
+    if (facts?.takenAt) {
+      photos.push({ ...facts, uri, takenAt: facts.takenAt });
+    }
+  }
+  return groupBy(photos, ({ takenAt }) => takenAt.slice(0, 10));
+}
+
+export const checkLibraryAccess: typeof Phone.checkLibraryAccess = async () =>
+  'full';
+
+export const requestLibraryAccess: typeof Phone.requestLibraryAccess =
+  async () => {
+    const files = await chooseFiles({ webkitdirectory: true });
+    if (files.length === 0) {
+      return null;
+    }
+    chosen.forEach(uri => URL.revokeObjectURL(uri));
+    chosen = files
+      .filter(({ name }) => PHOTO_NAME.test(name))
+      .map(file => URL.createObjectURL(file));
+    index = undefined;
+    return 'full';
+  };
+
+export const widenLibraryAccess = requestLibraryAccess;
+
+/** A file holds a clock time and no instant; as in the editor, it is taken for the arena's. */
+export const readPhotos: typeof Phone.readPhotos = async ({ day, from }) => {
+  index ??= indexByDay(chosen);
+  const midnight = Date.parse(`${day}T00:00:00Z`);
+  const photos = ((await index).get(day) ?? []).map(
+    ({ takenAt, ...photo }) => ({
+      ...photo,
+      time: from + Date.parse(`${takenAt}Z`) - midnight,
+    }),
+  );
+  return { photos };
+};
+
+export const copyLibraryPhoto: typeof Phone.copyLibraryPhoto = async uri => ({
+  uri: URL.createObjectURL(await tempBlob(uri)),
+  libraryUri: null,
+});

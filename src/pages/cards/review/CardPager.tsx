@@ -1,0 +1,90 @@
+import { memo, useCallback, useMemo, useState, type Ref } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
+
+import { RecordCard } from '@/components/card/RecordCard';
+import { useLogbook } from '@/stores/logbook';
+import { shadow, space } from '@/style/tokens';
+import type { GameRecord } from '@/type/logbook';
+
+const SIDE_MARGIN = 28;
+const NEIGHBOUR_SCALE = 0.9;
+const SLIDE = { type: 'timing', duration: 260 } as const;
+
+/** The carousel counts the centred card in it, so this draws one on each side. */
+const WINDOW = 2;
+
+type Props = {
+  ref: Ref<CarouselRef>;
+  records: GameRecord[];
+  /** Follows the card nearest the centre, also during a swipe: that is the one to share. */
+  onCentre: (index: number) => void;
+};
+
+const idOf = (id: string) => id;
+
+export const CardPager = memo(function Pager({
+  ref,
+  records,
+  onCentre,
+}: Props) {
+  const [area, setArea] = useState<LayoutRectangle>();
+  const ids = useMemo(() => records.map(record => record.id), [records]);
+  const follow = useCallback(
+    (progress: number) => onCentre(Math.round(progress)),
+    [onCentre],
+  );
+
+  function carousel({ width, height }: LayoutRectangle) {
+    const cardWidth = Math.floor(
+      Math.min(width - 2 * SIDE_MARGIN, (height - 2 * space.sm) * 0.8),
+    );
+    return (
+      <Carousel
+        ref={ref}
+        testID="review-carousel"
+        data={ids}
+        keyExtractor={idOf}
+        renderWindowSize={WINDOW}
+        animation={SLIDE}
+        layout={{
+          type: 'parallax',
+          scale: 1,
+          adjacentScale: NEIGHBOUR_SCALE,
+          offset: width - cardWidth,
+        }}
+        onProgressChange={follow}
+        renderItem={({ item }) => <Slide id={item} width={cardWidth} />}
+        style={{ width, height }}
+      />
+    );
+  }
+
+  return (
+    <View
+      testID="review-pager"
+      onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
+      style={styles.area}>
+      {area && area.height > 0 && carousel(area)}
+    </View>
+  );
+});
+
+function Slide({ id, width }: { id: string; width: number }) {
+  const record = useLogbook(({ records }) => records.get(id));
+  return (
+    <View style={styles.slide}>
+      <View style={styles.card}>
+        {record && <StillCard record={record} width={width} />}
+      </View>
+    </View>
+  );
+}
+
+const StillCard = memo(RecordCard);
+
+const styles = StyleSheet.create({
+  area: { flex: 1, overflow: 'hidden' },
+  slide: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  card: { boxShadow: shadow.paper },
+});

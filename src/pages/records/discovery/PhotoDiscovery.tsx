@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import Images from 'lucide-react-native/icons/images';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { NeedsContent } from '@/components/NeedsContent';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { librarySource } from '@/device/photoLibrary';
+import { openSystemSettings } from '@/device/systemSettings';
+import { groupBy } from '@/rules/collections';
+import type { Find } from '@/rules/discovery';
+import { space } from '@/style/tokens';
+
+import { FindRow } from './FindRow';
+import { ScanStatus } from './ScanStatus';
+import { useDiscovery, type Discovery } from './useDiscovery';
+
+export function PhotoDiscovery() {
+  const { t } = useTranslation();
+  const discovery = useDiscovery();
+  return (
+    <Screen testID="discovery" title={t('discovery.title')}>
+      <NeedsContent>
+        {discovery.phase === 'idle' ? (
+          <Invitation {...discovery} />
+        ) : (
+          <Finds {...discovery} />
+        )}
+      </NeedsContent>
+    </Screen>
+  );
+}
+
+function Invitation({ access, search }: Discovery) {
+  const { t } = useTranslation();
+  if (access === 'denied' || access === 'locationWithheld') {
+    return (
+      <EmptyState
+        icon={access === 'denied' ? ImageOff : MapPinOff}
+        title={t(`discovery.${access}.title`)}
+        message={t(`discovery.${access}.message`)}>
+        <Button label={t('common.openSettings')} onPress={openSystemSettings} />
+        <Button kind="outline" label={t('common.retry')} onPress={search} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon={Images}
+      title={t('discovery.intro.title')}
+      message={t('discovery.intro.message')}>
+      <Button label={t(`discovery.start.${librarySource}`)} onPress={search} />
+    </EmptyState>
+  );
+}
+
+/** A year's heading, or a find. */
+type Row = string | Find;
+
+const keyOf = (row: Row) => (typeof row === 'string' ? row : row.id);
+const kindOf = (row: Row) => typeof row;
+const renderRow = ({ item }: { item: Row }) =>
+  typeof item === 'string' ? <Year year={item} /> : <FindRow find={item} />;
+
+function Finds(discovery: Discovery) {
+  const { finds } = discovery.scan;
+  const rows = useMemo(
+    () => [...groupBy(finds, find => find.day.slice(0, 4))].flat(2),
+    [finds],
+  );
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={<ScanStatus {...discovery} />}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+function Year({ year }: { year: string }) {
+  const { t } = useTranslation();
+  return (
+    <Text role="heading" variant="heading" style={styles.year}>
+      {t('discovery.year', { year })}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: space.xl },
+  year: { paddingHorizontal: space.lg, paddingTop: space.md },
+});

@@ -1,0 +1,44 @@
+import { newId } from '@/device/ids';
+import type { Find } from '@/rules/discovery';
+import { factsOf, formFor } from '@/rules/discoveryOffer';
+import { needsSubscription } from '@/rules/entitlement';
+import { keepLibraryPhoto } from '@/storage/photoFiles';
+import { MAX_PHOTOS, type Photo } from '@/type/logbook';
+
+import { createInFlight } from './inFlight';
+import { releasePhotos } from './logbook';
+import { amendRecord, saveDraft } from './records';
+import { useSettings } from './settings';
+import { assertEntitled } from './subscription';
+
+const [useFindsBeingKept, inFlight] = createInFlight();
+export { useFindsBeingKept };
+
+const withOwnCopy = (find: Find, store: (photo: Photo) => Promise<void>) =>
+  inFlight(find.id, async () => {
+    const copy = await keepLibraryPhoto(find.photo.uri);
+    // Only a copy that did not get stored is deleted.
+    await store({ ...copy, ...factsOf(find) }).finally(() =>
+      releasePhotos([copy]),
+    );
+  });
+
+export const draftFind = (find: Find): Promise<void> =>
+  withOwnCopy(find, photo =>
+    saveDraft({
+      id: newId(),
+      origin: 'discovery',
+      form: formFor(find, photo, useSettings.getState().favouriteTeamId),
+    }),
+  );
+
+export const attachFind = (find: Find, recordId: string): Promise<void> =>
+  withOwnCopy(find, photo =>
+    amendRecord(recordId, record => {
+      const photos = [...record.photos, photo];
+      if (needsSubscription(photos, record.photos)) {
+        assertEntitled('photos');
+      }
+      return { ...record, photos: photos.slice(0, MAX_PHOTOS) };
+    }),
+  );
