@@ -3,7 +3,7 @@ import path from 'node:path';
 import AdmZip from 'adm-zip';
 
 import type { Manifest } from '../src/type/backup';
-import type { Link } from '../src/type/card';
+import { CARD_PARTS, cardSchema, type Link } from '../src/type/card';
 import type { Draft, Photo } from '../src/type/logbook';
 import { jpegPhoto, withJpegSegment } from './photos';
 
@@ -51,6 +51,23 @@ export const aDraft = (id: string, photos: Photo[] = []): Draft => ({
     photos,
   },
 });
+
+export const aMovedCard = (
+  id: string,
+  updatedAt = '2024-11-04T10:00:00.000Z',
+) =>
+  cardSchema.parse({
+    id,
+    updatedAt,
+    layout: CARD_PARTS.map((part, at) => ({
+      part,
+      x: at / 10,
+      y: at / 8,
+      w: 0.5,
+      h: 0.25,
+      visible: part !== 'map',
+    })),
+  });
 
 /** `digit` fills the handle. */
 export const aLiveLink = (digit: string, recordId: string): Link => ({

@@ -2,12 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { useEffect } from 'react';
 
-import { clearArchives } from '@/device/archive';
 import { phoneLanguage } from '@/device/locale';
-import { finishImport } from '@/stores/importedSettings';
-import { loadLogbook, tidyPhotos } from '@/stores/logbook';
-import { loadSettings, useSettings } from '@/stores/settings';
-import { loadSubscription, recheckSubscription } from '@/stores/subscription';
+import { openStores } from '@/stores/launch';
+import { useSettings } from '@/stores/settings';
+import { recheckSubscription } from '@/stores/subscription';
 
 import { useOnReturn } from './useOnReturn';
 
@@ -18,13 +16,9 @@ function applyLanguage(): void {
   }
 }
 
-async function openStores() {
-  await Promise.all([loadSettings(), loadLogbook(), loadSubscription()]);
-  await finishImport();
+async function launch() {
+  await openStores();
   applyLanguage();
-  tidyPhotos().catch(() => {});
-  void recheckSubscription();
-  void clearArchives();
   return null;
 }
 
@@ -35,7 +29,7 @@ export function useLaunch() {
   useOnReturn(recheckSubscription);
   return useQuery({
     queryKey: ['launch'],
-    queryFn: openStores,
+    queryFn: launch,
     retry: false,
     staleTime: 'static',
     networkMode: 'always',

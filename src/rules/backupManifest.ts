@@ -99,7 +99,8 @@ export function readManifest(bytes: Uint8Array): Manifest {
   const json: unknown = orRefuse('notJson', () => JSON.parse(text));
   const head = manifestHeadSchema.safeParse(json);
   if (!head.success) {
-    throw new BackupError('foreign');
+    const [field = 'format'] = head.error.issues[0]?.path ?? [];
+    throw field === 'format' ? new BackupError('foreign') : badField(field);
   }
   if (head.data.version > BACKUP_VERSION) {
     throw new BackupError('newerVersion');

@@ -14,7 +14,10 @@ const state = phonePart('disk', () => ({
   moves: 0,
   full: false,
   writesUntilFailure: Infinity,
+  failureKills: false,
 }));
+
+const isKilled = () => state.failureKills && state.writesUntilFailure <= 0;
 
 function home() {
   return isIos
@@ -72,7 +75,7 @@ export const disk = {
     ),
 
   /** Counts one write. Files, SQLite and AsyncStorage all ask here first. */
-  hasRoom: () => --state.writesUntilFailure !== 0 && !state.full,
+  hasRoom: () => --state.writesUntilFailure !== 0 && !state.full && !isKilled(),
 
   /** Places a file without counting a write, as another process would. */
   put(path: string, bytes: Buffer) {
@@ -101,7 +104,7 @@ export const disk = {
 
   remove(path: string) {
     const target = posix.resolve(path);
-    if (!state.files.delete(target)) {
+    if (!isKilled() && !state.files.delete(target)) {
       removeWhere(other => other === target || isUnder(target)(other));
     }
   },
@@ -154,7 +157,15 @@ export const files = {
   failWrite(nth = 1) {
     state.writesUntilFailure = nth;
   },
+  /** As if the app died at the nth write: nothing is written or deleted from then on. */
+  killAtWrite(nth: number) {
+    state.writesUntilFailure = nth;
+    state.failureKills = true;
+  },
+  /** Whether the write named to `failWrite` or `killAtWrite` has come. */
+  hasFailed: () => state.writesUntilFailure <= 0,
   freeDisk() {
+    state.failureKills = false;
     state.full = false;
     state.writesUntilFailure = Infinity;
   },

@@ -1,0 +1,73 @@
+import { filePathsOf, jpegNamed } from '../backups';
+import { aPhoto, aRecord } from '../builders';
+import { network } from '../fakes/network';
+import { phone } from '../fakes/phone';
+import { launchApp } from './app';
+import { subscribeOnPhone } from './subscription';
+
+const records = ['a', 'b', 'c'].map(id =>
+  aRecord({ id, memo: id, photos: [aPhoto({ id })] }),
+);
+const paths = filePathsOf({ records });
+
+async function exporting() {
+  const app = await launchApp();
+  await app.contentLoaded();
+  await subscribeOnPhone();
+  await require('@/stores/logbook').changeLogbook(() => ({ put: { records } }));
+  paths.forEach(path => phone.files.write(path, jpegNamed(path)));
+  await app.tap('Settings', 'tab');
+  return app;
+}
+
+const lastExport = () =>
+  require('@/stores/settings').useSettings.getState().lastExportAt;
+
+test('check 10: export, delete the app, subscribe offline and import', async () => {
+  let app = await exporting();
+  await app.tapId('export');
+  phone.documents.willCancelSave();
+  await app.tap('Save to Files');
+  phone.documents.willFailSave();
+  await app.tap('Save to Files');
+  await app.screen.findByText(/couldn't be saved there/);
+  expect(lastExport()).toBeNull();
+  await app.tap('Save to Files');
+  await app.tap('Done');
+  expect(lastExport()).toMatch(/^2027-01-06/);
+  const [{ name, bytes }] = phone.documents.saved;
+  expect(name).toBe('arena-logbook-2027-01-06.zip');
+
+  phone.deleteApp();
+  network.setOnline(false);
+  app = await launchApp();
+  await app.tap('Settings', 'tab');
+  await app.tapId('import');
+  await app.tapId('subscribe');
+  phone.documents.willPick(bytes.subarray(0, 3000));
+  await app.tap('Choose a file');
+  await app.screen.findByText(/damaged or incomplete/);
+  phone.documents.willPick(bytes);
+  await app.tap('Choose a file');
+  await app.screen.findByText('3 records');
+  expect(app.logbook().records.size).toBe(0);
+  await app.tap('Restore');
+  await app.tap('Done');
+
+  expect([...app.logbook().records.values()]).toEqual(records);
+  expect(paths.map(phone.files.read)).toEqual(paths.map(jpegNamed));
+  await app.tap('Records', 'tab');
+  expect(await app.screen.findByTestId('record-row-a')).toHaveTextContent(
+    /Akita.*81.*Chiba/,
+  );
+});
+
+test('an export names the photos that it lacks, and can go to another app', async () => {
+  const app = await exporting();
+  phone.files.remove('photos/b.jpg');
+  await app.tapId('export');
+  await app.screen.findByText(/^1 photo was missing/);
+  await app.tap('Send to another app');
+  await app.screen.findByText('Backup exported');
+  expect(lastExport()).not.toBeNull();
+});
