@@ -8,6 +8,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
 import { Breakdown } from '@/components/Breakdown';
 import { Column } from '@/components/Column';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -66,6 +67,7 @@ function OpenLogbook() {
   return (
     <>
       <Router />
+      <BadgeCelebration />
       <ToastHost />
       <ConfirmDialog />
     </>

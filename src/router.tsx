@@ -30,10 +30,13 @@ import { CardEditor } from '@/pages/cards/editor/CardEditor';
 import { CardReview } from '@/pages/cards/review/CardReview';
 import { ArenaMap } from '@/pages/map/ArenaMap';
 import { PhotoDiscovery } from '@/pages/records/discovery/PhotoDiscovery';
+import { Progress } from '@/pages/map/Progress';
 import { EditRecord, NewRecord } from '@/pages/records/editor/RecordEditor';
 import { RecordDetail } from '@/pages/records/RecordDetail';
 import { Records } from '@/pages/records/Records';
 import { Schedule } from '@/pages/schedule/Schedule';
+import { Credits } from '@/pages/settings/about/Credits';
+import { Privacy } from '@/pages/settings/about/Privacy';
 import { Settings } from '@/pages/settings/Settings';
 import { Paywall } from '@/pages/subscription/Paywall';
 import { palette } from '@/style/palette';
@@ -69,6 +72,9 @@ const LINKING: LinkingOptions<RootRoutes> = {
       PhotoDiscovery: 'discovery',
 
       ArenaDetail: 'arenas/:id',
+      Progress: 'map/progress',
+      Privacy: 'settings/privacy',
+      Credits: 'settings/credits',
     },
   },
 };
@@ -137,6 +143,9 @@ export function Router() {
         )}
 
         <Stack.Screen name="ArenaDetail" component={ArenaDetail} />
+        <Stack.Screen name="Progress" component={Progress} />
+        <Stack.Screen name="Privacy" component={Privacy} />
+        <Stack.Screen name="Credits" component={Credits} />
       </Stack.Navigator>
     </NavigationContainer>
   );

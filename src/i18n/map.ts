@@ -1,5 +1,71 @@
 import type { Translation } from './translation';
 
-export const en = {};
+export const en = {
+  counter: 'visited {{visited}} / total {{total}}',
+  opensProgress: 'Opens your progress and badges',
+  picture: 'Map of the arenas in Japan. The Arenas tab lists them all.',
+  visitedMarker: '{{name}}, visited',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  wholeJapan: 'Show all of Japan',
+  streetsFailed: "The street map didn't load, so this is the simple one.",
+  visited: 'Arenas you have visited',
+  noneVisited: 'Record a game, and its arena gets a star.',
+  offMap: 'Not on the map',
+  progress: 'Progress',
+  ofAllArenas: ' / {{total}} arenas',
+  byRegion: 'By region',
+  whatCounts: "Arenas abroad and names that you typed in aren't counted.",
+  badges: {
+    heading: 'Badges',
+    locked: 'Locked',
+    unlocked: 'Unlocked',
+    earned: 'Badge earned!',
+    andOthers: '{{title}} and {{others}} more',
+    firstGame: { title: 'First game', condition: 'Record a game' },
+    arenaCount: {
+      title: '{{needed}} arenas',
+      condition: 'Visit {{needed}} arenas in Japan',
+    },
+    region: {
+      title: 'All of {{region}}',
+      condition: 'Visit every arena in the region',
+    },
+    everyArena: {
+      title: 'All arenas',
+      condition: 'Visit every arena in Japan',
+    },
+  },
+};
 
-export const ja: Translation<typeof en> = {};
+export const ja: Translation<typeof en> = {
+  counter: '訪問 {{visited}} / 全 {{total}}',
+  opensProgress: '達成状況とバッジを開きます',
+  picture: '全国のアリーナの地図。一覧はアリーナタブにあります。',
+  visitedMarker: '{{name}}、訪問済み',
+  zoomIn: '拡大',
+  zoomOut: '縮小',
+  wholeJapan: '全国を表示',
+  streetsFailed: '詳細地図を読み込めないため、簡易地図を表示しています。',
+  visited: '訪れたアリーナ',
+  noneVisited: '観戦を記録すると、そのアリーナに星がつきます。',
+  offMap: 'マップ対象外',
+  progress: '達成状況',
+  ofAllArenas: ' / {{total}} アリーナ',
+  byRegion: '地方別',
+  whatCounts: '海外のアリーナと手入力の会場は含まれません。',
+  badges: {
+    heading: 'バッジ',
+    locked: '未獲得',
+    unlocked: '獲得済み',
+    earned: 'バッジを獲得！',
+    andOthers: '{{title}} ほか{{others}}個',
+    firstGame: { title: '初観戦', condition: '1試合を記録' },
+    arenaCount: {
+      title: '{{needed}}アリーナ',
+      condition: '国内{{needed}}会場で観戦',
+    },
+    region: { title: '{{region}}制覇', condition: '地方の全会場で観戦' },
+    everyArena: { title: '全国制覇', condition: '国内の全会場で観戦' },
+  },
+};

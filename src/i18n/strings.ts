@@ -1,3 +1,4 @@
+import * as about from './about';
 import * as arenas from './arenas';
 import * as backup from './backup';
 import * as cards from './cards';
@@ -15,6 +16,7 @@ import * as subscription from './subscription';
 
 export const en = {
   ...common.en,
+  about: about.en,
   arenas: arenas.en,
   backup: backup.en,
   cards: cards.en,
@@ -32,6 +34,7 @@ export const en = {
 
 export const ja = {
   ...common.ja,
+  about: about.ja,
   arenas: arenas.ja,
   backup: backup.ja,
   cards: cards.ja,

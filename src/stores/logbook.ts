@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 
 import { removeFile } from '@/device/files';
+import { withBadges } from '@/rules/badges';
 import { changeAfterSync } from '@/rules/followContent';
 import {
-  applyChange,
   EMPTY_LOGBOOK,
   isEmptyChange,
   photosIn,
@@ -46,7 +46,8 @@ export async function releasePhotos(photos: Photo[]): Promise<void> {
 
 /**
  * The only way to write. `plan` sees the logbook as it is when its turn comes,
- * and its change is stored in one transaction or not at all.
+ * and its change is stored in one transaction or not at all, together with the
+ * badges that it earns or takes back.
  */
 export const changeLogbook = (
   plan: (logbook: Logbook) => LogbookChange,
@@ -54,10 +55,15 @@ export const changeLogbook = (
   inTurn(async () => {
     const before = useLogbook.getState();
     const { catalog } = useContent.getState();
-    const change = withNames(plan(before), before, catalog);
+    const { change, after } = withBadges(
+      withNames(plan(before), before, catalog),
+      before,
+      catalog,
+      new Date().toISOString(),
+    );
     if (!isEmptyChange(change)) {
       await writeChange(change);
-      useLogbook.setState(applyChange(before, change));
+      useLogbook.setState(after);
       await releasePhotos(photosTouchedBy(before, change));
     }
   });

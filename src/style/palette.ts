@@ -20,5 +20,8 @@ export const palette = {
   win: '#d0281e',
   loss: '#1b5fc4',
   draw: '#5c5c5c',
+  sea: '#f1f7fa',
+  dot: '#7d7d7d',
+  gold: '#ffd23f',
   wood: '#e2b074',
 } as const;

@@ -26,6 +26,9 @@ export type RootRoutes = {
   CardReview: undefined;
   PhotoDiscovery: undefined;
   ArenaDetail: { id: string };
+  Progress: undefined;
+  Privacy: undefined;
+  Credits: undefined;
 };
 
 declare global {

@@ -1,13 +1,103 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { NeedsContent } from '@/components/NeedsContent';
-import { Page } from '@/components/Page';
+import { Disclaimer } from '@/components/Disclaimer';
+import { Notice } from '@/components/Notice';
+import { RecordRow } from '@/components/RecordRow';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { VisitedStar } from '@/components/VisitedStar';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useNames } from '@/hooks/useNames';
+import { isLocalId } from '@/rules/directory';
+import { placeOf } from '@/rules/prefectures';
+import { recordsByArena } from '@/rules/records';
+import { useContent } from '@/stores/content';
+import { useLogbook } from '@/stores/logbook';
+import { space } from '@/style/tokens';
+import type { RootRoutes } from '@/type/navigation';
 
-export function ArenaDetail() {
+import { ArenaFacts } from './ArenaFacts';
+
+export function ArenaDetail({
+  route,
+}: NativeStackScreenProps<RootRoutes, 'ArenaDetail'>) {
   const { t } = useTranslation();
+  const { id } = route.params;
+  const visits = useLogbook(({ records }) => recordsByArena(records).get(id));
+  const loading = useContent(content => content.status === 'loading');
   return (
-    <Page title={t('tabs.Arenas')}>
-      <NeedsContent>{null}</NeedsContent>
-    </Page>
+    <Screen testID="arena-detail" title={t('arenas.detailTitle')}>
+      {loading ? (
+        <Skeleton />
+      ) : (
+        <FlashList
+          data={visits}
+          keyExtractor={record => record.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => <RecordRow record={item} />}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={<Top id={id} games={visits?.length ?? 0} />}
+        />
+      )}
+    </Screen>
   );
 }
+
+function Top({ id, games }: { id: string; games: number }) {
+  const { t } = useTranslation();
+  const names = useNames();
+  const language = useLanguage();
+  const arena = useContent(content => content.catalog.arenas.get(id));
+  const hasContent = useContent(content => content.status === 'ready');
+  const unlisted = t(hasContent ? 'arenas.unlisted' : 'content.connectOnce');
+  return (
+    <View style={styles.top}>
+      {(arena || games > 0) && (
+        <View>
+          <Text role="heading" variant="title" style={styles.name}>
+            {names.arena(id)}
+          </Text>
+          {arena && <Text variant="secondary">{placeOf(arena, language)}</Text>}
+          {games > 0 && (
+            <View style={styles.visited}>
+              <VisitedStar size={18} />
+              <Text variant="label">
+                {t('arenas.visited', { count: games })}
+              </Text>
+            </View>
+          )}
+        </View>
+      )}
+      {arena ? (
+        <>
+          <ArenaFacts arena={arena} />
+          <Disclaimer />
+        </>
+      ) : (
+        <Notice message={isLocalId(id) ? t('arenas.typed') : unlisted} />
+      )}
+      <View>
+        <Text role="heading" variant="heading">
+          {t('arenas.yourVisits')}
+        </Text>
+        {games === 0 && <Text variant="secondary">{t('arenas.noVisits')}</Text>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: space.xl },
+  top: { gap: space.lg, padding: space.lg, paddingBottom: space.xs },
+  name: { fontSize: 24, lineHeight: 32 },
+  visited: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginTop: space.sm,
+  },
+});

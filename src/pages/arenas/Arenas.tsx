@@ -1,13 +1,126 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import type { Arena } from '@contract/content';
+
+import { ListRow } from '@/components/ListRow';
 import { NeedsContent } from '@/components/NeedsContent';
 import { Page } from '@/components/Page';
+import { SearchBox } from '@/components/SearchBox';
+import { Text } from '@/components/Text';
+import { VisitedStar } from '@/components/VisitedStar';
+import { useLanguage } from '@/hooks/useLanguage';
+import { arenaRows, type Area } from '@/rules/arenaList';
+import { arenaName } from '@/rules/directory';
+import { placeOf } from '@/rules/prefectures';
+import { recordsByArena } from '@/rules/records';
+import { useContent } from '@/stores/content';
+import { useLogbook } from '@/stores/logbook';
+import { palette } from '@/style/palette';
+import { space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
 export function Arenas() {
   const { t } = useTranslation();
   return (
-    <Page title={t('tabs.Arenas')}>
-      <NeedsContent>{null}</NeedsContent>
+    <Page testID="arenas" title={t('tabs.Arenas')}>
+      <NeedsContent>
+        <ArenaList />
+      </NeedsContent>
     </Page>
   );
 }
+
+function ArenaList() {
+  const { t } = useTranslation();
+  const catalog = useContent(content => content.catalog);
+  const [query, setQuery] = useState('');
+  const rows = useMemo(() => arenaRows(catalog, query), [catalog, query]);
+  const list = useRef<FlashListRef<Area | Arena>>(null);
+  useScrollToTop(list);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchBox
+          label={t('arenas.search')}
+          query={query}
+          onChange={setQuery}
+        />
+      </View>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={row =>
+          typeof row === 'string' ? row : `arena-${row.id}`
+        }
+        getItemType={row => typeof row}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <Text centred variant="secondary" style={styles.nothing}>
+            {t('arenas.nothingFound')}
+          </Text>
+        }
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <Text role="heading" variant="label" style={styles.area}>
+              {t(`arenas.regions.${item}`)}
+            </Text>
+          ) : (
+            <ArenaRow arena={item} />
+          )
+        }
+      />
+    </>
+  );
+}
+
+function ArenaRow({ arena }: { arena: Arena }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const { id } = arena;
+  const count = useLogbook(
+    ({ records }) => recordsByArena(records).get(id)?.length ?? 0,
+  );
+  return (
+    <ListRow
+      testID={`arena-row-${id}`}
+      label={arenaName(arena, language)}
+      detail={placeOf(arena, language)}
+      onPress={() => navigation.navigate('ArenaDetail', { id })}
+      trailing={
+        <View style={styles.trailing}>
+          {count > 0 && (
+            <>
+              <VisitedStar size={18} />
+              <Text variant="caption">{t('arenas.games', { count })}</Text>
+            </>
+          )}
+          <ChevronRight size={20} color={palette.muted} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  list: { paddingBottom: TAB_BAR_OVERLAP + space.lg },
+  area: {
+    paddingHorizontal: space.lg,
+    paddingVertical: 6,
+    backgroundColor: palette.mint,
+  },
+  nothing: { padding: space.xl },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -10,6 +10,7 @@ import { palette } from '@/style/palette';
 import { shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
 import { BackupSection } from './backup/BackupSection';
+import { AboutSection } from './about/AboutSection';
 import { FavouriteTeamRow } from './FavouriteTeamRow';
 import { LanguageRow } from './LanguageRow';
 import { SharedLinks } from './SharedLinks';
@@ -40,6 +41,8 @@ export function Settings() {
           <BackupSection />
 
           <SharedLinks />
+
+          <AboutSection />
         </View>
       </ScrollView>
     </View>

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Polaroid } from '@/components/Polaroid';
+import { Tap } from '@/components/Tap';
+import { Text } from '@/components/Text';
+import { useNames } from '@/hooks/useNames';
+import { visitedArenas, type VisitedArena } from '@/rules/visits';
+import { useLogbook } from '@/stores/logbook';
+import { palette } from '@/style/palette';
+import { space, TAB_BAR_OVERLAP } from '@/style/tokens';
+
+/** Drawn from the records alone, so it needs neither the content nor a map. */
+export function VisitedList() {
+  const { t } = useTranslation();
+  const visited = useLogbook(logbook => visitedArenas(logbook.records));
+  return (
+    <View testID="visited-list" style={styles.shelf}>
+      <Text
+        role="heading"
+        variant="label"
+        colour={palette.muted}
+        style={styles.inset}>
+        {t('map.visited')}
+      </Text>
+      {visited.length === 0 ? (
+        <Text variant="secondary" style={[styles.inset, styles.empty]}>
+          {t('map.noneVisited')}
+        </Text>
+      ) : (
+        <FlatList
+          horizontal
+          data={visited}
+          initialNumToRender={3}
+          contentContainerStyle={styles.row}
+          renderItem={({ item, index }) => (
+            <Visited visit={item} tilt={index % 2 ? 1.5 : -2} />
+          )}
+        />
+      )}
+    </View>
+  );
+}
+
+function Visited({ visit, tilt }: { visit: VisitedArena; tilt: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const names = useNames();
+  const { id, games, latest, photo } = visit;
+  const offMap = names.directory.arena(id).region === null;
+  return (
+    <Tap
+      testID={`visited-${id}`}
+      onPress={() => navigation.navigate('ArenaDetail', { id })}
+      style={styles.visit}>
+      <Polaroid
+        photo={photo}
+        colour={names.team(latest.homeTeamId).colour}
+        tilt={tilt}
+      />
+      <View style={styles.words}>
+        <Text variant="label" numberOfLines={2}>
+          {names.arena(id)}
+        </Text>
+        <Text variant="hand">{t('arenas.games', { count: games })}</Text>
+        {offMap && <Text variant="caption">{t('map.offMap')}</Text>}
+      </View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelf: { paddingTop: space.sm, paddingBottom: TAB_BAR_OVERLAP },
+  inset: { paddingHorizontal: space.lg },
+  empty: { paddingBottom: space.md },
+  row: { gap: space.md, paddingHorizontal: space.lg },
+  visit: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
+  words: { maxWidth: 140 },
+});

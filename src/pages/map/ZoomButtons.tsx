@@ -1,0 +1,62 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Shrink from 'lucide-react-native/icons/shrink';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import {
+  MAX_SCALE,
+  wholeJapan,
+  ZOOM_STEP,
+  zoomed,
+  type Camera,
+  type Size,
+} from '@/rules/mapCamera';
+import { palette } from '@/style/palette';
+import { radius, shadow, space } from '@/style/tokens';
+
+type Props = {
+  camera: Camera;
+  size: Size;
+  onMove: (step: (from: Camera) => Camera) => void;
+};
+
+export function ZoomButtons({ camera, size, onMove }: Props) {
+  const { t } = useTranslation();
+  const showsAll = camera.scale <= wholeJapan(size).scale;
+  return (
+    <View style={styles.buttons}>
+      {!showsAll && (
+        <IconButton
+          icon={Shrink}
+          label={t('map.wholeJapan')}
+          onPress={() => onMove(() => wholeJapan(size))}
+        />
+      )}
+      <IconButton
+        icon={Plus}
+        label={t('map.zoomIn')}
+        disabled={camera.scale >= MAX_SCALE}
+        onPress={() => onMove(from => zoomed(from, size, ZOOM_STEP))}
+      />
+      <IconButton
+        icon={Minus}
+        label={t('map.zoomOut')}
+        disabled={showsAll}
+        onPress={() => onMove(from => zoomed(from, size, 1 / ZOOM_STEP))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    borderRadius: radius.button,
+    backgroundColor: palette.white,
+    boxShadow: shadow.paper,
+  },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { space } from '@/style/tokens';
+
+type Props = { topics: Record<string, { title: string; text: string }> };
+
+/** Headed passages. Each line of a text is a paragraph. */
+export function Topics({ topics }: Props) {
+  return Object.entries(topics).map(([name, { title, text }]) => (
+    <View key={name} style={styles.topic}>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {text.split('\n').map(paragraph => (
+        <Text key={paragraph} selectable>
+          {paragraph}
+        </Text>
+      ))}
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  topic: { gap: space.sm, marginBottom: space.sm },
+});
