@@ -145,18 +145,27 @@ export async function scanLibrary(
   }: { now: number; stop: Stop; report: (scan: Scan) => void },
 ): Promise<void> {
   const days = gameDays(catalog, now);
+  // A day abroad overlaps two in Japan, so a photo can be read twice.
+  const seen = new Set<string>();
+  const unlocated = new Set<string>();
   let scan = NEW_SCAN;
   for (const [index, day] of days.entries()) {
     const photos = await photosOf(day, read, stop);
     if (stop.aborted) {
       return;
     }
+    for (const { uri, lat } of photos) {
+      seen.add(uri);
+      if (lat === null) {
+        unlocated.add(uri);
+      }
+    }
     const finds = findsOn(day, photos, catalog);
     scan = {
       finds: finds.length > 0 ? [...scan.finds, ...finds] : scan.finds,
       progress: (index + 1) / days.length,
-      seen: scan.seen + photos.length,
-      unlocated: scan.unlocated + photos.filter(one => one.lat === null).length,
+      seen: seen.size,
+      unlocated: unlocated.size,
     };
     report(scan);
   }

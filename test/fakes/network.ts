@@ -1,3 +1,5 @@
+import { SHARE_ID_HEADER } from '../../contract/cards';
+import { slugOf } from '../../server/cards/shelf';
 import { nextSnapshot, replySince } from '../../server/content/snapshot';
 import { phonePart } from './state';
 
@@ -8,9 +10,28 @@ const state = phonePart('network', () => ({
   snapshot: null,
   nextReplies: [] as (Reply | 'never')[],
   requests: [],
+  lostReplies: [] as ('error' | 'silence')[],
+  cards: new Map<string, FormData | 'removed'>(),
 }));
 
-function serve({ params }): Reply {
+const urlOf = (shareId: string) => `https://cards.test/c/${slugOf(shareId)}`;
+
+function serve({ method, url, params, headers, data }): Reply {
+  if (method === 'delete') {
+    state.cards.set(urlOf(url.replace('/cards/', '')), 'removed');
+    return { status: 204 };
+  }
+  if (method === 'post') {
+    const shareId = headers[SHARE_ID_HEADER];
+    if (state.cards.get(urlOf(shareId)) === 'removed') {
+      return { status: 410 };
+    }
+    state.cards.set(urlOf(shareId), data);
+    return {
+      status: 201,
+      data: JSON.stringify({ shareId, url: urlOf(shareId) }),
+    };
+  }
   return {
     status: 200,
     data: JSON.stringify(replySince(state.snapshot, params?.since ?? null)),
@@ -25,7 +46,11 @@ export async function transport(config) {
     throw new AxiosError('Network Error', 'ERR_NETWORK', config);
   }
   const reply = state.nextReplies.shift() ?? serve(config);
-  if (reply === 'never') {
+  const loss = state.lostReplies.shift();
+  if (loss === 'error') {
+    throw new AxiosError('Network Error', 'ERR_NETWORK', config);
+  }
+  if (reply === 'never' || loss === 'silence') {
     await new Promise(resolve => (config.signal.onabort = resolve));
     throw new CanceledError();
   }
@@ -45,6 +70,14 @@ export const network = {
   },
   /** Answers the next request in the server's place. */
   willReply: (reply: Reply | 'never') => state.nextReplies.push(reply),
+  /** The server acts on the next request, and its reply does not arrive. */
+  willLoseReply: (how: 'error' | 'silence') => state.lostReplies.push(how),
+  /** The upload behind each address that shows a card. */
+  get publicCards() {
+    return new Map(
+      [...state.cards].filter(([, card]) => card !== 'removed'),
+    ) as Map<string, FormData>;
+  },
   get hasContent() {
     return state.snapshot !== null;
   },
