@@ -134,12 +134,12 @@ describe('Android', () => {
       .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
       .sort();
 
-  test('declares the permissions that the code requests', async () => {
+  test('declares exactly the permissions that the code requests', async () => {
     const GRANTED_AT_INSTALL = ['INTERNET', 'VIBRATE'];
     const requested = captured(deviceCode, /\bANDROID\.([A-Z_]+)/g);
     const manifest = await manifestIn(MAIN);
     expect(permissionsOf(manifest)).toEqual(
-      expect.arrayContaining([...requested, ...GRANTED_AT_INSTALL]),
+      [...requested, ...GRANTED_AT_INSTALL].sort(),
     );
     expect(permissionsOf(manifest, 'remove')).toEqual(['ACCESS_FINE_LOCATION']);
   });

@@ -2,6 +2,7 @@ import {
   CachesDirectoryPath,
   copyAssetsFileIOS,
   copyFile,
+  exists,
 } from '@dr.pogodin/react-native-fs';
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { Platform } from 'react-native';
@@ -19,6 +20,7 @@ import type { LibraryAccess, ReadPhotos } from '@/type/photoLibrary';
 import { newId } from './ids';
 import { uriOfPath } from './nativePaths';
 import type { PickedFile } from './photoPicker';
+import { discardTempFile } from './tempFiles';
 
 const ANDROID_10 = 29;
 const ANDROID_13 = 33;
@@ -100,16 +102,24 @@ export const readPhotos: ReadPhotos = async ({ from, to }, cursor) => {
   };
 };
 
-/** A temporary copy for `keepPhoto`. On iOS it may come from iCloud, and has no metadata. */
+/** A temporary copy for `keepPhoto`. On iOS it may come from iCloud, and has no metadata. A full disk is `ENOSPC`. */
 export async function copyLibraryPhoto(
   libraryUri: string,
   longSide: number,
 ): Promise<PickedFile> {
   const path = `${CachesDirectoryPath}/${newId()}.jpg`;
+  const uri = uriOfPath(path);
   if (Platform.OS === 'ios') {
     await copyAssetsFileIOS(libraryUri, path, longSide, longSide);
+    // It resolves even when the write failed.
+    if (!(await exists(path))) {
+      throw new Error('ENOSPC: the copy of the photo was not written');
+    }
   } else {
-    await copyFile(libraryUri, path);
+    await copyFile(libraryUri, path).catch(async error => {
+      await discardTempFile(uri);
+      throw error;
+    });
   }
-  return { uri: uriOfPath(path), libraryUri };
+  return { uri, libraryUri };
 }

@@ -84,7 +84,8 @@ export async function keepPhoto(file: PickedFile): Promise<Photo> {
 export async function keepLibraryPhoto(libraryUri: string): Promise<Photo> {
   const file = await copyLibraryPhoto(libraryUri, COPY.longSide).catch(
     error => {
-      throw new PhotoError('unreadable', error);
+      const isFull = String(error).includes('ENOSPC');
+      throw new PhotoError(isFull ? 'storage' : 'unreadable', error);
     },
   );
   return keepPhoto(file);

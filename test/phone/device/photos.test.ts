@@ -5,7 +5,12 @@ import { load } from 'exifreader';
 
 import { fileUri } from '@/device/files';
 import { pickPhotos } from '@/device/photoPicker';
-import { keepPhoto, photoPaths, removeStrayPhotos } from '@/storage/photoFiles';
+import {
+  keepLibraryPhoto,
+  keepPhoto,
+  photoPaths,
+  removeStrayPhotos,
+} from '@/storage/photoFiles';
 import { photoSchema } from '@/type/logbook';
 
 import { uprightSize } from '../../fakes/images';
@@ -177,6 +182,20 @@ describe('keeping a photo', () => {
     });
     expectNothingLeft();
   });
+});
+
+test('copying from the library tells a full disk from a deleted photo', async () => {
+  phone.permissions.set('photos', 'granted');
+  const uri = phone.library.add({ takenAt: '2024-11-03T14:05:00+09:00' });
+  phone.files.failWrite();
+  await expect(keepLibraryPhoto(uri)).rejects.toMatchObject({
+    reason: 'storage',
+  });
+  phone.library.remove(uri);
+  await expect(keepLibraryPhoto(uri)).rejects.toMatchObject({
+    reason: 'unreadable',
+  });
+  expectNothingLeft();
 });
 
 test('the launch sweep spares photos in use and those just added', async () => {
