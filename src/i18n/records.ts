@@ -29,6 +29,9 @@ export const en = {
   missing: 'This record is not on this phone',
   edit: 'Edit',
   photo: 'Game photo',
+  viewPhoto: 'View photo {{place}} of {{total}}',
+  previousPhoto: 'Previous photo',
+  nextPhoto: 'Next photo',
   with: 'With {{names}}',
   nameSeparator: ', ',
   deletion: {
@@ -92,6 +95,9 @@ export const ja: Translation<typeof en> = {
   missing: 'この記録は端末にありません',
   edit: '編集',
   photo: '観戦の写真',
+  viewPhoto: '写真を拡大（{{total}}枚中{{place}}枚目）',
+  previousPhoto: '前の写真',
+  nextPhoto: '次の写真',
   with: '{{names}}と観戦',
   nameSeparator: '、',
   deletion: {

@@ -34,10 +34,9 @@ export function isEntitled(
 export const photoLimit = (entitled: boolean): number =>
   entitled ? MAX_PHOTOS : FREE_PHOTOS;
 
-/** Photos that are already stored may always be kept, reordered and trimmed. */
-export const needsSubscription = (photos: Photo[], stored: Photo[]): boolean =>
-  photos.length > FREE_PHOTOS &&
-  photos.some(photo => !stored.some(({ id }) => id === photo.id));
+/** Photos that a record already owns may always be kept, reordered and trimmed. */
+export const needsSubscription = (photos: Photo[], ownedIds: string[]): boolean =>
+  photos.length > FREE_PHOTOS && photos.some(({ id }) => !ownedIds.includes(id));
 
 /** The whole percent saved by paying yearly, never rounded up; null when nothing is saved. */
 export function yearlySaving(products: Product[]): number | null {

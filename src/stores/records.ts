@@ -6,6 +6,7 @@ import type { Draft, GameRecord } from '@/type/logbook';
 
 import { useContent } from './content';
 import { changeLogbook } from './logbook';
+import { assertPhotosAllowed } from './photoLimit';
 
 const edited = (record: Omit<GameRecord, 'updatedAt'>): GameRecord =>
   followContent(
@@ -15,8 +16,9 @@ const edited = (record: Omit<GameRecord, 'updatedAt'>): GameRecord =>
 
 /** Creates or replaces the record with this id, and drops its draft. */
 export const saveRecord = (id: string, fields: RecordFields): Promise<void> =>
-  changeLogbook(({ records }) => {
-    const createdAt = records.get(id)?.createdAt ?? new Date().toISOString();
+  changeLogbook(logbook => {
+    assertPhotosAllowed(id, fields.photos, logbook);
+    const createdAt = logbook.records.get(id)?.createdAt ?? new Date().toISOString();
     return {
       put: { records: [edited({ ...fields, id, createdAt })] },
       remove: { drafts: [id] },
@@ -27,9 +29,14 @@ export const amendRecord = (
   id: string,
   amend: (record: GameRecord) => GameRecord,
 ): Promise<void> =>
-  changeLogbook(({ records }) => {
-    const record = records.get(id);
-    return record ? { put: { records: [edited(amend(record))] } } : {};
+  changeLogbook(logbook => {
+    const record = logbook.records.get(id);
+    if (!record) {
+      return {};
+    }
+    const amended = amend(record);
+    assertPhotosAllowed(id, amended.photos, logbook);
+    return { put: { records: [edited(amended)] } };
   });
 
 /** Replaces a typed arena or team in every record that names it. */
@@ -54,9 +61,10 @@ export const deleteRecords = (ids: string[]): Promise<void> =>
   changeLogbook(() => ({ remove: { records: ids, drafts: ids, cards: ids } }));
 
 export const saveDraft = (draft: Omit<Draft, 'updatedAt'>): Promise<void> =>
-  changeLogbook(() => ({
-    put: { drafts: [{ ...draft, updatedAt: new Date().toISOString() }] },
-  }));
+  changeLogbook(logbook => {
+    assertPhotosAllowed(draft.id, draft.form.photos, logbook);
+    return { put: { drafts: [{ ...draft, updatedAt: new Date().toISOString() }] } };
+  });
 
 export const discardDraft = (id: string): Promise<void> =>
   changeLogbook(({ drafts }) =>

@@ -1,22 +1,97 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Court } from '@/components/Court';
+import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/Sheet';
 import { StoredPhoto } from '@/components/StoredPhoto';
+import { Tap } from '@/components/Tap';
 import { useNames } from '@/hooks/useNames';
-import type { GameRecord } from '@/type/logbook';
+import { palette } from '@/style/palette';
+import type { GameRecord, Photo } from '@/type/logbook';
+
+import { PhotoPager } from './PhotoPager';
 
 export function RecordPhotos({ record }: { record: GameRecord }) {
-  const { t } = useTranslation();
   const names = useNames();
-  const [cover] = record.photos;
-  return cover ? (
-    <View style={styles.photo}>
-      <StoredPhoto path={cover.localUri} label={t('records.photo')} />
-    </View>
+  const { photos, homeTeamId } = record;
+  return photos.length > 0 ? (
+    // An edit of the photos starts again at the cover.
+    <Gallery key={photos.map(({ id }) => id).join()} photos={photos} />
   ) : (
     <View style={styles.court}>
-      <Court colour={names.team(record.homeTeamId).colour} />
+      <Court colour={names.team(homeTeamId).colour} />
+    </View>
+  );
+}
+
+function Gallery({ photos }: { photos: Photo[] }) {
+  const { t } = useTranslation();
+  const [page, setPage] = useState(0);
+  const [viewing, setViewing] = useState(false);
+  const paging = { photos, page, onPage: setPage };
+  const total = photos.length;
+
+  function view(at: number) {
+    setPage(at);
+    setViewing(true);
+  }
+
+  return (
+    <View style={styles.photo}>
+      <PhotoPager
+        {...paging}
+        testID="record-photos"
+        renderPhoto={(photo, at) => (
+          <Tap
+            aria-label={t('records.viewPhoto', { place: at + 1, total })}
+            onPress={() => view(at)}
+            style={StyleSheet.absoluteFill}>
+            <StoredPhoto path={photo.localUri} label={t('records.photo')} />
+          </Tap>
+        )}
+      />
+      {viewing && (
+        <Sheet
+          testID="photo-viewer"
+          title={total > 1 ? `${page + 1} / ${total}` : t('records.photo')}
+          onClose={() => setViewing(false)}
+          actions={
+            total > 1 && (
+              <>
+                <IconButton
+                  icon={ArrowLeft}
+                  label={t('records.previousPhoto')}
+                  disabled={page === 0}
+                  onPress={() => setPage(page - 1)}
+                />
+                <IconButton
+                  icon={ArrowRight}
+                  label={t('records.nextPhoto')}
+                  disabled={page === total - 1}
+                  onPress={() => setPage(page + 1)}
+                />
+              </>
+            )
+          }>
+          <View style={styles.viewer}>
+            <PhotoPager
+              {...paging}
+              testID="viewer-photos"
+              renderPhoto={photo => (
+                <StoredPhoto
+                  path={photo.localUri}
+                  label={t('records.photo')}
+                  contentFit="contain"
+                />
+              )}
+            />
+          </View>
+        </Sheet>
+      )}
     </View>
   );
 }
@@ -24,4 +99,5 @@ export function RecordPhotos({ record }: { record: GameRecord }) {
 const styles = StyleSheet.create({
   photo: { aspectRatio: 4 / 3 },
   court: { aspectRatio: 8 / 5 },
+  viewer: { flex: 1, backgroundColor: palette.ink },
 });

@@ -1,86 +1,120 @@
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import X from 'lucide-react-native/icons/x';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Star from 'lucide-react-native/icons/star';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
-import { StoredPhoto } from '@/components/StoredPhoto';
-import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
-import { openSystemSettings } from '@/device/systemSettings';
-import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { space, TOUCH_TARGET } from '@/style/tokens';
 import type { Photo } from '@/type/logbook';
 
+import { PhotoProblems } from './PhotoProblems';
+import { PhotoTile } from './PhotoTile';
+import { PhotoWell } from './PhotoWell';
 import type { FormPhotos } from './useFormPhotos';
+
+const WIDEST_ROW = 3;
 
 type Props = { photos: Photo[]; actions: FormPhotos };
 
-export function PhotoField({ photos: [photo], actions }: Props) {
+export function PhotoField({ photos, actions }: Props) {
   const { t } = useTranslation();
-  const { add, remove, busy, problem, undated } = actions;
+  const { add, replace, remove, move, busy, problems, undated } = actions;
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const several = photos.length > 1;
+  const columns = Math.min(WIDEST_ROW, photos.length + 1);
+  // Rounded down, or the last tile of a row can wrap.
+  const cell = [styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` } as const];
+
   return (
     <>
-      <View style={styles.row}>
-        {photo && (
-          <View style={styles.tile}>
-            <StoredPhoto path={photo.thumbnailUri} />
-            <IconButton
-              icon={X}
-              label={t('editor.photo.remove')}
-              onPress={remove}
-            />
+      <View>
+        <View style={styles.grid}>
+          {photos.map((photo, at) => (
+            <View key={photo.id} style={cell}>
+              <PhotoTile
+                photo={photo}
+                place={several ? at + 1 : null}
+                selected={several && photo.id === selectedId}
+                disabled={busy}
+                onPress={() =>
+                  several ? setSelectedId(photo.id) : replace(photo)
+                }
+                onRemove={() => remove(photo)}
+              />
+            </View>
+          ))}
+          <View style={cell}>
+            <PhotoWell count={photos.length} busy={busy} onPress={add} />
           </View>
+        </View>
+        {several && (
+          <ArrangeBar photos={photos} selectedId={selectedId} move={move} />
         )}
-        <Tap
-          testID="add-photo"
-          disabled={busy}
-          onPress={add}
-          style={[styles.tile, styles.well]}>
-          {busy ? (
-            <ActivityIndicator aria-hidden color={palette.muted} />
-          ) : (
-            <CirclePlus size={28} color={palette.muted} strokeWidth={1.6} />
-          )}
-          <Text centred variant="secondary">
-            {t('editor.photo.add')}
-          </Text>
-        </Tap>
       </View>
       {undated && <Notice message={t('editor.photo.undated')} />}
-      {problem && (
-        <Notice isError message={t(`editor.photo.${problem}`)}>
-          {problem === 'denied' && (
-            <Button
-              compact
-              kind="outline"
-              label={t('common.openSettings')}
-              onPress={openSystemSettings}
-            />
-          )}
-        </Notice>
-      )}
+      <PhotoProblems problems={problems} />
     </>
   );
 }
 
+type BarProps = Pick<FormPhotos, 'move'> & {
+  photos: Photo[];
+  selectedId: string | null;
+};
+
+function ArrangeBar({ photos, selectedId, move }: BarProps) {
+  const { t } = useTranslation();
+  const at = photos.findIndex(({ id }) => id === selectedId);
+  const photo = photos[at];
+  return (
+    <View style={styles.bar}>
+      {photo ? (
+        <>
+          <IconButton
+            icon={ArrowLeft}
+            label={t('editor.photo.earlier')}
+            disabled={at === 0}
+            onPress={() => move(photo, at - 1)}
+          />
+          <Button
+            compact
+            kind="outline"
+            icon={Star}
+            label={t('editor.photo.makeCover')}
+            disabled={at === 0}
+            onPress={() => move(photo, 0)}
+          />
+          <IconButton
+            icon={ArrowRight}
+            label={t('editor.photo.later')}
+            disabled={at === photos.length - 1}
+            onPress={() => move(photo, at + 1)}
+          />
+        </>
+      ) : (
+        <Text centred variant="caption" style={styles.hint}>
+          {t('editor.photo.arrangeHint')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm },
-  tile: {
-    flex: 1,
-    minHeight: 112,
-    borderRadius: radius.button,
-    overflow: 'hidden',
-  },
-  well: {
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { minHeight: 116, padding: space.xs },
+  bar: {
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
-    padding: space.sm,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: palette.border,
+    gap: space.lg,
+    minHeight: TOUCH_TARGET,
+    marginTop: space.sm,
   },
+  hint: { flex: 1 },
 });

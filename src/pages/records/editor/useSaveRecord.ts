@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { playSuccessHaptic } from '@/device/haptics';
 import { showToast, stored } from '@/hooks/toast';
+import { useGate } from '@/hooks/useGate';
 import { todayInJapan } from '@/rules/dates';
 import { findDuplicate } from '@/rules/records';
 import {
@@ -16,6 +17,7 @@ import { useContent } from '@/stores/content';
 import { ask } from '@/stores/dialog';
 import { useLogbook } from '@/stores/logbook';
 import { saveRecord } from '@/stores/records';
+import { NotEntitledError } from '@/stores/subscription';
 import type { RecordForm } from '@/type/logbook';
 
 import type { DraftKeeping } from './useDraftKeeping';
@@ -29,6 +31,7 @@ export function useSaveRecord(
 ) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const gate = useGate();
   const [saved] = useState(() => useLogbook.getState().records.get(id));
   const [attempted, setAttempted] = useState(false);
   const [writeFailed, setWriteFailed] = useState(false);
@@ -52,7 +55,10 @@ export function useSaveRecord(
   async function write(fields: RecordFields): Promise<boolean> {
     try {
       await draft.finishWith(() => saveRecord(id, fields));
-    } catch {
+    } catch (error) {
+      if (error instanceof NotEntitledError) {
+        return (await gate(error.benefit)) && write(fields);
+      }
       setWriteFailed(true);
       return false;
     }
