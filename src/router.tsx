@@ -38,6 +38,7 @@ import { Schedule } from '@/pages/schedule/Schedule';
 import { Credits } from '@/pages/settings/about/Credits';
 import { Privacy } from '@/pages/settings/about/Privacy';
 import { Settings } from '@/pages/settings/Settings';
+import { Stats } from '@/pages/stats/Stats';
 import { Paywall } from '@/pages/subscription/Paywall';
 import { palette } from '@/style/palette';
 import type { Icon } from '@/type/icon';
@@ -64,6 +65,7 @@ const LINKING: LinkingOptions<RootRoutes> = {
         },
       },
       Paywall: 'subscribe',
+      Stats: 'stats',
       NewRecord: 'records/new',
       EditRecord: 'records/:id/edit',
       CardEditor: 'records/:id/card',
@@ -133,6 +135,7 @@ export function Router() {
           component={Paywall}
           options={PAYWALL_OPTIONS}
         />
+        <Stack.Screen name="Stats" component={Stats} />
         <Stack.Screen name="NewRecord" component={NewRecord} />
         <Stack.Screen name="EditRecord" component={EditRecord} />
         <Stack.Screen name="CardEditor" component={CardEditor} />

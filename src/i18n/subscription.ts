@@ -43,6 +43,56 @@ export const en = {
   restore: 'Restore purchases',
   staysYours: 'Your records stay yours if you stop.',
   noMoney: 'This is a test store: no money is taken.',
+  current: {
+    free: 'Free plan',
+    monthly: 'Monthly plan',
+    yearly: 'Yearly plan',
+  },
+  states: {
+    free: 'Unlimited records, with one photo each. The subscription adds:',
+    active: 'Renews on {{day}}',
+    cancelled: 'Cancelled. Ends on {{day}}',
+    lapsed:
+      'Your plan ended on {{day}}. All your records, photos and cards are still here.',
+  },
+  lastExport: 'Last export: {{day}}',
+  neverExported: 'Last export: none yet',
+  exportBefore:
+    'Export your logbook before {{day}}. It stays on this phone, but exporting needs the subscription.',
+  exportNow: 'Export now',
+  resume: 'Resume renewal',
+  cancel: {
+    action: 'Cancel subscription',
+    title: 'Cancel the subscription?',
+    message:
+      'Everything works until {{day}}. After that, all your records, photos and cards stay.',
+    keep: 'Keep it',
+  },
+  testStore: {
+    title: 'Test store',
+    detail: 'Takes no money. Try what a real store can do.',
+    lapse: {
+      label: 'Let the plan lapse now',
+      done: 'The store ended the plan',
+    },
+    forget: {
+      label: 'Forget the purchase on this phone',
+      done: 'Restore purchases brings it back',
+    },
+    refuseNextPurchase: {
+      label: 'Refuse the next purchase',
+      done: 'The next purchase will be refused',
+    },
+    closeNextPurchase: {
+      label: 'Cancel the next purchase',
+      done: 'The next purchase will be cancelled part-way',
+    },
+    disconnect: {
+      label: 'Disconnect the store',
+      done: 'The store is out of reach',
+    },
+    reconnect: { label: 'Reconnect the store', done: 'The store is back' },
+  },
   done: {
     purchased: 'You are subscribed',
     restored: 'Your subscription is restored',
@@ -100,6 +150,52 @@ export const ja: Translation<typeof en> = {
   restore: '購入を復元',
   staysYours: '解約しても、記録や写真は消えません。',
   noMoney: 'テスト用ストアのため、料金はかかりません。',
+  current: { free: '無料プラン', monthly: '月額プラン', yearly: '年額プラン' },
+  states: {
+    free: '記録は無制限、写真は各1枚です。登録すると次の機能が使えます。',
+    active: '次回更新日：{{day}}',
+    cancelled: '解約済み（{{day}}に終了）',
+    lapsed:
+      'プランは{{day}}に終了しました。記録・写真・カードはすべて残っています。',
+  },
+  lastExport: '前回の書き出し：{{day}}',
+  neverExported: '前回の書き出し：なし',
+  exportBefore:
+    '{{day}}までの書き出しをおすすめします。終了後も記録は端末に残りますが、書き出しはできなくなります。',
+  exportNow: '今すぐ書き出す',
+  resume: '自動更新を再開',
+  cancel: {
+    action: '解約する',
+    title: 'サブスクリプションを解約しますか？',
+    message:
+      '{{day}}まではすべての機能を使えます。その後も記録・写真・カードは消えません。',
+    keep: '解約しない',
+  },
+  testStore: {
+    title: 'テスト用ストア',
+    detail: '料金なしで、ストアの動きを試せます',
+    lapse: {
+      label: '今すぐ期限切れにする',
+      done: 'ストアでプランを終了しました',
+    },
+    forget: {
+      label: 'この端末の購入情報を消す',
+      done: '「購入を復元」で元に戻せます',
+    },
+    refuseNextPurchase: {
+      label: '次の購入を拒否する',
+      done: '次の購入は拒否されます',
+    },
+    closeNextPurchase: {
+      label: '次の購入を中断する',
+      done: '次の購入は途中でキャンセルされます',
+    },
+    disconnect: {
+      label: 'ストアとの接続を切る',
+      done: 'ストアとの接続を切りました',
+    },
+    reconnect: { label: 'ストアに再接続する', done: 'ストアに再接続しました' },
+  },
   done: {
     purchased: 'サブスクリプションに登録しました',
     restored: '購入を復元しました',

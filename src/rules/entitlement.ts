@@ -35,8 +35,12 @@ export const photoLimit = (entitled: boolean): number =>
   entitled ? MAX_PHOTOS : FREE_PHOTOS;
 
 /** Photos that a record already owns may always be kept, reordered and trimmed. */
-export const needsSubscription = (photos: Photo[], ownedIds: string[]): boolean =>
-  photos.length > FREE_PHOTOS && photos.some(({ id }) => !ownedIds.includes(id));
+export const needsSubscription = (
+  photos: Photo[],
+  ownedIds: string[],
+): boolean =>
+  photos.length > FREE_PHOTOS &&
+  photos.some(({ id }) => !ownedIds.includes(id));
 
 /** The whole percent saved by paying yearly, never rounded up; null when nothing is saved. */
 export function yearlySaving(products: Product[]): number | null {

@@ -18,7 +18,8 @@ const edited = (record: Omit<GameRecord, 'updatedAt'>): GameRecord =>
 export const saveRecord = (id: string, fields: RecordFields): Promise<void> =>
   changeLogbook(logbook => {
     assertPhotosAllowed(id, fields.photos, logbook);
-    const createdAt = logbook.records.get(id)?.createdAt ?? new Date().toISOString();
+    const createdAt =
+      logbook.records.get(id)?.createdAt ?? new Date().toISOString();
     return {
       put: { records: [edited({ ...fields, id, createdAt })] },
       remove: { drafts: [id] },
@@ -63,7 +64,9 @@ export const deleteRecords = (ids: string[]): Promise<void> =>
 export const saveDraft = (draft: Omit<Draft, 'updatedAt'>): Promise<void> =>
   changeLogbook(logbook => {
     assertPhotosAllowed(draft.id, draft.form.photos, logbook);
-    return { put: { drafts: [{ ...draft, updatedAt: new Date().toISOString() }] } };
+    return {
+      put: { drafts: [{ ...draft, updatedAt: new Date().toISOString() }] },
+    };
   });
 
 export const discardDraft = (id: string): Promise<void> =>

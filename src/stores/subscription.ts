@@ -1,6 +1,11 @@
 import { create } from 'zustand';
 
-import { billing, simulate, storedEntitlement } from '@/billing/installed';
+import {
+  billing,
+  simulate,
+  storedEntitlement,
+  testAccount,
+} from '@/billing/installed';
 import type { Simulation } from '@/billing/localBilling';
 import { isEntitled } from '@/rules/entitlement';
 import type { Benefit, Entitlement } from '@/type/subscription';
@@ -49,6 +54,9 @@ export const purchase = (productId: string) =>
   askStore(() => billing.purchase(productId));
 
 export const restorePurchases = () => askStore(() => billing.restore());
+
+export const isStoreDisconnected = async () =>
+  (await testAccount.read()).unreachable;
 
 export async function runSimulation(simulation: Simulation): Promise<void> {
   await askStore(simulate[simulation]);

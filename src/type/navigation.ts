@@ -18,6 +18,7 @@ export type TabRoutes = {
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Paywall: { benefit: Benefit } | undefined;
+  Stats: undefined;
   NewRecord: { game?: string } | undefined;
   /** The id of a record or of a draft. */
   EditRecord: { id: string };

@@ -17,6 +17,7 @@ import { palette } from '@/style/palette';
 import { radius, shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
 import { RecordList } from './RecordList';
+import { StatsButton } from './StatsButton';
 
 export function Records() {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function Records() {
               onPress={discover}
             />
           )}
+          <StatsButton />
           <IconButton
             icon={GalleryHorizontal}
             label={t('review.title')}

@@ -6,12 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SettingsSection } from '@/components/SettingsSection';
 import { Text } from '@/components/Text';
 import { useAccent } from '@/hooks/useAccent';
+import { SubscriptionSection } from '@/pages/subscription/SubscriptionSection';
 import { palette } from '@/style/palette';
 import { shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
 import { BackupSection } from './backup/BackupSection';
 import { AboutSection } from './about/AboutSection';
 import { FavouriteTeamRow } from './FavouriteTeamRow';
+import { HomeRow } from './HomeRow';
 import { LanguageRow } from './LanguageRow';
 import { SharedLinks } from './SharedLinks';
 
@@ -34,9 +36,11 @@ export function Settings() {
         <View style={styles.panel}>
           <SettingsSection title={t('settings.you')}>
             <FavouriteTeamRow />
-
+            <HomeRow />
             <LanguageRow />
           </SettingsSection>
+
+          <SubscriptionSection />
 
           <BackupSection />
 

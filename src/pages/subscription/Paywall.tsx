@@ -1,12 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useAccent } from '@/hooks/useAccent';
 import { useAnswerGateOnClose, useIsSubscriber } from '@/hooks/useGate';
@@ -17,6 +15,7 @@ import { BENEFITS } from '@/type/subscription';
 
 import { BenefitList } from './BenefitList';
 import { Checkout } from './Checkout';
+import { PaywallHeader } from './PaywallHeader';
 
 const PANEL_OVERLAP = 28;
 
@@ -44,18 +43,7 @@ export function Paywall({ navigation, route }: Props) {
       <View style={{ height: top, backgroundColor }} />
       <ScrollView contentContainerStyle={{ paddingBottom: bottom + space.lg }}>
         <View style={[styles.header, { backgroundColor }]}>
-          <IconButton
-            icon={X}
-            label={t('subscription.close')}
-            colour={palette.white}
-            onPress={navigation.goBack}
-            style={styles.close}
-          />
-          <Text role="heading" variant="title" colour={palette.white}>
-            {benefit
-              ? t(`subscription.benefits.${benefit}.headline`)
-              : t('subscription.headline')}
-          </Text>
+          <PaywallHeader benefit={benefit} />
         </View>
         <View style={styles.panel}>
           <BenefitList highlighted={benefit} />
@@ -73,8 +61,7 @@ export function Paywall({ navigation, route }: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  header: { padding: space.lg, paddingBottom: PANEL_OVERLAP + space.xl },
-  close: { alignSelf: 'flex-start', marginLeft: -10 },
+  header: { padding: space.lg, paddingBottom: PANEL_OVERLAP + space.lg },
   panel: {
     marginHorizontal: space.lg,
     marginTop: -PANEL_OVERLAP,

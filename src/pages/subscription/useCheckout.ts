@@ -2,7 +2,12 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/hooks/toast';
-import { purchase, restorePurchases } from '@/stores/subscription';
+import {
+  loadProducts,
+  purchase,
+  restorePurchases,
+} from '@/stores/subscription';
+import type { Plan } from '@/type/subscription';
 
 type Task = 'purchase' | 'restore';
 type Problem = 'refused' | 'nothingToRestore' | 'failed';
@@ -37,6 +42,11 @@ export function useCheckout() {
     task,
     message: problem && t(`subscription.problems.${problem}`),
     buy: (productId: string) => run('purchase', () => purchase(productId)),
+    resume: (plan: Plan) =>
+      run('purchase', async () => {
+        const product = (await loadProducts()).find(sold => sold.plan === plan);
+        return product ? purchase(product.id) : 'failed';
+      }),
     restore: () =>
       run('restore', async () =>
         (await restorePurchases()) ? 'restored' : 'nothingToRestore',

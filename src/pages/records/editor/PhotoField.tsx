@@ -28,7 +28,10 @@ export function PhotoField({ photos, actions }: Props) {
   const several = photos.length > 1;
   const columns = Math.min(WIDEST_ROW, photos.length + 1);
   // Rounded down, or the last tile of a row can wrap.
-  const cell = [styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` } as const];
+  const cell = [
+    styles.cell,
+    { width: `${Math.floor(10_000 / columns) / 100}%` } as const,
+  ];
 
   return (
     <>

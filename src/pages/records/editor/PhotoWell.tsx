@@ -17,7 +17,9 @@ export function PhotoWell({ count, busy, onPress }: Props) {
   const { t } = useTranslation();
   const subscribed = useIsSubscriber();
   const locked = count >= photoLimit(subscribed) && count < MAX_PHOTOS;
-  const invitation = t(subscribed ? 'editor.photo.addMore' : 'editor.photo.add');
+  const invitation = t(
+    subscribed ? 'editor.photo.addMore' : 'editor.photo.add',
+  );
   const limit = { limit: MAX_PHOTOS };
   const tally = count === 0 ? invitation : `${count} / ${MAX_PHOTOS}`;
   return (
