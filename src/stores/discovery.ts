@@ -1,15 +1,13 @@
 import { newId } from '@/device/ids';
 import type { Find } from '@/rules/discovery';
 import { factsOf, formFor } from '@/rules/discoveryOffer';
-import { needsSubscription } from '@/rules/entitlement';
 import { keepLibraryPhoto } from '@/storage/photoFiles';
-import { MAX_PHOTOS, type Photo } from '@/type/logbook';
+import type { Photo } from '@/type/logbook';
 
 import { createInFlight } from './inFlight';
 import { releasePhotos } from './logbook';
 import { amendRecord, saveDraft } from './records';
 import { useSettings } from './settings';
-import { assertEntitled } from './subscription';
 
 const [useFindsBeingKept, inFlight] = createInFlight();
 export { useFindsBeingKept };
@@ -34,11 +32,8 @@ export const draftFind = (find: Find): Promise<void> =>
 
 export const attachFind = (find: Find, recordId: string): Promise<void> =>
   withOwnCopy(find, photo =>
-    amendRecord(recordId, record => {
-      const photos = [...record.photos, photo];
-      if (needsSubscription(photos, record.photos)) {
-        assertEntitled('photos');
-      }
-      return { ...record, photos: photos.slice(0, MAX_PHOTOS) };
-    }),
+    amendRecord(recordId, record => ({
+      ...record,
+      photos: [...record.photos, photo],
+    })),
   );
