@@ -138,7 +138,12 @@ export function Router() {
         <Stack.Screen name="Stats" component={Stats} />
         <Stack.Screen name="NewRecord" component={NewRecord} />
         <Stack.Screen name="EditRecord" component={EditRecord} />
-        <Stack.Screen name="CardEditor" component={CardEditor} />
+        <Stack.Screen
+          name="CardEditor"
+          component={CardEditor}
+          // Dragging a part to the right must not swipe the screen away.
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="RecordDetail" component={RecordDetail} />
         <Stack.Screen name="CardReview" component={CardReview} />
         {discoveryEnabled && (

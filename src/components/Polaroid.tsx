@@ -17,7 +17,7 @@ export function Polaroid({ photo, colour, tilt }: Props) {
         {photo ? (
           <StoredPhoto path={photo.thumbnailUri} />
         ) : (
-          <Court colour={colour} />
+          <Court thumbnail colour={colour} />
         )}
       </View>
     </View>

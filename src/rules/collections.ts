@@ -40,3 +40,11 @@ export function memoized<Source extends object, Value>(
     return known.value;
   };
 }
+
+/** Computes a value when it is first asked for, so that launch does not wait for it. */
+export function once<Value extends object | string>(
+  compute: () => Value,
+): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= compute());
+}

@@ -4,6 +4,7 @@ import { followContent, relinked } from '@/rules/followContent';
 import type { RecordFields } from '@/rules/validateRecord';
 import type { Draft, GameRecord } from '@/type/logbook';
 
+import { firstCards } from './cards';
 import { useContent } from './content';
 import { changeLogbook } from './logbook';
 import { assertPhotosAllowed } from './photoLimit';
@@ -21,7 +22,10 @@ export const saveRecord = (id: string, fields: RecordFields): Promise<void> =>
     const createdAt =
       logbook.records.get(id)?.createdAt ?? new Date().toISOString();
     return {
-      put: { records: [edited({ ...fields, id, createdAt })] },
+      put: {
+        records: [edited({ ...fields, id, createdAt })],
+        cards: records.has(id) ? [] : firstCards([id]),
+      },
       remove: { drafts: [id] },
     };
   });

@@ -5,6 +5,21 @@ const READABLE = 4.5;
 const channelsOf = (hex: string) =>
   [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16));
 
+const hexOf = (channels: number[]) =>
+  `#${channels
+    .map(channel => Math.floor(channel).toString(16).padStart(2, '0'))
+    .join('')}`;
+
+/** A `#rrggbb` colour, taken `share` of the way to another. */
+export function mixed(hex: string, other: string, share: number): string {
+  const target = channelsOf(other);
+  return hexOf(
+    channelsOf(hex).map(
+      (channel, at) => channel + ((target[at] ?? 0) - channel) * share,
+    ),
+  );
+}
+
 function luminance(hex: string): number {
   const [red = 0, green = 0, blue = 0] = channelsOf(hex).map(channel => {
     const share = channel / 255;
@@ -24,10 +39,5 @@ export function readableOnWhite(hex: string): string {
   if (contrast(hex, palette.white) >= READABLE) {
     return hex;
   }
-  const darker = channelsOf(hex).map(channel =>
-    Math.floor(channel * 0.94)
-      .toString(16)
-      .padStart(2, '0'),
-  );
-  return readableOnWhite(`#${darker.join('')}`);
+  return readableOnWhite(mixed(hex, '#000000', 0.06));
 }

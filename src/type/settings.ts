@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { layoutSchema } from './card';
+
 const languageSchema = z.enum(['ja', 'en']);
 
 const homeSchema = z.object({
@@ -18,6 +20,8 @@ export const settingsSchema = z.object({
   lastExportAt: z.iso.datetime().nullable().default(null),
   /** The import whose settings have been taken over. */
   lastImportId: z.string().nullable().default(null),
+  /** Copied to each record that a subscriber adds. Null is the standard layout. */
+  newCardLayout: layoutSchema.nullable().default(null),
   /** Null follows the phone. */
   language: languageSchema.nullable().default(null),
 });

@@ -1,12 +1,11 @@
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
 
-import { Court } from '@/components/Court';
-import { Text } from '@/components/Text';
-import { useGameWords } from '@/hooks/useGameWords';
-import { useNames } from '@/hooks/useNames';
-import { palette } from '@/style/palette';
+import { designOf } from '@/rules/card/layouts';
+import { useLogbook } from '@/stores/logbook';
 import type { GameRecord } from '@/type/logbook';
+
+import { CardFace } from './CardFace';
+import { useCardFacts } from './useCardFacts';
 
 type Props = {
   record: GameRecord;
@@ -17,24 +16,7 @@ type Props = {
 };
 
 /** A record's card as it is stored, at any width. */
-export function RecordCard({ record, width, onReady }: Props) {
-  const words = useGameWords();
-  const { colour } = useNames().team(record.homeTeamId);
-  useEffect(() => onReady?.(), [onReady]);
-  return (
-    <View
-      collapsable={false}
-      style={[styles.paper, { width, height: width * 1.25 }]}>
-      <View style={{ width, height: width }}>
-        <Court colour={colour} />
-      </View>
-      <Text
-        allowFontScaling={false}
-        style={{ fontSize: width / 16, lineHeight: width / 8 }}>
-        {words.ofRecord(record)}
-      </Text>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ paper: { backgroundColor: palette.paper } });
+export const RecordCard = memo(function StoredCard({ record, ...face }: Props) {
+  const design = useLogbook(({ cards }) => designOf(cards, record.id));
+  return <CardFace facts={useCardFacts(record)} design={design} {...face} />;
+});

@@ -1,0 +1,168 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { CardPicture } from '@/components/card/CardPicture';
+import { frameStyle, writtenPart } from '@/components/card/parts';
+import type { CardFacts } from '@/components/card/useCardFacts';
+import { fittedIn, onCard, placementOf, type Size } from '@/rules/card/box';
+import { pictureBox } from '@/rules/card/crop';
+import { DIRECTIONS, type Direction } from '@/rules/card/edits';
+import { NUDGES, type Nudge } from '@/rules/card/nudge';
+import type { Surface, Touch } from '@/rules/card/touch';
+import type { CardPart, Placement } from '@/type/card';
+import type { Photo } from '@/type/logbook';
+
+export type PartAction = Nudge | Direction | 'activate';
+
+type Live = { live: SharedValue<Touch>; surface: Surface };
+
+type Props = Live & {
+  placement: Placement;
+  facts: CardFacts;
+  photo: Photo | undefined;
+  selected: boolean;
+  /** Missing while the layout is locked. */
+  onAction?: (part: CardPart, action: PartAction) => void;
+};
+
+/** A part on the editor's canvas. Its box follows the gesture with no render. */
+export function LivePart({
+  placement,
+  facts,
+  photo,
+  selected,
+  onAction,
+  live,
+  surface,
+}: Props) {
+  const { t } = useTranslation();
+  const { part } = placement;
+  const { card, cropping } = surface;
+  const frame = useAnimatedStyle(() => {
+    const { x, y, w, h } = onCard(
+      placementOf(live.get().design.layout, part),
+      card,
+    );
+    return {
+      width: w,
+      height: h,
+      transform: [{ translateX: x }, { translateY: y }],
+    };
+  });
+
+  const actions: { name: PartAction; label?: string }[] = [
+    { name: 'activate' },
+    ...NUDGES.map(name => ({ name, label: t(`cards.nudges.${name}`) })),
+    ...DIRECTIONS.map(name => ({ name, label: t(`cards.restack.${name}`) })),
+  ];
+  const percent = (share: number) => Math.round(share * 100);
+  const editable = onAction && {
+    role: 'button' as const,
+    'aria-selected': selected,
+    'aria-valuetext': t('cards.position', {
+      x: percent(placement.x),
+      y: percent(placement.y),
+      w: percent(placement.w),
+    }),
+    accessibilityActions: actions,
+    onAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+      const action = actions.find(
+        ({ name }) => name === nativeEvent.actionName,
+      );
+      return action && onAction(part, action.name);
+    },
+  };
+
+  return (
+    <Animated.View
+      testID={`card-part-${part}`}
+      accessible
+      role="img"
+      aria-label={`${t(`cards.parts.${part}`)} ${facts.spoken[part]}`.trim()}
+      {...editable}
+      style={[
+        styles.corner,
+        frameStyle(part, card.w),
+        cropping && part !== 'photo' && styles.faded,
+        frame,
+      ]}>
+      {part === 'photo' ? (
+        <Picture key={photo?.id} {...{ photo, facts, live, surface }} />
+      ) : (
+        <Written {...{ placement, facts, live, surface }} />
+      )}
+    </Animated.View>
+  );
+}
+
+function Picture({
+  photo,
+  facts,
+  ...rest
+}: Pick<Props, 'photo' | 'facts'> & Live) {
+  // One size whatever the crop: an image view that changes size loads its file again.
+  const size = pictureBox(rest.surface.picture, null, rest.surface.card);
+  return (
+    <Scaled part="photo" size={size} {...rest}>
+      <CardPicture photo={photo} colour={facts.home.colour} />
+    </Scaled>
+  );
+}
+
+function Written({
+  placement,
+  facts,
+  ...rest
+}: Pick<Props, 'placement' | 'facts'> & Live) {
+  const { box, content } = writtenPart(placement, facts, rest.surface.card);
+  return (
+    // Content laid out anew must not show for a frame at the old scale.
+    <Scaled
+      key={`${box.w} ${box.h}`}
+      part={placement.part}
+      size={box}
+      {...rest}>
+      {content}
+    </Scaled>
+  );
+}
+
+/** Scales content of a fixed size to where its part, as it now is, would lay it out. */
+function Scaled({
+  part,
+  size,
+  live,
+  surface: { card, picture },
+  children,
+}: Live & { part: CardPart; size: Size; children: ReactNode }) {
+  const placed = useAnimatedStyle(() => {
+    const { layout, crop } = live.get().design;
+    const room = onCard(placementOf(layout, part), card);
+    const { x, y, w, h } =
+      part === 'photo' ? pictureBox(picture, crop, room) : fittedIn(size, room);
+    return {
+      transform: [
+        { translateX: x + (w - size.w) / 2 },
+        { translateY: y + (h - size.h) / 2 },
+        { scale: w / size.w },
+      ],
+    };
+  });
+  return (
+    <Animated.View
+      aria-hidden
+      style={[styles.corner, { width: size.w, height: size.h }, placed]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', left: 0, top: 0, pointerEvents: 'box-only' },
+  faded: { opacity: 0.35 },
+});

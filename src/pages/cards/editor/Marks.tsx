@@ -1,0 +1,132 @@
+import MoveDiagonal from 'lucide-react-native/icons/move-diagonal-2';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { boxStyle } from '@/components/card/parts';
+import { onCard, placementOf, type Box, type Size } from '@/rules/card/box';
+import { handleBox } from '@/rules/card/reach';
+import { markedIn, type Touch } from '@/rules/card/touch';
+import { palette } from '@/style/palette';
+import { radius, shadow, TOUCH_TARGET } from '@/style/tokens';
+
+type Props = { live: SharedValue<Touch>; card: Size };
+
+const GUIDE = '#e5177b';
+
+/** The outline and handle of the part in hand, and the guides that it has snapped to. */
+export function Marks({ live, card }: Props) {
+  const outline = useAnimatedStyle(() => {
+    const touch = live.get();
+    const part = markedIn(touch);
+    const { x, y, w, h } = onCard(
+      placementOf(touch.design.layout, part ?? 'photo'),
+      card,
+    );
+    return {
+      opacity: part ? 1 : 0,
+      width: w,
+      height: h,
+      transform: [{ translateX: x }, { translateY: y }],
+    };
+  });
+  const handle = useAnimatedStyle(() => {
+    const touch = live.get();
+    const part = markedIn(touch);
+    const { x, y } = handleBox(
+      placementOf(touch.design.layout, part ?? 'photo'),
+      card,
+    );
+    return {
+      opacity: part ? 1 : 0,
+      transform: [{ translateX: x }, { translateY: y }],
+    };
+  });
+  return (
+    <>
+      <Guide axis="x" live={live} card={card} />
+      <Guide axis="y" live={live} card={card} />
+      <Animated.View
+        testID="card-outline"
+        style={[styles.mark, styles.outline, outline]}>
+        <View style={styles.lining} />
+      </Animated.View>
+      <Animated.View
+        testID="card-handle"
+        style={[styles.mark, styles.handle, handle]}>
+        <View style={styles.knob}>
+          <MoveDiagonal size={13} color={palette.white} strokeWidth={2.6} />
+        </View>
+      </Animated.View>
+    </>
+  );
+}
+
+function Guide({ axis, live, card }: Props & { axis: 'x' | 'y' }) {
+  const placed = useAnimatedStyle(() => {
+    const line = live.get().guides[axis];
+    return {
+      opacity: line === null ? 0 : 1,
+      transform: [
+        axis === 'x'
+          ? { translateX: (line ?? 0) * card.w - 0.5 }
+          : { translateY: (line ?? 0) * card.h - 0.5 },
+      ],
+    };
+  });
+  const length = axis === 'x' ? { height: card.h } : { width: card.w };
+  return (
+    <Animated.View
+      testID={`card-guide-${axis}`}
+      style={[styles.mark, styles.guide, length, placed]}
+    />
+  );
+}
+
+/** The rule of thirds, over the photo's frame while it is cropped. */
+export function CropGrid({ frame }: { frame: Box }) {
+  return (
+    <View style={[boxStyle(frame), styles.outline]}>
+      <View style={[styles.third, styles.upright]} />
+      <View style={[styles.third, styles.level]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { position: 'absolute', left: 0, top: 0 },
+  outline: { borderWidth: 2, borderColor: palette.link },
+  lining: { flex: 1, borderWidth: 1, borderColor: palette.white },
+  handle: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  knob: {
+    padding: 3,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: palette.white,
+    backgroundColor: palette.link,
+    boxShadow: shadow.paper,
+  },
+  guide: { width: 1, height: 1, backgroundColor: GUIDE },
+  third: { position: 'absolute', borderColor: 'rgba(255, 255, 255, 0.7)' },
+  upright: {
+    left: '33.3%',
+    width: '33.4%',
+    height: '100%',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  level: {
+    top: '33.3%',
+    width: '100%',
+    height: '33.4%',
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+  },
+});

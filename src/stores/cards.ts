@@ -1,0 +1,45 @@
+import { dequal } from 'dequal/lite';
+
+import { designOf, isFreeChange } from '@/rules/card/layouts';
+import {
+  cardSchema,
+  layoutSchema,
+  type Card,
+  type Design,
+  type Layout,
+} from '@/type/card';
+
+import { changeLogbook } from './logbook';
+import { changeSettings, useSettings } from './settings';
+import { assertEntitled, isSubscriber } from './subscription';
+
+const cardOf = (id: string, { layout, crop }: Design): Card =>
+  cardSchema.parse({ id, layout, crop, updatedAt: new Date().toISOString() });
+
+/** Anyone may show or hide a part; every other change needs a subscription. */
+export const saveDesign = (recordId: string, design: Design): Promise<void> =>
+  changeLogbook(({ records, cards }) => {
+    const { layout, crop } = designOf(cards, recordId);
+    if (!records.has(recordId) || dequal({ layout, crop }, design)) {
+      return {};
+    }
+    if (!isFreeChange({ layout, crop }, design)) {
+      assertEntitled('layout');
+    }
+    return { put: { cards: [cardOf(recordId, design)] } };
+  });
+
+export async function setNewCardLayout(layout: Layout | null): Promise<void> {
+  if (layout) {
+    assertEntitled('layout');
+  }
+  await changeSettings({ newCardLayout: layout && layoutSchema.parse(layout) });
+}
+
+/** The cards to store with records that are being added. Each gets its own copy, so a later choice restyles nothing. */
+export function firstCards(recordIds: string[]): Card[] {
+  const layout = useSettings.getState().newCardLayout;
+  return layout && isSubscriber()
+    ? recordIds.map(id => cardOf(id, { layout, crop: null }))
+    : [];
+}
