@@ -37,6 +37,8 @@ export function StoredPhoto({ path, label = '', fallback, ...image }: Props) {
       recyclingKey={path}
       // The file is already on disk; a second copy would outlive its deletion.
       cachePolicy="memory"
+      // A browser would never load a card that is drawn off screen for its image.
+      loading="eager"
       {...image}
       accessibilityLabel={label}
       onError={() => setFailedUri(uri)}
