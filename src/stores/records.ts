@@ -24,7 +24,7 @@ export const saveRecord = (id: string, fields: RecordFields): Promise<void> =>
     return {
       put: {
         records: [edited({ ...fields, id, createdAt })],
-        cards: records.has(id) ? [] : firstCards([id]),
+        cards: logbook.records.has(id) ? [] : firstCards([id]),
       },
       remove: { drafts: [id] },
     };
