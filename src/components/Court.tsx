@@ -31,7 +31,7 @@ const RIM = '#f26a1b';
 const LEATHER = '#e8762b';
 const SEAM = '#3a1c0c';
 
-const { floorTop, endLine, key, insideArc, lines } = courtMarkings();
+const { floorTop, floor, key, insideArc, lines } = courtMarkings();
 
 const boards = once(courtBoards);
 const crowd = once(courtCrowd);
@@ -43,14 +43,14 @@ export const Court = memo(function Arena({ colour, thumbnail }: Props) {
     <Svg
       width="100%"
       height="100%"
-      viewBox={thumbnail ? '12 20 76 76' : '0 0 100 100'}
+      viewBox={thumbnail ? '13 19 74 74' : '0 0 100 100'}
       preserveAspectRatio="xMidYMid slice">
       <Rect width={100} height={100} fill={mixed(colour, NIGHT, 0.62)} />
       {!thumbnail && <Stands colour={colour} id={id} />}
       <Rect y={floorTop} width={100} height={50} fill={colour} />
-      <Rect y={endLine} width={100} height={50} fill={palette.wood} />
+      <Path d={floor} fill={palette.wood} />
       {!thumbnail && <Boards />}
-      <Path d={insideArc} fill="#a8611c" opacity={0.2} />
+      <Path d={insideArc} fill="#a8611c" opacity={0.24} />
       <Path d={key} fill={colour} />
       <Path
         d={lines}
@@ -187,8 +187,15 @@ function Basket({ colour }: { colour: string }) {
 function Ball() {
   return (
     <>
-      <Ellipse cx={19} cy={89} rx={6.4} ry={1.4} fill={SEAM} opacity={0.3} />
-      <G transform="translate(20 83.4) rotate(-24)">
+      <Ellipse
+        cx={14.2}
+        cy={89.4}
+        rx={5.8}
+        ry={1.2}
+        fill={SEAM}
+        opacity={0.3}
+      />
+      <G transform="translate(15 84) rotate(-24)">
         <Circle r={5.6} fill={LEATHER} />
         <Path
           d="M-5.6 0H5.6M0-5.6V5.6M-3.9-4Q-.9 0-3.9 4M3.9-4Q.9 0 3.9 4"

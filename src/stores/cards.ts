@@ -8,13 +8,11 @@ import {
   type Design,
   type Layout,
 } from '@/type/card';
+import type { GameRecord } from '@/type/logbook';
 
 import { changeLogbook } from './logbook';
 import { changeSettings, useSettings } from './settings';
 import { assertEntitled, isSubscriber } from './subscription';
-
-const cardOf = (id: string, { layout, crop }: Design): Card =>
-  cardSchema.parse({ id, layout, crop, updatedAt: new Date().toISOString() });
 
 /** Anyone may show or hide a part; every other change needs a subscription. */
 export const saveDesign = (recordId: string, design: Design): Promise<void> =>
@@ -26,7 +24,9 @@ export const saveDesign = (recordId: string, design: Design): Promise<void> =>
     if (!isFreeChange({ layout, crop }, design)) {
       assertEntitled('layout');
     }
-    return { put: { cards: [cardOf(recordId, design)] } };
+    const updatedAt = new Date().toISOString();
+    const card = cardSchema.parse({ ...design, id: recordId, updatedAt });
+    return { put: { cards: [card] } };
   });
 
 export async function setNewCardLayout(layout: Layout | null): Promise<void> {
@@ -37,9 +37,14 @@ export async function setNewCardLayout(layout: Layout | null): Promise<void> {
 }
 
 /** The cards to store with records that are being added. Each gets its own copy, so a later choice restyles nothing. */
-export function firstCards(recordIds: string[]): Card[] {
+export function firstCards(added: GameRecord[]): Card[] {
   const layout = useSettings.getState().newCardLayout;
   return layout && isSubscriber()
-    ? recordIds.map(id => cardOf(id, { layout, crop: null }))
+    ? added.map(({ id, createdAt }) => ({
+        id,
+        layout,
+        crop: null,
+        updatedAt: createdAt,
+      }))
     : [];
 }

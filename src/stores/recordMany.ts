@@ -2,6 +2,7 @@ import { newId } from '@/device/ids';
 import { planBatch, type Batch } from '@/rules/recordMany';
 import type { GameRecord } from '@/type/logbook';
 
+import { firstCards } from './cards';
 import { useContent } from './content';
 import { changeLogbook } from './logbook';
 
@@ -26,7 +27,7 @@ export async function recordGames(batch: Batch): Promise<BatchResult> {
       updatedAt: now,
     }));
     result = { created, skipped, withoutArena: needArena.length };
-    return { put: { records: created } };
+    return { put: { records: created, cards: firstCards(created) } };
   });
   return result;
 }
@@ -40,10 +41,11 @@ export async function undoRecordGames(created: GameRecord[]): Promise<number> {
       ({ id, updatedAt }) =>
         records.get(id)?.updatedAt === updatedAt &&
         !drafts.has(id) &&
-        !cards.has(id),
+        (cards.get(id)?.updatedAt ?? updatedAt) === updatedAt,
     );
     kept = present.length - untouched.length;
-    return { remove: { records: untouched.map(({ id }) => id) } };
+    const ids = untouched.map(({ id }) => id);
+    return { remove: { records: ids, cards: ids } };
   });
   return kept;
 }

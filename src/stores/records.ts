@@ -21,10 +21,11 @@ export const saveRecord = (id: string, fields: RecordFields): Promise<void> =>
     assertPhotosAllowed(id, fields.photos, logbook);
     const createdAt =
       logbook.records.get(id)?.createdAt ?? new Date().toISOString();
+    const records = [edited({ ...fields, id, createdAt })];
     return {
       put: {
-        records: [edited({ ...fields, id, createdAt })],
-        cards: logbook.records.has(id) ? [] : firstCards([id]),
+        records,
+        cards: logbook.records.has(id) ? [] : firstCards(records),
       },
       remove: { drafts: [id] },
     };

@@ -17,7 +17,7 @@ type Props = CardFacts['map'] & { scale: number };
 const LAND = '#aeab9c';
 
 /** The empty Pacific at the lower right. */
-const TALLY_BOX = { x: 172, y: 338, w: 180, h: 60 };
+const TALLY_BOX = { x: 176, y: 346, w: 176, h: 56 };
 
 /** Japan with a dot for each visited arena and a pin in this game's. */
 export function MiniMap({ here, visited, tally, scale }: Props) {

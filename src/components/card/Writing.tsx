@@ -60,6 +60,7 @@ function WrittenLine({ line, scale }: { line: Line; scale: number }) {
           styles.text,
           styles[face],
           faint && styles.faint,
+          face === 'hand' && feltTip(fontSize),
           { fontSize, lineHeight: LINE_HEIGHT * fontSize },
         ]}>
         {text.split(/(々)/).map((run, at) =>
@@ -77,11 +78,19 @@ function WrittenLine({ line, scale }: { line: Line; scale: number }) {
   );
 }
 
+/** Yomogi's hairlines vanish in a feed, so a sharp shadow thickens them. */
+const feltTip = (fontSize: number) => ({
+  textShadowColor: palette.ink,
+  textShadowOffset: { width: fontSize * 0.022, height: fontSize * 0.014 },
+  // Android draws no shadow without a radius.
+  textShadowRadius: 0.01,
+});
+
 const styles = StyleSheet.create({
   placed: { position: 'absolute' },
   text: { color: palette.ink, textAlign: 'center', includeFontPadding: false },
   bold: { fontFamily: font.bold },
   hand: { fontFamily: font.hand },
-  borrowed: { fontFamily: font.regular, color: FAINT },
+  borrowed: { fontFamily: font.regular, textShadowColor: 'transparent' },
   faint: { color: FAINT },
 });

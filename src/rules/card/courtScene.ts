@@ -4,9 +4,10 @@ import { dotsPath } from './miniMap';
 // A basket seen from the centre line, on a square of 100. The markings follow FIBA's
 // measures in metres: `across` from the middle of the court, `out` from the end line.
 
-const HORIZON = 34;
-const CAMERA = { out: 13.5, height: 4.6, lens: 84 };
+const HORIZON = 25.5;
+const CAMERA = { out: 20, height: 6.6, lens: 112 };
 const BASKET_OUT = 1.575;
+const BOARD_WIDTH = 7.5 / 24;
 
 function seen(across: number, out: number): Spot {
   const scale = CAMERA.lens / (CAMERA.out - out);
@@ -50,13 +51,13 @@ export function courtMarkings() {
     ),
   );
   return {
-    /** Where the stands meet the floor, and the end line. */
+    /** Where the stands meet the floor. */
     floorTop: seen(0, -2).y,
-    endLine: seen(0, 0).y,
+    floor: slab(-7.5, 7.5, 0, 11),
     key,
     insideArc: `${threePoint}Z`,
     lines: [
-      through([seen(-9, 0), seen(9, 0)]),
+      through([seen(-7.5, 11), seen(-7.5, 0), seen(7.5, 0), seen(7.5, 11)]),
       threePoint,
       key,
       through(arc(5.8, 1.8, Math.PI / 2)),
@@ -69,13 +70,13 @@ export function courtMarkings() {
 /** Floorboards, in two tones. */
 export function courtBoards(): [string, string] {
   const tones: [string, string] = ['', ''];
-  for (let board = -26; board < 26; board++) {
-    for (let out = -2 * scatter(board); out < 8.5; out += 2) {
+  for (let board = -24; board < 24; board++) {
+    for (let out = -2 * scatter(board); out < 10.5; out += 2) {
       const tone = Math.floor(scatter(board * 31 + out) * 3);
       if (tone === 0 || tone === 1) {
         tones[tone] += slab(
-          board * 0.32,
-          (board + 1) * 0.32,
+          board * BOARD_WIDTH,
+          (board + 1) * BOARD_WIDTH,
           Math.max(out, 0),
           out + 2,
         );

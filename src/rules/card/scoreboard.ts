@@ -38,11 +38,11 @@ const WITH_SCORE: Arrangement[] = [
     w: 62,
     h: 22,
     sides: mirrored(62, {
-      name: box(2.5, 1.2, 25, 6),
-      bar: box(2.5, 7.3, 25, 0.8),
-      score: box(2.5, 6.6, 25, 16.1),
+      name: box(2, 1.2, 26, 6),
+      bar: box(2.5, 7.3, 25, 0.7),
+      score: box(2.5, 7.2, 25, 14.8),
     }),
-    between: box(27.5, 11.2, 7, 7),
+    between: box(27.5, 10.8, 7, 7),
     nameSize: 4.2,
   },
   {
@@ -74,8 +74,8 @@ const WITHOUT_SCORE: Arrangement[] = [
     w: 62,
     h: 17,
     sides: mirrored(62, {
-      name: box(2.5, 2, 24.5, 10.5),
-      bar: box(2.5, 13, 24.5, 0.9),
+      name: box(2.5, 3, 23.5, 9.5),
+      bar: box(2.5, 12.6, 23.5, 0.7),
       score: null,
     }),
     between: box(27.5, 5.5, 7, 5),

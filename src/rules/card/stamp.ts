@@ -11,7 +11,7 @@ import {
 
 /** Fractions of the card's width. */
 export const STAMP_SIDE = 0.21;
-const INSET = 0.02;
+const INSET = 0.03;
 
 /**
  * Where the result is stamped, in the units of `card`: on a corner of the photo, or else
