@@ -11,6 +11,9 @@ export const REGIONS = [
   'kyushu',
 ] as const;
 
+/** The app leaves out the games of any other competition. */
+export const KNOWN_COMPETITIONS = new Set(['league', 'national']);
+
 export const MAX_SCORE = 200;
 
 const id = z.string().min(1);

@@ -1,18 +1,18 @@
 import { createHash } from 'node:crypto';
 
-import { PAPER, PREVIEW } from './images';
+import { PREVIEW } from './images';
 import type { SharedCard } from './shelf';
 
-const APP_NAME = 'Basketball Arena Logbook';
+const APP_NAME = 'アリーナ観戦帳 / Arena Logbook';
 
 const STYLE = `
-body{margin:0;background:${PAPER};color:#26221c;text-align:center;line-height:1.6;overflow-wrap:anywhere;
+body{margin:0;background:#f6f1e7;color:#26221c;text-align:center;line-height:1.6;overflow-wrap:anywhere;
 font-family:"Hiragino Maru Gothic ProN","Zen Maru Gothic",ui-rounded,system-ui,sans-serif}
 main,footer{box-sizing:border-box;max-width:480px;margin:auto;padding:24px 20px 0}
 img{display:block;width:100%;height:auto;border-radius:6px;background:#fff;box-shadow:0 6px 24px #4a3a1a38}
-h1{margin:24px 0 4px;font-size:1.25rem;line-height:1.4}
-h1 bdi{display:inline-block}
-p{margin:4px 0}
+h1{margin:24px 0 4px;font-size:min(1.25rem,5.4vw);line-height:1.4;text-wrap:balance}
+h1 bdi{display:block}
+p{margin:4px 0;text-wrap:balance}
 small,footer,time{color:#5c5446}
 small{font-size:.875rem;font-weight:400}
 .notice{padding-top:20vh;padding-bottom:12vh}
@@ -49,7 +49,7 @@ ${head}
 <body>
 ${main}
 <footer>
-<b lang="en">${APP_NAME}</b>
+<b>${APP_NAME}</b>
 <p>リーグやクラブとは関係のない非公式アプリです。</p>
 <p lang="en">An unofficial fan app, not affiliated with any league or club.</p>
 </footer>

@@ -73,8 +73,11 @@ export async function cardRoutes(
       uploads += 1;
       try {
         const { fields, image } = await readUpload(request);
-        const card = { ...fields, ...(await renderImages(image)) };
-        if (!(await saveCard(store, slug, card))) {
+        const images = await renderImages(
+          image,
+          () => request.socket.destroyed,
+        );
+        if (!(await saveCard(store, slug, { ...fields, ...images }))) {
           throw new Refusal(410, 'this shareId was revoked: use a new one');
         }
       } finally {

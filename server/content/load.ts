@@ -1,4 +1,4 @@
-import type { Game, Team } from '../../contract/content';
+import { type Game, KNOWN_COMPETITIONS, type Team } from '../../contract/content';
 import { InputError } from '../errors';
 import { type ArenaFacts, JAPAN_OFFSET, readArena } from './arenas';
 import {
@@ -78,6 +78,7 @@ export async function loadContent(
     row => readGame(row, find),
   );
   refuseFaults(faults);
+  notes.push(...hiddenCompetitions(games));
 
   const content = {
     teams,
@@ -111,6 +112,17 @@ export function refuseFaults(faults: Finding[]): void {
   if (faults.length === 0) return;
   const total = faults.length === 1 ? '1 fault' : `${faults.length} faults`;
   throw new InputError([...faults.map(describeFinding), total].join('\n'));
+}
+
+/** Such games are valid, for a later app, but the name is more often a slip. */
+function hiddenCompetitions(games: Loaded['games']): Finding[] {
+  const firstUses = new Map<string, Finding>();
+  for (const { value: { competition }, place } of games.values()) {
+    if (!competition || KNOWN_COMPETITIONS.has(competition) || firstUses.has(competition)) continue;
+    const cause = `the app shows no "${competition}" games, only ${[...KNOWN_COMPETITIONS].join(' and ')}`;
+    firstUses.set(competition, { ...place, column: 'competition', cause });
+  }
+  return [...firstUses.values()];
 }
 
 const valuesOf = <T>(byId: Map<string, Sourced<T>>): T[] =>

@@ -131,6 +131,14 @@ test('the wide preview holds the whole card', async () => {
   expect(info.height).toBeLessThan(630);
 });
 
+test('a picture at the pixel limit is taken, and stored at the size of a card', async () => {
+  const image = await picture(5000, 5000).jpeg().toBuffer();
+  const { url } = await upload(server.url, { image });
+  expect(
+    await sharp(await bytesAt(`${url}/card.jpg`)).metadata(),
+  ).toMatchObject({ width: 1080, height: 1080 });
+});
+
 test('transparency becomes white, and grey and 16-bit pictures are taken', async () => {
   const clear = sharp({
     create: { width: 8, height: 8, channels: 4, background: '#0000' },

@@ -231,14 +231,19 @@ test('refuses a file over the limit, a missing folder and a wrong folder', async
   ).rejects.toThrow('No teams in');
 });
 
-test('says which columns and files it left out', async () => {
+test('says which files, columns and games will not reach the app', async () => {
   const { notes } = await load({
     'games/a.csv': CLEAN.replace('arena', 'venue'),
     'games/b.xlsx': '',
+    'games/c.csv': lines(
+      'id,date,home,away,competition',
+      'c,2025-01-05,akita,chiba,cup',
+    ),
   });
   expect(notes.map(note => note.cause)).toEqual([
     expect.stringContaining('is not read'),
     'the column "venue" is not known and was ignored',
+    'the app shows no "cup" games, only league and national',
   ]);
 });
 

@@ -1,4 +1,10 @@
-import type { Arena, ContentReply, Game, Team } from '@contract/content';
+import {
+  KNOWN_COMPETITIONS,
+  type Arena,
+  type ContentReply,
+  type Game,
+  type Team,
+} from '@contract/content';
 
 import type { Content } from '@/type/content';
 
@@ -13,8 +19,6 @@ export type Catalog = {
   /** Oldest season first. */
   gamesBySeason: ReadonlyMap<string, Game[]>;
 };
-
-const KNOWN_COMPETITIONS = new Set(['league', 'national']);
 
 export const NO_CONTENT: Content = { teams: [], arenas: [], games: [] };
 
