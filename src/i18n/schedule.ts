@@ -27,13 +27,13 @@ export const en = {
     season: 'Season',
     team: 'Team',
     month: 'Month',
-    competition: 'Competition',
+    competition: 'Type',
   },
   all: {
     season: 'All seasons',
     team: 'All teams',
     month: 'All months',
-    competition: 'All competitions',
+    competition: 'League and national team',
   },
   empty: {
     title: 'No games found',
@@ -47,7 +47,7 @@ export const en = {
     season: 'Show all seasons',
     team: 'Show all teams',
     month: 'Show all months',
-    competition: 'Show all competitions',
+    competition: 'Show league and national team',
     all: 'Clear all filters',
     day: 'Show the whole month',
     text: 'Stop searching',
@@ -77,7 +77,7 @@ export const en = {
       'The schedule lists no arena for these {{count}} games. Any that you leave without one are not recorded.',
     choose: 'Choose an arena',
     forAll: 'One arena for all {{total}} games',
-    forHost: 'One for the {{total}} {{team}} home games',
+    forHost: 'One for {{team}} at home ({{total}})',
   },
   summary: {
     recorded_one: 'Recorded {{count}} game',

@@ -3,6 +3,9 @@ import type { Game } from '@contract/content';
 import { groupBy } from './collections';
 import { monthOf } from './dates';
 
+/** How many games a list starts with: more than a tall phone shows at once. */
+export const FIRST_PAGE = 20;
+
 /** The games, with its `YYYY-MM` before each month's. */
 export const withMonthHeadings = (games: Game[]): (Game | string)[] =>
   [...groupBy(games, game => monthOf(game.date))].flatMap(

@@ -19,7 +19,9 @@ export const fold = (text: string): string =>
     .replace(KATAKANA, kana =>
       String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA),
     )
-    .replace(SEPARATORS, '');
+    .replace(SEPARATORS, '')
+    // Or a search for Kyoto, 京都, would find all of Tokyo.
+    .replace(/東京都/g, '東京');
 
 /** The folded words of a query. A date in any spelling becomes `YYYYMMDD`, as a folded day is. */
 export const wordsOf = (query: string): string[] =>

@@ -90,6 +90,6 @@ export function FilterBar({ browsing }: { browsing: Browsing }) {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: space.xs, paddingHorizontal: space.lg },
+  stack: { gap: space.xs, paddingTop: space.xs, paddingHorizontal: space.lg },
   chips: { gap: 6, paddingHorizontal: space.lg, paddingVertical: 2 },
 });

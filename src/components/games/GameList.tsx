@@ -36,6 +36,9 @@ type Props = {
   openAtDay?: string | null;
 };
 
+const HEADING_HEIGHT = 28;
+const BELOW_HEADING = { viewOffset: -HEADING_HEIGHT };
+
 /** The filters and the games that they leave, as a list or under a calendar. */
 export function GameList(props: Props) {
   const { browsing, list, renderGame, banner, openAtDay } = props;
@@ -47,6 +50,12 @@ export function GameList(props: Props) {
   const rows = useMemo(() => withMonthHeadings(games), [games]);
   const [firstRow] = useState(() => rowNearest(rows, openAtDay));
 
+  // A row gives only its day, so its month stays in view above it.
+  const headings = useMemo(
+    () => rows.flatMap((row, at) => (typeof row === 'string' ? at : [])),
+    [rows],
+  );
+
   const shownKey = useRef(listKey);
   useEffect(() => {
     if (shownKey.current !== listKey) {
@@ -54,6 +63,25 @@ export function GameList(props: Props) {
       list.current?.scrollToOffset({ offset: 0, animated: false });
     }
   }, [listKey, list]);
+
+  // On a small phone the calendar fills the screen, and would hide the day's games.
+  useEffect(() => {
+    if (day) {
+      void list.current?.scrollToIndex({
+        index: 1,
+        viewPosition: 1,
+        viewOffset: TAB_BAR_OVERLAP,
+        animated: true,
+      });
+    }
+  }, [day, list]);
+
+  const notes = (
+    <>
+      <Freshness />
+      {banner}
+    </>
+  );
 
   return (
     <>
@@ -64,6 +92,8 @@ export function GameList(props: Props) {
           testID="game-list"
           data={rows}
           initialScrollIndex={firstRow}
+          initialScrollIndexParams={BELOW_HEADING}
+          stickyHeaderIndices={headings}
           keyExtractor={row => (typeof row === 'string' ? row : row.id)}
           getItemType={row => typeof row}
           renderItem={({ item }) =>
@@ -76,14 +106,13 @@ export function GameList(props: Props) {
             )
           }
           ListHeaderComponent={
-            <>
-              {inCalendar && query.month && (
-                <GameCalendar browsing={browsing} month={query.month} />
-              )}
-              <Freshness />
-              {banner}
-            </>
+            inCalendar && query.month ? (
+              <GameCalendar browsing={browsing} month={query.month} />
+            ) : (
+              notes
+            )
           }
+          ListFooterComponent={inCalendar ? notes : null}
           ListEmptyComponent={<NoGames browsing={browsing} />}
           onEndReached={browsing.showMore}
           onEndReachedThreshold={0.5}
@@ -106,5 +135,9 @@ export function GameList(props: Props) {
 const styles = StyleSheet.create({
   court: { flex: 1, backgroundColor: palette.mint },
   rows: { paddingBottom: TAB_BAR_OVERLAP },
-  heading: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  heading: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    backgroundColor: palette.mint,
+  },
 });

@@ -1,20 +1,19 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { seasonOf } from '@contract/season';
 
 import { useToday } from '@/hooks/useToday';
 import { monthOf } from '@/rules/dates';
 import { findGames, type GameQuery } from '@/rules/findGames';
+import { prepareSearch } from '@/rules/gameIndex';
 import { suggestGames } from '@/rules/rankGames';
 import { BLANK_FORM } from '@/rules/recordForm';
 import { recordsByArena } from '@/rules/records';
 import { withFilter, type ScheduleFilters } from '@/rules/scheduleFilters';
+import { FIRST_PAGE } from '@/rules/scheduleRows';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { useSettings } from '@/stores/settings';
-
-/** More than a tall phone shows at once. */
-const FIRST_PAGE = 12;
 
 /** The search, the calendar and the games that they and the filters leave. */
 export function useGameBrowsing(
@@ -28,6 +27,12 @@ export function useGameBrowsing(
   // Null while the search box is closed.
   const [search, setSearch] = useState<string | null>(null);
   const text = useDeferredValue(search ?? '').trim();
+  const searching = search !== null;
+  useEffect(() => {
+    if (searching) {
+      prepareSearch(catalog);
+    }
+  }, [searching, catalog]);
   const [inCalendar, setInCalendar] = useState(false);
   const [tappedDay, setTappedDay] = useState<string | null>(null);
 
@@ -51,7 +56,8 @@ export function useGameBrowsing(
   const [page, setPage] = useState({ listKey, enough: FIRST_PAGE });
   const enough = page.listKey === listKey ? page.enough : FIRST_PAGE;
   const found = useMemo(
-    () => findGames(catalog, query, enough),
+    // A month is read whole, for the calendar's marks and to open at any of its days.
+    () => findGames(catalog, query, query.month ? Infinity : enough),
     [catalog, query, enough],
   );
   const games = useMemo(
@@ -82,8 +88,7 @@ export function useGameBrowsing(
     found: found.games,
     games,
     showMore: () =>
-      found.more &&
-      setPage({ listKey, enough: found.games.length + FIRST_PAGE }),
+      found.more && setPage({ listKey, enough: found.games.length * 4 }),
   };
 }
 

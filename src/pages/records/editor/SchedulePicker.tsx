@@ -42,6 +42,7 @@ export function SchedulePicker({ form, onPick, onClose }: Props) {
   );
   const [chosen, setChosen] = useState<ScheduleFilters>();
   const browsing = useGameBrowsing(chosen ?? opening, setChosen);
+  const day = parseDay(form.gameDate);
   const list = useRef<GameListHandle>(null);
 
   return (
@@ -54,12 +55,16 @@ export function SchedulePicker({ form, onPick, onClose }: Props) {
         <GameList
           browsing={browsing}
           list={list}
-          openAtDay={parseDay(form.gameDate)}
+          openAtDay={day}
           renderGame={game => (
             <GameRow
               game={game}
               today={today}
-              highlighted={game.id === form.scheduleGameId}
+              highlighted={
+                form.scheduleGameId
+                  ? game.id === form.scheduleGameId
+                  : game.date === day
+              }
               mark={<PickMark game={game} />}
               onPress={() => onPick(game)}
             />

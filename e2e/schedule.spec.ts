@@ -1,0 +1,282 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { jpegPhoto } from '../test/photos';
+import {
+  addPhotos,
+  button,
+  goOffline,
+  goOnline,
+  hapticsPlayed,
+  openTab,
+  save,
+} from './support/fan';
+import { expect, test } from './support/test';
+
+const row = (page: Page, id: string) => page.getByTestId(`game-row-${id}`);
+const rows = (page: Page) => page.getByTestId(/^game-row-/);
+const radio = (page: Page, name: string) =>
+  page.getByRole('radio', { name, exact: true });
+
+/** The page counts them, so a helper cannot tap unseen. */
+const countTaps = (page: Page) =>
+  page.addInitScript(
+    `window.taps = 0; addEventListener('pointerdown', () => window.taps++, true);`,
+  );
+const taps = (page: Page): Promise<number> => page.evaluate('window.taps');
+
+async function search(page: Page, text: string) {
+  await button(page, 'Search games').click();
+  await page.getByPlaceholder('Team, arena or date').fill(text);
+}
+
+async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa'])
+    .analyze();
+  expect(violations).toEqual([]);
+}
+
+test('check 3: Japan v Finland goes from its row to a saved record in 2 taps', async ({
+  page,
+}) => {
+  await countTaps(page);
+  await page.goto('/schedule?view=finished');
+  await search(page, 'にほん ﾌｨﾝﾗﾝﾄﾞ');
+  await expect(rows(page)).toHaveCount(1);
+  await expect(rows(page)).toContainText(
+    /27Sun.*World Cup 2023Japan98Finland88Okinawa/,
+  );
+  await expectAccessible(page);
+
+  const before = await taps(page);
+  await button(rows(page), 'Record this game').click();
+  await expect(page.getByTestId('field-date')).toHaveValue('2023-08-27');
+  await expect(page.getByTestId('field-home')).toContainText('Japan');
+  await expect(page.getByTestId('field-away')).toContainText('Finland');
+  await expect(page.getByTestId('field-arena')).toContainText('Okinawa');
+  await expect(page.getByTestId('field-home-score')).toHaveValue('98');
+  await expect(page.getByTestId('field-away-score')).toHaveValue('88');
+  const id = await save(page);
+  expect((await taps(page)) - before).toBe(2);
+  expect(await hapticsPlayed(page)).toBe(1);
+
+  await button(page, 'Back').click();
+  await button(rows(page), 'Recorded: open the record').click();
+  await expect(page).toHaveURL(`/records/${id}`);
+  await button(page, 'Back').click();
+  await button(rows(page), 'Record again').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save anyway')).toBeVisible();
+
+  await page.goto('/records');
+  await expect(page.getByTestId(`record-row-${id}`)).toContainText(
+    'Japan 98 – 88 FinlandOkinawa Suntory Arena',
+  );
+});
+
+test('check 11: offline, the cached list shows with its last-updated time', async ({
+  page,
+}) => {
+  await goOffline(page);
+  await page.goto('/schedule?month=2024-12');
+  await expect(page.getByText('Connect once to load data')).toBeVisible();
+  await goOnline(page);
+  await button(page, 'Try again').click();
+  await expect(rows(page)).toHaveCount(2);
+
+  await goOffline(page);
+  await page.reload();
+  await expect(row(page, 't-postponed')).toContainText('Postponed');
+  await expect(row(page, 't-cancelled')).toContainText('Cancelled');
+  await button(page, 'Refresh the schedule').click();
+  await expect(
+    page.getByText("Couldn't refresh. The server can't be reached."),
+  ).toBeVisible();
+  await expect(
+    page.getByText(/^Last updated 6 Jan 2027 12:0\d$/),
+  ).toBeVisible();
+  await expect(rows(page)).toHaveCount(2);
+});
+
+test('it opens on the favourite team, and keeps its filters and its place', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/schedule');
+  await button(page, 'Choose team').click();
+  await page.getByTestId('team-option-chiba-jets').click();
+  await expect(rows(page)).toHaveText([/Today/, /Ryukyu/]);
+  const list = page.getByTestId('game-list');
+  expect((await list.boundingBox()).height).toBeGreaterThan(568 * 0.6);
+
+  await radio(page, 'Finished').click();
+  await expect(row(page, 't-no-result')).toContainText(
+    /Tokyo SR.*No result yet/,
+  );
+  await expect(row(page, 't-playoff')).toContainText('Play-offs');
+  await list.evaluate(element => (element.scrollTop = 2000));
+  await row(page, 't-shibuya').scrollIntoViewIfNeeded();
+  await expect(row(page, 't-shibuya')).toContainText('Shibuya');
+  await openTab(page, 'Arenas');
+  await openTab(page, 'Schedule');
+  await button(row(page, 't-saga'), 'Record this game').dispatchEvent('click');
+  await button(page, 'Cancel').click();
+  await expect(row(page, 't-shibuya')).toBeInViewport();
+
+  await page.getByTestId('filter-month').click();
+  await radio(page, 'Nov 2024').click();
+  await expect(page).toHaveURL(/season=2024-25/);
+  await page.reload();
+  await expect(rows(page)).toHaveCount(3);
+  await expect(page.getByTestId('favourite-question')).toHaveCount(0);
+  await radio(page, 'Upcoming').click();
+  await button(page, 'Show finished games').click();
+
+  await button(page, 'Show the calendar').click();
+  await expect(page.getByTestId('day-2024-11-02')).toHaveAccessibleName(
+    '2 Nov 2024, 1 game',
+  );
+  await page.getByTestId('day-2024-11-02').click();
+  await expect(rows(page)).toHaveCount(1);
+  await expect(row(page, 't-saturday')).toBeInViewport({ ratio: 0.9 });
+
+  await openTab(page, 'Settings');
+  await button(page, /Favourite team/).click();
+  await page.getByTestId('team-option-kobe-storks').click();
+  await openTab(page, 'Schedule');
+  await expect(page.getByTestId('filter-team')).toHaveText('Kobe');
+});
+
+test.describe('in Los Angeles', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('a tip-off at 23:30 UTC on 31 October is on 1 November everywhere', async ({
+    page,
+  }) => {
+    await page.goto('/schedule?month=2024-10');
+    await expect(rows(page)).toHaveText([/^23Wed/]);
+    await page.goto('/schedule?month=2024-11&team=saga-ballooners');
+    await expect(rows(page)).toHaveText([/^1Fri08:30Saga/]);
+    await button(page, 'Record this game').click();
+    await expect(page.getByTestId('field-date')).toHaveValue('2024-11-01');
+  });
+});
+
+test('"Pick from schedule" opens at the date, and the photo, memo and companions survive', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/records/new');
+  await addPhotos(page, jpegPhoto({ takenAt: '2024:11:02 15:00:00' }));
+  await expect(page.getByTestId('field-date')).toHaveValue('2024-11-02');
+  await page.getByTestId('field-companion').fill('Yuki');
+  await page.getByTestId('field-memo').fill('What a fourth quarter');
+  await button(page, 'Pick from schedule').click();
+  await expect(row(page, 't-saturday')).toBeInViewport({ ratio: 1 });
+  await row(page, 't-saturday').click();
+  await save(page);
+  const detail = page.getByTestId('record-detail');
+  await expect(detail).toContainText(/70.*80/);
+  await expect(detail).toContainText('Yuki');
+  await expect(detail).toContainText('What a fourth quarter');
+  await expect(detail.locator('img').first()).toBeVisible();
+});
+
+test.describe('on the real results', () => {
+  test.use({ content: 'real' });
+
+  test('Akita 72–65 Chiba Jets is found, saved and kept', async ({ page }) => {
+    await page.goto('/schedule');
+    await radio(page, 'Finished').click();
+    await search(page, 'じぇっつ 秋田 2024');
+    const game = rows(page).filter({ hasText: 'Akita72Chiba J65' });
+    await button(game, 'Record this game').click();
+    const id = await save(page);
+    await page.goto('/records');
+    await expect(page.getByTestId(`record-row-${id}`)).toContainText(
+      '2024.11.03 SunAkita 72 – 65 Chiba JCNA Arena',
+    );
+  });
+
+  test('120 Chiba Jets games of three seasons take at most 135 taps from a fresh install', async ({
+    page,
+  }) => {
+    await countTaps(page);
+    await page.setViewportSize({ width: 390, height: 1600 });
+    await page.goto('/');
+    await button(page, 'Add from schedule').click();
+    await button(page, 'Choose team').click();
+    await page.getByTestId('team-option-chiba-jets').click();
+    await expect(page.getByTestId('filter-team')).toHaveText('Chiba J');
+    await button(page, 'Select').click();
+
+    const list = page.getByTestId('game-list');
+    const unticked = () =>
+      list.evaluate(element => {
+        const { top, bottom } = element.getBoundingClientRect();
+        return [
+          ...element.querySelectorAll(
+            '[aria-checked=false]:not([aria-disabled=true])',
+          ),
+        ]
+          .map(box => box.getBoundingClientRect())
+          .map(box => box.top + box.height / 2)
+          .filter(y => y > top + 40 && y < bottom)
+          .sort((first, second) => first - second);
+      });
+    for (const season of ['2023-24', '2024-25', '2025-26']) {
+      await page.getByTestId('filter-season').click();
+      await radio(page, season).click();
+      await expect(page.getByTestId('filter-season')).toHaveText(season);
+      for (let left = 40; left > 0;) {
+        await expect.poll(unticked).not.toEqual([]);
+        for (const y of (await unticked()).slice(0, left)) {
+          await page.mouse.click(200, y);
+          left -= 1;
+        }
+        await list.evaluate(async element => {
+          element.scrollTop += 1000;
+          // The list draws the rows that came into view.
+          await new Promise(resolve => setTimeout(resolve, 200));
+        });
+      }
+    }
+    await button(page, 'Record 120 games').click();
+    await expect(page.getByTestId('batch-summary')).toContainText(
+      'Recorded 120 games',
+    );
+    console.log(`120 games took ${await taps(page)} taps.`);
+    expect(await taps(page)).toBeLessThanOrEqual(135);
+    expect(await hapticsPlayed(page)).toBe(1);
+
+    await page.goto('/records');
+    await expect(page.getByTestId('count-games')).toHaveText('120 games');
+  });
+
+  test('games without an arena ask for one, for all or for each', async ({
+    page,
+  }) => {
+    await page.goto('/schedule?team=veltex-shizuoka&month=2024-11');
+    await button(page, 'Select').click();
+    await button(page, 'Select all 9').click();
+    await expectAccessible(page);
+    await button(page, 'Record 9 games').click();
+    const choose = async (control, arena: string) => {
+      await control.click();
+      await page.getByPlaceholder('Search or type an arena').fill(arena);
+      await page.getByTestId('use-typed-name').click();
+    };
+    const sheet = page.getByTestId('missing-arenas');
+    await choose(button(sheet, 'One arena for all 9 games'), 'Usual Gym');
+    await choose(sheet.getByTestId(/^arena-for-/).first(), 'Other Gym');
+    await button(sheet, 'Record 9 games').click();
+    await expect(page.getByTestId('batch-summary')).toContainText(
+      'Recorded 9 games2 arenas',
+    );
+    await button(page, 'Undo').click();
+    await expect(rows(page).filter({ hasText: 'Recorded' })).toHaveCount(0);
+    await page.goto('/records');
+    await expect(page.getByText('No games yet')).toBeVisible();
+  });
+});
