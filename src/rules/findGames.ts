@@ -9,7 +9,7 @@ import { officialScore } from './games';
 import { wordsOf } from './search';
 
 export type ScheduleView = 'upcoming' | 'finished';
-export type Competition = 'league' | 'national';
+type Competition = 'league' | 'national';
 
 /** Null leaves a filter open. */
 export type GameFilters = {

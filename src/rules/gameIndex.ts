@@ -43,7 +43,7 @@ const indexOf = memoized((games: Game[]) => {
 });
 
 /** Gives the places of a season's games that meet it, in any number of lists. */
-export type Condition = (
+type Condition = (
   index: ReturnType<typeof indexOf>,
 ) => (number[] | undefined)[];
 

@@ -15,8 +15,8 @@ import { space } from '@/style/tokens';
 import { Medal } from './Medal';
 
 const SHOWN_MS = 4000;
-/** Clears the tab bar and a screen's bottom buttons. */
-const LIFT = 84;
+/** Clears the tab bar, the schedule's Undo above it, and a screen's bottom buttons. */
+const LIFT = 132;
 
 /** Announces new badges, whatever earned them. Toasts keep the top of the screen, and taps pass through. */
 export function BadgeCelebration() {

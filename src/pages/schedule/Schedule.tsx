@@ -23,7 +23,7 @@ export function Schedule() {
   const browsing = useGameBrowsing(...useRouteFilters());
   const { today, view } = browsing.query;
   const selection = useSelection(today);
-  const { selected } = selection;
+  const { selecting } = selection;
   const list = useRef<GameListHandle>(null);
   useScrollToTop(list);
 
@@ -45,8 +45,8 @@ export function Schedule() {
             <Button
               compact
               kind="text"
-              label={t(selected ? 'common.cancel' : 'schedule.select.start')}
-              onPress={selected ? selection.cancel : startSelecting}
+              label={t(selecting ? 'common.cancel' : 'schedule.select.start')}
+              onPress={selecting ? selection.cancel : startSelecting}
             />
           </>
         )
@@ -57,19 +57,14 @@ export function Schedule() {
           list={list}
           banner={<FavouriteQuestion />}
           renderGame={game =>
-            selected ? (
-              <SelectableRow
-                game={game}
-                today={today}
-                checked={selected.has(game.id)}
-                onToggle={selection.toggle}
-              />
+            selecting ? (
+              <SelectableRow game={game} today={today} />
             ) : (
               <RecordableRow game={game} today={today} />
             )
           }
         />
-        {selected ? (
+        {selecting ? (
           <SelectionBar browsing={browsing} selection={selection} />
         ) : (
           <BatchSummary selection={selection} />

@@ -16,6 +16,7 @@ import {
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { wasPlayed } from '@/rules/recordMany';
+import { setTicked, useTickedGames } from '@/stores/tickedGames';
 import { palette } from '@/style/palette';
 
 type Props = { game: Game; today: string };
@@ -59,13 +60,8 @@ export const RecordableRow = memo(function Recordable({ game, today }: Props) {
   );
 });
 
-type SelectableProps = Props & {
-  checked: boolean;
-  onToggle: (gameId: string) => void;
-};
-
-export const SelectableRow = memo(function Selectable(props: SelectableProps) {
-  const { game, today, checked, onToggle } = props;
+export const SelectableRow = memo(function Selectable({ game, today }: Props) {
+  const checked = useTickedGames(({ ids }) => ids.has(game.id));
   const recorded = useRecordIdOf(game) !== undefined;
   // A game that was selected before a refresh called it off can still be let go.
   const selectable = checked || (!recorded && wasPlayed(game, today));
@@ -78,7 +74,7 @@ export const SelectableRow = memo(function Selectable(props: SelectableProps) {
       aria-checked={checked}
       disabled={!selectable}
       highlighted={checked}
-      onPress={() => onToggle(game.id)}
+      onPress={() => setTicked([game.id], !checked)}
       mark={
         <View style={styles.centred}>
           {selectable ? (

@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { selectableAtOnce } from '@/rules/recordMany';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
+import { setTicked, useTickedGames } from '@/stores/tickedGames';
 import { palette } from '@/style/palette';
 import { shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
@@ -25,17 +26,9 @@ export function SelectionBar({ browsing: { query, day }, selection }: Props) {
     () => (day ? [] : selectableAtOnce(catalog, query, records)),
     [catalog, query, records, day],
   );
-  const selected = [...(selection.selected ?? [])];
-  const count = selected.length;
-  const hasAll = listed.every(id => selection.selected?.has(id));
-  const toggleAll = () =>
-    selection.setSelected(
-      new Set(
-        hasAll
-          ? selected.filter(id => !listed.includes(id))
-          : [...selected, ...listed],
-      ),
-    );
+  const ticked = useTickedGames(({ ids }) => ids);
+  const count = ticked.size;
+  const hasAll = listed.every(id => ticked.has(id));
   return (
     <View style={styles.bar}>
       {listed.length > 1 && (
@@ -45,7 +38,7 @@ export function SelectionBar({ browsing: { query, day }, selection }: Props) {
           label={t(`schedule.select.${hasAll ? 'none' : 'all'}`, {
             total: listed.length,
           })}
-          onPress={toggleAll}
+          onPress={() => setTicked(listed, !hasAll)}
         />
       )}
       <Button

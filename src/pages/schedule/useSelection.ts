@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -14,29 +14,32 @@ import {
   type BatchResult,
 } from '@/stores/recordMany';
 import { useSettings } from '@/stores/settings';
+import { setTicked, useTickedGames } from '@/stores/tickedGames';
 
 /** Fewer than this are quicker to select again than to confirm. */
 const WORTH_CONFIRMING = 5;
 
+const ticked = () => useTickedGames.getState().ids;
+
 /** Selecting several games, recording them at once, and taking that back. */
 export function useSelection(today: string) {
   const { t } = useTranslation();
-  // Null while the fan is not selecting.
-  const [selected, setSelected] = useState<ReadonlySet<string> | null>(null);
+  const [selecting, setSelecting] = useState(false);
   const [arenas, setArenas] = useState<Batch['arenas']>(new Map());
   const [asking, setAsking] = useState<BatchPlan | null>(null);
   const [result, setResult] = useState<BatchResult | null>(null);
   const writing = useRef(false);
 
   const batch = (): Batch => ({
-    gameIds: selected ?? [],
+    gameIds: ticked(),
     arenas,
     favouriteTeamId: useSettings.getState().favouriteTeamId,
     today,
   });
 
   function finish() {
-    setSelected(null);
+    setSelecting(false);
+    setTicked(ticked(), false);
     setAsking(null);
     setArenas(new Map());
   }
@@ -86,7 +89,7 @@ export function useSelection(today: string) {
     });
 
   async function cancel() {
-    const count = selected?.size ?? 0;
+    const count = ticked().size;
     const sure =
       count < WORTH_CONFIRMING ||
       (await ask({
@@ -106,18 +109,9 @@ export function useSelection(today: string) {
   }
 
   return {
-    selected,
-    start: () => setSelected(new Set()),
+    selecting,
+    start: () => setSelecting(true),
     cancel,
-    toggle: useCallback(
-      (id: string) =>
-        setSelected(before => {
-          const after = new Set(before);
-          return after.delete(id) ? after : after.add(id);
-        }),
-      [],
-    ),
-    setSelected,
     record,
     /** The plan whose missing arenas the fan is being asked for. */
     asking,
