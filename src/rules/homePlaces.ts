@@ -16,7 +16,7 @@ export type HomePlace = Position & {
   kind: 'prefecture' | 'city' | 'arena';
   name: string;
   nameEn: string;
-  /** Folded, as the two fields below are. */
+  /** Folded, as `addressStarts` are. */
   searchText: string;
   /** How an address in this place can begin. */
   addressStarts: string[];
@@ -35,7 +35,7 @@ const prefecturePlaces = () =>
             name,
             nameEn,
             searchText,
-            addressStarts: spellings,
+            addressStarts: [fold(name)],
           },
         ]
       : [];
@@ -89,8 +89,9 @@ export function findHomePlaces(arenas: Arenas, query: string): HomePlace[] {
     words.every(word => searchText.includes(word)),
   );
   const parts = [words.join('').replace(POSTCODE, ''), ...words];
-  const around = places.filter(({ addressStarts }) =>
-    addressStarts.some(start => parts.some(part => part.startsWith(start))),
+  const around = places.filter(({ nameEn, addressStarts }) =>
+    // Only as a whole word: Sagamihara is not in Saga.
+    words.includes(fold(nameEn)) || addressStarts.some(start => parts.some(part => part.startsWith(start))),
   );
   // A city says more than its prefecture does.
   return named.length > 0 ? named : around.reverse();

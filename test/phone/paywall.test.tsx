@@ -1,9 +1,108 @@
-import { launchApp } from './app';
-import { subscribeOnPhone } from './subscription';
+import { phone } from '../fakes/phone';
+import { jpegPhoto } from '../photos';
+import { launchApp, type App } from './app';
+import { openGame, saveAndShow, savedRecords } from './editor';
+import { simulateOnPhone, subscribeOnPhone } from './subscription';
 
-test('a subscription lasts over a relaunch', async () => {
+const SUNDAY = ['2024-11-03', 'akita-northern-happinets'] as const;
+const DAY = 86_400_000;
+
+const photoOf = (width: number) => jpegPhoto({ width, height: 8 });
+const widthsSaved = (app: App) => savedRecords(app)[0].photos.map(({ width }) => width);
+
+const photosShown = (app: App, count: number) =>
+  app.waitFor(() => {
+    expect(app.screen.queryAllByTestId('form-photo').length).toBe(count);
+    expect(app.screen.getByTestId('add-photo')).toBeEnabled();
+  });
+
+test('check 6: a second photo opens the paywall, and a purchase carries on with the form intact', async () => {
+  const app = await launchApp();
+  await openGame(app, ...SUNDAY);
+  await app.type('field-memo', 'Overtime');
+  phone.picker.willPick(photoOf(10));
+  await app.tapId('add-photo');
+  await photosShown(app, 1);
+  phone.picker.willPick(photoOf(11));
+  await app.tap('Replace the photo');
+  await app.waitFor(() => expect(phone.picker.requests).toHaveLength(2));
+  await photosShown(app, 1);
+
+  await simulateOnPhone('disconnect');
+  await app.tapId('add-photo');
+  expect(await app.screen.findByTestId('tapped-benefit')).toHaveTextContent(/Up to 5 photos/);
+  await app.screen.findByText(/Couldn't load the plans/);
+  await simulateOnPhone('reconnect');
+  await app.tap('Try again');
+  await app.screen.findByText('Save 33%');
+  await app.tap('Restore purchases');
+  await app.screen.findByText(/no running subscription/);
+  await simulateOnPhone('refuseNextPurchase');
+  await app.tap('Subscribe');
+  await app.screen.findByText(/The store refused/);
+  expect(phone.picker.requests).toHaveLength(2);
+
+  const purchase = jest.spyOn(require('@/billing/installed').billing, 'purchase');
+  phone.picker.willPick(photoOf(12), 'not-downloaded', photoOf(14));
+  const subscribe = app.screen.getByTestId('subscribe');
+  await app.act(async () => {
+    app.fireEvent.press(subscribe);
+    app.fireEvent.press(subscribe);
+  });
+  await app.screen.findByText(/Not added: photo 2 of the 3 you picked/);
+  expect(purchase).toHaveBeenCalledTimes(1);
+  expect(phone.picker.requests.map(asked => asked.selectionLimit)).toEqual([1, 1, 4]);
+
+  await saveAndShow(app);
+  expect(savedRecords(app)[0].memo).toBe('Overtime');
+  expect(widthsSaved(app)).toEqual([11, 12, 14]);
+  expect(phone.files.documents()).toHaveLength(6);
+});
+
+test('a draft of five photos is saved whole after the plan runs out, and can then be trimmed but not added to', async () => {
+  await subscribeOnPhone();
+  await simulateOnPhone('cancelRenewal');
+  let app = await launchApp();
+  await openGame(app, ...SUNDAY);
+  phone.picker.willPick(...[10, 11, 12, 13, 14].map(photoOf));
+  await app.tapId('add-photo');
+  await photosShown(app, 5);
+  await app.tapId('add-photo');
+  await app.screen.findByText(/A record holds up to 5 photos/);
+  await app.leave();
+  await app.waitFor(() => expect([...app.logbook().drafts.values()][0].form.photos.length).toBe(5));
+
+  jest.setSystemTime(Date.now() + 366 * DAY);
+  app = await launchApp();
+  await app.tapId(/^draft-row-/);
+  await app.tap('Photo 4', 'radio');
+  await app.tap('Make cover');
+  await saveAndShow(app);
+  expect(widthsSaved(app)).toEqual([13, 10, 11, 12, 14]);
+
+  await app.tap('Edit');
+  await app.tap('Remove photo 2');
+  await app.tapId('add-photo');
+  await app.screen.findByTestId('paywall');
+  await app.tap('Close');
+  await saveAndShow(app);
+  expect(widthsSaved(app)).toEqual([13, 11, 12, 14]);
+});
+
+test('coming back to the app finds a lapse, but an unreachable store is none', async () => {
   await subscribeOnPhone();
   const app = await launchApp();
-  await app.contentLoaded();
+  await app.tap('Stats');
+  await app.screen.findByTestId('stats');
+  const { simulate } = require('@/billing/installed');
+
+  await simulate.disconnect();
+  jest.setSystemTime(Date.now() + 400 * DAY);
+  await app.comeBack();
   expect(require('@/stores/subscription').isSubscriber()).toBe(true);
+
+  await simulate.reconnect();
+  await simulate.lapse();
+  await app.comeBack();
+  expect(await app.screen.findByTestId('locked')).toBeOnTheScreen();
 });

@@ -15,6 +15,9 @@ import { StatsSection } from './StatsSection';
 
 const SEASONS_AT_A_TIME = 3;
 
+/** Grey, so that it differs from any team's colour, to colour-blind eyes too. */
+const OTHER_GAMES = '#bdbab2';
+
 const COLUMN = 28;
 const BAR = { width: 16, tallest: 60 };
 const BASELINE = 78;
@@ -37,7 +40,7 @@ export function MonthlyTrend({ seasons, teamName }: Props) {
       {teamName && (
         <View style={styles.legend}>
           <Key colour={accent} label={t('stats.wins', { team: teamName })} />
-          <Key colour={palette.softGreen} label={t('stats.otherGames')} />
+          <Key colour={OTHER_GAMES} label={t('stats.otherGames')} />
         </View>
       )}
       {shown.map(season => (
@@ -104,7 +107,7 @@ function SeasonChart({ season, months, most }: Season & { most: number }) {
             <G key={month} transform={`translate(${(at + 0.5) * COLUMN})`}>
               {games > 0 && (
                 <>
-                  <Rect {...bar(games)} fill={palette.softGreen} />
+                  <Rect {...bar(games)} fill={OTHER_GAMES} />
                   <Rect {...bar(wins)} fill={accent} />
                   <SvgText
                     {...LETTERING}

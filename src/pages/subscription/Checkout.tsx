@@ -28,6 +28,8 @@ export function Checkout() {
 
   return (
     <View style={styles.checkout}>
+{/* On top: below the button, a small phone would not show it. */}
+{message && <Notice isError message={message} />}
       {isError || data?.length === 0 ? (
         <Notice isError message={t('subscription.problems.products')}>
           <Button
@@ -63,7 +65,6 @@ export function Checkout() {
           style={styles.loading}
         />
       )}
-      {message && <Notice isError message={message} />}
       <Button
         kind="text"
         label={t('subscription.restore')}
@@ -75,6 +76,6 @@ export function Checkout() {
 }
 
 const styles = StyleSheet.create({
-  checkout: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: 20 },
+  checkout: { gap: space.md, paddingHorizontal: space.lg, paddingTop: 20 },
   loading: { height: 2 * PLAN_HEIGHT },
 });

@@ -70,7 +70,8 @@ const styles = StyleSheet.create({
   },
   frame: {
     borderWidth: 4,
-    borderColor: palette.green,
+    borderColor: palette.link,
+    boxShadow: `inset 0px 0px 0px 2px ${palette.white}`,
     borderRadius: radius.button,
   },
   plate: { borderRadius: radius.pill, backgroundColor: palette.ink },

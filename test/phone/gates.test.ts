@@ -1,0 +1,100 @@
+import { aPhoto, aRecord } from '../builders';
+import { phone } from '../fakes/phone';
+import { jpegPhoto } from '../photos';
+import { simulateOnPhone, subscribeOnPhone } from './subscription';
+
+// The actions, with no screen in front of them. e2e/subscription.spec.ts has the same table for the buttons.
+
+const records = () => require('@/stores/records');
+const subscription = () => require('@/stores/subscription');
+const logbook = () => require('@/stores/logbook');
+
+const photos = (ids: string) => [...ids].map(id => aPhoto({ id }));
+const recordWith = (ids: string) => aRecord({ photos: photos(ids) });
+const draftWith = (held) => ({
+  id: 'draft',
+  origin: 'editor',
+  form: require('@/rules/recordForm').formOf(aRecord({ photos: held })),
+});
+const job = () => ({ signal: new AbortController().signal, onProgress() {} });
+
+beforeEach(async () => {
+  jest.resetModules();
+  await logbook().loadLogbook();
+  await logbook().changeLogbook(() => ({ put: { records: [recordWith('abc')] } }));
+});
+
+async function subscribeThen(simulation: string) {
+  await subscribeOnPhone();
+  await simulateOnPhone(simulation);
+}
+
+const STATES: [string, boolean, () => Promise<void>][] = [
+  ['free', false, async () => {}],
+  ['active', true, subscribeOnPhone],
+  ['cancelled', true, () => subscribeThen('cancelRenewal')],
+  ['lapsed', false, () => subscribeThen('lapse')],
+  ['refused', false, () => simulateOnPhone('refuseNextPurchase').then(subscribeOnPhone)],
+  ['restored', true, () => subscribeThen('forget').then(subscription().restorePurchases)],
+];
+
+const PAID = {
+  'saving two photos': () => records().saveRecord('new', recordWith('xy')),
+  'drafting two photos': () => records().saveDraft(draftWith(photos('xy'))),
+  'adding to a record': () => records().amendRecord('record', () => recordWith('abcd')),
+  stats: async () => subscription().assertEntitled('stats'),
+  review: async () => subscription().assertEntitled('review'),
+  export: () => require('@/stores/backup').exportBackup(job()),
+};
+
+const FREE = {
+  'saving one photo': () => records().saveRecord('one', recordWith('z')),
+  'reordering and trimming': () => records().saveRecord('record', recordWith('ca')),
+  'replacing all with one': () => records().saveRecord('record', recordWith('w')),
+};
+
+async function outcomes(actions) {
+  const found = {};
+  for (const [name, action] of Object.entries(actions)) {
+    found[name] = await action().then(
+      () => 'allowed',
+      error => (error instanceof subscription().NotEntitledError ? 'locked' : error),
+    );
+  }
+  return found;
+}
+
+const all = (actions, outcome: string) =>
+  Object.fromEntries(Object.keys(actions).map(name => [name, outcome]));
+
+test.each(STATES)('%s: paid actions allowed is %s, and free ones always are', async (_state, entitled, reach) => {
+  await reach();
+  expect(await outcomes(PAID)).toEqual(all(PAID, entitled ? 'allowed' : 'locked'));
+  expect(await outcomes(FREE)).toEqual(all(FREE, 'allowed'));
+});
+
+test('a sixth photo is refused even to a subscriber', async () => {
+  await subscribeOnPhone();
+  await expect(records().saveRecord('record', recordWith('abcdef'))).rejects.toThrow('up to 5 photos');
+});
+
+test('photos added just before a lapse can be saved though no draft holds them yet', async () => {
+  await subscribeOnPhone();
+  phone.picker.willPick(jpegPhoto());
+  const { files } = await require('@/device/photoPicker').pickPhotos(1);
+  const held = photos('x');
+  held.push(await require('@/stores/photoLimit').keepFormPhoto(files[0], held));
+  await simulateOnPhone('lapse');
+  await records().saveRecord('new', aRecord({ photos: held }));
+  expect(logbook().useLogbook.getState().records.get('new').photos).toEqual(held);
+});
+
+test('a damaged entitlement opens as free, and Restore mends it', async () => {
+  await subscribeOnPhone();
+  phone.storage.values.set('entitlement', '{"plan":');
+  jest.resetModules();
+  await subscription().loadSubscription();
+  expect(subscription().isSubscriber()).toBe(false);
+  await subscription().restorePurchases();
+  expect(subscription().isSubscriber()).toBe(true);
+});
