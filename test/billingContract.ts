@@ -28,7 +28,10 @@ export function testBillingContract(makeRig: () => Promise<BillingRig>) {
 
   test('sells a monthly and a yearly plan, with prices', async () => {
     const products = await rig.billing.getProducts();
-    expect(products.map(({ plan }) => plan).sort()).toEqual(['monthly', 'yearly']);
+    expect(products.map(({ plan }) => plan).sort()).toEqual([
+      'monthly',
+      'yearly',
+    ]);
     for (const { price, displayPrice } of products) {
       expect(price).toBeGreaterThan(0);
       expect(displayPrice).toMatch(/\d/);
@@ -41,14 +44,17 @@ export function testBillingContract(makeRig: () => Promise<BillingRig>) {
     expect(await held()).toBeNull();
   });
 
-  test.each(['monthly', 'yearly'])('the %s plan is granted, and renews', async plan => {
-    expect(await buy(plan)).toBe('purchased');
-    const first = await held();
-    expect(first).toMatchObject({ plan, status: 'active' });
-    await rig.passTo(first.paidUntil);
-    expect(await rig.billing.isActive()).toBe(true);
-    expect((await held()).paidUntil > first.paidUntil).toBe(true);
-  });
+  test.each(['monthly', 'yearly'])(
+    'the %s plan is granted, and renews',
+    async plan => {
+      expect(await buy(plan)).toBe('purchased');
+      const first = await held();
+      expect(first).toMatchObject({ plan, status: 'active' });
+      await rig.passTo(first.paidUntil);
+      expect(await rig.billing.isActive()).toBe(true);
+      expect((await held()).paidUntil > first.paidUntil).toBe(true);
+    },
+  );
 
   test('an unknown product is an error', async () => {
     await expect(rig.billing.purchase('lifetime')).rejects.toThrow();
@@ -58,13 +64,16 @@ export function testBillingContract(makeRig: () => Promise<BillingRig>) {
   test.each([
     ['closeNextPurchase', 'cancelled'],
     ['refuseNextPurchase', 'refused'],
-  ])('%s leaves the fan free, and able to try again', async (control, outcome) => {
-    await rig[control]();
-    expect(await buy()).toBe(outcome);
-    expect(await rig.billing.isActive()).toBe(false);
-    expect(await held()).toBeNull();
-    expect(await buy()).toBe('purchased');
-  });
+  ])(
+    '%s leaves the fan free, and able to try again',
+    async (control, outcome) => {
+      await rig[control]();
+      expect(await buy()).toBe(outcome);
+      expect(await rig.billing.isActive()).toBe(false);
+      expect(await held()).toBeNull();
+      expect(await buy()).toBe('purchased');
+    },
+  );
 
   test('a cancelled plan runs to its date, then lapses, and can be bought anew', async () => {
     await buy();

@@ -15,6 +15,16 @@ export const BY_HAND = {
 export const statsRecords = ({ games }: Content) =>
   games
     .filter(({ id }) => BY_HAND.games.includes(id))
-    .map(({ id, date, arenaId, homeTeamId, awayTeamId, homeScore, awayScore }) =>
-      aRecord({ id, scheduleGameId: id, gameDate: date, arenaId, homeTeamId, awayTeamId, homeScore, awayScore }),
+    .map(
+      ({ id, date, arenaId, homeTeamId, awayTeamId, homeScore, awayScore }) =>
+        aRecord({
+          id,
+          scheduleGameId: id,
+          gameDate: date,
+          arenaId,
+          homeTeamId,
+          awayTeamId,
+          homeScore,
+          awayScore,
+        }),
     );

@@ -16,17 +16,27 @@ const inMemory = value => ({
 function localRig(now = NOW) {
   const entitlement = inMemory(null);
   const account = inMemory(accountSchema.parse({}));
-  const { billing, simulate } = createLocalBilling({ entitlement, account, now: () => now });
+  const { billing, simulate } = createLocalBilling({
+    entitlement,
+    account,
+    now: () => now,
+  });
   const passTo = async (instant: string) => {
     now = Date.parse(instant) + 1;
   };
   return { billing, entitlement, passTo, ...simulate };
 }
 
-describe('the Billing contract', () => testBillingContract(async () => localRig()));
+describe('the Billing contract', () =>
+  testBillingContract(async () => localRig()));
 
 test('Billing has exactly four calls', () => {
-  expect(Object.keys(localRig().billing)).toEqual(['getProducts', 'purchase', 'restore', 'isActive']);
+  expect(Object.keys(localRig().billing)).toEqual([
+    'getProducts',
+    'purchase',
+    'restore',
+    'isActive',
+  ]);
 });
 
 test.each([
@@ -47,16 +57,20 @@ test.each([
 
 test('however long the app was closed, the next renewal is within a month', () =>
   fc.assert(
-    fc.asyncProperty(fc.nat(800 * 24), fc.nat(2000 * 24), async (start, away) => {
-      const boughtAt = NOW + (start * DAY) / 24;
-      const back = boughtAt + (away * DAY) / 24;
-      const { billing, entitlement, passTo } = localRig(boughtAt);
-      await billing.purchase('plus.monthly');
-      await passTo(new Date(back).toISOString());
-      await billing.isActive();
-      const left = Date.parse((await entitlement.read()).paidUntil) - back;
-      expect(left).toBeGreaterThan(0);
-      expect(left).toBeLessThanOrEqual(31 * DAY);
-    }),
+    fc.asyncProperty(
+      fc.nat(800 * 24),
+      fc.nat(2000 * 24),
+      async (start, away) => {
+        const boughtAt = NOW + (start * DAY) / 24;
+        const back = boughtAt + (away * DAY) / 24;
+        const { billing, entitlement, passTo } = localRig(boughtAt);
+        await billing.purchase('plus.monthly');
+        await passTo(new Date(back).toISOString());
+        await billing.isActive();
+        const left = Date.parse((await entitlement.read()).paidUntil) - back;
+        expect(left).toBeGreaterThan(0);
+        expect(left).toBeLessThanOrEqual(31 * DAY);
+      },
+    ),
     { seed: 4, numRuns: 1000 },
   ));

@@ -131,12 +131,12 @@ export const ja: Translation<typeof en> = {
     },
     review: {
       headline: 'あの試合を\nもう一度',
-      title: 'カードで振り返り',
+      title: 'カードで振り返る',
       detail: 'すべての試合をスワイプで',
     },
     backup: {
       headline: '大切な記録を\nずっと手元に',
-      title: '書き出しと復元',
+      title: 'エクスポートと復元',
       detail: '記録と写真を1つのファイルに',
     },
   },
@@ -158,11 +158,11 @@ export const ja: Translation<typeof en> = {
     lapsed:
       'プランは{{day}}に終了しました。記録・写真・カードはすべて残っています。',
   },
-  lastExport: '前回の書き出し：{{day}}',
-  neverExported: '前回の書き出し：なし',
+  lastExport: '前回のエクスポート：{{day}}',
+  neverExported: '前回のエクスポート：なし',
   exportBefore:
-    '{{day}}までの書き出しをおすすめします。終了後も記録は端末に残りますが、書き出しはできなくなります。',
-  exportNow: '今すぐ書き出す',
+    '{{day}}までのエクスポートをおすすめします。終了後も記録は端末に残りますが、エクスポートはできなくなります。',
+  exportNow: '今すぐエクスポート',
   resume: '自動更新を再開',
   cancel: {
     action: '解約する',

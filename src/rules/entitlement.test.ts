@@ -1,5 +1,10 @@
 import { aPhoto } from '../../test/builders';
-import { isEntitled, needsSubscription, subscriptionState, yearlySaving } from './entitlement';
+import {
+  isEntitled,
+  needsSubscription,
+  subscriptionState,
+  yearlySaving,
+} from './entitlement';
 
 const paidUntil = '2027-02-01T00:00:00.000Z';
 const END = Date.parse(paidUntil);
@@ -25,21 +30,27 @@ test.each([
   ['abcde', 'bd', false],
   ['abcde', 'abcdf', true],
   ['abcde', 'f', false],
-])('going from photos "%s" to "%s" needs a subscription: %s', (owned, next, needed) => {
-  const photos = [...next].map(id => aPhoto({ id }));
-  expect(needsSubscription(photos, [...owned])).toBe(needed);
-});
+])(
+  'going from photos "%s" to "%s" needs a subscription: %s',
+  (owned, next, needed) => {
+    const photos = [...next].map(id => aPhoto({ id }));
+    expect(needsSubscription(photos, [...owned])).toBe(needed);
+  },
+);
 
 test.each([
   [300, 2400, 33],
   [300, 2380, 33],
   [300, 3600, null],
   [300, 4000, null],
-])('%d a month against %d a year saves %s percent', (monthly, yearly, saved) => {
-  expect(
-    yearlySaving([
-      { plan: 'monthly', price: monthly },
-      { plan: 'yearly', price: yearly },
-    ]),
-  ).toBe(saved);
-});
+])(
+  '%d a month against %d a year saves %s percent',
+  (monthly, yearly, saved) => {
+    expect(
+      yearlySaving([
+        { plan: 'monthly', price: monthly },
+        { plan: 'yearly', price: yearly },
+      ]),
+    ).toBe(saved);
+  },
+);

@@ -37,8 +37,12 @@ test('with no content, all 47 prefectures are offered at the centroid of their l
   const places = findHomePlaces(new Map(), '');
   expect(places).toHaveLength(47);
   const misplaced = places.filter(place => {
-    const { path } = PREFECTURE_OUTLINES.find(({ id }) => id === place.nameEn.toLowerCase());
-    const [main] = islandsOf(path).sort((first, second) => second.area - first.area);
+    const { path } = PREFECTURE_OUTLINES.find(
+      ({ id }) => id === place.nameEn.toLowerCase(),
+    );
+    const [main] = islandsOf(path).sort(
+      (first, second) => second.area - first.area,
+    );
     const { x, y } = pointOnMap(place);
     // A unit of the map is about 4.5 km.
     return !(Math.hypot(x - main.x, y - main.y) < 0.2);

@@ -89,9 +89,11 @@ export function findHomePlaces(arenas: Arenas, query: string): HomePlace[] {
     words.every(word => searchText.includes(word)),
   );
   const parts = [words.join('').replace(POSTCODE, ''), ...words];
-  const around = places.filter(({ nameEn, addressStarts }) =>
-    // Only as a whole word: Sagamihara is not in Saga.
-    words.includes(fold(nameEn)) || addressStarts.some(start => parts.some(part => part.startsWith(start))),
+  const around = places.filter(
+    ({ nameEn, addressStarts }) =>
+      // Only as a whole word: Sagamihara is not in Saga.
+      words.includes(fold(nameEn)) ||
+      addressStarts.some(start => parts.some(part => part.startsWith(start))),
   );
   // A city says more than its prefecture does.
   return named.length > 0 ? named : around.reverse();

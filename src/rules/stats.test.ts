@@ -11,10 +11,24 @@ const ARENAS = {
   typed: { lat: null, lon: null },
 };
 
-const game = (gameDate, arenaId, pairing, scores = [null, null], companions = []) => {
+const game = (
+  gameDate,
+  arenaId,
+  pairing,
+  scores = [null, null],
+  companions = [],
+) => {
   const [homeTeamId, awayTeamId] = pairing.split('-');
   const [homeScore, awayScore] = scores;
-  return aRecord({ gameDate, arenaId, homeTeamId, awayTeamId, homeScore, awayScore, companions });
+  return aRecord({
+    gameDate,
+    arenaId,
+    homeTeamId,
+    awayTeamId,
+    homeScore,
+    awayScore,
+    companions,
+  });
 };
 
 const RECORDS = [
@@ -57,12 +71,17 @@ test('win rate is wins ÷ the team’s scored games, whichever side was cheered 
 
 test('with nothing to measure there is no figure, not a zero', () => {
   expect(travelOf([RECORDS[2]], HOME, id => ARENAS[id]).km).toBeNull();
-  expect(teamRecordOf([RECORDS[0]], 'us')).toMatchObject({ winRate: null, streak: null });
+  expect(teamRecordOf([RECORDS[0]], 'us')).toMatchObject({
+    winRate: null,
+    streak: null,
+  });
 });
 
 test('a season runs from July to June, with its empty months', () => {
   const seasons = seasonsOf(RECORDS, 'us');
-  expect(seasons.map(({ season, records }) => [season, records.length])).toEqual([
+  expect(
+    seasons.map(({ season, records }) => [season, records.length]),
+  ).toEqual([
     ['2025-26', 1],
     ['2024-25', 6],
     ['2023-24', 1],
@@ -97,7 +116,9 @@ test('every record is either counted or said to be left out', () => {
   fc.assert(
     fc.property(fc.array(anyRecord, { maxLength: 40 }), records => {
       const { overall, unscored, otherTeams } = teamRecordOf(records, 'us');
-      expect(sum([...Object.values(overall), unscored, otherTeams])).toBe(records.length);
+      expect(sum([...Object.values(overall), unscored, otherTeams])).toBe(
+        records.length,
+      );
       const months = seasonsOf(records, 'us').flatMap(season => season.months);
       expect(sum(months.map(({ games }) => games))).toBe(records.length);
       expect(sum(months.map(({ wins }) => wins))).toBe(overall.win);

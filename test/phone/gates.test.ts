@@ -11,17 +11,27 @@ const logbook = () => require('@/stores/logbook');
 
 const photos = (ids: string) => [...ids].map(id => aPhoto({ id }));
 const recordWith = (ids: string) => aRecord({ photos: photos(ids) });
-const draftWith = (held) => ({
+const draftWith = held => ({
   id: 'draft',
   origin: 'editor',
   form: require('@/rules/recordForm').formOf(aRecord({ photos: held })),
 });
+function changeCard(change) {
+  const { designOf } = require('@/rules/card/layouts');
+  const { layout } = designOf(logbook().useLogbook.getState().cards, 'record');
+  return require('@/stores/cards').saveDesign('record', {
+    layout: change(layout),
+    crop: null,
+  });
+}
 const job = () => ({ signal: new AbortController().signal, onProgress() {} });
 
 beforeEach(async () => {
   jest.resetModules();
   await logbook().loadLogbook();
-  await logbook().changeLogbook(() => ({ put: { records: [recordWith('abc')] } }));
+  await logbook().changeLogbook(() => ({
+    put: { records: [recordWith('abc')] },
+  }));
 });
 
 async function subscribeThen(simulation: string) {
@@ -34,23 +44,39 @@ const STATES: [string, boolean, () => Promise<void>][] = [
   ['active', true, subscribeOnPhone],
   ['cancelled', true, () => subscribeThen('cancelRenewal')],
   ['lapsed', false, () => subscribeThen('lapse')],
-  ['refused', false, () => simulateOnPhone('refuseNextPurchase').then(subscribeOnPhone)],
-  ['restored', true, () => subscribeThen('forget').then(subscription().restorePurchases)],
+  [
+    'refused',
+    false,
+    () => simulateOnPhone('refuseNextPurchase').then(subscribeOnPhone),
+  ],
+  [
+    'restored',
+    true,
+    () => subscribeThen('forget').then(subscription().restorePurchases),
+  ],
 ];
 
 const PAID = {
   'saving two photos': () => records().saveRecord('new', recordWith('xy')),
   'drafting two photos': () => records().saveDraft(draftWith(photos('xy'))),
-  'adding to a record': () => records().amendRecord('record', () => recordWith('abcd')),
+  'adding to a record': () =>
+    records().amendRecord('record', () => recordWith('abcd')),
+  'restacking a card': () => changeCard(layout => [...layout].reverse()),
   stats: async () => subscription().assertEntitled('stats'),
   review: async () => subscription().assertEntitled('review'),
   export: () => require('@/stores/backup').exportBackup(job()),
 };
 
 const FREE = {
+  'hiding a card’s part': () =>
+    changeCard(layout =>
+      require('@/rules/card/layouts').toggled(layout, 'map'),
+    ),
   'saving one photo': () => records().saveRecord('one', recordWith('z')),
-  'reordering and trimming': () => records().saveRecord('record', recordWith('ca')),
-  'replacing all with one': () => records().saveRecord('record', recordWith('w')),
+  'reordering and trimming': () =>
+    records().saveRecord('record', recordWith('ca')),
+  'replacing all with one': () =>
+    records().saveRecord('record', recordWith('w')),
 };
 
 async function outcomes(actions) {
@@ -58,7 +84,8 @@ async function outcomes(actions) {
   for (const [name, action] of Object.entries(actions)) {
     found[name] = await action().then(
       () => 'allowed',
-      error => (error instanceof subscription().NotEntitledError ? 'locked' : error),
+      error =>
+        error instanceof subscription().NotEntitledError ? 'locked' : error,
     );
   }
   return found;
@@ -67,15 +94,22 @@ async function outcomes(actions) {
 const all = (actions, outcome: string) =>
   Object.fromEntries(Object.keys(actions).map(name => [name, outcome]));
 
-test.each(STATES)('%s: paid actions allowed is %s, and free ones always are', async (_state, entitled, reach) => {
-  await reach();
-  expect(await outcomes(PAID)).toEqual(all(PAID, entitled ? 'allowed' : 'locked'));
-  expect(await outcomes(FREE)).toEqual(all(FREE, 'allowed'));
-});
+test.each(STATES)(
+  '%s: paid actions allowed is %s, and free ones always are',
+  async (_state, entitled, reach) => {
+    await reach();
+    expect(await outcomes(PAID)).toEqual(
+      all(PAID, entitled ? 'allowed' : 'locked'),
+    );
+    expect(await outcomes(FREE)).toEqual(all(FREE, 'allowed'));
+  },
+);
 
 test('a sixth photo is refused even to a subscriber', async () => {
   await subscribeOnPhone();
-  await expect(records().saveRecord('record', recordWith('abcdef'))).rejects.toThrow('up to 5 photos');
+  await expect(
+    records().saveRecord('record', recordWith('abcdef')),
+  ).rejects.toThrow('up to 5 photos');
 });
 
 test('photos added just before a lapse can be saved though no draft holds them yet', async () => {
@@ -86,7 +120,9 @@ test('photos added just before a lapse can be saved though no draft holds them y
   held.push(await require('@/stores/photoLimit').keepFormPhoto(files[0], held));
   await simulateOnPhone('lapse');
   await records().saveRecord('new', aRecord({ photos: held }));
-  expect(logbook().useLogbook.getState().records.get('new').photos).toEqual(held);
+  expect(logbook().useLogbook.getState().records.get('new').photos).toEqual(
+    held,
+  );
 });
 
 test('a damaged entitlement opens as free, and Restore mends it', async () => {

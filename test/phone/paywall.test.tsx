@@ -8,7 +8,8 @@ const SUNDAY = ['2024-11-03', 'akita-northern-happinets'] as const;
 const DAY = 86_400_000;
 
 const photoOf = (width: number) => jpegPhoto({ width, height: 8 });
-const widthsSaved = (app: App) => savedRecords(app)[0].photos.map(({ width }) => width);
+const widthsSaved = (app: App) =>
+  savedRecords(app)[0].photos.map(({ width }) => width);
 
 const photosShown = (app: App, count: number) =>
   app.waitFor(() => {
@@ -30,7 +31,9 @@ test('check 6: a second photo opens the paywall, and a purchase carries on with 
 
   await simulateOnPhone('disconnect');
   await app.tapId('add-photo');
-  expect(await app.screen.findByTestId('tapped-benefit')).toHaveTextContent(/Up to 5 photos/);
+  expect(await app.screen.findByTestId('tapped-benefit')).toHaveTextContent(
+    /Up to 5 photos/,
+  );
   await app.screen.findByText(/Couldn't load the plans/);
   await simulateOnPhone('reconnect');
   await app.tap('Try again');
@@ -42,7 +45,10 @@ test('check 6: a second photo opens the paywall, and a purchase carries on with 
   await app.screen.findByText(/The store refused/);
   expect(phone.picker.requests).toHaveLength(2);
 
-  const purchase = jest.spyOn(require('@/billing/installed').billing, 'purchase');
+  const purchase = jest.spyOn(
+    require('@/billing/installed').billing,
+    'purchase',
+  );
   phone.picker.willPick(photoOf(12), 'not-downloaded', photoOf(14));
   const subscribe = app.screen.getByTestId('subscribe');
   await app.act(async () => {
@@ -51,7 +57,9 @@ test('check 6: a second photo opens the paywall, and a purchase carries on with 
   });
   await app.screen.findByText(/Not added: photo 2 of the 3 you picked/);
   expect(purchase).toHaveBeenCalledTimes(1);
-  expect(phone.picker.requests.map(asked => asked.selectionLimit)).toEqual([1, 1, 4]);
+  expect(phone.picker.requests.map(asked => asked.selectionLimit)).toEqual([
+    1, 1, 4,
+  ]);
 
   await saveAndShow(app);
   expect(savedRecords(app)[0].memo).toBe('Overtime');
@@ -70,7 +78,9 @@ test('a draft of five photos is saved whole after the plan runs out, and can the
   await app.tapId('add-photo');
   await app.screen.findByText(/A record holds up to 5 photos/);
   await app.leave();
-  await app.waitFor(() => expect([...app.logbook().drafts.values()][0].form.photos.length).toBe(5));
+  await app.waitFor(() =>
+    expect([...app.logbook().drafts.values()][0].form.photos.length).toBe(5),
+  );
 
   jest.setSystemTime(Date.now() + 366 * DAY);
   app = await launchApp();

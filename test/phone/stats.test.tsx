@@ -11,7 +11,11 @@ test('check 12: with a home and a team, Stats matches the figures worked out by 
   await require('@/stores/logbook').changeLogbook(() => ({ put: { records } }));
   await app.tap('Stats');
   const reads = (testID: string, text: string) =>
-    app.waitFor(() => expect(app.screen.getByTestId(testID)).toHaveTextContent(text, { exact: false }));
+    app.waitFor(() =>
+      expect(app.screen.getByTestId(testID)).toHaveTextContent(text, {
+        exact: false,
+      }),
+    );
 
   await app.tap('Choose your team');
   await app.tapId('team-option-chiba-jets');

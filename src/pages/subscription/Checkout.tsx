@@ -28,8 +28,8 @@ export function Checkout() {
 
   return (
     <View style={styles.checkout}>
-{/* On top: below the button, a small phone would not show it. */}
-{message && <Notice isError message={message} />}
+      {/* On top: below the button, a small phone would not show it. */}
+      {message && <Notice isError message={message} />}
       {isError || data?.length === 0 ? (
         <Notice isError message={t('subscription.problems.products')}>
           <Button
