@@ -23,6 +23,7 @@ jest.mock(
   '@react-native-documents/picker',
   () => require('./fakes/documents').library,
 );
+jest.mock('@rnmapbox/maps', () => require('./fakes/mapbox').load());
 jest.mock('expo-crypto', () => require('./fakes/smallLibraries').crypto);
 jest.mock(
   'expo-image-manipulator',

@@ -30,7 +30,7 @@ export const en = {
     'ostomate-toilet': 'Ostomate toilet',
     'accessible-parking': 'Accessible parking',
     'nursing-room': 'Nursing room',
-    elevator: 'Lift',
+    elevator: 'Elevator',
   },
   listSeparator: ', ',
   maybeMoreFacilities: 'There may be others. Ask the venue.',
@@ -42,7 +42,7 @@ export const en = {
     'You typed this name in, so it has no venue information and is not on the map.',
   unlisted: 'This arena is not in the current list of arenas.',
   yourVisits: 'Your visits',
-  noVisits: 'None yet. Games that you record here will be listed.',
+  noVisits: 'Games that you record at this arena will be listed here.',
 };
 
 export const ja: Translation<typeof en> = {

@@ -1,5 +1,5 @@
 import type { Position } from './geo';
-import { pointOnMap, type Point } from './japanMap';
+import { MAP_SIZE, pointOnMap, type Point } from './japanMap';
 
 export type Size = { width: number; height: number };
 
@@ -8,26 +8,21 @@ export type Camera = Point & { scale: number };
 
 /** What a map shows when it opens: Hokkaido to Okinawa's main island. */
 export const JAPAN_BOUNDS: Record<'southWest' | 'northEast', Position> = {
-  southWest: { lat: 25.4, lon: 126.6 },
+  southWest: { lat: 24.5, lon: 126.4 },
   northEast: { lat: 45.9, lon: 146.2 },
 };
 
-/** A finger then covers about 2 km. Closer in, the coarse outlines would mean nothing. */
-export const MAX_SCALE = 96;
+/** A finger then covers about 600 m. */
+export const MAX_SCALE = 320;
 
-export const ZOOM_STEP = 2.5;
+export const ZOOM_STEP = 3;
 
 const clamp = (value: number, least: number, most: number) =>
   Math.min(Math.max(value, least), most);
 
-function extent() {
+export function wholeJapan({ width, height }: Size): Camera {
   const { x: left, y: bottom } = pointOnMap(JAPAN_BOUNDS.southWest);
   const { x: right, y: top } = pointOnMap(JAPAN_BOUNDS.northEast);
-  return { left, right, top, bottom };
-}
-
-export function wholeJapan({ width, height }: Size): Camera {
-  const { left, right, top, bottom } = extent();
   return {
     x: (left + right) / 2,
     y: (top + bottom) / 2,
@@ -37,15 +32,15 @@ export function wholeJapan({ width, height }: Size): Camera {
 
 /** Keeps Japan from being lost off the screen. */
 export function confined(camera: Camera, size: Size): Camera {
-  const { left, right, top, bottom } = extent();
   const whole = wholeJapan(size);
   const scale = clamp(camera.scale, whole.scale, MAX_SCALE);
-  // The freedom to move grows from none, with the whole country in view, towards its edges.
-  const slack = (1 - whole.scale / scale) / 2;
-  const [across, down] = [(right - left) * slack, (bottom - top) * slack];
+  // With the whole country in view there is no freedom to move; it grows towards the outlines' edges.
+  const freedom = 1 - whole.scale / scale;
+  const within = (value: number, middle: number, end: number) =>
+    clamp(value, middle - middle * freedom, middle + (end - middle) * freedom);
   return {
-    x: clamp(camera.x, whole.x - across, whole.x + across),
-    y: clamp(camera.y, whole.y - down, whole.y + down),
+    x: within(camera.x, whole.x, MAP_SIZE.width),
+    y: within(camera.y, whole.y, MAP_SIZE.height),
     scale,
   };
 }

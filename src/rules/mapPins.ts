@@ -8,9 +8,8 @@ import { MAX_SCALE, onScreen, type Camera, type Size } from './mapCamera';
 export type Pin = Point & { id: string; namedFrom: number };
 
 // All in screen points.
-export const NAME_WIDTH = 104;
-const NAME_DEPTH = 76;
-const PIN_SPACING = 48;
+export const NAME_WIDTH = 96;
+const NAME_DEPTH = 60;
 const FINGER_REACH = 22;
 /** How much nearer to a tap one pin must be than the next, to be the one meant. */
 const CLEAR_LEAD = 10;
@@ -21,48 +20,39 @@ const NAMES_FROM_SCALE = 4;
 const distance = (from: Point, to: Point) =>
   Math.hypot(to.x - from.x, to.y - from.y);
 
-/** Moves a point just clear of the others, away from the first that it touches. */
-function clearOf(others: Point[], point: Point): Point {
-  const gap = PIN_SPACING / MAX_SCALE;
-  const touching = (at: Point) =>
-    others.find(other => distance(at, other) < gap);
-  const neighbour = touching(point);
-  if (!neighbour) {
-    return point;
-  }
-  const angle = Math.atan2(point.y - neighbour.y, point.x - neighbour.x);
-  let moved = point;
-  while (touching(moved)) {
-    moved = {
-      x: moved.x + (Math.cos(angle) * gap) / 8,
-      y: moved.y + (Math.sin(angle) * gap) / 8,
-    };
+/** The scale from which two pins' names keep clear of each other. */
+const scaleToPart = (first: Point, second: Point) =>
+  Math.min(
+    NAME_WIDTH / Math.abs(second.x - first.x),
+    NAME_DEPTH / Math.abs(second.y - first.y),
+  );
+
+/** Moves a point north or south, whichever way it already lies, until the closest zoom parts it from the others. */
+function clearOf(others: Point[], { x, y }: Point): Point {
+  const crowding = (at: Point) =>
+    others.find(other => scaleToPart(at, other) > MAX_SCALE);
+  const moved = { x, y };
+  const step = (y < (crowding(moved)?.y ?? y) ? -4 : 4) / MAX_SCALE;
+  while (crowding(moved)) {
+    moved.y += step;
   }
   return moved;
 }
 
-/** Arenas next door to each other, as at Yoyogi, are set a finger apart at the closest zoom. */
+/** Arenas next door to each other, as at Yoyogi, are set apart so that each can be named and tapped. */
 export const pinsOf = memoized((arenas: Arena[]): Pin[] => {
-  const placed: (Point & { id: string })[] = [];
+  const pins: Pin[] = [];
   for (const arena of arenas) {
-    placed.push({ id: arena.id, ...clearOf(placed, pointOnMap(arena)) });
+    const point = clearOf(pins, pointOnMap(arena));
+    const pin = { ...point, id: arena.id, namedFrom: NAMES_FROM_SCALE };
+    for (const other of pins) {
+      const scale = scaleToPart(pin, other);
+      pin.namedFrom = Math.max(pin.namedFrom, scale);
+      other.namedFrom = Math.max(other.namedFrom, scale);
+    }
+    pins.push(pin);
   }
-  return placed.map(pin => ({
-    ...pin,
-    namedFrom: placed.reduce(
-      (scale, other) =>
-        other === pin
-          ? scale
-          : Math.max(
-              scale,
-              Math.min(
-                NAME_WIDTH / Math.abs(other.x - pin.x),
-                NAME_DEPTH / Math.abs(other.y - pin.y),
-              ),
-            ),
-      NAMES_FROM_SCALE,
-    ),
-  }));
+  return pins;
 });
 
 /** The pin nearest to a tap, and whether another is so nearly as close that the fan may have meant it. */
@@ -78,9 +68,6 @@ export function pinAt(
   if (!nearest || nearest.away > FINGER_REACH) {
     return undefined;
   }
-  const crowded =
-    camera.scale < MAX_SCALE &&
-    next !== undefined &&
-    next.away - nearest.away < CLEAR_LEAD;
+  const crowded = next !== undefined && next.away - nearest.away < CLEAR_LEAD;
   return { pin: nearest.pin, crowded };
 }

@@ -5,6 +5,7 @@ import { documents } from './documents';
 import { position } from './geolocation';
 import { bitmaps } from './imageManipulator';
 import { picker } from './imagePicker';
+import { mapbox } from './mapbox';
 import { permissions } from './permissions';
 import { shareSheet } from './share';
 import { outputs } from './smallLibraries';
@@ -24,6 +25,7 @@ export const phone = {
   documents,
   captures,
   position,
+  mapbox,
   bitmaps,
   /** `androidApi`, and `languages` in order of preference. */
   system,

@@ -110,7 +110,13 @@ function SizedMap({ size }: { size: Size }) {
             const visit = visits.get(pin.id);
             return (
               visit && (
-                <View key={pin.id} style={[styles.marker, placed(at)]}>
+                <View
+                  key={pin.id}
+                  style={[
+                    styles.marker,
+                    visit.photo && styles.onTop,
+                    placed(at),
+                  ]}>
                   <VisitedMarker visit={visit} onPress={pressMarker} />
                 </View>
               )
@@ -139,6 +145,7 @@ const styles = StyleSheet.create({
     top: -TOUCH_TARGET / 2,
     pointerEvents: 'box-none',
   },
+  onTop: { zIndex: 1 },
   name: {
     position: 'absolute',
     left: -NAME_WIDTH / 2,
