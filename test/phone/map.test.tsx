@@ -6,6 +6,7 @@ import { fixtureContent, launchApp, type App } from './app';
 import { openGame, saveAndShow } from './editor';
 
 const AKITA = 'akita-city-gymnasium';
+const MAP = { width: 390, height: 560 };
 const STARTED = ['load', 'token pk.test', 'telemetry false', 'map'];
 
 afterEach(() => delete process.env.EXPO_PUBLIC_MAPBOX_TOKEN);
@@ -22,7 +23,7 @@ async function layOutOutlineMap(app: App) {
     { timeout: 30_000 },
   );
   app.fireEvent(map, 'layout', {
-    nativeEvent: { layout: { width: 390, height: 560 } },
+    nativeEvent: { layout: MAP },
   });
 }
 
@@ -70,6 +71,36 @@ test('checks 4 and 5: a record stars its arena until it is deleted, and with no 
   );
   expect(app.logbook().badges.size).toBe(0);
   expect(phone.mapbox.calls).toEqual([]);
+});
+
+test('the built-in map follows a drag and a pinch, and a tap opens the dot under it', async () => {
+  const app = await launchApp();
+  const gestures = require('react-native-gesture-handler/jest-utils');
+  const perform = (name, ...moves) =>
+    app.act(async () =>
+      gestures.fireGestureHandler(gestures.getByGestureTestId(name), moves),
+    );
+  await app.tap('Map', 'tab');
+  await layOutOutlineMap(app);
+  const { onScreen, wholeJapan } = require('@/rules/mapCamera');
+  const okinawa = (await arenasInJapan()).find(
+    ({ id }) => id === 'okinawa-arena',
+  );
+  const point = require('@/rules/japanMap').pointOnMap(okinawa);
+  const { x, y } = onScreen(point, wholeJapan(MAP), MAP);
+
+  const focus = { focalX: x, focalY: y };
+  await perform('map-pinch', ...[1, 1, 20].map(scale => ({ ...focus, scale })));
+  await perform(
+    'map-pan',
+    ...[0, 0, 100].map(by => ({ translationX: by, translationY: -by })),
+  );
+  await perform('map-tap', { x, y });
+  expect(app.screen.queryByTestId('arena-detail')).toBeNull();
+  await perform('map-tap', { x: x + 100, y: y - 100 });
+  expect(
+    app.screen.getByRole('heading', { name: okinawa.nameEn }),
+  ).toBeVisible();
 });
 
 test('with a token, Mapbox starts when the tab opens, and reaches both Yoyogi halls', async () => {
