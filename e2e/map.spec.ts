@@ -46,7 +46,7 @@ test('checks 4 and 5: a record stars its arena and counts, until it is deleted',
   const inTohoku = arenas.filter(({ region }) => region === 'tohoku').length;
   const marker = page.getByTestId(`marker-${AKITA}`);
   const tohoku = page.getByTestId('region-tohoku');
-  const firstGame = page.getByTestId('badge-first-game').getByRole('img');
+  const firstGame = page.getByTestId('badge-first-game').getByLabel(/locked/i);
 
   await logGame(
     page,

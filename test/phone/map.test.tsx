@@ -4,6 +4,7 @@ import { phone } from '../fakes/phone';
 import { jpegPhoto } from '../photos';
 import { fixtureContent, launchApp, type App } from './app';
 import { openGame, saveAndShow } from './editor';
+import { settle } from './stores';
 
 const AKITA = 'akita-city-gymnasium';
 const MAP = { width: 390, height: 560 };
@@ -75,11 +76,20 @@ test('checks 4 and 5: a record stars its arena until it is deleted, and with no 
 
 test('the built-in map follows a drag and a pinch, and a tap opens the dot under it', async () => {
   const app = await launchApp();
+  // The gesture helpers import the library's root, which would add hooks to a running test.
+  jest.doMock('@testing-library/react-native', () => app);
   const gestures = require('react-native-gesture-handler/jest-utils');
-  const perform = (name, ...moves) =>
-    app.act(async () =>
-      gestures.fireGestureHandler(gestures.getByGestureTestId(name), moves),
+  const { ACTIVE } = require('react-native-gesture-handler').State;
+  async function perform(name, ...moves) {
+    // A gesture takes its new callbacks a tick after a render.
+    await settle();
+    await app.act(async () =>
+      gestures.fireGestureHandler(
+        gestures.getByGestureTestId(name),
+        moves.map(move => ({ ...move, state: ACTIVE })),
+      ),
     );
+  }
   await app.tap('Map', 'tab');
   await layOutOutlineMap(app);
   const { onScreen, wholeJapan } = require('@/rules/mapCamera');
@@ -90,10 +100,10 @@ test('the built-in map follows a drag and a pinch, and a tap opens the dot under
   const { x, y } = onScreen(point, wholeJapan(MAP), MAP);
 
   const focus = { focalX: x, focalY: y };
-  await perform('map-pinch', ...[1, 1, 20].map(scale => ({ ...focus, scale })));
+  await perform('map-pinch', ...[1, 4, 20].map(scale => ({ ...focus, scale })));
   await perform(
     'map-pan',
-    ...[0, 0, 100].map(by => ({ translationX: by, translationY: -by })),
+    ...[0, 40, 100].map(by => ({ translationX: by, translationY: -by })),
   );
   await perform('map-tap', { x, y });
   expect(app.screen.queryByTestId('arena-detail')).toBeNull();

@@ -97,7 +97,11 @@ function Badge({ goal, earned }: BadgeProps) {
   const { t } = useTranslation();
   const { title, condition } = useBadgeWords()(goal);
   return (
-    <View accessible testID={`badge-${goal.id}`} style={styles.badge}>
+    <View
+      accessible
+      tabIndex={0}
+      testID={`badge-${goal.id}`}
+      style={styles.badge}>
       <View
         role="img"
         aria-label={t(earned ? 'map.badges.unlocked' : 'map.badges.locked')}>

@@ -5,10 +5,10 @@ import { space } from '@/style/tokens';
 
 type Props = { topics: Record<string, { title: string; text: string }> };
 
-/** Headed passages. Each line of a text is a paragraph. */
+/** Headed passages. Each line of a text is a paragraph. They take focus so that a keyboard can scroll the page. */
 export function Topics({ topics }: Props) {
   return Object.entries(topics).map(([name, { title, text }]) => (
-    <View key={name} style={styles.topic}>
+    <View key={name} tabIndex={0} style={styles.topic}>
       <Text role="heading" variant="heading">
         {title}
       </Text>
