@@ -45,7 +45,11 @@ export const Court = memo(function Arena({ colour, thumbnail }: Props) {
       height="100%"
       viewBox={thumbnail ? '13 19 74 74' : '0 0 100 100'}
       preserveAspectRatio="xMidYMid slice">
-      <Rect width={100} height={100} fill={mixed(colour, NIGHT, 0.62)} />
+      <Rect
+        width={100}
+        height={100}
+        fill={mixed(colour, NIGHT, thumbnail ? 0.55 : 0.72)}
+      />
       {!thumbnail && <Stands colour={colour} id={id} />}
       <Rect y={floorTop} width={100} height={50} fill={colour} />
       <Path d={floor} fill={palette.wood} />
@@ -187,15 +191,8 @@ function Basket({ colour }: { colour: string }) {
 function Ball() {
   return (
     <>
-      <Ellipse
-        cx={14.2}
-        cy={89.4}
-        rx={5.8}
-        ry={1.2}
-        fill={SEAM}
-        opacity={0.3}
-      />
-      <G transform="translate(15 84) rotate(-24)">
+      <Ellipse cx={20.4} cy={79} rx={4.8} ry={1} fill={SEAM} opacity={0.3} />
+      <G transform="translate(21 74.6) rotate(-24) scale(0.8)">
         <Circle r={5.6} fill={LEATHER} />
         <Path
           d="M-5.6 0H5.6M0-5.6V5.6M-3.9-4Q-.9 0-3.9 4M3.9-4Q.9 0 3.9 4"

@@ -10,7 +10,7 @@ export const CARD_ASPECT = 5 / 4;
 /** The smallest box in which each part can still be read, as fractions of the card. */
 export const SMALLEST = {
   photo: { w: 0.24, h: 0.192 },
-  score: { w: 0.34, h: 0.104 },
+  score: { w: 0.4, h: 0.112 },
   venue: { w: 0.32, h: 0.056 },
   map: { w: 0.2, h: 0.176 },
   date: { w: 0.24, h: 0.036 },

@@ -81,7 +81,11 @@ export function CardFace({ facts, design, width, onReady }: Props) {
           </View>
         );
       })}
-      {stamp && <View style={boxStyle(stampBox(layout, card))}>{stamp}</View>}
+      {stamp && (
+        <View style={boxStyle(stampBox(layout, card, facts.fanSide))}>
+          {stamp}
+        </View>
+      )}
     </View>
   );
 }

@@ -41,6 +41,7 @@ export function useCardFacts(record: GameRecord) {
     return {
       home,
       away,
+      fanSide: record.favouriteSide,
       result: resultFor(record, record.favouriteSide),
       photos: record.photos,
       venue: `@ ${spoken.venue}`,

@@ -42,10 +42,10 @@ const PLANS: Record<Exclude<LayoutName, 'standard'>, Plan> = {
   },
   journey: {
     photo: [5, 5, 90, 54],
-    score: [5, 64, 38, 30],
-    venue: [5, 97, 38, 15],
+    score: [4, 64, 40, 30],
+    venue: [4, 97, 40, 15],
     map: [44, 61, 53, 60],
-    date: [5, 113, 38, 6],
+    date: [4, 113, 40, 6],
   },
 };
 
@@ -78,9 +78,11 @@ const POLAROID: Plan = {
 function standardPlan(hidden: CardPart[]): Plan {
   const shown = (part: CardPart) => !hidden.includes(part);
   if (!shown('photo')) {
+    // Beside the map, the stamp needs room.
+    const map: [number, number] = shown('score') ? [48, 55] : [80, 88];
     const rows: [CardPart, number, number][] = [
       ['score', 90, 30],
-      ['map', shown('score') ? 54 : 80, shown('score') ? 60 : 88],
+      ['map', ...map],
       ['venue', 90, 10],
       ['date', 90, 7],
     ];

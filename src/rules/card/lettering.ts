@@ -48,9 +48,9 @@ function letterWidth(letter: string, face: Face): number {
 export const widthOf = (text: string, face: Face): number =>
   [...text].reduce((sum, letter) => sum + letterWidth(letter, face), 0);
 
-// Japanese has no spaces, but a name parts well where its script changes.
+// Japanese has no spaces, but a name parts well where its script changes, and before words such as "arena".
 const WORDS =
-  /(?:@ )?[(（]?(?:[ァ-ヺー]+|[ぁ-ゖー]+|[一-鿿々ヶ]+|[^\s(（\-ぁ-ー一-鿿]+|\S)[)）・-]?\s*/gu;
+  /(?:@ )?[(（]?(?:[ァ-ヺー]+?(?=アリーナ|センター|ドーム|ホール|スポーツ)|[ァ-ヺー]+|[ぁ-ゖー]+|[一-鿿々ヶ]+|[^\s(（\-ぁ-ー一-鿿]+|\S)[)）・-]?\s*/gu;
 const LETTERS = /(?:@ )?[(（]?\S[ァィゥェォャュョッーゃゅょっ々・)）]*\s*/gu;
 
 /** The pieces in at most `count` lines, with the widest as narrow as it can be. */
@@ -75,7 +75,7 @@ const LEADING = 1.15;
 
 /** Another line, or a break inside a word, must make the text this much larger to be worth it. */
 const LINE_COST = 1.12;
-const SPLIT_WORD_COST = 1.3;
+const SPLIT_WORD_COST = 1.5;
 
 type Block = Size & { rows: string[] };
 
@@ -136,16 +136,19 @@ export function setText(
 /** In hundredths of the card's width: 19 pixels of the exported image. */
 export const SMALLEST_FONT = 1.75;
 
+const WRITTEN_SHARE = 0.92;
+
 /** A handwritten label for a room measured in hundredths of the card's width. */
 export function handwritten(text: string, room: Size): Lettering {
   const rim = Math.min(room.h * 0.15, 1.5);
-  const inner = { x: 0, y: 0, w: room.w * 0.92, h: room.h - 2 * rim };
+  const inner = { x: 0, y: 0, w: room.w * WRITTEN_SHARE, h: room.h - 2 * rim };
   const set = setText(text, 'hand', inner, {
     least: SMALLEST_FONT,
     most: Infinity,
   });
   // Only as large as its writing, so that a resize can scale it until it meets an edge.
-  const w = Math.max(...set.map(l => widthOf(l.text, 'hand') * l.size)) / 0.92;
+  const widths = set.map(line => widthOf(line.text, 'hand') * line.size);
+  const w = Math.max(...widths) / WRITTEN_SHARE;
   const h = set.reduce((sum, { size }) => sum + size * LEADING, 2 * rim);
   const lines = set.map(line => ({
     ...line,

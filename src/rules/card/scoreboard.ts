@@ -94,15 +94,17 @@ const WITHOUT_SCORE: Arrangement[] = [
   },
 ];
 
-/** Under this share of the usual size, a typed name is cut rather than shrunk. */
-const NAME_SHRINK_LIMIT = 0.5;
+/** A typed name that would be smaller is cut. Every published one fits. */
+const SMALLEST_NAME = 2.2;
 
 /** Two texts at one size: the larger that suits both. */
 function setPair(texts: string[], slots: Box[], most: number): Line[][] {
-  const least = most * NAME_SHRINK_LIMIT;
   const set = (limit: number) =>
     slots.map((slot, at) =>
-      setText(texts[at] ?? '', 'bold', slot, { least, most: limit }),
+      setText(texts[at] ?? '', 'bold', slot, {
+        least: SMALLEST_NAME,
+        most: limit,
+      }),
     );
   return set(
     Math.min(

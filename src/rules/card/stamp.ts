@@ -1,4 +1,5 @@
 import { HAIR, type Layout } from '@/type/card';
+import type { Side } from '@/type/logbook';
 
 import {
   clamp,
@@ -17,7 +18,11 @@ const INSET = 0.03;
  * Where the result is stamped, in the units of `card`: on a corner of the photo, or else
  * beside the score, wherever it covers the least writing.
  */
-export function stampBox(layout: Layout, card: Size): Box {
+export function stampBox(
+  layout: Layout,
+  card: Size,
+  fanSide: Side | null,
+): Box {
   'worklet';
   const side = STAMP_SIDE * card.w;
   const inset = INSET * card.w;
@@ -32,10 +37,10 @@ export function stampBox(layout: Layout, card: Size): Box {
     { x: frame.x + inset, y: bottom },
     { x: frame.x + inset, y: frame.y + inset },
   ];
+  const byFansTeam = fanSide === 'home' ? score.x : score.x + score.w - side;
   const byScore = [
-    { x: score.x, y: score.y + score.h },
-    { x: score.x + score.w - side, y: score.y + score.h },
-    { x: score.x + score.w - side, y: score.y - side },
+    { x: byFansTeam, y: score.y + score.h },
+    { x: byFansTeam, y: score.y - side },
     { x: score.x + score.w, y: score.y },
     { x: score.x - side, y: score.y },
   ];
@@ -55,7 +60,7 @@ export function stampBox(layout: Layout, card: Size): Box {
     const covered = Math.max(
       writing.reduce((sum, other) => sum + overlapArea(box, other), 0) /
         (side * side),
-      0.1,
+      0.03,
     );
     if (covered < least - HAIR) {
       best = box;

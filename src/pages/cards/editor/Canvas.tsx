@@ -111,7 +111,7 @@ function CardOnDesk({
                 />
               ))}
             {stamp && !cropping && (
-              <LiveStamp live={live} card={card}>
+              <LiveStamp live={live} card={card} fanSide={facts.fanSide}>
                 {stamp}
               </LiveStamp>
             )}
@@ -144,14 +144,15 @@ function CardOnDesk({
 function LiveStamp({
   live,
   card,
+  fanSide,
   children,
-}: {
+}: Pick<CardFacts, 'fanSide'> & {
   live: SharedValue<Touch>;
   card: Size;
   children: ReactNode;
 }) {
   const placed = useAnimatedStyle(() => {
-    const { x, y } = stampBox(live.get().design.layout, card);
+    const { x, y } = stampBox(live.get().design.layout, card, fanSide);
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
   return (

@@ -84,7 +84,6 @@ export function useCanvasGesture({
     };
 
     return Gesture.Pan()
-      .withTestId('card-gesture')
       .enabled(enabled)
       .minDistance(0)
       .onTouchesDown(event => {
