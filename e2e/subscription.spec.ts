@@ -169,8 +169,15 @@ test('every gate answers rightly in every state', async ({ page }) => {
     await expectGates(true);
   });
 
-  await button(page, 'Cancel subscription').click();
-  await button(page.getByTestId('dialog'), 'Cancel subscription').click();
+  async function cancel() {
+    await button(page, 'Cancel subscription').click();
+    await button(page.getByTestId('dialog'), 'Cancel subscription').click();
+  }
+  await simulate('disconnect');
+  await cancel();
+  await expect(page.getByText("Couldn't finish with the store")).toBeVisible();
+  await simulate('reconnect');
+  await cancel();
   await expect(status).toContainText('Ends on 6 Jan 2028');
   await expect(button(page, 'Export now')).toBeVisible();
   await test.step('cancelled', () => expectGates(true));

@@ -1,7 +1,7 @@
 import type { Entitlement, Product } from '@/type/subscription';
 
 /** `cancelled`: the fan closed the store's purchase sheet. */
-export type PurchaseOutcome = 'purchased' | 'cancelled' | 'refused';
+type PurchaseOutcome = 'purchased' | 'cancelled' | 'refused';
 
 /**
  * What the app needs of a store. A call that cannot reach the store rejects and

@@ -12,7 +12,7 @@ import { fold, searchTextOf, wordsOf } from './search';
 type Arenas = ReadonlyMap<string, Arena>;
 
 /** Somewhere that a fan can name as home with no network. */
-export type HomePlace = Position & {
+type HomePlace = Position & {
   kind: 'prefecture' | 'city' | 'arena';
   name: string;
   nameEn: string;

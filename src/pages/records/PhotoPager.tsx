@@ -50,6 +50,7 @@ export function PhotoPager({
       <ScrollView
         ref={scroller}
         testID={testID}
+        tabIndex={0}
         horizontal
         pagingEnabled
         scrollEnabled={photos.length > 1}

@@ -72,7 +72,7 @@ function ByPeriod() {
           ))}
         </ScrollView>
       </View>
-      <ScrollView contentContainerStyle={styles.figures}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.figures}>
         <Figures
           records={chosen?.records ?? records}
           seasons={chosen ? [chosen] : seasons}

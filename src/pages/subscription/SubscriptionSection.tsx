@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { SettingsSection } from '@/components/SettingsSection';
 import { Text } from '@/components/Text';
-import { stored } from '@/hooks/toast';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useGate } from '@/hooks/useGate';
 import { ExportSheet } from '@/pages/settings/backup/ExportSheet';
@@ -15,7 +14,7 @@ import { todayInJapan } from '@/rules/dates';
 import { subscriptionState } from '@/rules/entitlement';
 import { ask } from '@/stores/dialog';
 import { useSettings } from '@/stores/settings';
-import { runSimulation, useSubscription } from '@/stores/subscription';
+import { useSubscription } from '@/stores/subscription';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 
@@ -29,7 +28,7 @@ export function SubscriptionSection() {
   const dates = useDateWords();
   const { entitlement } = useSubscription();
   const lastExportAt = useSettings(settings => settings.lastExportAt);
-  const { task, message, resume, restore } = useCheckout();
+  const { task, message, resume, stopRenewal, restore } = useCheckout();
 
   const state = subscriptionState(entitlement, Date.now());
   const running =
@@ -48,7 +47,7 @@ export function SubscriptionSection() {
       dismissLabel: t('subscription.cancel.keep'),
     });
     if (answer) {
-      await stored(runSimulation('cancelRenewal'));
+      await stopRenewal();
     }
   }
 
@@ -92,6 +91,7 @@ export function SubscriptionSection() {
           <Button
             kind="outline"
             label={t('subscription.cancel.action')}
+            busy={task === 'cancel'}
             onPress={cancel}
           />
         )}

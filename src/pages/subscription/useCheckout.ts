@@ -6,14 +6,15 @@ import {
   loadProducts,
   purchase,
   restorePurchases,
+  runSimulation,
 } from '@/stores/subscription';
 import type { Plan } from '@/type/subscription';
 
-type Task = 'purchase' | 'restore';
+type Task = 'purchase' | 'restore' | 'cancel';
 type Problem = 'refused' | 'nothingToRestore' | 'failed';
 type Outcome = Problem | 'purchased' | 'restored' | 'cancelled';
 
-/** Buying and restoring, one at a time, with the message for whatever went wrong. */
+/** Dealings with the store, one at a time, with the message for whatever went wrong. */
 export function useCheckout() {
   const { t } = useTranslation();
   const [task, setTask] = useState<Task | null>(null);
@@ -47,6 +48,10 @@ export function useCheckout() {
         const product = (await loadProducts()).find(sold => sold.plan === plan);
         return product ? purchase(product.id) : 'failed';
       }),
+    stopRenewal: () =>
+      run('cancel', () =>
+        runSimulation('cancelRenewal').then(() => 'cancelled'),
+      ),
     restore: () =>
       run('restore', async () =>
         (await restorePurchases()) ? 'restored' : 'nothingToRestore',
