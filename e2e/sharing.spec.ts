@@ -49,7 +49,7 @@ test('check 8 and check 9: a link shows the card to anyone until it is revoked',
   );
   await expect(page.getByTestId('record-editor').locator('img')).toBeVisible();
   await page.getByTestId('field-memo').fill('a private memo');
-  await page.getByTestId('field-companions').fill('Private Friend');
+  await page.getByTestId('field-companion').fill('Private Friend');
   const recordId = await save(page);
   await button(page, 'Make card').click();
   const dialog = page.getByTestId('dialog');
