@@ -11,9 +11,18 @@ const northOfAkita = (km: number) => ({
 });
 
 const FOLDER = {
-  'near.jpg': jpegPhoto({ takenAt: '2024-11-03T23:04:00', location: northOfAkita(1.9) }),
-  'far.jpg': jpegPhoto({ takenAt: '2024-11-02T15:00:00', location: northOfAkita(2.1) }),
-  'no game.jpg': jpegPhoto({ takenAt: '2024-10-29T15:00:00', location: northOfAkita(0) }),
+  'near.jpg': jpegPhoto({
+    takenAt: '2024-11-03T23:04:00',
+    location: northOfAkita(1.9),
+  }),
+  'far.jpg': jpegPhoto({
+    takenAt: '2024-11-02T15:00:00',
+    location: northOfAkita(2.1),
+  }),
+  'no game.jpg': jpegPhoto({
+    takenAt: '2024-10-29T15:00:00',
+    location: northOfAkita(0),
+  }),
   'no location.jpg': jpegPhoto({ takenAt: '2024-11-02T15:00:00' }),
   '沖縄/ワールドカップ.JPG': jpegPhoto({
     takenAt: '2023-08-27T22:00:00',

@@ -5,6 +5,8 @@
     <meta
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <!-- A screen's address can hold a record's id, which must not go out with an upload. -->
+    <meta name="referrer" content="no-referrer" />
     <meta name="color-scheme" content="only light" />
     <meta name="theme-color" content="#ffffff" />
     <title>アリーナ観戦帳 Arena Logbook</title>

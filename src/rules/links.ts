@@ -1,6 +1,8 @@
 import type { Link } from '@/type/card';
 import type { GameRecord, Logbook } from '@/type/logbook';
 
+import { shownPhoto } from './card/crop';
+import { designOf } from './card/layouts';
 import { compareText, groupBy, memoized } from './collections';
 
 type Links = Logbook['links'];
@@ -30,6 +32,7 @@ export const liveLinksOf = (links: Links, recordId: string): LiveLink[] =>
 
 /** Changes with an edit that shows on the card, and not with the memo or companions. */
 export function snapshotOf(record: GameRecord, cards: Logbook['cards']) {
+  const { layout, crop } = designOf(cards, record.id);
   return JSON.stringify([
     record.gameDate,
     record.arenaId,
@@ -38,7 +41,8 @@ export function snapshotOf(record: GameRecord, cards: Logbook['cards']) {
     record.homeScore,
     record.awayScore,
     record.favouriteSide,
-    record.photos.map(photo => photo.id),
-    { ...cards.get(record.id), updatedAt: undefined },
+    shownPhoto(record.photos, crop)?.id,
+    layout,
+    crop,
   ]);
 }

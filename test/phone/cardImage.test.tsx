@@ -53,7 +53,9 @@ test('the card is saved and shared at 1080 by 1350; refusal and failure are expl
 test('card review is for subscribers, and shares the card that is showing', async () => {
   const days = ['2025-10-05', '2024-11-03', '2024-11-02', '2024-02-10'];
   const app = await launchWith({
-    records: days.map(day => aRecord({ id: day, gameDate: day, scheduleGameId: null })),
+    records: days.map(day =>
+      aRecord({ id: day, gameDate: day, scheduleGameId: null }),
+    ),
   });
   await app.tap('Card review');
   await app.screen.findByTestId('paywall');

@@ -4,6 +4,7 @@ import { phone } from '../fakes/phone';
 import { jpegPhoto } from '../photos';
 import { launchApp, type App } from './app';
 import {
+  answer,
   confirmLink,
   lastCaptured,
   launchWith,
@@ -23,7 +24,7 @@ async function createLink(app: App) {
   await app.tap('Share link');
   await confirmLink(app);
   const url = await linkShown(app);
-  await app.tap('Close');
+  await answer(app, 'Close');
   return url;
 }
 
@@ -52,7 +53,10 @@ test('check 8: a confirmed link uploads the drawn card, the teams and the date, 
     await app.act(() => new Promise(resolve => setTimeout(resolve, 100)));
     expect(phone.captures.taken).toHaveLength(captured);
     expect(stage).not.toHaveTextContent(/secret memo|Yui/);
-    app.fireEvent(stage.find(node => node.props.onDisplay), 'display');
+    app.fireEvent(
+      stage.find(node => node.props.onDisplay),
+      'display',
+    );
   };
 
   await app.tap('Create link');
@@ -65,7 +69,7 @@ test('check 8: a confirmed link uploads the drawn card, the teams and the date, 
   await displayPhoto();
   await confirmLink(app);
   const url = await linkShown(app);
-  await app.tap('Copy link');
+  await answer(app, 'Copy link');
   await app.waitFor(() => expect(phone.clipboard).toBe(url));
 
   const { image, ...texts } = Object.fromEntries(network.publicCards.get(url));
@@ -76,9 +80,15 @@ test('check 8: a confirmed link uploads the drawn card, the teams and the date, 
   });
   const captured = phone.captures.taken.at(-1);
   expect(captured).toMatchObject({ width: 1080, height: 1350 });
-  expect(Buffer.from(await image.arrayBuffer()).equals(captured.bytes)).toBe(true);
+  expect(Buffer.from(await image.arrayBuffer()).equals(captured.bytes)).toBe(
+    true,
+  );
   const { headers, params, withCredentials } = network.requests.at(-1);
-  expect(Object.keys(headers).sort()).toEqual(['Accept', 'Content-Type', 'x-share-id']);
+  expect(Object.keys(headers).sort()).toEqual([
+    'Accept',
+    'Content-Type',
+    'x-share-id',
+  ]);
   expect([params, withCredentials]).toEqual([undefined, false]);
   expect(url).not.toContain(headers['x-share-id']);
 
@@ -97,7 +107,7 @@ test('check 9: Settings revokes a link, and lists it as public until the server 
   network.setOnline(false);
   await app.tap(/^Revoke: Akita/);
   await app.screen.findByText(/Chat apps may keep a preview/);
-  await app.tap('Revoke');
+  await answer(app, 'Revoke');
   await app.screen.findByText(/^Still public/);
 
   // A Wi-Fi sign-in page.
@@ -177,7 +187,7 @@ test('an edit that shows on the card offers to update the link, which revokes th
   await app.tap('Update link');
   await confirmLink(app, 'Use the current link');
   expect([await linkShown(app)]).toEqual(publicUrls());
-  await app.tap('Close');
+  await answer(app, 'Close');
 
   await app.tap('Update link');
   await confirmLink(app, 'Update link');
@@ -188,7 +198,9 @@ test('an edit that shows on the card offers to update the link, which revokes th
 });
 
 test('deleting a record offers to revoke its link, and a link that is kept can be revoked on a full phone', async () => {
-  const app = await launchWith({ records: [aRecord(), aRecord({ id: 'other' })] });
+  const app = await launchWith({
+    records: [aRecord(), aRecord({ id: 'other' })],
+  });
   const urls = [];
   for (const [id, choice] of [
     ['record', 'Delete and keep link'],
@@ -197,7 +209,7 @@ test('deleting a record offers to revoke its link, and a link that is kept can b
     await app.tapId(`record-row-${id}`);
     urls.push(await createLink(app));
     await app.tap('Delete');
-    await app.tap(choice);
+    await answer(app, choice);
     await app.waitFor(() =>
       expect(app.screen.queryByTestId('record-detail')).toBeNull(),
     );
@@ -207,6 +219,6 @@ test('deleting a record offers to revoke its link, and a link that is kept can b
   phone.files.fillDisk();
   await app.tap(/Settings/, 'tab');
   await app.tap(/^Revoke: /);
-  await app.tap('Revoke');
+  await answer(app, 'Revoke');
   await app.waitFor(() => expect(publicUrls()).toEqual([]));
 });

@@ -10,6 +10,7 @@ import type { LiveLink } from '@/rules/links';
 import { ask } from '@/stores/dialog';
 import { palette } from '@/style/palette';
 import { radius, shadow, space } from '@/style/tokens';
+import { CARD_ASPECT } from '@/type/card';
 
 /** Shows the very picture that would be sent. `current` is the wish to go on using the earlier link. */
 export const confirmPublishing = (imageUri: string, replaces: boolean) =>
@@ -84,7 +85,11 @@ function Preview({ uri, replaces }: { uri: string; replaces: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { alignSelf: 'center', aspectRatio: 4 / 5, boxShadow: shadow.paper },
+  preview: {
+    alignSelf: 'center',
+    aspectRatio: 1 / CARD_ASPECT,
+    boxShadow: shadow.paper,
+  },
   url: {
     padding: space.md,
     borderRadius: radius.button,

@@ -5,6 +5,7 @@ import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { RecordCard } from '@/components/card/RecordCard';
 import { useLogbook } from '@/stores/logbook';
 import { shadow, space } from '@/style/tokens';
+import { CARD_ASPECT } from '@/type/card';
 import type { GameRecord } from '@/type/logbook';
 
 const SIDE_MARGIN = 28;
@@ -37,7 +38,7 @@ export const CardPager = memo(function Pager({
 
   function carousel({ width, height }: LayoutRectangle) {
     const cardWidth = Math.floor(
-      Math.min(width - 2 * SIDE_MARGIN, (height - 2 * space.sm) * 0.8),
+      Math.min(width - 2 * SIDE_MARGIN, (height - 2 * space.sm) / CARD_ASPECT),
     );
     return (
       <Carousel
@@ -75,13 +76,11 @@ function Slide({ id, width }: { id: string; width: number }) {
   return (
     <View style={styles.slide}>
       <View style={styles.card}>
-        {record && <StillCard record={record} width={width} />}
+        {record && <RecordCard record={record} width={width} />}
       </View>
     </View>
   );
 }
-
-const StillCard = memo(RecordCard);
 
 const styles = StyleSheet.create({
   area: { flex: 1, overflow: 'hidden' },
