@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  type AccessibilityActionEvent,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 
@@ -14,14 +20,20 @@ import { pictureBox } from '@/rules/card/crop';
 import { DIRECTIONS, type Direction } from '@/rules/card/edits';
 import { NUDGES, type Nudge } from '@/rules/card/nudge';
 import type { Surface, Touch } from '@/rules/card/touch';
-import type { CardPart, Placement } from '@/type/card';
+import type { CardPart, Crop, Placement } from '@/type/card';
 import type { Photo } from '@/type/logbook';
 
 export type PartAction = Nudge | Direction | 'activate';
 
-type Live = { live: SharedValue<Touch>; surface: Surface };
+type Live = {
+  now: DerivedValue<Placement>;
+  crop: DerivedValue<Crop | null>;
+  surface: Surface;
+};
 
-type Props = Live & {
+type Props = {
+  live: SharedValue<Touch>;
+  surface: Surface;
   placement: Placement;
   facts: CardFacts;
   photo: Photo | undefined;
@@ -29,6 +41,9 @@ type Props = Live & {
   /** Missing while the layout is locked. */
   onAction?: (part: CardPart, action: PartAction) => void;
 };
+
+/** A browser would otherwise paint the picture again under whatever moves over it. */
+const OWN_LAYER = Platform.select<object>({ web: { willChange: 'transform' } });
 
 /** A part on the editor's canvas. Its box follows the gesture with no render. */
 export function LivePart({
@@ -43,11 +58,13 @@ export function LivePart({
   const { t } = useTranslation();
   const { part } = placement;
   const { card, cropping } = surface;
+  // These keep their identity while another part moves, so this one is left alone.
+  const now = useDerivedValue(() =>
+    placementOf(live.get().design.layout, part),
+  );
+  const crop = useDerivedValue(() => live.get().design.crop);
   const frame = useAnimatedStyle(() => {
-    const { x, y, w, h } = onCard(
-      placementOf(live.get().design.layout, part),
-      card,
-    );
+    const { x, y, w, h } = onCard(now.get(), card);
     return {
       width: w,
       height: h,
@@ -88,13 +105,14 @@ export function LivePart({
       style={[
         styles.corner,
         frameStyle(part, card.w),
+        part === 'photo' && OWN_LAYER,
         cropping && part !== 'photo' && styles.faded,
         frame,
       ]}>
       {part === 'photo' ? (
-        <Picture key={photo?.id} {...{ photo, facts, live, surface }} />
+        <Picture key={photo?.id} {...{ photo, facts, now, crop, surface }} />
       ) : (
-        <Written {...{ placement, facts, live, surface }} />
+        <Written {...{ placement, facts, now, crop, surface }} />
       )}
     </Animated.View>
   );
@@ -108,7 +126,7 @@ function Picture({
   // One size whatever the crop: an image view that changes size loads its file again.
   const size = pictureBox(rest.surface.picture, null, rest.surface.card);
   return (
-    <Scaled part="photo" size={size} {...rest}>
+    <Scaled size={size} {...rest}>
       <CardPicture photo={photo} colour={facts.home.colour} />
     </Scaled>
   );
@@ -122,11 +140,7 @@ function Written({
   const { box, content } = writtenPart(placement, facts, rest.surface.card);
   return (
     // Content laid out anew must not show for a frame at the old scale.
-    <Scaled
-      key={`${box.w} ${box.h}`}
-      part={placement.part}
-      size={box}
-      {...rest}>
+    <Scaled key={`${box.w} ${box.h}`} size={box} {...rest}>
       {content}
     </Scaled>
   );
@@ -134,17 +148,18 @@ function Written({
 
 /** Scales content of a fixed size to where its part, as it now is, would lay it out. */
 function Scaled({
-  part,
   size,
-  live,
+  now,
+  crop,
   surface: { card, picture },
   children,
-}: Live & { part: CardPart; size: Size; children: ReactNode }) {
+}: Live & { size: Size; children: ReactNode }) {
   const placed = useAnimatedStyle(() => {
-    const { layout, crop } = live.get().design;
-    const room = onCard(placementOf(layout, part), card);
+    const room = onCard(now.get(), card);
     const { x, y, w, h } =
-      part === 'photo' ? pictureBox(picture, crop, room) : fittedIn(size, room);
+      now.get().part === 'photo'
+        ? pictureBox(picture, crop.get(), room)
+        : fittedIn(size, room);
     return {
       transform: [
         { translateX: x + (w - size.w) / 2 },

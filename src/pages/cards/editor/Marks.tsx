@@ -2,6 +2,7 @@ import MoveDiagonal from 'lucide-react-native/icons/move-diagonal-2';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useDerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 
@@ -65,8 +66,9 @@ export function Marks({ live, card }: Props) {
 }
 
 function Guide({ axis, live, card }: Props & { axis: 'x' | 'y' }) {
+  const snappedTo = useDerivedValue(() => live.get().guides[axis]);
   const placed = useAnimatedStyle(() => {
-    const line = live.get().guides[axis];
+    const line = snappedTo.get();
     return {
       opacity: line === null ? 0 : 1,
       transform: [
