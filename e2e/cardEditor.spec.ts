@@ -214,6 +214,15 @@ test('a subscriber drags, pinches, resizes, restacks and undoes by touch', async
   await expectLayout(page, resized);
   await button(page, 'Reset card').click();
   await expectLayout(page, standard);
+
+  // A mouse works too, and moves the photo rather than pulling its image out.
+  const photo = await part(page, 'photo').boundingBox();
+  const onPhoto = await spotIn(part(page, 'photo'));
+  await page.mouse.move(onPhoto.x, onPhoto.y);
+  await page.mouse.down();
+  await page.mouse.move(onPhoto.x, onPhoto.y + 32, { steps: 8 });
+  await page.mouse.up();
+  await expectBox(page, 'photo', { y: photo.y + 32 });
 });
 
 test('on a small phone, a subscriber crops a photo, nudges, and keeps the layout for new cards', async ({

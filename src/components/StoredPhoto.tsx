@@ -39,6 +39,8 @@ export function StoredPhoto({ path, label = '', fallback, ...image }: Props) {
       cachePolicy="memory"
       // A browser would never load a card that is drawn off screen for its image.
       loading="eager"
+      // A mouse would pull out the picture itself, and cancel the gesture on it.
+      draggable={false}
       {...image}
       accessibilityLabel={label}
       onError={() => setFailedUri(uri)}

@@ -21,7 +21,7 @@ export const LAYOUT_NAMES = [
   'journey',
 ] as const;
 
-export type LayoutName = (typeof LAYOUT_NAMES)[number];
+type LayoutName = (typeof LAYOUT_NAMES)[number];
 
 const HEIGHT = 100 * CARD_ASPECT;
 

@@ -3,7 +3,7 @@ import { scaleToFit, type Box, type Size } from './box';
 // Text is measured and broken here, not by the platform, so that a card comes out the
 // same on every phone and in the browser.
 
-export type Face = 'bold' | 'hand';
+type Face = 'bold' | 'hand';
 
 /** One line, centred on `x` and `y`. `size` is its font size. */
 export type Line = {

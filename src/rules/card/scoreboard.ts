@@ -1,7 +1,7 @@
 import { scaleToFit, type Box, type Size } from './box';
 import { setText, type Lettering, type Line } from './lettering';
 
-export type Contender = { name: string; colour: string; score: number | null };
+type Contender = { name: string; colour: string; score: number | null };
 
 type Slots = { name: Box; bar: Box; score: Box | null };
 

@@ -7,7 +7,7 @@ import { handleBox, partToGrab, partToSelect } from './reach';
 import { NO_GUIDES, snapped, type Guides } from './snap';
 
 /** In points from the card's top left corner. */
-export type Finger = Spot & { id: number };
+type Finger = Spot & { id: number };
 
 /** What stays the same during a gesture. */
 export type Surface = { card: Size; picture: Picture; cropping: boolean };

@@ -178,6 +178,6 @@ function Scaled({
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', left: 0, top: 0, pointerEvents: 'box-only' },
+  corner: { position: 'absolute', left: 0, top: 0 },
   faded: { opacity: 0.35 },
 });
