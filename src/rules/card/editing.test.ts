@@ -1,11 +1,6 @@
 import fc from 'fast-check';
 
-import {
-  CARD_PARTS,
-  cardSchema,
-  SMALLEST,
-  type Design,
-} from '@/type/card';
+import { CARD_PARTS, cardSchema, SMALLEST, type Design } from '@/type/card';
 
 import { cardSize, onCard, overlapArea, placementOf } from './box';
 import { pictureBox } from './crop';

@@ -4,7 +4,15 @@ import { CARD_PARTS, layoutSchema } from '@/type/card';
 
 import { cardSize, onCard, overlapArea } from './box';
 import { restacked } from './edits';
-import { hiddenIn, isFreeChange, LAYOUT_NAMES, namedLayout, nameOf, STANDARD_DESIGN, toggled } from './layouts';
+import {
+  hiddenIn,
+  isFreeChange,
+  LAYOUT_NAMES,
+  namedLayout,
+  nameOf,
+  STANDARD_DESIGN,
+  toggled,
+} from './layouts';
 import { nudged } from './nudge';
 import { stampBox } from './stamp';
 
@@ -55,7 +63,10 @@ describe('the free card', () => {
     const paid = [
       nudged(STANDARD_DESIGN, 'map', 'left'),
       designed(restacked(STANDARD_DESIGN.layout, 'photo', 'forward')),
-      { layout: namedLayout('standard', ['map']), crop: { photoId: 'photo', x: 0, y: 0, zoom: 1 } },
+      {
+        layout: namedLayout('standard', ['map']),
+        crop: { photoId: 'photo', x: 0, y: 0, zoom: 1 },
+      },
       poster,
     ];
     for (const design of paid) {
@@ -80,4 +91,3 @@ describe('the free card', () => {
     }
   });
 });
-
