@@ -5,7 +5,7 @@ import sharp from 'sharp';
 
 import { aPhoto, aRecord } from '../test/builders';
 import { jpegPhoto } from '../test/photos';
-import { exportedCard, fingersOn, spotIn } from './support/cardEditor';
+import { exportedCard, fingersOn, shifted, spotIn } from './support/cardEditor';
 import { addPhotos, button, goOffline, goOnline, save } from './support/fan';
 import { seedLogbook } from './support/seed';
 import { expect, test } from './support/test';
@@ -143,11 +143,14 @@ test('card review shares the card that was swiped to, and jumps by season', asyn
   const fingers = await fingersOn(page);
   for (const place of ['1 / 4', '2 / 4']) {
     await expect(position).toHaveText(place);
-    await fingers.drag(
-      await spotIn(page.getByTestId('review-pager'), 0.85),
-      -280,
-      0,
-    );
+    const from = await spotIn(page.getByTestId('review-pager'), 0.85);
+    await fingers.press(from);
+    await fingers.slide([shifted(from, -280, 0)]);
+    // A finger that rests before lifting has still turned the card.
+    await page.waitForTimeout(400);
+    await fingers.slide([shifted(from, -279, 0)], 1);
+    await fingers.lift();
+    await page.waitForTimeout(400);
   }
   await expect(position).toHaveText('3 / 4');
   await expectCard(await sharedCard(page), BLUE);

@@ -4,6 +4,10 @@ import { bitmapOf } from './bitmap.web';
 import type * as Phone from './capture';
 import { embeddedFontRules } from './webFonts';
 
+/** What React Native's styles come to in CSS. Copying all of a browser's properties takes twice as long. */
+const DRAWN_STYLES =
+  /^(display|position|top|right|bottom|left|z-index|(min-|max-)?(width|height)|box-.+|flex-.+|align-.+|justify-content|(row|column)-gap|(margin|padding)-(top|right|bottom|left)|border-(top|right|bottom|left)-.+|overflow-(x|y|wrap)|opacity|color|background-(color|image)|filter|transform(-origin)?|object-(fit|position)|font-(family|size|style|weight)|line-height|letter-spacing|text-(align|overflow|shadow|wrap-mode)|white-space-collapse)$/;
+
 export const captureView: typeof Phone.captureView = async (
   ref,
   width,
@@ -22,8 +26,11 @@ export const captureView: typeof Phone.captureView = async (
     height: parseFloat(layout.height),
     scale: width / parseFloat(layout.width),
     style: { transform: 'none' },
+    includeStyleProperties: Array.from(layout).filter(name =>
+      DRAWN_STYLES.test(name),
+    ),
     // Left to itself, the library would fetch every slice of every font.
-    font: { cssText: (await embeddedFontRules(node.textContent ?? '')) || ' ' },
+    font: { cssText: (await embeddedFontRules(node)) || ' ' },
   });
   // The canvas can be a pixel short after rounding.
   const bitmap = bitmapOf(

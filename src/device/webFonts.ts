@@ -2,6 +2,8 @@ import yomogiRanges from '@fontsource/yomogi/unicode.json';
 import zenRanges from '@fontsource/zen-maru-gothic/unicode.json';
 import { fromByteArray } from 'base64-js';
 
+import { groupBy } from '@/rules/collections';
+
 /** One small WOFF2 file with the characters of `range`. Browser only. */
 export type FontSlice = { family: string; range: string; url: string };
 
@@ -66,15 +68,35 @@ async function dataUrlOf(url: string): Promise<string> {
   return `data:font/woff2;base64,${fromByteArray(new Uint8Array(bytes))}`;
 }
 
-/** Self-contained rules for just the slices that `text` needs. One that cannot be fetched is left out. */
-export async function embeddedFontRules(text: string): Promise<string> {
-  const codePoints = Array.from(
-    new Set(text),
-    char => char.codePointAt(0) ?? 0,
+/** The code points that are written inside an element in one family. */
+function writtenIn(element: HTMLElement, family: string): number[] {
+  const points = new Set<number>();
+  const texts = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const { parentElement, textContent } = texts.currentNode;
+    if (
+      parentElement &&
+      getComputedStyle(parentElement).fontFamily.includes(family)
+    ) {
+      for (const char of textContent ?? '') {
+        points.add(char.codePointAt(0) ?? 0);
+      }
+    }
+  }
+  return [...points];
+}
+
+/** Self-contained rules for just the slices that an element needs. One that cannot be fetched is left out. */
+export async function embeddedFontRules(element: HTMLElement): Promise<string> {
+  const needed = [...groupBy(FONT_SLICES, ({ family }) => family)].flatMap(
+    ([family, slices]) => {
+      const points = writtenIn(element, family);
+      return points.length > 0
+        ? slices.filter(({ range }) => covers(range, points))
+        : [];
+    },
   );
-  const rules = FONT_SLICES.filter(({ range }) =>
-    covers(range, codePoints),
-  ).map(slice =>
+  const rules = needed.map(slice =>
     dataUrlOf(slice.url).then(
       url => fontFaceRule({ ...slice, url }),
       () => '',

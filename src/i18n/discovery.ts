@@ -62,7 +62,7 @@ export const ja: Translation<typeof en> = {
   intro: {
     title: '写真から過去の観戦を探せます',
     message:
-      '試合の日に会場から2km以内で撮った写真を探します。写真や位置情報が端末の外に送られることはありません。',
+      '試合の日に会場から2km以内で撮った写真を探します。\n写真や位置情報は端末の外に送りません。',
   },
   start: { library: '写真を検索する', folder: '写真のフォルダを選ぶ' },
   again: { library: '再検索', folder: 'フォルダを選ぶ' },

@@ -14,7 +14,7 @@ const KM_PER_DEGREE_OF_LATITUDE = 111;
 const INSIDE_KM = 0.3;
 
 /** A day's games in one time zone. */
-export type GameDay = DaySpan & { utcOffset: string; games: Game[] };
+type GameDay = DaySpan & { utcOffset: string; games: Game[] };
 
 /** The photos of one game, or of an arena on a day when a game's venue is not known. */
 export type Find = {
@@ -28,7 +28,7 @@ export type Find = {
 };
 
 /** The days on which a game has been played, newest first. The phone's zone plays no part. */
-export function gameDays(catalog: Catalog, now: number): GameDay[] {
+function gameDays(catalog: Catalog, now: number): GameDay[] {
   const offsetOf = (game: Game) =>
     catalog.arenas.get(game.arenaId ?? '')?.utcOffset ?? JAPAN_OFFSET;
   return [...catalog.gamesByDay]
@@ -67,7 +67,7 @@ const fromHalfTime = ({ time }: LibraryPhoto, game: Game | null) =>
     : 24 * HOUR_MS;
 
 /** A photo goes to the nearest arena with a game, and there to the game nearest in time. */
-export function findsOn(
+function findsOn(
   { day, utcOffset, games }: GameDay,
   photos: LibraryPhoto[],
   catalog: Catalog,

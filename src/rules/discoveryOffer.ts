@@ -42,7 +42,7 @@ function isAbout({ day, arena, game }: Find, entry: GameRecord | RecordForm) {
   );
 }
 
-export type Offer =
+type Offer =
   | { kind: 'new' }
   | { kind: 'draft'; id: string }
   | { kind: 'attach' | 'recorded'; id: string };

@@ -70,7 +70,9 @@ function LinkRow({ link }: { link: Link }) {
 
   const words = (
     <>
-      <Text variant="label">{teams}</Text>
+      <Text variant="label" colour={isLive(link) ? palette.link : undefined}>
+        {`${link.homeTeam}\nvs ${link.awayTeam}`}
+      </Text>
       <Text variant="secondary">{dates.day(link.date)}</Text>
     </>
   );

@@ -10,6 +10,8 @@ import type { GameRecord } from '@/type/logbook';
 
 const SIDE_MARGIN = 28;
 const NEIGHBOUR_SCALE = 0.9;
+/** A flick carries on for this long at its speed. */
+const FLICK_SECONDS = 0.2;
 const SLIDE = { type: 'timing', duration: 260 } as const;
 
 /** The carousel counts the centred card in it, so this draws one on each side. */
@@ -47,6 +49,10 @@ export const CardPager = memo(function Pager({
         data={ids}
         keyExtractor={idOf}
         renderWindowSize={WINDOW}
+        // The default mode springs back from a long drag if the finger rests before lifting.
+        snapMode="nearest"
+        snapMomentum={FLICK_SECONDS}
+        overscrollEnabled={false}
         animation={SLIDE}
         layout={{
           type: 'parallax',
