@@ -9,6 +9,7 @@ import { wallClock } from './dates';
 import { NEW_SCAN, scanLibrary } from './discovery';
 import { factsOf, formFor, offerFor } from './discoveryOffer';
 import { haversineKm } from './geo';
+import { suggestGames } from './rankGames';
 
 const KM_NORTH = 1 / 111.195;
 const AKITA = 'akita-city-gymnasium';
@@ -136,7 +137,10 @@ test('when a game has no arena, any arena gives the date and arena, and no guess
     photoAt('ariake-arena', '2024-11-02T15:00+09:00'),
   ]);
   expect(finds).toHaveLength(1);
-  expect(formFor(finds[0], aPhoto(), null)).toMatchObject({
+  const form = formFor(finds[0], aPhoto(), null);
+  const hints = { favouriteTeamId: 'chiba-jets', visitedArenas: new Set() };
+  expect(suggestGames(form, catalog, hints)[0].id).toBe('t-no-arena');
+  expect(form).toMatchObject({
     gameDate: '2024-11-03',
     arenaId: 'ariake-arena',
     arenaChosen: true,

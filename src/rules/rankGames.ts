@@ -55,6 +55,8 @@ export function suggestGames(
       keys: [
         Number(game.status === 'postponed'),
         Number(form.arenaId === null || form.arenaId !== game.arenaId),
+        // A game whose arena is not listed may have been at the entered one; the others were not.
+        Number(form.arenaId !== null && game.arenaId !== null),
         kilometresFromPhotos(game, photos, catalog),
         Number(!involves(game, favouriteTeamId)),
         Number(!visitedArenas.has(game.arenaId ?? '')),

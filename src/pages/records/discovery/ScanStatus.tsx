@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { librarySource } from '@/device/photoLibrary';
 import { openSystemSettings } from '@/device/systemSettings';
-import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { space } from '@/style/tokens';
 
 import type { Discovery } from './useDiscovery';
 
@@ -47,15 +47,7 @@ export function ScanStatus(discovery: Discovery) {
         />
       </View>
       {searching && (
-        <View
-          role="progressbar"
-          aria-label={t('discovery.searching')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}>
-          <View style={[styles.done, { width: `${percent}%` }]} />
-        </View>
+        <ProgressBar label={t('discovery.searching')} percent={percent} />
       )}
       {phase === 'failed' && <Notice isError message={t('discovery.failed')} />}
       {phase === 'finished' && (
@@ -89,11 +81,4 @@ const styles = StyleSheet.create({
   status: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   headline: { flex: 1 },
-  track: {
-    height: 8,
-    overflow: 'hidden',
-    borderRadius: radius.pill,
-    backgroundColor: palette.mist,
-  },
-  done: { flex: 1, backgroundColor: palette.link },
 });

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { space } from '@/style/tokens';
 
 import type { JobName } from './useBackupJob';
 
@@ -18,16 +18,7 @@ export function JobProgress({ name, percent, onCancel }: Props) {
       <Text centred variant="heading">
         {label}
       </Text>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}>
-        <View style={[styles.done, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label={label} percent={percent} />
       <Text centred variant="secondary">
         {t('backup.jobs.keepOpen', { percent })}
       </Text>
@@ -38,11 +29,4 @@ export function JobProgress({ name, percent, onCancel }: Props) {
 
 const styles = StyleSheet.create({
   job: { flex: 1, justifyContent: 'center', gap: space.lg },
-  track: {
-    height: 12,
-    overflow: 'hidden',
-    borderRadius: radius.pill,
-    backgroundColor: palette.mist,
-  },
-  done: { flex: 1, backgroundColor: palette.green },
 });
