@@ -92,6 +92,11 @@ export const filePathsOf = ({ records = [], drafts = [] }: BackupContents) =>
     .flatMap(({ photos }) => photos)
     .flatMap(photo => [photo.localUri, photo.thumbnailUri]);
 
+function without(paths: string[], missing: string[] = []) {
+  const absent = new Set(missing);
+  return paths.filter(file => !absent.has(file));
+}
+
 /** The files of an export with these contents, by name. */
 export const backupFiles = (
   contents: BackupContents,
@@ -99,7 +104,7 @@ export const backupFiles = (
 ): Record<string, Buffer> => ({
   'logbook.json': Buffer.from(JSON.stringify(aManifest(contents))),
   ...Object.fromEntries(
-    filePathsOf(contents).map(file => [path.basename(file), bytesAt(file)]),
+    without(filePathsOf(contents), contents.missingFiles).map(file => [path.basename(file), bytesAt(file)]),
   ),
 });
 
