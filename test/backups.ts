@@ -104,7 +104,10 @@ export const backupFiles = (
 ): Record<string, Buffer> => ({
   'logbook.json': Buffer.from(JSON.stringify(aManifest(contents))),
   ...Object.fromEntries(
-    without(filePathsOf(contents), contents.missingFiles).map(file => [path.basename(file), bytesAt(file)]),
+    without(filePathsOf(contents), contents.missingFiles).map(file => [
+      path.basename(file),
+      bytesAt(file),
+    ]),
   ),
 });
 
