@@ -89,7 +89,9 @@ export const openArchive: typeof Phone.openArchive = async uri => {
       }
     },
     async keep(entry, path) {
-      await sourceOf(entry).getData(await writerTo(path));
+      await sourceOf(entry).getData(await writerTo(path), {
+        checkCrc32: false,
+      });
     },
   };
 };

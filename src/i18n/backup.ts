@@ -4,7 +4,6 @@ export const en = {
   title: 'Backup',
   done: 'Done',
   madeOn: 'Backup of {{day}}',
-  separator: ', ',
   unchanged: 'Your logbook has not been changed.',
   counts: {
     records_one: '{{count}} record',
@@ -109,7 +108,6 @@ export const ja: Translation<typeof en> = {
   title: 'バックアップ',
   done: '完了',
   madeOn: '{{day}}のバックアップ',
-  separator: '・',
   unchanged: '観戦帳のデータは変更されていません。',
   counts: {
     records_one: '記録 {{count}}件',

@@ -29,7 +29,7 @@ export function Contents({ manifest }: { manifest: Manifest }) {
           {[
             counted('photos'),
             ...EXTRAS.filter(name => counts[name] > 0).map(counted),
-          ].join(t('backup.separator'))}
+          ].join('\n')}
         </Text>
       </StickyNote>
       {counts.missingPhotos > 0 && (
