@@ -45,7 +45,10 @@ const onPhone = platform => ({
 
 module.exports = {
   // The first launch in a run also compiles the whole app.
-  testTimeout: 180_000,
+  testTimeout: 300_000,
+  // By default two cores get one worker. Each launch reloads the app, so workers grow.
+  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
+  workerIdleMemoryLimit: '1GB',
   projects: [
     onNode('rules', ['src', 'contract']),
     onNode('server', ['server']),

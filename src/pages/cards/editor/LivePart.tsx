@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Platform,
+  Platform,
   StyleSheet,
   type AccessibilityActionEvent,
 } from 'react-native';
@@ -80,8 +81,9 @@ export function LivePart({
   const percent = (share: number) => Math.round(share * 100);
   const editable = onAction && {
     role: 'button' as const,
-    'aria-selected': selected,
-    'aria-valuetext': t('cards.position', {
+    // A browser's buttons are pressed; a phone's are selected.
+    [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: selected,
+    accessibilityHint: t('cards.position', {
       x: percent(placement.x),
       y: percent(placement.y),
       w: percent(placement.w),
