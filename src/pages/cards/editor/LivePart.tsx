@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Platform,
-  Platform,
   StyleSheet,
   type AccessibilityActionEvent,
 } from 'react-native';
