@@ -185,9 +185,7 @@ test('a subscriber drags, pinches, resizes, restacks and undoes by touch', async
 
   // Sent behind the photo, the score is reached with a second tap.
   const onScore = await spotIn(part(page, 'score'));
-  const selected = page.locator(
-    '[data-testid^=card-part-][aria-pressed=true]',
-  );
+  const selected = page.locator('[data-testid^=card-part-][aria-pressed=true]');
   await fingers.tap(onScore);
   await button(page, 'Backward').click();
   await expectLayout(page, [resized[1], resized[0], ...resized.slice(2)]);
