@@ -1,11 +1,12 @@
+import { createContext, use, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { Icon } from '@/type/icon';
 
 import { Tap, type TapProps } from './Tap';
-import { Text } from './Text';
+import { MAX_TEXT_SCALE, Text } from './Text';
 
 type Props = TapProps & {
   label: string;
@@ -15,6 +16,13 @@ type Props = TapProps & {
   compact?: boolean;
   busy?: boolean;
 };
+
+const LabelScale = createContext(MAX_TEXT_SCALE);
+
+/** Limits large text in the buttons of a bar or a narrow column. */
+export const TightButtons = ({ children }: { children: ReactNode }) => (
+  <LabelScale value={TIGHT_TEXT_SCALE}>{children}</LabelScale>
+);
 
 const LABEL_COLOURS = {
   primary: palette.ink,
@@ -34,6 +42,7 @@ export function Button({
   ...rest
 }: Props) {
   const colour = LABEL_COLOURS[kind];
+  const labelScale = use(LabelScale);
   return (
     <Tap
       aria-label={label}
@@ -50,6 +59,7 @@ export function Button({
         centred
         variant={compact ? 'label' : 'strong'}
         colour={colour}
+        maxFontSizeMultiplier={labelScale}
         style={styles.label}>
         {label}
       </Text>
@@ -70,6 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.button,

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { palette } from '@/style/palette';
-import { space } from '@/style/tokens';
+import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
+import { TightButtons } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -30,12 +31,12 @@ export function Header({ title, onBack, actions }: Props) {
       <Text
         role="heading"
         variant={onBack ? 'heading' : 'title'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        numberOfLines={2}
+        maxFontSizeMultiplier={onBack ? TIGHT_TEXT_SCALE : 1}
         style={styles.title}>
         {title}
       </Text>
-      {actions}
+      <TightButtons>{actions}</TightButtons>
     </View>
   );
 }

@@ -11,7 +11,7 @@ import Calendar from 'react-native-calendars/src/calendar';
 import { useDateWords } from '@/hooks/useDateWords';
 import { addMonths, weekdayOf } from '@/rules/dates';
 import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
 import { IconButton } from './IconButton';
 import { Tap } from './Tap';
@@ -99,7 +99,7 @@ function MonthHeader({ month, onMonthChange }: Props) {
             key={weekday}
             centred
             variant="caption"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             colour={weekdayColour(weekday)}
             style={styles.cell}>
             {words.weekdays[weekday]}
@@ -129,7 +129,7 @@ function Day({ date }: { date?: DateData }) {
       style={[styles.day, selected && styles.selected]}>
       <Text
         variant="strong"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         colour={weekdayColour(weekdayOf(day))}>
         {date.day}
       </Text>

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '@/style/palette';
 import { space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
+import { TightButtons } from './Button';
 import { Header } from './Header';
 
 export type PageProps = ComponentProps<typeof Header> & {
@@ -51,7 +52,11 @@ export function Page({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <TightButtons>{footer}</TightButtons>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

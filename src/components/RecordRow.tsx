@@ -6,7 +6,7 @@ import { useDateWords } from '@/hooks/useDateWords';
 import { useGameWords } from '@/hooks/useGameWords';
 import { useNames } from '@/hooks/useNames';
 import { resultFor } from '@/rules/result';
-import { space } from '@/style/tokens';
+import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { GameRecord } from '@/type/logbook';
 
 import { Polaroid } from './Polaroid';
@@ -34,7 +34,9 @@ export const RecordRow = memo(function Row({ record }: { record: GameRecord }) {
         tilt={TILTS[dayOfMonth % TILTS.length] ?? 0}
       />
       <View style={styles.words}>
-        <Text variant="hand">{dates.dotted(record.gameDate)}</Text>
+        <Text variant="hand" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+          {dates.dotted(record.gameDate)}
+        </Text>
         <Text variant="strong">{words.ofRecord(record)}</Text>
         <Text variant="caption" numberOfLines={2}>
           {names.arena(record.arenaId)}

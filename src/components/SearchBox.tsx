@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { palette } from '@/style/palette';
-import { radius, space, TOUCH_TARGET } from '@/style/tokens';
+import { radius, space, TIGHT_TEXT_SCALE, TOUCH_TARGET } from '@/style/tokens';
 
 import { IconButton } from './IconButton';
 import { Input } from './Input';
@@ -34,7 +34,8 @@ export function SearchBox({ label, query, onChange, autoFocus }: Props) {
         autoFocus={autoFocus}
         autoCapitalize="none"
         enterKeyHint="search"
-        style={styles.input}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={[styles.input, query !== '' && styles.besideClear]}
       />
       <View style={styles.glass}>
         <Search size={18} color={palette.muted} />
@@ -60,11 +61,12 @@ const styles = StyleSheet.create({
   input: {
     minHeight: TOUCH_TARGET,
     paddingLeft: 38,
-    paddingRight: TOUCH_TARGET,
+
     borderRadius: radius.button,
     borderColor: palette.mist,
     backgroundColor: palette.mist,
   },
+  besideClear: { paddingRight: TOUCH_TARGET },
   glass: {
     ...beside,
     left: space.md,

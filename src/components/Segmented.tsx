@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -34,6 +34,7 @@ export function Segmented<Value>({
               centred
               variant="label"
               numberOfLines={2}
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
               colour={chosen ? palette.ink : palette.muted}>
               {option.label}
             </Text>

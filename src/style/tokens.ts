@@ -29,3 +29,6 @@ export const MAX_COLUMN_WIDTH = 480;
 
 /** The tab bar's rounded corners lie over this much of a tab's screen. */
 export const TAB_BAR_OVERLAP = radius.sheet;
+
+/** How far large text may grow in bars, grids and other places that cannot make room for it. */
+export const TIGHT_TEXT_SCALE = 1.2;

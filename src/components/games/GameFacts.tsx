@@ -16,7 +16,7 @@ import { calledOff, officialScore, tipoffClock } from '@/rules/games';
 import { resultFor } from '@/rules/result';
 import { useContent } from '@/stores/content';
 import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
 type Props = { game: Game; today: string };
 
@@ -63,12 +63,16 @@ export const GameFacts = memo(function Facts({ game, today }: Props) {
           return (
             <View key={side} style={styles.team}>
               <TeamDot colour={team.colour} />
-              <Text variant={variant} numberOfLines={2} style={styles.name}>
+              <Text
+                variant={variant}
+                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+                style={styles.name}>
                 {team.short}
               </Text>
               {score && (
                 <Text
                   variant={variant}
+                  maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
                   colour={lost ? palette.muted : undefined}>
                   {score[`${side}Score`]}
                 </Text>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
 
+import { TightButtons } from '@/components/Button';
 import { Tap, type TapProps } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { useDateWords } from '@/hooks/useDateWords';
@@ -12,7 +13,7 @@ import { useGameWords } from '@/hooks/useGameWords';
 import { recordOfGame } from '@/rules/records';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
 import { GameFacts } from './GameFacts';
 
@@ -49,7 +50,11 @@ export function GameRow(props: Props) {
         <GameFacts game={game} today={today} />
         {mark ? <View style={styles.end}>{mark}</View> : null}
       </Tap>
-      {buttons ? <View style={styles.end}>{buttons}</View> : null}
+      {buttons ? (
+        <View style={styles.end}>
+          <TightButtons>{buttons}</TightButtons>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -59,7 +64,11 @@ export function RecordedMark() {
   return (
     <View style={styles.recorded}>
       <CircleCheck size={20} color={palette.ball} />
-      <Text centred variant="caption" colour={palette.ball}>
+      <Text
+        centred
+        variant="caption"
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        colour={palette.ball}>
         {t('game.recorded')}
       </Text>
     </View>

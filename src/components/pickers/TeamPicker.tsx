@@ -1,6 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { ListRow } from '@/components/ListRow';
@@ -13,7 +18,7 @@ import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { useSettings } from '@/stores/settings';
 import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
 import { PickerHeading, PickerSheet } from './PickerSheet';
 import { TypedNameRow } from './TypedNameRow';
@@ -39,6 +44,8 @@ const GROUPS = [
   'national',
   'other',
 ] as const;
+
+const FOUR_COLUMNS_FROM = 375;
 
 const JERSEY =
   'M8 2h4c0 3 1.5 5 4 5s4-2 4-5h4c0 5 1 8 3 10v18H5V12c2-2 3-5 3-10z';
@@ -105,8 +112,9 @@ export function TeamPicker(props: Props) {
 function TeamTile({ id, day, selectedId, onPick }: Props & { id: string }) {
   const team = useNames().team(id, day);
   const selected = id === selectedId;
+  const narrow = useWindowDimensions().width < FOUR_COLUMNS_FROM;
   return (
-    <View style={styles.slot}>
+    <View style={[styles.slot, narrow && styles.third]}>
       <Tap
         testID={`team-option-${id}`}
         role="radio"
@@ -117,7 +125,11 @@ function TeamTile({ id, day, selectedId, onPick }: Props & { id: string }) {
         <Svg width={32} height={32} viewBox="0 0 32 32">
           <Path d={JERSEY} fill={team.colour} />
         </Svg>
-        <Text centred variant="caption" colour={palette.ink} numberOfLines={2}>
+        <Text
+          centred
+          variant="caption"
+          colour={palette.ink}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {team.short}
         </Text>
       </Tap>
@@ -127,14 +139,15 @@ function TeamTile({ id, day, selectedId, onPick }: Props & { id: string }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.md },
-  slot: { width: '25%', minWidth: 88, padding: space.xs },
+  slot: { width: '25%', padding: 3 },
+  third: { width: '33.3%' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
     minHeight: 76,
-    padding: space.xs,
+    paddingVertical: space.xs,
     borderRadius: radius.tile,
     borderWidth: 1,
     borderColor: palette.divider,

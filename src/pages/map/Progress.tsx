@@ -14,7 +14,7 @@ import type { Tally } from '@/rules/progress';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { EarnedBadge } from '@/type/logbook';
 
 export function Progress() {
@@ -107,13 +107,17 @@ function Badge({ goal, earned }: BadgeProps) {
         aria-label={t(earned ? 'map.badges.unlocked' : 'map.badges.locked')}>
         <Medal goal={goal} locked={!earned} />
       </View>
-      <Text centred variant="label">
+      <Text centred variant="label" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {title}
       </Text>
-      <Text centred variant="caption">
+      <Text centred variant="caption" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {condition}
       </Text>
-      <Text centred variant="caption" colour={earned && palette.link}>
+      <Text
+        centred
+        variant="caption"
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        colour={earned && palette.link}>
         {earned
           ? dottedDay(todayInJapan(Date.parse(earned.unlockedAt)))
           : goal.needed > 0 && `${goal.reached} / ${goal.needed}`}

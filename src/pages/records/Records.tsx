@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -77,6 +77,7 @@ export function Records() {
               onPress={discover}
             />
           )}
+          <View style={styles.clearOfAdd} />
         </EmptyState>
       ) : (
         <RecordList />
@@ -92,6 +93,7 @@ export function Records() {
 }
 
 const styles = StyleSheet.create({
+  clearOfAdd: { height: 40 },
   add: {
     position: 'absolute',
     right: space.lg,

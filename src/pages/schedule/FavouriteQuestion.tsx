@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button, TightButtons } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { FavouriteTeamPicker } from '@/components/pickers/FavouriteTeamPicker';
 import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
 import { stored } from '@/hooks/toast';
 import { changeSettings, useSettings } from '@/stores/settings';
-import { space } from '@/style/tokens';
+import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
 /** Asked until it is answered or dismissed, and then never again. */
 export function FavouriteQuestion() {
@@ -24,14 +24,19 @@ export function FavouriteQuestion() {
   }
   return (
     <StickyNote testID="favourite-question" tilt={-0.6} style={styles.note}>
-      <Text variant="hand" style={styles.question}>
+      <Text
+        variant="hand"
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={styles.question}>
         {t('schedule.favourite.question')}
       </Text>
-      <Button
-        compact
-        label={t('schedule.favourite.choose')}
-        onPress={() => setPicking(true)}
-      />
+      <TightButtons>
+        <Button
+          compact
+          label={t('schedule.favourite.choose')}
+          onPress={() => setPicking(true)}
+        />
+      </TightButtons>
       <IconButton
         icon={X}
         label={t('schedule.favourite.dismiss')}

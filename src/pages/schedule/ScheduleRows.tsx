@@ -18,6 +18,7 @@ import { Text } from '@/components/Text';
 import { wasPlayed } from '@/rules/recordMany';
 import { setTicked, useTickedGames } from '@/stores/tickedGames';
 import { palette } from '@/style/palette';
+import { TIGHT_TEXT_SCALE } from '@/style/tokens';
 
 type Props = { game: Game; today: string };
 
@@ -42,7 +43,11 @@ export const RecordableRow = memo(function Recordable({ game, today }: Props) {
               <RecordedMark />
             </Tap>
             <Tap onPress={record} style={styles.centred}>
-              <Text centred variant="caption" colour={palette.link}>
+              <Text
+                centred
+                variant="caption"
+                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+                colour={palette.link}>
                 {t('schedule.recordAgain')}
               </Text>
             </Tap>

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button, TightButtons } from '@/components/Button';
 import type { Browsing } from '@/components/games/useGameBrowsing';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
@@ -12,7 +12,12 @@ import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { setTicked, useTickedGames } from '@/stores/tickedGames';
 import { palette } from '@/style/palette';
-import { shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
+import {
+  shadow,
+  space,
+  TAB_BAR_OVERLAP,
+  TIGHT_TEXT_SCALE,
+} from '@/style/tokens';
 
 import type { Selection } from './useSelection';
 
@@ -30,7 +35,7 @@ export function SelectionBar({ browsing: { query, day }, selection }: Props) {
   const count = ticked.size;
   const hasAll = listed.every(id => ticked.has(id));
   return (
-    <View style={styles.bar}>
+    <Bar>
       {listed.length > 1 && (
         <Button
           compact
@@ -53,7 +58,7 @@ export function SelectionBar({ browsing: { query, day }, selection }: Props) {
         onPress={selection.record}
         style={styles.main}
       />
-    </View>
+    </Bar>
   );
 }
 
@@ -75,12 +80,14 @@ export function BatchSummary({ selection }: { selection: Selection }) {
     .filter(([, count]) => count > 0)
     .map(([detail, count]) => t(`schedule.summary.${detail}`, { count }));
   return (
-    <View testID="batch-summary" style={styles.bar}>
+    <Bar testID="batch-summary">
       <View style={styles.main}>
-        <Text variant="label">
+        <Text variant="label" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {t('schedule.summary.recorded', { count: created.length })}
         </Text>
-        <Text variant="caption">{details.join(' · ')}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+          {details.join(' · ')}
+        </Text>
       </View>
       {created.length > 0 && (
         <Button
@@ -95,6 +102,14 @@ export function BatchSummary({ selection }: { selection: Selection }) {
         label={t('schedule.summary.close')}
         onPress={selection.closeResult}
       />
+    </Bar>
+  );
+}
+
+function Bar({ children, ...view }: ViewProps) {
+  return (
+    <View {...view} style={styles.bar}>
+      <TightButtons>{children}</TightButtons>
     </View>
   );
 }

@@ -49,7 +49,7 @@ export function Paywall({ navigation, route }: Props) {
           <BenefitList highlighted={benefit} />
         </View>
         <Checkout />
-        <Text centred variant="caption">
+        <Text centred variant="caption" style={styles.smallPrint}>
           {t('subscription.staysYours')}
           {'\n'}
           {t('subscription.noMoney')}
@@ -61,6 +61,7 @@ export function Paywall({ navigation, route }: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  smallPrint: { paddingHorizontal: space.lg },
   header: { padding: space.lg, paddingBottom: PANEL_OVERLAP + space.lg },
   panel: {
     marginHorizontal: space.lg,

@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { newestFirst } from '@/rules/records';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
-import { shadow, space } from '@/style/tokens';
+import { shadow, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { Benefit } from '@/type/subscription';
 
 const MAX_CARD_WIDTH = 108;
@@ -38,7 +38,7 @@ export function PaywallHeader({ benefit }: { benefit?: Benefit }) {
           role="heading"
           variant="title"
           colour={palette.white}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           style={styles.headline}>
           {benefit
             ? t(`subscription.benefits.${benefit}.headline`)

@@ -5,7 +5,7 @@ import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { yearlySaving } from '@/rules/entitlement';
 import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { Plan, Product } from '@/type/subscription';
 
 export const PLAN_HEIGHT = 72;
@@ -34,7 +34,10 @@ export function PlanChoice({ products, chosen, onChoose }: Props) {
           <Text variant="heading">{displayPrice}</Text>
           {plan === 'yearly' && percent !== null && (
             <View style={styles.saving}>
-              <Text variant="caption" colour={palette.white}>
+              <Text
+                variant="caption"
+                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+                colour={palette.white}>
                 {t('subscription.saving', { percent })}
               </Text>
             </View>
@@ -60,7 +63,8 @@ const styles = StyleSheet.create({
   chosen: { borderColor: palette.link, backgroundColor: palette.mint },
   saving: {
     position: 'absolute',
-    top: -10,
+    bottom: '100%',
+    marginBottom: -8,
     right: space.sm,
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,

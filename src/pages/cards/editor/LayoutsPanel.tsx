@@ -19,7 +19,7 @@ import {
 import { setNewCardLayout } from '@/stores/cards';
 import { useSettings } from '@/stores/settings';
 import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { Design, Layout } from '@/type/card';
 
 import { Panel } from './Panel';
@@ -98,7 +98,11 @@ function ForNewCards({ layout }: { layout: Layout }) {
       onPress={toggle}
       style={styles.option}>
       <Box size={20} color={checked ? palette.link : palette.muted} />
-      <Text variant="secondary" colour={palette.ink} style={styles.label}>
+      <Text
+        variant="secondary"
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        colour={palette.ink}
+        style={styles.label}>
         {t('cards.forNewCards')}
       </Text>
     </Tap>

@@ -20,7 +20,7 @@ import { PhotoError } from '@/storage/photoFiles';
 import { attachFind, draftFind, useFindsBeingKept } from '@/stores/discovery';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
 export function FindRow({ find }: { find: Find }) {
   const { t } = useTranslation();
@@ -41,7 +41,9 @@ export function FindRow({ find }: { find: Find }) {
         />
       </View>
       <View style={styles.words}>
-        <Text variant="hand">{dates.dotted(find.day)}</Text>
+        <Text variant="hand" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+          {dates.dotted(find.day)}
+        </Text>
         <Text variant="strong">
           {find.game ? words.ofGame(find.game) : arena}
         </Text>
@@ -133,6 +135,7 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   last: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,

@@ -79,6 +79,12 @@ export function ScanStatus(discovery: Discovery) {
 
 const styles = StyleSheet.create({
   status: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  headline: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  headline: { flexShrink: 1 },
 });
