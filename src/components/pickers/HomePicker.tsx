@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { OpenSettingsButton } from '@/components/OpenSettingsButton';
 import { Text } from '@/components/Text';
 import { currentPosition } from '@/device/position';
-import { openSystemSettings } from '@/device/systemSettings';
 import { stored } from '@/hooks/toast';
 import { useLanguage } from '@/hooks/useLanguage';
 import { inLanguage } from '@/rules/directory';
@@ -100,14 +100,7 @@ function OtherWays({ onChoose }: { onChoose: (home: Home | null) => void }) {
       />
       {(state === 'denied' || state === 'unavailable') && (
         <Notice isError message={t(`settings.home.${state}`)}>
-          {state === 'denied' && (
-            <Button
-              compact
-              kind="outline"
-              label={t('common.openSettings')}
-              onPress={openSystemSettings}
-            />
-          )}
+          {state === 'denied' && <OpenSettingsButton />}
         </Notice>
       )}
       {hasHome && (

@@ -9,10 +9,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { NeedsContent } from '@/components/NeedsContent';
+import { OpenSettingsButton } from '@/components/OpenSettingsButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { librarySource } from '@/device/photoLibrary';
-import { openSystemSettings } from '@/device/systemSettings';
 import { groupBy } from '@/rules/collections';
 import type { Find } from '@/rules/discovery';
 import { space } from '@/style/tokens';
@@ -45,7 +45,7 @@ function Invitation({ access, search }: Discovery) {
         icon={access === 'denied' ? ImageOff : MapPinOff}
         title={t(`discovery.${access}.title`)}
         message={t(`discovery.${access}.message`)}>
-        <Button label={t('common.openSettings')} onPress={openSystemSettings} />
+        <OpenSettingsButton kind="primary" compact={false} />
         <Button kind="outline" label={t('common.retry')} onPress={search} />
       </EmptyState>
     );

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { OpenSettingsButton } from '@/components/OpenSettingsButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { librarySource } from '@/device/photoLibrary';
-import { openSystemSettings } from '@/device/systemSettings';
 import { space } from '@/style/tokens';
 
 import type { Discovery } from './useDiscovery';
@@ -65,12 +65,7 @@ export function ScanStatus(discovery: Discovery) {
             label={t('discovery.limited.choose')}
             onPress={choosePhotos}
           />
-          <Button
-            compact
-            kind="outline"
-            label={t('common.openSettings')}
-            onPress={openSystemSettings}
-          />
+          <OpenSettingsButton />
         </Notice>
       )}
     </View>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { openSystemSettings } from '@/device/systemSettings';
+import { OpenSettingsButton } from '@/components/OpenSettingsButton';
 import { groupBy } from '@/rules/collections';
 import { MAX_PHOTOS } from '@/type/logbook';
 
@@ -34,14 +33,7 @@ export function PhotoProblems({ problems }: { problems: PhotoProblem[] }) {
           ...whichPhotos(reason, alike),
           t(`editor.photo.${reason}`, { limit: MAX_PHOTOS }),
         ].join('\n')}>
-        {reason === 'denied' && (
-          <Button
-            compact
-            kind="outline"
-            label={t('common.openSettings')}
-            onPress={openSystemSettings}
-          />
-        )}
+        {reason === 'denied' && <OpenSettingsButton />}
       </Notice>
     ),
   );
