@@ -1,16 +1,25 @@
 import { existsSync } from 'node:fs';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { jpegPhoto } from '../test/photos';
-import { addPhotos } from './support/fan';
+import { addPhotos, button } from './support/fan';
 import { expect, test } from './support/test';
 
 // The fakes follow only an image's size. Here real pixels are decoded, turned and stored.
 
-const HEIC = path.resolve('../shared/photos/offset-no-gps.heic');
+/** The path of a real camera's file. The test is skipped without it. */
+function sample(name: string) {
+  const file = path.resolve('../shared/photos', name);
+  if (!existsSync(file)) {
+    console.log(`Skipping a real photo: ${file} is absent.`);
+    test.skip();
+  }
+  return file;
+}
 
 /** The copy, then its thumbnail. */
 async function storedPhotos(page: Page): Promise<Buffer[]> {
@@ -73,12 +82,8 @@ test('a photo is stored upright, shrunk and without its location, and a broken o
 test("an iPhone's HEIC is decoded, and gives the day written in it", async ({
   page,
 }) => {
-  if (!existsSync(HEIC)) {
-    console.log(`Skipping the real HEIC: ${HEIC} is absent.`);
-    test.skip();
-  }
   await page.goto('/records/new');
-  await addPhotos(page, HEIC);
+  await addPhotos(page, sample('offset-no-gps.heic'));
   await expect(page.getByTestId('field-date')).toHaveValue('2020-05-04', {
     timeout: 60_000,
   });
@@ -88,4 +93,45 @@ test("an iPhone's HEIC is decoded, and gives the day written in it", async ({
     width: 1536,
     height: 2048,
   });
+});
+
+test('a photo with no capture date leaves the date alone, and one that cannot be decoded is refused', async ({
+  page,
+}) => {
+  await page.goto('/records/new');
+  await page.getByTestId('field-date').fill('2024-11-03');
+  for (const name of ['zero-date.jpg', 'no-exif.png']) {
+    await addPhotos(page, sample(name));
+    await expect(page.getByText('has no capture date')).toBeVisible();
+    await button(page, 'Remove the photo').click();
+  }
+  // Its height comes after its pixels (a DNL marker), which libjpeg does not read.
+  await addPhotos(page, sample('no-exif.jpg'));
+  await expect(page.getByRole('alert')).toContainText(
+    "in a format that this device can't open",
+  );
+  await expect(page.getByTestId('field-date')).toHaveValue('2024-11-03');
+});
+
+test('discovery shows a thumbnail of a HEIC', async ({ page }, testInfo) => {
+  // The sample has no location, so its EXIF is overwritten with a game day's.
+  const heic = await readFile(sample('offset-no-gps.heic'));
+  const jpeg = jpegPhoto({
+    takenAt: '2024-11-03T15:00:00',
+    location: { lat: 39.72564, lon: 140.08769 },
+  });
+  const exif = jpeg.indexOf('Exif\0\0');
+  const end = exif - 2 + jpeg.readUInt16BE(exif - 2);
+  jpeg.copy(heic, heic.indexOf('Exif\0\0MM'), exif, end);
+  const folder = testInfo.outputPath('photos');
+  await mkdir(folder, { recursive: true });
+  await writeFile(path.join(folder, 'IMG_0001.HEIC'), heic);
+
+  await page.goto('/discovery');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a folder of photos').click();
+  await (await chooser).setFiles(folder);
+  await expect(
+    page.getByTestId('find-t-sunday').locator('img'),
+  ).toHaveJSProperty('naturalWidth', 320, { timeout: 60_000 });
 });

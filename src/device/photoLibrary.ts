@@ -102,6 +102,10 @@ export const readPhotos: ReadPhotos = async ({ from, to }, cursor) => {
   };
 };
 
+/** An address that an image view can show. A phone's shows any library photo. */
+export const libraryPreview = async (libraryUri: string): Promise<string> =>
+  libraryUri;
+
 /** A temporary copy for `keepPhoto`. On iOS it may come from iCloud, and has no metadata. A full disk is `ENOSPC`. */
 export async function copyLibraryPhoto(
   libraryUri: string,

@@ -1,5 +1,8 @@
+import pLimit from 'p-limit';
+
 import { groupBy } from '@/rules/collections';
 
+import { decodeImage } from './bitmap.web';
 import { chooseFiles } from './fileInput';
 import { readFileFacts } from './fileFacts';
 import type * as Phone from './photoLibrary';
@@ -9,7 +12,10 @@ const PHOTO_NAME = /\.(jpe?g|hei[cf]|png|webp|avif)$/i;
 
 export const librarySource: typeof Phone.librarySource = 'folder';
 
+const PREVIEW_WIDTH = 320;
+
 let chosen: string[] = [];
+let previews: string[] = [];
 let index: ReturnType<typeof indexByDay> | undefined;
 
 /** A folder has no index, so every file's metadata is read once. */
@@ -34,7 +40,8 @@ export const requestLibraryAccess: typeof Phone.requestLibraryAccess =
     if (files.length === 0) {
       return null;
     }
-    chosen.forEach(uri => URL.revokeObjectURL(uri));
+    [...chosen, ...previews].forEach(uri => URL.revokeObjectURL(uri));
+    previews = [];
     chosen = files
       .filter(({ name }) => PHOTO_NAME.test(name))
       .map(file => URL.createObjectURL(file));
@@ -56,6 +63,21 @@ export const readPhotos: typeof Phone.readPhotos = async ({ day, from }) => {
   );
   return { photos };
 };
+
+const oneAtATime = pLimit(1);
+
+/** Most browsers cannot show a HEIC. A decoded photo can take 200 MB, so they queue. */
+export const libraryPreview: typeof Phone.libraryPreview = uri =>
+  oneAtATime(async () => {
+    const whole = await decodeImage(uri);
+    const height = Math.ceil((PREVIEW_WIDTH * whole.height) / whole.width);
+    const small = await whole
+      .resize({ width: PREVIEW_WIDTH, height })
+      .finally(whole.release);
+    const preview = await small.saveJpeg(0.8).finally(small.release);
+    previews.push(preview);
+    return preview;
+  });
 
 export const copyLibraryPhoto: typeof Phone.copyLibraryPhoto = async uri => ({
   uri: URL.createObjectURL(await tempBlob(uri)),

@@ -73,7 +73,7 @@ export const en = {
     denied:
       'The app may not open your photos. Allow it in settings, or save without a photo.',
     unreadable:
-      "Couldn't read that photo. If it is only in the cloud, download it and try again.",
+      "Couldn't read that photo. It may be damaged or in a format that this device can't open. If it is only in the cloud, download it and try again.",
     storage:
       "Couldn't copy the photo. Free up some storage on this phone and try again.",
   },
@@ -136,7 +136,7 @@ export const ja: Translation<typeof en> = {
   removeCompanion: '{{name}}を外す',
   memo: 'メモ',
   memoPlaceholder: '心に残ったプレーやアリーナグルメなど',
-  saved: '記録を保存しました。',
+  saved: '記録を保存しました',
   source: { schedule: '日程から', photo: '写真から' },
   unlinked:
     '日付かチームを変えたため、日程の試合とのひも付けを解除しました。スコアは自動では入りません。',
@@ -183,7 +183,7 @@ export const ja: Translation<typeof en> = {
     denied:
       '写真へのアクセスが許可されていません。設定で許可するか、写真なしで保存できます。',
     unreadable:
-      '写真を読み込めませんでした。クラウド上の写真は、ダウンロードしてからお試しください。',
+      '写真を読み込めませんでした。ファイルが壊れているか、この端末で開けない形式の可能性があります。クラウド上の写真は、ダウンロードしてからお試しください。',
     storage:
       '写真をコピーできませんでした。端末の空き容量を増やして、もう一度お試しください。',
   },

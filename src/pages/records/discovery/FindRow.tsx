@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -8,6 +9,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { libraryPreview } from '@/device/photoLibrary';
 import { showToast } from '@/hooks/toast';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useGameWords } from '@/hooks/useGameWords';
@@ -27,18 +29,26 @@ export function FindRow({ find }: { find: Find }) {
   const dates = useDateWords();
   const words = useGameWords();
   const arena = useNames().arena(find.arena.id);
-  const { uri } = find.photo;
+  const { data: uri } = useQuery({
+    queryKey: ['library-preview', find.photo.uri],
+    queryFn: () => libraryPreview(find.photo.uri),
+    staleTime: Infinity,
+    retry: false,
+    networkMode: 'always',
+  });
   return (
     <View testID={`find-${find.id}`} style={styles.row}>
       <View style={styles.photo}>
         <ImageIcon size={24} color={palette.muted} />
-        <Image
-          source={{ uri }}
-          recyclingKey={uri}
-          cachePolicy="memory"
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
+        {uri && (
+          <Image
+            source={{ uri }}
+            recyclingKey={uri}
+            cachePolicy="memory"
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
       <View style={styles.words}>
         <Text variant="hand" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
