@@ -116,3 +116,32 @@ test('coming back to the app finds a lapse, but an unreachable store is none', a
   await app.comeBack();
   expect(await app.screen.findByTestId('locked')).toBeOnTheScreen();
 });
+
+test('a save that needs the subscription opens the paywall, and goes through only after a purchase', async () => {
+  const app = await launchApp();
+  await openGame(app, ...SUNDAY);
+  await app.type('field-memo', 'Overtime');
+  // The editor stops a second photo earlier, so only a stand-in reaches the store's own check.
+  jest
+    .spyOn(require('@/stores/photoLimit'), 'assertPhotosAllowed')
+    .mockImplementation(() =>
+      require('@/stores/subscription').assertEntitled('photos'),
+    );
+
+  await app.tap('Save');
+  expect(await app.screen.findByTestId('tapped-benefit')).toHaveTextContent(
+    /Up to 5 photos/,
+  );
+  await app.tap('Close');
+  // A tap on Save counts again once the paywall has slid away.
+  await app.waitFor(async () => {
+    await app.tap('Save');
+    expect(app.screen.getByTestId('paywall')).toBeOnTheScreen();
+  });
+  expect(savedRecords(app)).toEqual([]);
+  expect(app.screen.queryByText(/Couldn't save/)).toBeNull();
+
+  await app.tapId('subscribe');
+  await app.screen.findByTestId('record-detail');
+  expect(savedRecords(app)).toMatchObject([{ memo: 'Overtime' }]);
+});
