@@ -42,7 +42,7 @@ test('check 1: a new install saves a manual record offline', async ({
 
   await page.goto('/records');
   await expect(page.getByTestId(`record-row-${id}`)).toHaveText(
-    '2026.01.17 SatNorth 61 – 58 South<b>Town</b> Gym',
+    '2026.01.17 SatNorth 61 –\u2060 58 South<b>Town</b> Gym',
   );
 });
 

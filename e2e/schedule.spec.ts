@@ -71,7 +71,7 @@ test('check 3: Japan v Finland goes from its row to a saved record in 2 taps', a
 
   await page.goto('/records');
   await expect(page.getByTestId(`record-row-${id}`)).toContainText(
-    'Japan 98 – 88 FinlandOkinawa Suntory Arena',
+    'Japan 98 –\u2060 88 FinlandOkinawa Suntory Arena',
   );
 });
 
@@ -195,7 +195,7 @@ test.describe('on the real results', () => {
     const id = await save(page);
     await page.goto('/records');
     await expect(page.getByTestId(`record-row-${id}`)).toContainText(
-      '2024.11.03 SunAkita 72 – 65 Chiba JCNA Arena',
+      '2024.11.03 SunAkita 72 –\u2060 65 Chiba JCNA Arena',
     );
   });
 

@@ -24,11 +24,11 @@ export function useGameWords() {
       const [home, away] = [record.homeTeamId, record.awayTeamId].map(
         id => names.team(id, record.gameDate).short,
       );
-      // The score never breaks across lines.
+      // The score never breaks across lines, which a dash allows without a word joiner.
       const middle =
         record.homeScore === null
           ? 'vs'
-          : `${record.homeScore}\u00a0–\u00a0${record.awayScore}`;
+          : `${record.homeScore}\u00a0–\u2060\u00a0${record.awayScore}`;
       return `${home} ${middle} ${away}`;
     };
     return {

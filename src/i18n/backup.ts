@@ -164,7 +164,7 @@ export const ja: Translation<typeof en> = {
     updated_other: '更新される記録：{{count}}件',
     kept_one: 'そのままの記録：{{count}}件',
     kept_other: 'そのままの記録：{{count}}件',
-    duplicates_one: '次の試合は別の記録があるため、追加されません。',
+    duplicates_one: '次の{{count}}試合は別の記録があるため、追加されません。',
     duplicates_other: '次の{{count}}試合は別の記録があるため、追加されません。',
     more_one: 'ほか{{count}}件',
     more_other: 'ほか{{count}}件',

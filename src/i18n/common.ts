@@ -142,7 +142,7 @@ export const ja: Translation<typeof en> = {
     noResult: '結果未掲載',
   },
   content: {
-    connectOnce: '一度通信してデータを読み込んでください',
+    connectOnce: 'データの取得に通信が必要です',
     manualWorks: '手入力の記録は、今すぐ追加できます。',
     failure: {
       offline: 'サーバーに接続できません。',

@@ -104,7 +104,7 @@ export const ja: Translation<typeof en> = {
     title: 'この記録を削除しますか？',
     message:
       'メモ・カード・写真がアプリから削除されます。写真ライブラリの写真は残ります。',
-    done: '記録を削除しました。',
+    done: '記録を削除しました',
   },
   offers: {
     score: {
@@ -126,8 +126,8 @@ export const ja: Translation<typeof en> = {
   },
   typedNames: {
     message:
-      '手入力した名前が一覧にあれば、ひも付けるとマップや統計に反映されます。',
+      '手入力した名前が一覧にあれば、ひも付けるとマップや観戦データに反映されます。',
     link: '「{{name}}」をひも付ける',
-    done: '同じ名前の記録をすべてひも付けました。',
+    done: '同じ名前の記録をすべてひも付けました',
   },
 };

@@ -168,7 +168,8 @@ export const ja: Translation<typeof en> = {
   },
   arenas: {
     title: '観戦した会場は？',
-    message_one: 'この試合は会場情報がありません。会場を選ぶと記録できます。',
+    message_one:
+      '会場情報のない試合が{{count}}件あります。会場を選ばなかった試合は記録されません。',
     message_other:
       '会場情報のない試合が{{count}}件あります。会場を選ばなかった試合は記録されません。',
     choose: '会場を選ぶ',

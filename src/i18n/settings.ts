@@ -5,6 +5,15 @@ export const en = {
   notSet: 'Not set',
   favouriteTeam: 'Favourite team',
   noFavourite: 'No favourite team',
+  stamps: {
+    title: 'Stamp your earlier games?',
+    message_one:
+      '{{count}} {{team}} game in your logbook has no side that you cheered for. Make it {{team}}, and it shows a win or loss stamp.',
+    message_other:
+      '{{count}} {{team}} games in your logbook have no side that you cheered for. Make it {{team}}, and they show win and loss stamps.',
+    add: 'Add stamps',
+    leave: 'Leave as they are',
+  },
   home: {
     title: 'Home location',
     search: 'Prefecture, city or arena',
@@ -34,6 +43,15 @@ export const ja: Translation<typeof en> = {
   notSet: '未設定',
   favouriteTeam: '応援チーム',
   noFavourite: '応援チームなし',
+  stamps: {
+    title: '勝敗スタンプを付けますか？',
+    message_one:
+      '記録済みの{{count}}試合の「応援したチーム」を{{team}}にして、勝敗スタンプを付けます。',
+    message_other:
+      '記録済みの{{count}}試合の「応援したチーム」を{{team}}にして、勝敗スタンプを付けます。',
+    add: 'スタンプを付ける',
+    leave: 'そのままにする',
+  },
   home: {
     title: '自宅の場所',
     search: '都道府県・市区町村・アリーナ',

@@ -3,7 +3,7 @@ import type { Game } from '@contract/content';
 import type { GameRecord, Logbook } from '@/type/logbook';
 
 import { compareText, groupBy, memoized } from './collections';
-import { samePairing } from './games';
+import { involves, samePairing } from './games';
 
 type Records = Logbook['records'];
 
@@ -65,3 +65,12 @@ export const usualCompanions = memoized((records: Records): string[] =>
     .sort(([, first], [, second]) => second.length - first.length)
     .map(([name]) => name),
 );
+
+/** A team's games in which the fan is not down as cheering for either side. */
+export const withoutSide = (
+  records: Logbook['records'],
+  teamId: string,
+): GameRecord[] =>
+  [...records.values()].filter(
+    record => record.favouriteSide === null && involves(record, teamId),
+  );

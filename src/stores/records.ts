@@ -1,6 +1,8 @@
 import { dequal } from 'dequal/lite';
 
 import { followContent, relinked } from '@/rules/followContent';
+import { withoutSide } from '@/rules/records';
+import { sideOf } from '@/rules/result';
 import type { RecordFields } from '@/rules/validateRecord';
 import type { Draft, GameRecord } from '@/type/logbook';
 
@@ -59,6 +61,16 @@ export const relinkTypedName = (
         );
         return dequal(changed, record) ? [] : edited(changed);
       }),
+    },
+  }));
+
+/** Gives that team's side to its games that were recorded without one. */
+export const cheerFor = (teamId: string): Promise<void> =>
+  changeLogbook(({ records }) => ({
+    put: {
+      records: withoutSide(records, teamId).map(record =>
+        edited({ ...record, favouriteSide: sideOf(record, teamId) }),
+      ),
     },
   }));
 

@@ -1,3 +1,4 @@
+import { aRecord } from '../builders';
 import { BY_HAND, statsRecords } from '../statsExample';
 import { phone } from '../fakes/phone';
 import { fixtureContent, launchApp } from './app';
@@ -32,4 +33,53 @@ test('check 12: with a home and a team, Stats matches the figures worked out by 
   await app.tap('Use my current position');
   await reads('stats-distance', BY_HAND.distance);
   await reads('stats-travel', 'Your saved position');
+});
+
+test("choosing a team offers stamps for its earlier games, and leaves the fan's own sides alone", async () => {
+  await subscribeOnPhone();
+  const app = await launchApp();
+  await app.contentLoaded();
+  const records = [
+    aRecord({ id: 'no side', favouriteSide: null }),
+    aRecord({
+      id: 'rival',
+      favouriteSide: 'home',
+      scheduleGameId: null,
+      gameDate: '2024-10-01',
+      homeScore: 1,
+    }),
+    aRecord({
+      id: 'others',
+      favouriteSide: null,
+      scheduleGameId: null,
+      awayTeamId: 'alvark-tokyo',
+    }),
+  ];
+  await require('@/stores/logbook').changeLogbook(() => ({ put: { records } }));
+  const sides = () =>
+    records.map(({ id }) => app.logbook().records.get(id).favouriteSide);
+  async function chooseChiba(answer: string) {
+    await app.tapId('favourite-team');
+    await app.tapId('team-option-chiba-jets');
+    await app.screen.findByText(/^1 Chiba J game in your logbook/);
+    await app.tap(answer);
+    await app.waitFor(() =>
+      expect(app.screen.queryByTestId('team-option-chiba-jets')).toBeNull(),
+    );
+  }
+
+  await app.tap('Settings', 'tab');
+  await chooseChiba('Leave as they are');
+  expect(sides()).toEqual([null, 'home', null]);
+  await chooseChiba('Add stamps');
+  expect(sides()).toEqual(['away', 'home', null]);
+
+  await app.act(() =>
+    require('@/stores/settings').changeSettings({ language: 'ja' }),
+  );
+  await app.tap('記録', 'tab');
+  await app.tap('観戦データ');
+  expect(await app.screen.findByTestId('stats-team')).toHaveTextContent(
+    /直近1敗/,
+  );
 });

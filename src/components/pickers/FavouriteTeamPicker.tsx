@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { stored } from '@/hooks/toast';
+import { useNames } from '@/hooks/useNames';
+import { withoutSide } from '@/rules/records';
+import { ask } from '@/stores/dialog';
+import { useLogbook } from '@/stores/logbook';
+import { cheerFor } from '@/stores/records';
 import { changeSettings, useSettings } from '@/stores/settings';
 
 import { TeamPicker } from './TeamPicker';
@@ -8,13 +13,35 @@ import { TeamPicker } from './TeamPicker';
 export function FavouriteTeamPicker({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const selectedId = useSettings(settings => settings.favouriteTeamId);
-  const choose = async (favouriteTeamId: string | null) => {
+  const names = useNames();
+
+  /** Games recorded before the team was chosen have no side, and so no stamp. */
+  async function wantsStamps(teamId: string) {
+    const count = withoutSide(useLogbook.getState().records, teamId).length;
+    const team = names.team(teamId).short;
+    return (
+      count > 0 &&
+      (await ask({
+        title: t('settings.stamps.title'),
+        message: t('settings.stamps.message', { count, team }),
+        choices: [{ id: 'add', label: t('settings.stamps.add') }],
+        dismissLabel: t('settings.stamps.leave'),
+      })) === 'add'
+    );
+  }
+
+  async function choose(favouriteTeamId: string | null) {
+    // Asked first: the new setting can close this sheet, and the dialog with it.
+    const stamping =
+      favouriteTeamId !== null && (await wantsStamps(favouriteTeamId));
     if (
-      await stored(changeSettings({ favouriteTeamId, favouriteAsked: true }))
+      (!stamping || (await stored(cheerFor(favouriteTeamId)))) &&
+      (await stored(changeSettings({ favouriteTeamId, favouriteAsked: true })))
     ) {
       onClose();
     }
-  };
+  }
+
   return (
     <TeamPicker
       title={t('settings.favouriteTeam')}

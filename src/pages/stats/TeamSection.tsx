@@ -25,14 +25,18 @@ export function TeamSection({ team }: { team: TeamRecord & { name: string } }) {
           <Fact label={t('stats.away')} value={words.tally(away)} />
           <Fact
             label={t('stats.streak')}
-            value={t(`stats.run.${streak.result}`, { count: streak.length })}
+            value={
+              streak.length > 1
+                ? t(`stats.run.${streak.result}`, streak)
+                : t(`stats.single.${streak.result}`)
+            }
           />
         </>
       )}
       {mostWins > 1 && (
         <Fact
           label={t('stats.bestRun')}
-          value={t('stats.run.win', { count: mostWins })}
+          value={t('stats.run.win', { length: mostWins })}
         />
       )}
     </StatsSection>
