@@ -17,13 +17,13 @@ import MapIcon from 'lucide-react-native/icons/map';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Cog from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { RestingWhenCovered } from '@/components/RestingWhenCovered';
 import { TabBar } from '@/components/TabBar';
-import { UnreachableWhenCovered } from '@/components/UnreachableWhenCovered';
 import { discoveryEnabled } from '@/device/config';
 import { PAYWALL_SLIDE_MS } from '@/hooks/useGate';
+import { useTranslation } from '@/i18n/useTranslation';
 import { ArenaDetail } from '@/pages/arenas/ArenaDetail';
 import { Arenas } from '@/pages/arenas/Arenas';
 import { CardEditor } from '@/pages/cards/editor/CardEditor';
@@ -116,7 +116,7 @@ const TABS = [
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 const screenLayout = ({ children }: { children: ReactNode }) => (
-  <UnreachableWhenCovered>{children}</UnreachableWhenCovered>
+  <RestingWhenCovered>{children}</RestingWhenCovered>
 );
 
 export function Router() {

@@ -1,8 +1,8 @@
 import { useEffect, useId, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { useDialog, type Question } from '@/stores/dialog';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';

@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useGate, useIsSubscriber } from '@/hooks/useGate';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Benefit } from '@/type/subscription';
 
 import { Button } from './Button';

@@ -1,5 +1,6 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';

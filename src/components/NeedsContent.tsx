@@ -1,8 +1,8 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useContentRefresh } from '@/hooks/useContentRefresh';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useContent } from '@/stores/content';
 
 import { Button } from './Button';

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { openSystemSettings } from '@/device/systemSettings';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { Button } from './Button';
 

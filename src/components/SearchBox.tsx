@@ -1,9 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { palette } from '@/style/palette';
 import { radius, space, TIGHT_TEXT_SCALE, TOUCH_TARGET } from '@/style/tokens';
 

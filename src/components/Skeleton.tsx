@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Result } from '@/rules/result';
 import { palette } from '@/style/palette';
 import { font, radius } from '@/style/tokens';

@@ -1,10 +1,10 @@
 import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFileUri } from '@/hooks/useFileUri';
+import { useTranslation } from '@/i18n/useTranslation';
 import { palette } from '@/style/palette';
 
 type Props = Pick<ImageProps, 'contentFit' | 'onDisplay'> & {

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Goal } from '@/rules/badges';
 
 /** A badge's name, and what unlocks it. */

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { dottedDay, formatDay, weekdayOf } from '@/rules/dates';
 
 /** Days and months as the app's language writes them. */

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Game } from '@contract/content';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { calledOff, officialScore, tipoffClock } from '@/rules/games';
 import { useContent } from '@/stores/content';
 import type { GameRecord } from '@/type/logbook';

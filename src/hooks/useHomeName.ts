@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import { homeName } from '@/rules/homePlaces';
 import { useContent } from '@/stores/content';
 import { useSettings } from '@/stores/settings';

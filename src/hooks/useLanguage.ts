@@ -1,7 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Language } from '@/type/settings';
 
-export function useLanguage(): Language {
-  return useTranslation().i18n.language === 'ja' ? 'ja' : 'en';
-}
+export const useLanguage = (): Language => useTranslation().language;

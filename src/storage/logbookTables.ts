@@ -23,15 +23,15 @@ export async function readLogbook(): Promise<Logbook> {
   const source = await opened();
   await migrate(source);
   const columns = TABLE_NAMES.map(
-    name => `(SELECT json_group_array(json(body)) FROM ${name}) AS ${name}`,
+    name => `(SELECT group_concat(body) FROM ${name}) AS ${name}`,
   );
-  const tables = await source.getFirstAsync<Record<TableName, string>>(
+  const tables = await source.getFirstAsync<Record<TableName, string | null>>(
     `SELECT ${columns.join(', ')}`,
   );
   if (!tables) {
     throw new Error('The database returned no tables.');
   }
-  return logbookOf(name => byId(JSON.parse(tables[name])));
+  return logbookOf(name => byId(JSON.parse(`[${tables[name] ?? ''}]`)));
 }
 
 /** Callers take turns: a second transaction would join the first. */

@@ -1,4 +1,5 @@
-import { create } from 'zustand';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { createStore } from 'zustand/vanilla';
 
 import { removeFile } from '@/device/files';
 import { withBadges } from '@/rules/badges';
@@ -17,8 +18,19 @@ import type { Logbook, LogbookChange, Photo } from '@/type/logbook';
 import { useContent } from './content';
 import { createTurns } from './inTurn';
 
+const store = createStore<Logbook>(() => EMPTY_LOGBOOK);
+
+/** How the components under it hear of a write. Whenever they render, they read the latest logbook. */
+export const LogbookUpdates = createContext(store.subscribe);
+
+function useSelected<Value>(select: (logbook: Logbook) => Value): Value {
+  return useSyncExternalStore(use(LogbookUpdates), () =>
+    select(store.getState()),
+  );
+}
+
 /** A copy of what is on disk: it changes only after a write has succeeded. */
-export const useLogbook = create<Logbook>(() => EMPTY_LOGBOOK);
+export const useLogbook = Object.assign(useSelected, store);
 
 const inTurn = createTurns();
 

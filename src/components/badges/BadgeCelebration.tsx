@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
 import { useBadgeWords } from '@/hooks/useBadgeWords';
+import { useTranslation } from '@/i18n/useTranslation';
 import { goalsOf, type Goal } from '@/rules/badges';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';

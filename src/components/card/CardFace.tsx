@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { cardSize, onCard, placementOf } from '@/rules/card/box';
 import { pictureBox, pictureOf, shownPhoto } from '@/rules/card/crop';
 import { stampBox } from '@/rules/card/stamp';

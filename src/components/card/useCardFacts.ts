@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDateWords } from '@/hooks/useDateWords';
 import { useGameWords } from '@/hooks/useGameWords';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spotOnMiniMap } from '@/rules/card/miniMap';
 import { hasPosition } from '@/rules/geo';
 import { progressOf } from '@/rules/progress';

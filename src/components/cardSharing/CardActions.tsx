@@ -1,10 +1,10 @@
 import Download from 'lucide-react-native/icons/download';
 import LinkIcon from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useTranslation } from '@/i18n/useTranslation';
 import { space } from '@/style/tokens';
 import type { GameRecord } from '@/type/logbook';
 

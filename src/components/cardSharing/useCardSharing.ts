@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { saveToPhotos } from '@/device/saveToPhotos';
 import { shareFile } from '@/device/share';
@@ -8,6 +7,7 @@ import { openSystemSettings } from '@/device/systemSettings';
 import { discardTempFile } from '@/device/tempFiles';
 import { showToast } from '@/hooks/toast';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { liveLinksOf, snapshotOf } from '@/rules/links';
 import { createLink } from '@/stores/links';
 import { useLogbook } from '@/stores/logbook';

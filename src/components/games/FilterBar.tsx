@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -9,6 +8,7 @@ import { Segmented } from '@/components/Segmented';
 import { TeamDot } from '@/components/TeamDot';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { VIEWS } from '@/rules/scheduleFilters';
 import { space } from '@/style/tokens';
 

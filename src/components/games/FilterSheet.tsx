@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -8,6 +7,7 @@ import { PickerHeading } from '@/components/pickers/PickerSheet';
 import { TeamPicker } from '@/components/pickers/TeamPicker';
 import { Sheet } from '@/components/Sheet';
 import { useDateWords } from '@/hooks/useDateWords';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   COMPETITIONS,
   monthsOf,

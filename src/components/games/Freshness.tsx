@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useContent } from '@/stores/content';
 import { palette } from '@/style/palette';
 import { space, TOUCH_TARGET } from '@/style/tokens';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { MonthCalendar } from '@/components/MonthCalendar';
 import { TeamDot } from '@/components/TeamDot';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { groupBy } from '@/rules/collections';
 import { recordsByDay } from '@/rules/records';
 import { useLogbook } from '@/stores/logbook';

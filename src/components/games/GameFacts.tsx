@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
@@ -10,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { weekdayOf } from '@/rules/dates';
 import { inLanguage } from '@/rules/directory';
 import { calledOff, officialScore, tipoffClock } from '@/rules/games';

@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
@@ -10,6 +9,7 @@ import { Tap, type TapProps } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useGameWords } from '@/hooks/useGameWords';
+import { useTranslation } from '@/i18n/useTranslation';
 import { recordOfGame } from '@/rules/records';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { looseningsOf } from '@/rules/scheduleFilters';
 import { useContent } from '@/stores/content';
 import { space } from '@/style/tokens';

@@ -2,9 +2,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import List from 'lucide-react-native/icons/list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { Browsing } from './useGameBrowsing';
 

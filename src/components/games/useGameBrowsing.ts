@@ -22,7 +22,6 @@ export function useGameBrowsing(
 ) {
   const today = useToday();
   const catalog = useContent(state => state.catalog);
-  const visitedArenas = useLogbook(logbook => recordsByArena(logbook.records));
   const favouriteTeamId = useSettings(settings => settings.favouriteTeamId);
   // Null while the search box is closed.
   const [search, setSearch] = useState<string | null>(null);
@@ -60,9 +59,13 @@ export function useGameBrowsing(
     () => findGames(catalog, query, query.month ? Infinity : enough),
     [catalog, query, enough],
   );
+  // Only a calendar day is ranked, so a save leaves the plain list alone.
+  const visitedArenas = useLogbook(({ records }) =>
+    day ? recordsByArena(records) : null,
+  );
   const games = useMemo(
     () =>
-      day
+      day && visitedArenas
         ? suggestGames({ ...BLANK_FORM, gameDate: day }, catalog, {
             favouriteTeamId,
             visitedArenas,

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { seasonOf } from '@contract/season';
 
 import { ListRow } from '@/components/ListRow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { todayInJapan } from '@/rules/dates';
 import { usualArenaIds } from '@/rules/games';
 import { placeOf } from '@/rules/prefectures';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { stored } from '@/hooks/toast';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { withoutSide } from '@/rules/records';
 import { ask } from '@/stores/dialog';
 import { useLogbook } from '@/stores/logbook';

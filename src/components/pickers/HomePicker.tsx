@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -12,6 +11,7 @@ import { Text } from '@/components/Text';
 import { currentPosition } from '@/device/position';
 import { stored } from '@/hooks/toast';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { inLanguage } from '@/rules/directory';
 import { findHomePlaces, homeAt } from '@/rules/homePlaces';
 import { useContent } from '@/stores/content';

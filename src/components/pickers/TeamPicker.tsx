@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
@@ -12,6 +11,7 @@ import { ListRow } from '@/components/ListRow';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { groupBy } from '@/rules/collections';
 import { searchByName } from '@/rules/search';
 import { useContent } from '@/stores/content';

@@ -1,6 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Disclaimer } from '@/components/Disclaimer';
@@ -12,6 +11,7 @@ import { Text } from '@/components/Text';
 import { VisitedStar } from '@/components/VisitedStar';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { isLocalId } from '@/rules/directory';
 import { placeOf } from '@/rules/prefectures';
 import { recordsByArena } from '@/rules/records';

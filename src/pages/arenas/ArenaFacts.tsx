@@ -4,7 +4,6 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import TrainFront from 'lucide-react-native/icons/train-front';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
 import type { Arena } from '@contract/content';
@@ -14,6 +13,7 @@ import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
 import { showToast } from '@/hooks/toast';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { inLanguage } from '@/rules/directory';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';

@@ -2,7 +2,6 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Arena } from '@contract/content';
@@ -14,6 +13,7 @@ import { SearchBox } from '@/components/SearchBox';
 import { Text } from '@/components/Text';
 import { VisitedStar } from '@/components/VisitedStar';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { arenaRows, type Area } from '@/rules/arenaList';
 import { arenaName } from '@/rules/directory';
 import { placeOf } from '@/rules/prefectures';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NeedsContent } from '@/components/NeedsContent';
@@ -10,6 +9,7 @@ import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { startMapbox } from '@/device/mapbox';
 import { useProgress } from '@/hooks/useProgress';
+import { useTranslation } from '@/i18n/useTranslation';
 import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';
 

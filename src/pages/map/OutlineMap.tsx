@@ -1,10 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/components/Text';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Point } from '@/rules/japanMap';
 import { onScreen, ZOOM_STEP, type Size } from '@/rules/mapCamera';
 import { NAME_WIDTH, pinAt, pinsOf } from '@/rules/mapPins';

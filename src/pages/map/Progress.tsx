@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Medal } from '@/components/badges/Medal';
@@ -8,6 +7,7 @@ import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
 import { useBadgeWords } from '@/hooks/useBadgeWords';
 import { useProgress } from '@/hooks/useProgress';
+import { useTranslation } from '@/i18n/useTranslation';
 import { goalsOf, type Goal } from '@/rules/badges';
 import { dottedDay, todayInJapan } from '@/rules/dates';
 import type { Tally } from '@/rules/progress';
@@ -21,7 +21,7 @@ export function Progress() {
   const { t } = useTranslation();
   const { arenas, visited, regions } = useProgress();
   const { catalog, status } = useContent();
-  const logbook = useLogbook();
+  const logbook = useLogbook(whole => whole);
   return (
     <Screen scroll testID="progress" title={t('map.progress')}>
       {status === 'missing' && <Notice message={t('content.connectOnce')} />}

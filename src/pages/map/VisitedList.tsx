@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Polaroid } from '@/components/Polaroid';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { visitedArenas, type VisitedArena } from '@/rules/visits';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';

@@ -1,10 +1,10 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Shrink from 'lucide-react-native/icons/shrink';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   MAX_SCALE,
   wholeJapan,

@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -11,6 +10,7 @@ import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { stored } from '@/hooks/toast';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { compareText } from '@/rules/collections';
 import { parseDay } from '@/rules/dates';
 import { ask } from '@/stores/dialog';

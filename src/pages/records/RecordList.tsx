@@ -5,7 +5,6 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { seasonOf } from '@contract/season';
@@ -15,6 +14,7 @@ import { SearchBox } from '@/components/SearchBox';
 import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { groupBy } from '@/rules/collections';
 import { newestFirst, recordsByArena } from '@/rules/records';
 import { searchRecords } from '@/rules/searchRecords';

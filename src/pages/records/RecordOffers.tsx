@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
@@ -7,6 +6,7 @@ import { stored } from '@/hooks/toast';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useGameWords } from '@/hooks/useGameWords';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { acceptOffer, offersFor, type Offer } from '@/rules/followContent';
 import { findDuplicate } from '@/rules/records';
 import { useContent } from '@/stores/content';

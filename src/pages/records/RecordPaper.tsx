@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Stamp } from '@/components/Stamp';
@@ -6,6 +5,7 @@ import { TeamDot } from '@/components/TeamDot';
 import { Text } from '@/components/Text';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calledOff } from '@/rules/games';
 import { resultFor } from '@/rules/result';
 import { useContent } from '@/stores/content';

@@ -1,7 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Court } from '@/components/Court';
@@ -10,6 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { StoredPhoto } from '@/components/StoredPhoto';
 import { Tap } from '@/components/Tap';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { palette } from '@/style/palette';
 import type { GameRecord, Photo } from '@/type/logbook';
 

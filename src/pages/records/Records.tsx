@@ -3,7 +3,6 @@ import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal';
 import Images from 'lucide-react-native/icons/images';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -12,6 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { Page } from '@/components/Page';
 import { discoveryEnabled } from '@/device/config';
 import { useGate } from '@/hooks/useGate';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { radius, shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';

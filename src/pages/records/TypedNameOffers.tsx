@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { ArenaPicker } from '@/components/pickers/ArenaPicker';
 import { TeamPicker } from '@/components/pickers/TeamPicker';
 import { showToast, stored } from '@/hooks/toast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { isLocalId, localName } from '@/rules/directory';
 import { relinkTypedName } from '@/stores/records';
 import type { GameRecord } from '@/type/logbook';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { showToast, stored } from '@/hooks/toast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { liveLinksOf } from '@/rules/links';
 import { ask } from '@/stores/dialog';
 import { revokeLinks } from '@/stores/links';

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, TightButtons } from '@/components/Button';
@@ -9,6 +8,7 @@ import { FavouriteTeamPicker } from '@/components/pickers/FavouriteTeamPicker';
 import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
 import { stored } from '@/hooks/toast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { changeSettings, useSettings } from '@/stores/settings';
 import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
@@ -12,6 +11,7 @@ import { Text } from '@/components/Text';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useGameWords } from '@/hooks/useGameWords';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { groupBy } from '@/rules/collections';
 import type { BatchPlan } from '@/rules/recordMany';
 import { space } from '@/style/tokens';

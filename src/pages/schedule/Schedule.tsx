@@ -1,6 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { GameList, type GameListHandle } from '@/components/games/GameList';
@@ -8,6 +7,7 @@ import { useGameBrowsing } from '@/components/games/useGameBrowsing';
 import { ViewButtons } from '@/components/games/ViewButtons';
 import { NeedsContent } from '@/components/NeedsContent';
 import { Page } from '@/components/Page';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useContent } from '@/stores/content';
 
 import { FavouriteQuestion } from './FavouriteQuestion';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
@@ -15,6 +14,7 @@ import {
 } from '@/components/games/GameRow';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { wasPlayed } from '@/rules/recordMany';
 import { setTicked, useTickedGames } from '@/stores/tickedGames';
 import { palette } from '@/style/palette';

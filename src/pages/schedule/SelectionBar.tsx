@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Button, TightButtons } from '@/components/Button';
 import type { Browsing } from '@/components/games/useGameBrowsing';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { selectableAtOnce } from '@/rules/recordMany';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { playSuccessHaptic } from '@/device/haptics';
 import { showToast, stored } from '@/hooks/toast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { planBatch, type Batch, type BatchPlan } from '@/rules/recordMany';
 import { useContent } from '@/stores/content';
 import { ask } from '@/stores/dialog';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow } from '@/components/ListRow';
 import { stored } from '@/hooks/toast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { ask } from '@/stores/dialog';
 import { changeSettings, useSettings } from '@/stores/settings';
 

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SettingsSection } from '@/components/SettingsSection';
 import { Text } from '@/components/Text';
 import { useAccent } from '@/hooks/useAccent';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SubscriptionSection } from '@/pages/subscription/SubscriptionSection';
 import { palette } from '@/style/palette';
 import { shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';

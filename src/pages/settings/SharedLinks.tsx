@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -9,6 +8,7 @@ import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { showToast } from '@/hooks/toast';
 import { useDateWords } from '@/hooks/useDateWords';
+import { useTranslation } from '@/i18n/useTranslation';
 import { isLive, listedLinks } from '@/rules/links';
 import { ask } from '@/stores/dialog';
 import { revokeLinks, useLinksInFlight } from '@/stores/links';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -7,6 +6,7 @@ import { FavouriteTeamPicker } from '@/components/pickers/FavouriteTeamPicker';
 import { HomePicker } from '@/components/pickers/HomePicker';
 import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { TeamRecord, Travel } from '@/rules/stats';
 import { space } from '@/style/tokens';
 

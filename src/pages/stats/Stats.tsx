@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -9,6 +8,7 @@ import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Locked } from '@/components/Locked';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/useTranslation';
 import { newestFirst } from '@/rules/records';
 import { seasonsOf } from '@/rules/stats';
 import { useLogbook } from '@/stores/logbook';

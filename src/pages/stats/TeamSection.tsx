@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import type { TeamRecord } from '@/rules/stats';
 
 import { Fact, StatsSection } from './StatsSection';

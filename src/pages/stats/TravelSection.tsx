@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useHomeName } from '@/hooks/useHomeName';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { ROUTE_FACTOR, type Travel } from '@/rules/stats';
 
 import { Fact, StatsSection } from './StatsSection';

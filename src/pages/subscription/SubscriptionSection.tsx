@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -9,6 +8,7 @@ import { SettingsSection } from '@/components/SettingsSection';
 import { Text } from '@/components/Text';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useGate } from '@/hooks/useGate';
+import { useTranslation } from '@/i18n/useTranslation';
 import { ExportSheet } from '@/pages/settings/backup/ExportSheet';
 import { todayInJapan } from '@/rules/dates';
 import { subscriptionState } from '@/rules/entitlement';

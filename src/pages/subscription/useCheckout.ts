@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/hooks/toast';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   loadProducts,
   purchase,

@@ -5,7 +5,6 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Reset from 'lucide-react-native/icons/rotate-ccw';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -16,6 +15,7 @@ import { MissingRecord } from '@/components/MissingRecord';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/hooks/toast';
 import { useGate, useIsSubscriber } from '@/hooks/useGate';
+import { useTranslation } from '@/i18n/useTranslation';
 import { placementOf } from '@/rules/card/box';
 import { shownPhoto } from '@/rules/card/crop';
 import { DIRECTIONS, restacked } from '@/rules/card/edits';

@@ -1,7 +1,6 @@
 import { dequal } from 'dequal/lite';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardFace } from '@/components/card/CardFace';
@@ -9,6 +8,7 @@ import type { CardFacts } from '@/components/card/useCardFacts';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { showToast, stored } from '@/hooks/toast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { cardSize } from '@/rules/card/box';
 import {
   hiddenIn,

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Platform,
   StyleSheet,
@@ -15,6 +14,7 @@ import Animated, {
 import { CardPicture } from '@/components/card/CardPicture';
 import { frameStyle, writtenPart } from '@/components/card/parts';
 import type { CardFacts } from '@/components/card/useCardFacts';
+import { useTranslation } from '@/i18n/useTranslation';
 import { fittedIn, onCard, placementOf, type Size } from '@/rules/card/box';
 import { pictureBox } from '@/rules/card/crop';
 import { DIRECTIONS, type Direction } from '@/rules/card/edits';

@@ -5,13 +5,13 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Cycle from 'lucide-react-native/icons/repeat';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { StoredPhoto } from '@/components/StoredPhoto';
 import { Tap } from '@/components/Tap';
+import { useTranslation } from '@/i18n/useTranslation';
 import { pictureOf, WHOLE_MIDDLE } from '@/rules/card/crop';
 import { nextShown } from '@/rules/card/layouts';
 import { cropNudged, nudged, NUDGES, type Nudge } from '@/rules/card/nudge';

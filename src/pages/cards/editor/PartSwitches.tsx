@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { showToast } from '@/hooks/toast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { placementOf } from '@/rules/card/box';
 import { isLastShown, toggled } from '@/rules/card/layouts';
 import { palette } from '@/style/palette';

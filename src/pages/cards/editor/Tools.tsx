@@ -3,11 +3,11 @@ import LayersDown from 'lucide-react-native/icons/send-to-back';
 import LayersUp from 'lucide-react-native/icons/bring-to-front';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Move from 'lucide-react-native/icons/move';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { palette } from '@/style/palette';
 
 const ICONS = {

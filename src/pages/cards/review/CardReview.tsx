@@ -4,7 +4,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CarouselRef } from 'react-native-reanimated-carousel';
 
@@ -17,6 +16,7 @@ import { IconButton } from '@/components/IconButton';
 import { Locked } from '@/components/Locked';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { newestFirst } from '@/rules/records';
 import { useLogbook } from '@/stores/logbook';
 import { space } from '@/style/tokens';

@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -15,6 +14,7 @@ import { useDateWords } from '@/hooks/useDateWords';
 import { useGameWords } from '@/hooks/useGameWords';
 import { useGate } from '@/hooks/useGate';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Find } from '@/rules/discovery';
 import { offerFor } from '@/rules/discoveryOffer';
 import { photoLimit } from '@/rules/entitlement';

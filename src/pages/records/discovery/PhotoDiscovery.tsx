@@ -3,7 +3,6 @@ import Images from 'lucide-react-native/icons/images';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -13,6 +12,7 @@ import { OpenSettingsButton } from '@/components/OpenSettingsButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { librarySource } from '@/device/photoLibrary';
+import { useTranslation } from '@/i18n/useTranslation';
 import { groupBy } from '@/rules/collections';
 import type { Find } from '@/rules/discovery';
 import { space } from '@/style/tokens';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -7,6 +6,7 @@ import { OpenSettingsButton } from '@/components/OpenSettingsButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { librarySource } from '@/device/photoLibrary';
+import { useTranslation } from '@/i18n/useTranslation';
 import { space } from '@/style/tokens';
 
 import type { Discovery } from './useDiscovery';

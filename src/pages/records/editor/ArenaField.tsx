@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
 import { ArenaPicker } from '@/components/pickers/ArenaPicker';
 import { Text } from '@/components/Text';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { parseDay } from '@/rules/dates';
 import { usualArenaIds } from '@/rules/games';
 import { withArena } from '@/rules/recordForm';

@@ -1,12 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Input } from '@/components/Input';
+import { useTranslation } from '@/i18n/useTranslation';
 import { withCompanion } from '@/rules/recordForm';
 import { usualCompanions } from '@/rules/records';
 import { fold } from '@/rules/search';
@@ -22,7 +23,9 @@ export function CompanionsField({ form, change, errors }: FieldProps) {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   const [firstText] = useState(form.companionText);
-  const earlier = useLogbook(logbook => usualCompanions(logbook.records));
+  const earlier = useLogbook(
+    useShallow(logbook => usualCompanions(logbook.records)),
+  );
   const typed = fold(form.companionText);
   const suggestions = earlier
     .filter(name => !form.companions.includes(name))

@@ -1,12 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { MonthCalendar } from '@/components/MonthCalendar';
+import { useTranslation } from '@/i18n/useTranslation';
 import { addDays, monthOf, parseDay, todayInJapan } from '@/rules/dates';
 import { dayTaken, withDate } from '@/rules/recordForm';
 import { palette } from '@/style/palette';

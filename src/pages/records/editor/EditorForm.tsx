@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { FormErrors } from '@/rules/validateRecord';
 import { space } from '@/style/tokens';
 import type { RecordForm } from '@/type/logbook';
@@ -32,6 +33,9 @@ const SECTIONS = [
   { Fields: CompanionsField, shows: ['companionText'] },
   { Fields: MemoField, shows: ['memo'] },
 ] as const;
+
+/** The sections that describe the game. The rest lie at or below the fold. */
+const ABOVE_FOLD = 3;
 
 type Props = {
   id: string;
@@ -67,6 +71,17 @@ export function EditorForm({ id, title, initial, opening }: Props) {
     revealFirst,
   );
 
+  const fields = SECTIONS.map(({ Fields, shows }, at) => (
+    <View
+      key={shows[0]}
+      collapsable={false}
+      ref={view => {
+        sections.current[at] = view;
+      }}>
+      <Fields {...handle} errors={errors} />
+    </View>
+  ));
+
   return (
     <Screen
       testID="record-editor"
@@ -93,16 +108,8 @@ export function EditorForm({ id, title, initial, opening }: Props) {
           {draft.restored && <Notice message={t('editor.draftRestored')} />}
           <PhotoField photos={handle.form.photos} actions={photos} />
           <GameLink {...handle} />
-          {SECTIONS.map(({ Fields, shows }, at) => (
-            <View
-              key={shows[0]}
-              collapsable={false}
-              ref={view => {
-                sections.current[at] = view;
-              }}>
-              <Fields {...handle} errors={errors} />
-            </View>
-          ))}
+          {fields.slice(0, ABOVE_FOLD)}
+          <AfterFirstFrame>{fields.slice(ABOVE_FOLD)}</AfterFirstFrame>
         </View>
       </ScrollView>
       {writeFailed && (

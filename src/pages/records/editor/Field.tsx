@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { MAX_SCORE } from '@contract/content';
@@ -8,6 +7,7 @@ import { MAX_SCORE } from '@contract/content';
 import { inputStyles } from '@/components/Input';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   MAX_COMPANION_LENGTH,
   MAX_MEMO_LENGTH,

@@ -1,11 +1,11 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Game } from '@contract/content';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/i18n/useTranslation';
 import { withGame } from '@/rules/recordForm';
 import { useSettings } from '@/stores/settings';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
@@ -11,6 +10,7 @@ import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
 import { useDateWords } from '@/hooks/useDateWords';
 import { useGameWords } from '@/hooks/useGameWords';
+import { useTranslation } from '@/i18n/useTranslation';
 import { dottedDay } from '@/rules/dates';
 import { suggestGames } from '@/rules/rankGames';
 import { dayTaken } from '@/rules/recordForm';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Input } from '@/components/Input';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { lengthOf, MAX_MEMO_LENGTH } from '@/rules/validateRecord';
 import { palette } from '@/style/palette';
 

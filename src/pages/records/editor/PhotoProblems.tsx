@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/Notice';
 import { OpenSettingsButton } from '@/components/OpenSettingsButton';
+import { useTranslation } from '@/i18n/useTranslation';
 import { groupBy } from '@/rules/collections';
 import { MAX_PHOTOS } from '@/type/logbook';
 

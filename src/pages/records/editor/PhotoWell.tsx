@@ -1,11 +1,11 @@
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { useIsSubscriber } from '@/hooks/useGate';
+import { useTranslation } from '@/i18n/useTranslation';
 import { photoLimit } from '@/rules/entitlement';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';

@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { MissingRecord } from '@/components/MissingRecord';
@@ -9,6 +8,7 @@ import { NeedsContent } from '@/components/NeedsContent';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { newId } from '@/device/ids';
+import { useTranslation } from '@/i18n/useTranslation';
 import { BLANK_FORM, formOf, withGame } from '@/rules/recordForm';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';

@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
@@ -16,6 +15,7 @@ import { ViewButtons } from '@/components/games/ViewButtons';
 import { NeedsContent } from '@/components/NeedsContent';
 import { Sheet } from '@/components/Sheet';
 import { useToday } from '@/hooks/useToday';
+import { useTranslation } from '@/i18n/useTranslation';
 import { parseDay } from '@/rules/dates';
 import { filtersForForm, type ScheduleFilters } from '@/rules/scheduleFilters';
 import { useContent } from '@/stores/content';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Input } from '@/components/Input';
@@ -8,6 +7,7 @@ import { Segmented } from '@/components/Segmented';
 import { TeamDot } from '@/components/TeamDot';
 import { Text } from '@/components/Text';
 import { useNames } from '@/hooks/useNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { parseDay, todayInJapan } from '@/rules/dates';
 import { calledOff } from '@/rules/games';
 import { withScore, withTeam } from '@/rules/recordForm';

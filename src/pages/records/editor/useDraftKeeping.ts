@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { dequal } from 'dequal/lite';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { stored } from '@/hooks/toast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { hasOwnContent } from '@/rules/recordForm';
 import { ask } from '@/stores/dialog';
 import { releasePhotos, useLogbook } from '@/stores/logbook';

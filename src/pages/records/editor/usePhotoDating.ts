@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDateWords } from '@/hooks/useDateWords';
+import { useTranslation } from '@/i18n/useTranslation';
 import { datingBy, withDate } from '@/rules/recordForm';
 import { ask } from '@/stores/dialog';
 import type { Photo } from '@/type/logbook';

@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { playSuccessHaptic } from '@/device/haptics';
 import { showToast, stored } from '@/hooks/toast';
 import { useGate } from '@/hooks/useGate';
+import { useTranslation } from '@/i18n/useTranslation';
 import { todayInJapan } from '@/rules/dates';
 import { findDuplicate } from '@/rules/records';
 import {

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Screen } from '@/components/Screen';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { Topics } from './Topics';
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Screen } from '@/components/Screen';
 import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
 import { startMapbox } from '@/device/mapbox';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { Topics } from './Topics';
 

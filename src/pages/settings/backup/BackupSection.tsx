@@ -1,11 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { SettingsSection } from '@/components/SettingsSection';
 import { useGate } from '@/hooks/useGate';
+import { useTranslation } from '@/i18n/useTranslation';
 import { palette } from '@/style/palette';
 
 import { ExportSheet } from './ExportSheet';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
 import { useDateWords } from '@/hooks/useDateWords';
+import { useTranslation } from '@/i18n/useTranslation';
 import { countsOf } from '@/rules/backupManifest';
 import { todayInJapan } from '@/rules/dates';
 import { space } from '@/style/tokens';

@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { WrittenBackup } from '@/storage/backupFile';
 import { deliverBackup, exportBackup } from '@/stores/backup';
 

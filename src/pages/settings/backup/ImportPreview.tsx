@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useGameWords } from '@/hooks/useGameWords';
+import { useTranslation } from '@/i18n/useTranslation';
 import { sortForMerge } from '@/rules/backupImport';
 import { dottedDay } from '@/rules/dates';
 import { useContent } from '@/stores/content';
@@ -24,7 +24,7 @@ type Props = { manifest: Manifest; onChoose: (mode: ImportMode) => void };
 
 export function ImportPreview({ manifest, onChoose }: Props) {
   const { t } = useTranslation();
-  const logbook = useLogbook();
+  const logbook = useLogbook(whole => whole);
   const catalog = useContent(state => state.catalog);
   const merge = useMemo(
     () => sortForMerge(logbook, manifest, catalog),

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { pickDocument } from '@/device/documents';
 import { showToast } from '@/hooks/toast';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { CheckedBackup } from '@/storage/backupFile';
 import { importBackup, openBackup } from '@/stores/backup';
 import { useLogbook } from '@/stores/logbook';

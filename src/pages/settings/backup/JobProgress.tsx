@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { space } from '@/style/tokens';
 
 import type { JobName } from './useBackupJob';

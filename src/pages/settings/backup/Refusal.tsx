@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/Notice';
+import { useTranslation } from '@/i18n/useTranslation';
 import { BACKUP_LIMITS, MEGABYTE, type BackupError } from '@/type/backup';
 
 /** A name in a zip can be thousands of characters long. */
