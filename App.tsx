@@ -17,7 +17,7 @@ import { useFontsReady } from '@/device/fonts';
 import { phoneLanguage } from '@/device/locale';
 import { useFreshContent } from '@/hooks/useContentRefresh';
 import { useLaunch } from '@/hooks/useLaunch';
-import { useRevocationRetries } from '@/hooks/useRevocationRetries';
+import { useLinkSync } from '@/hooks/useLinkSync';
 import { startTranslations } from '@/i18n/start';
 import { Router } from '@/router';
 import { NewerDatabaseError } from '@/storage/migrations';
@@ -63,7 +63,7 @@ function Launch() {
 
 function OpenLogbook() {
   useFreshContent();
-  useRevocationRetries();
+  useLinkSync();
   return (
     <>
       <Router />

@@ -17,6 +17,9 @@ export const cardFieldsSchema = z.object({
  */
 export const SHARE_ID_HEADER = 'x-share-id';
 
+/** A card's public page is at this path, followed by its slug. */
+export const PAGE_PREFIX = '/c/';
+
 /** 32 random bytes in hex. It is the secret that revokes a card. */
 export const shareIdSchema = z.string().regex(/^[0-9a-f]{64}$/);
 

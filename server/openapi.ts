@@ -4,6 +4,7 @@ import {
   cardFieldsSchema,
   cardReplySchema,
   errorReplySchema,
+  PAGE_PREFIX,
   SHARE_ID_HEADER,
   shareIdSchema,
 } from '../contract/cards';
@@ -11,7 +12,6 @@ import { contentReplySchema } from '../contract/content';
 import { healthReplySchema } from '../contract/health';
 import { description, name, version } from '../package.json';
 import { MAX_MEGAPIXELS, PREVIEW } from './cards/images';
-import { PAGE_PREFIX } from './cards/shelf';
 import { MAX_IMAGE_MB } from './cards/upload';
 
 /** `input` leaves objects open, as a later server may add fields. */

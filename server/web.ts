@@ -4,7 +4,7 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-import { PAGE_PREFIX } from './cards/shelf';
+import { PAGE_PREFIX } from '../contract/cards';
 import { Refusal } from './errors';
 
 /** The bundler puts a hash of the content in the name, so such a file never changes. */

@@ -1,6 +1,7 @@
+import { PAGE_PREFIX } from '../../contract/cards';
 import type { BlobStore } from '../blobs/store';
 import { InputError } from '../errors';
-import { findCard, PAGE_PREFIX, revokeCard } from './shelf';
+import { findCard, revokeCard } from './shelf';
 
 /** The operator's way to take a card down, given the address of its page or of either picture. */
 export async function removeCardAt(

@@ -6,6 +6,7 @@ import type { FastifyInstance } from 'fastify';
 
 import {
   type CardReply,
+  PAGE_PREFIX,
   SHARE_ID_HEADER,
   shareIdSchema,
 } from '../../contract/cards';
@@ -13,7 +14,7 @@ import { type BlobStore, StoreError } from '../blobs/store';
 import { Refusal } from '../errors';
 import { renderImages } from './images';
 import { cardPage, NOTICES, pagePolicy } from './page';
-import { findCard, PAGE_PREFIX, revokeCard, saveCard, slugOf } from './shelf';
+import { findCard, revokeCard, saveCard, slugOf } from './shelf';
 import { readUpload } from './upload';
 
 /** Bounds the memory that uploads hold while they arrive and wait their turn. */

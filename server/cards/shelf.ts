@@ -6,9 +6,6 @@ import type { CardImages } from './images';
 
 export type SharedCard = CardFields & CardImages;
 
-/** A card's public page is at this path, followed by its slug. */
-export const PAGE_PREFIX = '/c/';
-
 const SLUG = /^[0-9a-f]{32}$/;
 
 /** One-way, so that nothing a viewer or the store holds can revoke a card. */

@@ -1,8 +1,7 @@
-import { z } from 'zod';
-
 import {
   cardFieldsSchema,
   cardReplySchema,
+  PAGE_PREFIX,
   SHARE_ID_HEADER,
   type CardFields,
   type CardReply,
@@ -10,9 +9,11 @@ import {
 
 import { appendToForm, type TempFile } from '@/device/tempFiles';
 
-import { request } from './client';
+import { request, statusOf } from './client';
 
 const REVOKED = 204;
+const REMOVED = 410;
+const PAGE_PATH = new RegExp(`${PAGE_PREFIX}\\w+$`);
 
 export async function uploadCard(
   shareId: string,
@@ -33,13 +34,15 @@ export async function uploadCard(
 }
 
 export async function deleteCard(shareId: string): Promise<void> {
-  await request(
-    {
-      method: 'delete',
-      url: `/cards/${shareId}`,
-      // A Wi-Fi sign-in page answers 200, and has revoked nothing.
-      validateStatus: status => status === REVOKED,
-    },
-    z.unknown(),
+  // A Wi-Fi sign-in page answers 200, and has revoked nothing.
+  await statusOf({ method: 'delete', url: `/cards/${shareId}` }, [REVOKED]);
+}
+
+/** Asks our own server, whatever host the address names: it may come from any file. */
+export async function isCardRemoved(address: string): Promise<boolean> {
+  const [url] = PAGE_PATH.exec(address) ?? [];
+  return (
+    url !== undefined &&
+    (await statusOf({ method: 'head', url }, [200, 404, REMOVED])) === REMOVED
   );
 }

@@ -1,4 +1,8 @@
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import axios, {
+  isAxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import type { z } from 'zod';
 
 import { serverUrl } from '@/device/config';
@@ -20,16 +24,30 @@ export class ApiError extends Error {
 const http = axios.create({ baseURL: serverUrl, withCredentials: false });
 
 /** Calls our server and checks the reply. Every failure is an `ApiError`. */
-export async function request<Reply>(
+export const request = <Reply>(
   config: AxiosRequestConfig,
   replySchema: z.ZodType<Reply>,
+): Promise<Reply> => call(config, ({ data }) => replySchema.parse(data));
+
+/** For a call whose answer is its status. Any but the expected ones is a failure. */
+export const statusOf = (
+  config: AxiosRequestConfig,
+  expected: number[],
+): Promise<number> =>
+  call(
+    { ...config, validateStatus: status => expected.includes(status) },
+    ({ status }) => status,
+  );
+
+async function call<Reply>(
+  config: AxiosRequestConfig,
+  read: (response: AxiosResponse) => Reply,
 ): Promise<Reply> {
   // axios's own timeout counts only idle time on iOS.
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
   try {
-    const reply = await http.request({ ...config, signal: deadline.signal });
-    return replySchema.parse(reply.data);
+    return read(await http.request({ ...config, signal: deadline.signal }));
   } catch (error) {
     if (deadline.signal.aborted) {
       throw new ApiError('timeout', error);

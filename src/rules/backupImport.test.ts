@@ -67,6 +67,14 @@ test('a merge does not bring back a draft that has been saved since', () => {
   expect(idsOf(after.drafts)).toEqual(['unsaved']);
 });
 
+test('a revocation that is waiting in the file is taken over', () => {
+  const link = aLiveLink('1', 'record');
+  const { links } = imported(holding({ links: [link] }), {
+    links: [{ ...link, revoking: true }],
+  });
+  expect(links.get(link.id).revoking).toBe(true);
+});
+
 test('a file cannot cancel a revocation that is waiting', () => {
   const link = aLiveLink('1', 'record');
   const logbook = holding({ links: [{ ...link, revoking: true }] });

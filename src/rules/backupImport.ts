@@ -7,6 +7,7 @@ import { portableSettingsSchema, type PortableSettings } from '@/type/settings';
 import type { Catalog } from './catalog';
 import { byId } from './collections';
 import { followContent } from './followContent';
+import { isLive } from './links';
 
 type Edited = { id: string; updatedAt: string };
 
@@ -105,6 +106,18 @@ function replaceChange(logbook: Logbook, manifest: Manifest) {
   };
 }
 
+/** A revocation wins, whether this phone or the file knows of it. */
+function importedLinks({ links, revokedLinks }: Logbook, manifest: Manifest) {
+  const news = absentFrom(revokedLinks, manifest.links).filter(link => {
+    const own = links.get(link.id);
+    return !own || (link.revoking && !own.revoking);
+  });
+  return {
+    links: news,
+    uncheckedLinks: news.filter(isLive).map(({ id }) => ({ id })),
+  };
+}
+
 /**
  * Neither mode drops a link, whose handle is the only way to revoke a public
  * card, nor a draft, nor a name that a draft may need.
@@ -123,7 +136,7 @@ export function importChange(
     ...change,
     put: {
       ...change.put,
-      links: absentFrom(logbook.links, manifest.links),
+      ...importedLinks(logbook, manifest),
       teams: absentFrom(logbook.teams, manifest.teams),
       arenas: absentFrom(logbook.arenas, manifest.arenas),
     },

@@ -1,17 +1,13 @@
 import {
   BACKUP_FORMAT,
+  BACKUP_TABLES,
   BACKUP_VERSION,
   BackupError,
   manifestHeadSchema,
   manifestSchema,
   type Manifest,
 } from '@/type/backup';
-import {
-  TABLE_NAMES,
-  type GameRecord,
-  type Logbook,
-  type Photo,
-} from '@/type/logbook';
+import { type GameRecord, type Logbook, type Photo } from '@/type/logbook';
 import type { Settings } from '@/type/settings';
 
 import type { Catalog } from './catalog';
@@ -82,7 +78,7 @@ export function manifestOf(
   });
   return checked({
     ...Object.fromEntries(
-      TABLE_NAMES.map(name => [name, [...named[name].values()]]),
+      BACKUP_TABLES.map(name => [name, [...named[name].values()]]),
     ),
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
@@ -130,8 +126,8 @@ function checked(json: unknown): Manifest {
     throw badField(...(parsed.error.issues[0]?.path ?? []));
   }
   const manifest = parsed.data;
-  for (const name of TABLE_NAMES) {
-    const repeat = name === 'imports' ? -1 : firstRepeat(manifest[name]);
+  for (const name of BACKUP_TABLES) {
+    const repeat = firstRepeat(manifest[name]);
     if (repeat >= 0) {
       throw badField(name, repeat, 'id');
     }

@@ -10,6 +10,8 @@ const MIGRATIONS = [
    CREATE TABLE teams (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE arenas (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE imports (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;`,
+  `CREATE TABLE revokedLinks (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
+   CREATE TABLE uncheckedLinks (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;`,
 ];
 
 export class NewerDatabaseError extends Error {}

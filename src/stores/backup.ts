@@ -15,6 +15,7 @@ import type { ImportMode, Job, Manifest } from '@/type/backup';
 import { useContent } from './content';
 import { finishImport } from './importedSettings';
 import { createTurns } from './inTurn';
+import { syncLinks } from './links';
 import {
   changeLogbook,
   releasePhotos,
@@ -90,6 +91,7 @@ async function commit(manifest: Manifest, mode: ImportMode): Promise<void> {
   await finishImport();
   await releasePhotos(photosOf(manifest));
   await updateFromContent().catch(() => {});
+  syncLinks();
 }
 
 /** All or nothing: the photos are stored first, and one transaction brings them into use. */

@@ -1,6 +1,6 @@
 import type { CardFields } from '@contract/cards';
 
-import { deleteCard, uploadCard } from '@/api/cards';
+import { deleteCard, isCardRemoved, uploadCard } from '@/api/cards';
 import { newSecret } from '@/device/ids';
 import type { TempFile } from '@/device/tempFiles';
 import { liveLinksOf, type LiveLink } from '@/rules/links';
@@ -47,14 +47,20 @@ export async function createLink(
       return link;
     });
   } finally {
-    retryRevocations();
+    syncLinks();
   }
 }
+
+const noteRevoked = (id: string) =>
+  changeLogbook(() => ({
+    remove: { links: [id], uncheckedLinks: [id] },
+    put: { revokedLinks: [{ id }] },
+  }));
 
 const sendRevocation = (id: string): Promise<boolean> =>
   inFlight(id, async () => {
     await deleteCard(id);
-    await changeLogbook(() => ({ remove: { links: [id] } }));
+    await noteRevoked(id);
   }).then(
     () => true,
     () => false,
@@ -75,7 +81,20 @@ export async function revokeLinks(links: Link[]): Promise<boolean> {
   return confirmed.every(Boolean);
 }
 
-export function retryRevocations(): void {
+async function checkImportedLinks(): Promise<void> {
+  for (const id of useLogbook.getState().uncheckedLinks.keys()) {
+    const url = useLogbook.getState().links.get(id)?.url;
+    if (url && (await isCardRemoved(url))) {
+      await noteRevoked(id);
+    } else {
+      await changeLogbook(() => ({ remove: { uncheckedLinks: [id] } }));
+    }
+  }
+}
+
+/** Sends the unconfirmed revocations and asks after imported links. What fails waits for the next call. */
+export function syncLinks(): void {
+  checkImportedLinks().catch(() => {});
   const { ids } = useLinksInFlight.getState();
   for (const { id, revoking } of useLogbook.getState().links.values()) {
     if (revoking && !ids.includes(id)) {

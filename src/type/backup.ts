@@ -21,6 +21,17 @@ export const manifestHeadSchema = z.object({
   version: z.int().positive(),
 });
 
+/** The other tables are one install's own bookkeeping. */
+export const BACKUP_TABLES = [
+  'records',
+  'drafts',
+  'cards',
+  'links',
+  'badges',
+  'teams',
+  'arenas',
+] as const;
+
 export const manifestSchema = manifestHeadSchema.extend({
   exportedAt: z.iso.datetime(),
   settings: portableSettingsSchema,

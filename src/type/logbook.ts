@@ -124,6 +124,10 @@ export const tableSchemas = {
   teams: knownTeamSchema,
   arenas: knownArenaSchema,
   imports: importSchema,
+  /** So that an older export cannot list them as public again. */
+  revokedLinks: linkSchema.pick({ id: true }),
+  /** Imported, and perhaps revoked since on another phone: the server is yet to be asked. */
+  uncheckedLinks: linkSchema.pick({ id: true }),
 };
 
 export type Photo = z.infer<typeof photoSchema>;

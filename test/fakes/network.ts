@@ -21,6 +21,10 @@ function serve({ method, url, params, headers, data }): Reply {
     state.cards.set(urlOf(url.replace('/cards/', '')), 'removed');
     return { status: 204 };
   }
+  if (method === 'head') {
+    const card = state.cards.get(`https://cards.test${url}`);
+    return { status: card === 'removed' ? 410 : card ? 200 : 404 };
+  }
   if (method === 'post') {
     const shareId = headers[SHARE_ID_HEADER];
     if (state.cards.get(urlOf(shareId)) === 'removed') {

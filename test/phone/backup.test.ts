@@ -27,9 +27,10 @@ import {
   exportZip,
   importZip,
   launchStores,
+  launchSubscribed,
   type Stores,
 } from './stores';
-import { simulateOnPhone, subscribeOnPhone } from './subscription';
+import { simulateOnPhone } from './subscription';
 
 const withPhoto = (id: string, fields = {}) =>
   aRecord({ id, photos: [aPhoto({ id })], ...fields });
@@ -58,8 +59,7 @@ const FILE = backupZip(IN_FILE, fileBytes);
 /** A subscriber's new install, holding these contents. It has never been online. */
 async function installed(contents = {}, bytesAt = jpegNamed) {
   phone.deleteApp();
-  const stores = await launchStores();
-  await subscribeOnPhone();
+  const stores = await launchSubscribed();
   await fill(stores, contents, bytesAt);
   return stores;
 }
@@ -167,8 +167,8 @@ describe.each(['merge', 'replace'])('a %s', mode => {
     'is all or nothing under %s, whichever write it is',
     async mishap => {
       const outcomes = new Set();
+      let stores = await installed(ON_PHONE);
       for (let nth = 1, reached = true; reached; nth++) {
-        const stores = await installed(ON_PHONE);
         const before = everythingIn(stores);
         phone.files[mishap](nth);
         const succeeded = await importZip(stores, FILE, mode).then(
@@ -191,8 +191,10 @@ describe.each(['merge', 'replace'])('a %s', mode => {
           expect(Object.keys(after.files)).toHaveLength(
             mode === 'merge' ? 8 : 6,
           );
+          stores = await installed(ON_PHONE);
         } else {
           expect(after).toEqual(before);
+          stores = next;
         }
       }
       expect([...outcomes]).toEqual(['true false', 'true true', 'false true']);

@@ -1,7 +1,8 @@
 import { namedLayout, STANDARD_DESIGN } from '../../src/rules/card/layouts';
 import { aRecord } from '../builders';
+import { network } from '../fakes/network';
 import { phone } from '../fakes/phone';
-import { launchApp, type App } from './app';
+import { fixtureContent, launchApp, type App } from './app';
 import { launchStores } from './stores';
 import { simulateOnPhone, subscribeOnPhone } from './subscription';
 
@@ -15,7 +16,6 @@ async function storesWithRecord() {
   );
   return {
     ...stores,
-    ...require('@/stores/cards'),
     layoutOf: id => stores.useLogbook.getState().cards.get(id)?.layout,
   };
 }
@@ -90,6 +90,27 @@ describe('the card store', () => {
       poster.layout,
       undefined,
     ]);
+  });
+
+  it('gives the chosen layout to games recorded in bulk, and takes it back with them', async () => {
+    const stores = await storesWithRecord();
+    network.publish(await fixtureContent);
+    await stores.downloadContent();
+    await subscribeOnPhone();
+    await stores.setNewCardLayout(poster.layout);
+    const { created } = await stores.recordGames({
+      gameIds: ['t-saga', 't-home'],
+      arenas: new Map(),
+      favouriteTeamId: null,
+      today: '2027-01-06',
+    });
+    expect(created.map(({ id }) => stores.layoutOf(id))).toEqual([
+      poster.layout,
+      poster.layout,
+    ]);
+
+    await stores.undoRecordGames(created);
+    expect(stores.useLogbook.getState().cards.size).toBe(0);
   });
 });
 

@@ -1,4 +1,12 @@
+import { jpegNamed } from '../backups';
 import { phone } from '../fakes/phone';
+import { subscribeOnPhone } from './subscription';
+
+// These hold nothing of the app's, and loading them again is half of a launch's time.
+for (const name of ['zod', 'adm-zip', 'better-sqlite3']) {
+  const library = jest.requireActual(name);
+  jest.doMock(name, () => library);
+}
 
 /** Lets the work that an action left running in the background end. */
 export const settle = () => new Promise(resolve => setImmediate(resolve));
@@ -11,9 +19,11 @@ export async function launchStores() {
   require('axios').defaults.adapter = require('../fakes/network').transport;
   const stores = {
     ...require('@/stores/backup'),
+    ...require('@/stores/cards'),
     ...require('@/stores/content'),
     ...require('@/stores/links'),
     ...require('@/stores/logbook'),
+    ...require('@/stores/recordMany'),
     ...require('@/stores/records'),
     ...require('@/stores/settings'),
     ...require('@/stores/subscription'),
@@ -25,6 +35,22 @@ export async function launchStores() {
 }
 
 export type Stores = Awaited<ReturnType<typeof launchStores>>;
+
+export async function launchSubscribed() {
+  const stores = await launchStores();
+  await subscribeOnPhone();
+  return stores;
+}
+
+export const shareCard = (stores: Stores, recordId: string) =>
+  stores.createLink(
+    { recordId, homeTeam: 'A', awayTeam: 'B', date: '2024-11-03' },
+    {
+      uri: phone.files.writeTemporary('card.jpg', jpegNamed('card')),
+      name: 'card.jpg',
+      type: 'image/jpeg',
+    },
+  );
 
 export const aJob = (onProgress = (_share: number) => {}) => ({
   signal: new AbortController().signal,
@@ -54,7 +80,8 @@ export async function importZip(
 
 /** All that a backup is meant to keep, as plain data: rows by id, settings, and photo bytes by path. */
 export function everythingIn(stores: Stores) {
-  const { imports, ...tables } = stores.useLogbook.getState();
+  const { imports, revokedLinks, uncheckedLinks, ...tables } =
+    stores.useLogbook.getState();
   const { lastExportAt, lastImportId, ...settings } =
     stores.useSettings.getState();
   const rows = Object.entries<Map<string, unknown>>(tables).map(

@@ -1,12 +1,24 @@
+import { dequal } from 'dequal/lite';
 import fc from 'fast-check';
 
 import { slugOf } from '../../../server/cards/shelf';
+import {
+  LAYOUT_NAMES,
+  namedLayout,
+  STANDARD_DESIGN,
+} from '../../../src/rules/card/layouts';
 import { aDraft, filePathsOf, jpegNamed } from '../../backups';
 import { aPhoto, aRecord } from '../../builders';
 import { contentOf } from '../../content';
 import { network } from '../../fakes/network';
 import { phone } from '../../fakes/phone';
-import { exportZip, importZip, launchStores, settle } from '../stores';
+import {
+  exportZip,
+  importZip,
+  launchStores,
+  settle,
+  shareCard,
+} from '../stores';
 import { simulateOnPhone, subscribeOnPhone } from '../subscription';
 
 // The model knows only what the fan was told: an action that failed changed nothing.
@@ -14,18 +26,35 @@ import { simulateOnPhone, subscribeOnPhone } from '../subscription';
 const STEPS = 2000;
 
 type Saved = { memo: string; photoIds: string[]; editedAt: number };
+type Styled = { layout: unknown; editedAt: number };
+
+function keepNewer<Row extends { editedAt: number }>(
+  own: Map<string, Row>,
+  inFile: Map<string, Row>,
+) {
+  inFile.forEach((row, id) => {
+    if (row.editedAt > (own.get(id)?.editedAt ?? -1)) {
+      own.set(id, row);
+    }
+  });
+}
+
+const layoutsOf = (cards: Map<string, { layout: unknown }>) =>
+  [...cards].map(([id, { layout }]) => JSON.stringify([id, layout])).sort();
 
 afterEach(() => jest.useRealTimers());
 
-test('thousands of mixed actions and failures lose no record, photo or link handle', async () => {
+test('thousands of mixed actions and failures lose no record, photo, card or link handle', async () => {
   const dice = fc.sample(fc.noBias(fc.nat()), { seed: 8, numRuns: STEPS * 12 });
   const roll = (sides: number) => dice.pop() % sides;
   const oneOf = <Item>(items: Item[]) => items[roll(items.length)];
   const content = await contentOf();
   network.publish(content);
   let stores = await launchStores();
-  let model = new Map<string, Saved>();
-  let backup: { zip: Buffer; model: typeof model };
+  const model = new Map<string, Saved>();
+  const cards = new Map<string, Styled>();
+  let backup: { zip: Buffer; model: typeof model; cards: typeof cards };
+  const revoked = new Set<string>();
   let step = 0;
   const logbook = () => stores.useLogbook.getState();
   const anId = () => `r${roll(12)}`;
@@ -40,12 +69,12 @@ test('thousands of mixed actions and failures lose no record, photo or link hand
 
   async function restore(mode: string) {
     await importZip(stores, backup.zip, mode);
-    model = mode === 'merge' ? model : new Map();
-    backup.model.forEach((saved, id) => {
-      if (saved.editedAt > (model.get(id)?.editedAt ?? -1)) {
-        model.set(id, saved);
-      }
-    });
+    if (mode === 'replace') {
+      model.clear();
+      cards.clear();
+    }
+    keepNewer(model, backup.model);
+    keepNewer(cards, backup.cards);
   }
 
   const actions = {
@@ -66,10 +95,23 @@ test('thousands of mixed actions and failures lose no record, photo or link hand
       }),
     draft: () =>
       withNewPhoto(photo => stores.saveDraft(aDraft(anId(), [photo]))),
+    async editCard() {
+      const id = anId();
+      const layout = namedLayout(
+        oneOf([...LAYOUT_NAMES]),
+        oneOf([[], ['map']]),
+      );
+      await stores.saveDesign(id, { layout, crop: null });
+      const shown = cards.get(id)?.layout ?? STANDARD_DESIGN.layout;
+      if (model.has(id) && !dequal(layout, shown)) {
+        cards.set(id, { layout, editedAt: Date.now() });
+      }
+    },
     async delete() {
       const id = anId();
       await stores.deleteRecords([id]);
       model.delete(id);
+      cards.delete(id);
     },
     async sync() {
       const homeScore = 82 + roll(10);
@@ -82,18 +124,19 @@ test('thousands of mixed actions and failures lose no record, photo or link hand
     },
     purchase: subscribeOnPhone,
     lapse: () => simulateOnPhone('lapse'),
-    link: () =>
-      stores.createLink(
-        { recordId: anId(), homeTeam: 'A', awayTeam: 'B', date: '2024-11-03' },
-        {
-          uri: phone.files.writeTemporary('card.jpg', jpegNamed('card')),
-          name: 'card.jpg',
-          type: 'image/jpeg',
-        },
-      ),
-    revoke: () => stores.revokeLinks([...logbook().links.values()].slice(0, 2)),
+    link: () => shareCard(stores, anId()),
+    async revoke() {
+      const links = [...logbook().links.values()].slice(0, 2);
+      if (await stores.revokeLinks(links)) {
+        links.forEach(({ id }) => revoked.add(id));
+      }
+    },
     async export() {
-      backup = { zip: await exportZip(stores), model: new Map(model) };
+      backup = {
+        zip: await exportZip(stores),
+        model: new Map(model),
+        cards: new Map(cards),
+      };
     },
     merge: () => restore('merge'),
     replace: () => restore('replace'),
@@ -138,6 +181,8 @@ test('thousands of mixed actions and failures lose no record, photo or link hand
             `${id} ${memo} ${held.map(photo => photo.id)}`,
         )
         .sort(),
+      layouts: layoutsOf(logbook().cards),
+      listedAgain: [...logbook().links.keys()].filter(id => revoked.has(id)),
       storedCount: phone.database.sqlite
         .prepare('SELECT count(*) FROM records')
         .pluck()
@@ -156,6 +201,8 @@ test('thousands of mixed actions and failures lose no record, photo or link hand
       records: [...model]
         .map(([id, { memo, photoIds }]) => `${id} ${memo} ${photoIds}`)
         .sort(),
+      layouts: layoutsOf(cards),
+      listedAgain: [],
       storedCount: model.size,
       files: [...new Set(filePathsOf({ records, drafts }))].sort(),
       wrongPhotos: [],
