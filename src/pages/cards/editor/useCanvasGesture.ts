@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -13,6 +14,7 @@ import {
   selectionAfter,
   untouched,
   type Surface,
+  type Touch,
 } from '@/rules/card/touch';
 import type { CardPart, Design } from '@/type/card';
 
@@ -34,6 +36,9 @@ type Options = GestureEvents & {
 /** Two fingers that rest for longer were about to pinch, not to undo. */
 const QUICK_TAP_MS = 350;
 
+/** A browser reports each finger on its own, and would lay the card out again for each. */
+const DRAWS_PER_FINGER = Platform.OS === 'web';
+
 /**
  * Follows the fingers on the UI thread, and tells React only once they have lifted. It reads
  * raw touches: a recognised pan or pinch starts late, and the part would slip from under the finger.
@@ -48,17 +53,31 @@ export function useCanvasGesture({
   onUndo,
   onRedo,
 }: Options) {
+  // What the fingers have done, and what is drawn of it.
+  const held = useSharedValue(untouched(design, selected));
   const live = useSharedValue(untouched(design, selected));
   const startedAt = useSharedValue(0);
 
   useEffect(() => {
-    live.modify(touch => {
+    const rest = (touch: Touch) => {
       'worklet';
       return touch.fingers.length > 0 ? touch : untouched(design, selected);
-    });
-  }, [live, design, selected]);
+    };
+    held.modify(rest);
+    live.modify(rest);
+  }, [held, live, design, selected]);
 
   const gesture = useMemo(() => {
+    const hold = (touch: Touch) => {
+      'worklet';
+      held.set(touch);
+      if (DRAWS_PER_FINGER && touch.fingers.length > 1) {
+        requestAnimationFrame(() => live.set(held.get()));
+      } else {
+        live.set(touch);
+      }
+    };
+
     const fingersOf = ({ changedTouches }: GestureTouchEvent) => {
       'worklet';
       return changedTouches.map(({ id, x, y }) => ({
@@ -70,12 +89,12 @@ export function useCanvasGesture({
 
     const finish = () => {
       'worklet';
-      const touch = live.get();
+      const touch = held.get();
       if (touch.mostFingers === 0) {
         return;
       }
       const selection = selectionAfter(touch, surface);
-      live.set(untouched(touch.design, selection));
+      hold(untouched(touch.design, selection));
       if (touch.dragging || touch.mostFingers === 1) {
         scheduleOnRN(onFinish, touch.design, selection);
       } else if (Date.now() - startedAt.get() < QUICK_TAP_MS) {
@@ -88,18 +107,18 @@ export function useCanvasGesture({
       .minDistance(0)
       .onTouchesDown(event => {
         'worklet';
-        if (live.get().mostFingers === 0) {
+        if (held.get().mostFingers === 0) {
           startedAt.set(Date.now());
         }
         for (const finger of fingersOf(event)) {
-          live.set(fingerDown(live.get(), finger, surface));
+          hold(fingerDown(held.get(), finger, surface));
         }
       })
       .onTouchesMove(event => {
         'worklet';
-        const before = live.get();
+        const before = held.get();
         const after = fingersMoved(before, fingersOf(event), surface);
-        live.set(after);
+        hold(after);
         if (meetsNewGuide(before.guides, after.guides)) {
           scheduleOnRN(playLightHaptic);
         }
@@ -107,14 +126,24 @@ export function useCanvasGesture({
       .onTouchesUp(event => {
         'worklet';
         for (const { id } of event.changedTouches) {
-          live.set(fingerUp(live.get(), id));
+          hold(fingerUp(held.get(), id));
         }
-        if (live.get().fingers.length === 0) {
+        if (held.get().fingers.length === 0) {
           finish();
         }
       })
       .onFinalize(finish);
-  }, [live, startedAt, surface, origin, enabled, onFinish, onUndo, onRedo]);
+  }, [
+    held,
+    live,
+    startedAt,
+    surface,
+    origin,
+    enabled,
+    onFinish,
+    onUndo,
+    onRedo,
+  ]);
 
   return { live, gesture };
 }
