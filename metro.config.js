@@ -4,15 +4,8 @@ const { publicSettings, releaseProblem } = require('./scripts/build-settings');
 
 const config = getDefaultConfig(__dirname);
 
-config.transformer.babelTransformerPath =
-  require.resolve('react-native-svg-transformer/expo');
-// SVG files become components; the browser's SQLite and fonts are assets.
-config.resolver.assetExts = [
-  ...config.resolver.assetExts.filter(extension => extension !== 'svg'),
-  'wasm',
-  'woff2',
-];
-config.resolver.sourceExts.push('svg');
+// The browser's SQLite and fonts.
+config.resolver.assetExts.push('wasm', 'woff2');
 
 // Settings are written into the code, so cached code must not outlive them.
 config.cacheVersion = publicSettings();

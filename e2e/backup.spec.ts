@@ -7,6 +7,7 @@ import {
   backupFiles,
   backupZip,
   filesIn,
+  jpegNamed,
   withByteChanged,
   zipOf,
 } from '../test/backups';
@@ -33,6 +34,17 @@ const storedPhotos = (page: Page) =>
 
 const rows = (page: Page) => page.getByTestId(/^record-row-/);
 
+async function exportBackup(page: Page, contents: string) {
+  await page.getByTestId('export').click();
+  await expect(page.getByTestId('backup-contents')).toContainText(contents);
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Save to Files').click();
+  await button(page, 'Done').click();
+  const download = await downloading;
+  expect(download.suggestedFilename()).toBe('arena-logbook-2027-01-06.zip');
+  return readFileSync(await download.path());
+}
+
 test('check 10: three records and their photos return in a new, offline profile', async ({
   page,
   newProfile,
@@ -46,14 +58,7 @@ test('check 10: three records and their photos return in a new, offline profile'
   await expect(rows(page)).toHaveCount(3);
   const before = await rows(page).allInnerTexts();
   await openTab(page, 'Settings');
-  await page.getByTestId('export').click();
-  await expect(page.getByTestId('backup-contents')).toContainText('3 photos');
-  const downloading = page.waitForEvent('download');
-  await button(page, 'Save to Files').click();
-  await button(page, 'Done').click();
-  const download = await downloading;
-  expect(download.suggestedFilename()).toBe('arena-logbook-2027-01-06.zip');
-  const zip = readFileSync(await download.path());
+  const zip = await exportBackup(page, '3 photos');
   expect(Object.keys(filesIn(zip))).toHaveLength(7);
 
   const reinstalled = await newProfile();
@@ -72,6 +77,44 @@ test('check 10: three records and their photos return in a new, offline profile'
   const photos = await storedPhotos(page);
   expect(Object.keys(photos)).toHaveLength(6);
   expect(await storedPhotos(reinstalled)).toEqual(photos);
+});
+
+test('an export of many megabytes holds every byte, and imports unless one is changed', async ({
+  page,
+  newProfile,
+}) => {
+  const records = [...'abcd'].map(id =>
+    aRecord({
+      id,
+      photos: [...'12345'].map(digit => aPhoto({ id: id + digit })),
+    }),
+  );
+  // One file is larger than the pieces that are read and written.
+  const bytesAt = (path: string) =>
+    Buffer.concat([
+      jpegNamed(path),
+      Buffer.alloc(path === 'photos/b2.jpg' ? 2_500_000 : 90_001, path),
+    ]);
+  await seedLogbook(page, { records }, bytesAt);
+  await openTab(page, 'Settings');
+  const zip = await exportBackup(page, '20 photos');
+  const { 'logbook.json': _, ...photos } = filesIn(zip);
+  expect(Object.keys(photos)).toHaveLength(40);
+  for (const [name, bytes] of Object.entries(photos)) {
+    expect(bytes.equals(bytesAt(`photos/${name}`)), name).toBe(true);
+  }
+
+  const reinstalled = await newProfile();
+  await subscribe(reinstalled);
+  await openTab(reinstalled, 'Settings');
+  await chooseBackup(
+    reinstalled,
+    Buffer.from(zip).fill('?', 4_000_000, 4_000_001),
+  );
+  await expect(reinstalled.getByText(/damaged or incomplete/)).toBeVisible();
+  await chooseBackup(reinstalled, zip);
+  await confirmImport(reinstalled);
+  expect(await storedPhotos(reinstalled)).toEqual(await storedPhotos(page));
 });
 
 test('bad files are refused with their cause, and a re-zipped one replaces the logbook', async ({

@@ -18,8 +18,8 @@ const HERMESC = `node_modules/hermes-compiler/hermesc/${
 
 const BROWSER_ONLY = [
   /^\/src\/.*\.web\.tsx?$/,
-  /^\/src\/device\/(fileInput|webFonts)\.ts$/,
-  /\/node_modules\/(react-dom|react-native-web|modern-screenshot|heic-to|idb-keyval|@fontsource)\//,
+  /^\/src\/device\/(buffers|fileInput|webFonts|zipEntries)\.ts$/,
+  /\/node_modules\/(react-dom|react-native-web|modern-screenshot|heic-to|idb-keyval|@fontsource|@zip\.js|client-zip)\//,
 ];
 
 const env = {

@@ -1,25 +1,27 @@
-import {
-  BlobReader,
-  configure,
-  Uint8ArrayReader,
-  Uint8ArrayWriter,
-  ZipReader,
-  ZipWriter,
-} from '@zip.js/zip.js/lib/zip-core-custom.js';
+import { makeZip } from 'client-zip';
 
-import { BackupError, stopIfCancelled, type ArchiveEntry } from '@/type/backup';
+import { chunks } from '@/rules/collections';
+import {
+  BackupError,
+  checkFileCount,
+  stopIfCancelled,
+  type ArchiveEntry,
+  type Job,
+} from '@/type/backup';
 
 import type * as Phone from './archive';
-import { fileHandle, listFiles, removeFile, fileUri } from './files.web';
+import { buffered, bytesOf, free } from './buffers';
+import { fileHandle, fileUri, listFiles, removeFile } from './files.web';
 import { newId } from './ids';
 import { tempBlob } from './tempFiles.web';
+import { listZip } from './zipEntries';
 
-// Archives stream to and from the disk, one file at a time.
+// Archives stream to and from the disk, a few files at a time.
 
 const FOLDER = 'archives';
-
-// The browser's own streams inflate, so no worker or WebAssembly is needed.
-configure({ useWebWorkers: false });
+const FILES_AT_ONCE = 8;
+/** client-zip miscounts more, unless the zip is also over 4 GB. */
+const MAX_FILES = 0xffff;
 
 const writerTo = async (path: string) =>
   (await fileHandle(path, true)).createWritable();
@@ -29,23 +31,44 @@ export const clearArchives: typeof Phone.clearArchives = async () => {
   await Promise.allSettled(paths.map(removeFile));
 };
 
+/** Gives the items a few at a time, and reports those that are done. */
+function* inSteps<Item>(items: Item[], job: Job) {
+  let done = 0;
+  for (const some of chunks(items, FILES_AT_ONCE)) {
+    stopIfCancelled(job);
+    yield some;
+    done += some.length;
+    job.onProgress(done / items.length);
+  }
+}
+
+async function readStored(path: string) {
+  const file = await (await fileHandle(path)).getFile();
+  return { name: file.name, input: await bytesOf(file) };
+}
+
+async function* inputsOf({ index, paths }: Phone.ArchiveContents, job: Job) {
+  yield { name: index.name, input: index.bytes };
+  let earlier: Uint8Array[] = [];
+  for (const some of inSteps(paths, job)) {
+    const files = await Promise.all(some.map(readStored));
+    yield* files;
+    // The last of these may still be on its way to the disk, but not the ones before.
+    earlier.forEach(free);
+    earlier = files.map(({ input }) => input);
+  }
+}
+
 export const createArchive: typeof Phone.createArchive = async (
   _name,
-  { index, paths },
+  contents,
   job,
 ) => {
+  checkFileCount(contents.paths.length + 1, MAX_FILES);
   const target = `${FOLDER}/${newId()}.zip`;
   const file = await writerTo(target);
   try {
-    const zip = new ZipWriter(file, { level: 0 });
-    await zip.add(index.name, new Uint8ArrayReader(index.bytes));
-    for (const [at, path] of paths.entries()) {
-      stopIfCancelled(job);
-      const source = await (await fileHandle(path)).getFile();
-      await zip.add(source.name, new BlobReader(source));
-      job.onProgress((at + 1) / paths.length);
-    }
-    await zip.close();
+    await makeZip(inputsOf(contents, job)).pipeTo(buffered(file));
   } catch (error) {
     await file.abort().catch(() => {});
     throw error;
@@ -58,40 +81,25 @@ function damaged(error: unknown): never {
 }
 
 export const openArchive: typeof Phone.openArchive = async uri => {
-  const zip = new ZipReader(new BlobReader(await tempBlob(uri)), {
-    checkCrc32: true,
-  });
-  // Names are judged by the same rule as on a phone.
-  const listed = await zip
-    .getEntries({ filenameValidation: 'tolerant' })
-    .catch(damaged);
-  const named = new Map(listed.map(entry => [entry.filename, entry]));
-
-  function sourceOf({ name }: ArchiveEntry) {
-    const entry = named.get(name);
-    return entry && !entry.directory ? entry : damaged(name);
-  }
+  const listed = await listZip(await tempBlob(uri)).catch(damaged);
+  const read = async (entry: ArchiveEntry) =>
+    listed.get(entry)?.().catch(damaged) ?? damaged(entry.name);
 
   return {
-    entries: listed.map(({ filename, uncompressedSize, encrypted }) => ({
-      name: filename,
-      size: uncompressedSize,
-      encrypted,
-    })),
-    read: entry =>
-      sourceOf(entry).getData(new Uint8ArrayWriter()).catch(damaged),
+    entries: [...listed.keys()],
+    read,
     // The chosen file stays readable, so it is only checked here and written by `keep`.
     async unpack(entries, job) {
-      for (const [at, entry] of entries.entries()) {
-        stopIfCancelled(job);
-        await sourceOf(entry).getData(new WritableStream()).catch(damaged);
-        job.onProgress((at + 1) / entries.length);
+      for (const some of inSteps(entries, job)) {
+        await Promise.all(some.map(entry => read(entry).then(free)));
       }
     },
     async keep(entry, path) {
-      await sourceOf(entry).getData(await writerTo(path), {
-        checkCrc32: false,
-      });
+      const bytes = await read(entry);
+      const file = await writerTo(path);
+      await file.write(bytes);
+      free(bytes);
+      await file.close();
     },
   };
 };

@@ -5,9 +5,17 @@ import { discardTempFile, tempBlob } from './tempFiles.web';
 
 const objectUrls = new Map<string, string>();
 
-async function openFolder(folder: string, create = false) {
-  const root = await navigator.storage.getDirectory();
-  return root.getDirectoryHandle(folder, { create });
+/** Each handle costs a round trip, and memory in the browser's own process. */
+const folders = new Map<string, FileSystemDirectoryHandle>();
+
+async function openFolder(name: string, create = false) {
+  let folder = folders.get(name);
+  if (!folder) {
+    const root = await navigator.storage.getDirectory();
+    folder = await root.getDirectoryHandle(name, { create });
+    folders.set(name, folder);
+  }
+  return folder;
 }
 
 function split(path: string) {

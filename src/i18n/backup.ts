@@ -91,7 +91,7 @@ export const en = {
       'The zip is protected by a password. Unzip it, then zip it again without one.',
     unsafePath: 'The zip has a path that leads outside it: {{where}}',
     tooLarge: 'The file is too large. A backup can be up to {{gigabytes}} GB.',
-    tooManyFiles: 'There are too many files. A backup can hold {{files}}.',
+    tooManyFiles: 'There are too many files. A backup can hold {{where}}.',
     fileTooLarge: '{{where}} is too large. The limit is {{megabytes}} MB.',
     foreign: 'This zip is not a backup from this app.',
     severalBackups: 'This zip holds more than one backup. Zip just one.',
@@ -193,7 +193,7 @@ export const ja: Translation<typeof en> = {
       'パスワード付きのzipです。一度展開し、パスワードなしで圧縮し直してください。',
     unsafePath: 'zipの外を指すパスが含まれています：{{where}}',
     tooLarge: 'ファイルが大きすぎます。上限は{{gigabytes}}GBです。',
-    tooManyFiles: 'ファイルの数が多すぎます。上限は{{files}}個です。',
+    tooManyFiles: 'ファイルの数が多すぎます。上限は{{where}}個です。',
     fileTooLarge: '{{where}} が大きすぎます。上限は{{megabytes}}MBです。',
     foreign: 'このアプリのバックアップではありません。',
     severalBackups:

@@ -1,6 +1,7 @@
 import {
   BACKUP_LIMITS,
   BackupError,
+  checkFileCount,
   MANIFEST_NAME,
   type ArchiveEntry,
 } from '@/type/backup';
@@ -35,9 +36,7 @@ export function findManifest(entries: ArchiveEntry[]): ArchiveEntry {
   if (entries.some(entry => entry.encrypted)) {
     throw new BackupError('encrypted');
   }
-  if (entries.length > BACKUP_LIMITS.files) {
-    throw new BackupError('tooManyFiles');
-  }
+  checkFileCount(entries.length);
   const oversized = entries.find(({ size }) => size > BACKUP_LIMITS.fileBytes);
   if (oversized) {
     throw new BackupError('fileTooLarge', oversized.name);

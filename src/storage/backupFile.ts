@@ -17,6 +17,7 @@ import { todayInJapan } from '@/rules/dates';
 import {
   BACKUP_LIMITS,
   BackupError,
+  checkFileCount,
   MANIFEST_NAME,
   stopIfCancelled,
   type Job,
@@ -60,9 +61,7 @@ export async function writeBackup(
   if (bytes.length > BACKUP_LIMITS.fileBytes) {
     throw new BackupError('fileTooLarge', MANIFEST_NAME);
   }
-  if (paths.length >= BACKUP_LIMITS.files) {
-    throw new BackupError('tooManyFiles');
-  }
+  checkFileCount(paths.length + 1);
   const name = `arena-logbook-${todayInJapan()}.zip`;
   const index = { name: MANIFEST_NAME, bytes };
   const uri = await createArchive(name, { index, paths }, job);

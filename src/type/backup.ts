@@ -77,7 +77,7 @@ type Refusal =
 
 export class BackupError extends Error {
   readonly reason: Refusal;
-  /** The file or field at fault. */
+  /** The file or field at fault, or the limit that was passed. */
   readonly where: string;
 
   constructor(reason: Refusal, where = '', cause?: unknown) {
@@ -85,6 +85,12 @@ export class BackupError extends Error {
     this.name = 'BackupError';
     this.reason = reason;
     this.where = where;
+  }
+}
+
+export function checkFileCount(count: number, limit = BACKUP_LIMITS.files) {
+  if (count > limit) {
+    throw new BackupError('tooManyFiles', String(limit));
   }
 }
 

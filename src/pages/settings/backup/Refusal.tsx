@@ -8,7 +8,6 @@ const MAX_WHERE_LENGTH = 120;
 const LIMITS = {
   gigabytes: BACKUP_LIMITS.archiveBytes / MEGABYTE / 1024,
   megabytes: BACKUP_LIMITS.fileBytes / MEGABYTE,
-  files: BACKUP_LIMITS.files,
 };
 
 export function Refusal({ error }: { error: BackupError }) {
