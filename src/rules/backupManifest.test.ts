@@ -107,7 +107,7 @@ describe("an archive's directory", () => {
     ['encrypted', [entry('a.jpg', { encrypted: true })]],
     ['fileTooLarge: 0.jpg', many(1, BACKUP_LIMITS.fileBytes + 1)],
     ['tooLarge', many(1024, BACKUP_LIMITS.fileBytes)],
-    ['tooManyFiles', many(BACKUP_LIMITS.files, 1)],
+    ['tooManyFiles: 100000', many(BACKUP_LIMITS.files, 1)],
   ])('is refused as %s', (refusal, others) => {
     expect(() => findManifest([entry('logbook.json'), ...others])).toThrow(
       new Error(refusal),
