@@ -18,14 +18,15 @@ const SHOWN_MS = 4000;
 /** Clears the tab bar, the schedule's Undo above it, and a screen's bottom buttons. */
 const LIFT = 132;
 
-/** Announces new badges, whatever earned them. Toasts keep the top of the screen, and taps pass through. */
+/** Announces new badges. Toasts keep the top of the screen, and taps pass through. */
 export function BadgeCelebration() {
   const [earned, setEarned] = useState<Goal[]>([]);
 
   useEffect(
     () =>
       useLogbook.subscribe((after, before) => {
-        if (after.badges !== before.badges) {
+        // Badges that an import brings back are no news.
+ if (after.badges !== before.badges && after.imports === before.imports) {
           setEarned(shown =>
             goalsOf(after, useContent.getState().catalog).filter(
               ({ id }) =>
