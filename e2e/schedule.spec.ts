@@ -280,3 +280,22 @@ test.describe('on the real results', () => {
     await expect(page.getByText('No games yet')).toBeVisible();
   });
 });
+
+test('a month heading is pinned only once the notes above it have scrolled away', async ({
+  page,
+}) => {
+  const headings = page.getByRole('heading', { name: 'Nov 2024' });
+  await page.goto('/records/new?game=t-saturday');
+  await button(page, 'Pick from schedule').click();
+  await expect(row(page, 't-saturday')).toBeVisible();
+  await button(page, 'Refresh the schedule').click({
+    position: { x: 22, y: 4 },
+  });
+  await expect(headings).toHaveCount(1);
+
+  await page.setViewportSize({ width: 320, height: 400 });
+  await row(page, 't-saturday').hover();
+  await page.mouse.wheel(0, 300);
+  await expect(headings.last()).toBeInViewport();
+  await expect(page.getByText('Last updated')).not.toBeInViewport();
+});

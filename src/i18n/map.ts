@@ -63,7 +63,7 @@ export const ja: Translation<typeof en> = {
     firstGame: { title: '初観戦', condition: '1試合を記録' },
     arenaCount: {
       title: '{{needed}}アリーナ',
-      condition: '国内{{needed}}会場で観戦',
+      condition: '{{needed}}会場で観戦',
     },
     region: { title: '{{region}}制覇', condition: '全会場で観戦' },
     everyArena: { title: '全国制覇', condition: '国内の全会場で観戦' },

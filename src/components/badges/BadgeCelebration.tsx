@@ -26,7 +26,10 @@ export function BadgeCelebration() {
     () =>
       useLogbook.subscribe((after, before) => {
         // Badges that an import brings back are no news.
- if (after.badges !== before.badges && after.imports === before.imports) {
+        if (
+          after.badges !== before.badges &&
+          after.imports === before.imports
+        ) {
           setEarned(shown =>
             goalsOf(after, useContent.getState().catalog).filter(
               ({ id }) =>

@@ -76,6 +76,10 @@ export function GameList(props: Props) {
     }
   }, [day, list]);
 
+  // FlashList pins a heading as if it had reached its first row, even in a list too short to scroll.
+  const topHeight = useRef(0);
+  const [topInView, setTopInView] = useState(true);
+
   const notes = (
     <>
       <Freshness />
@@ -96,8 +100,12 @@ export function GameList(props: Props) {
           stickyHeaderIndices={headings}
           keyExtractor={row => (typeof row === 'string' ? row : row.id)}
           getItemType={row => typeof row}
-          renderItem={({ item }) =>
-            typeof item === 'string' ? (
+          onScroll={({ nativeEvent: { contentOffset } }) =>
+            setTopInView(contentOffset.y < topHeight.current)
+          }
+          renderItem={({ item, target }) =>
+            target === 'StickyHeader' && topInView ? null : typeof item ===
+              'string' ? (
               <Text role="heading" variant="label" style={styles.heading}>
                 {day ? dates.day(day) : dates.month(item)}
               </Text>
@@ -106,11 +114,16 @@ export function GameList(props: Props) {
             )
           }
           ListHeaderComponent={
-            inCalendar && query.month ? (
-              <GameCalendar browsing={browsing} month={query.month} />
-            ) : (
-              notes
-            )
+            <View
+              onLayout={({ nativeEvent: { layout } }) => {
+                topHeight.current = layout.height;
+              }}>
+              {inCalendar && query.month ? (
+                <GameCalendar browsing={browsing} month={query.month} />
+              ) : (
+                notes
+              )}
+            </View>
           }
           ListFooterComponent={inCalendar ? notes : null}
           ListEmptyComponent={<NoGames browsing={browsing} />}

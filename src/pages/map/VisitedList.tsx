@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.md,
   },
-  words: { maxWidth: 140 },
+  words: { maxWidth: 168 },
 });
