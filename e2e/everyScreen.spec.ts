@@ -1,56 +1,69 @@
 import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
 
-import { aPhoto, aRecord } from '../test/builders';
-import { seedLogbook } from './support/seed';
+import { setFontScale } from './support/largeText';
 import { expect, test } from './support/test';
+import { textFaults } from './support/textFaults';
+import { tour } from './support/tour';
 
-const ROUTES = [
-  '/records',
-  '/records/new',
-  '/records/record',
-  '/records/record/edit',
-  '/records/record/card',
-  '/review',
-  '/discovery',
-  '/stats',
-  '/map',
-  '/map/progress',
-  '/schedule?view=finished',
-  '/arenas',
-  '/arenas/akita-city-gymnasium',
-  '/settings',
-  '/settings/privacy',
-  '/settings/credits',
-];
+const SMALL = { width: 320, height: 568 };
+const LARGE = { width: 430, height: 932 };
 
-test.use({ locale: 'ja-JP', viewport: { width: 320, height: 568 } });
-
-test('no screen has a serious accessibility fault or calls another host', async ({
-  page,
-  context,
-  server,
-}) => {
+/** Lists the faults of every screen at once. A screen that is still settling gets a moment. */
+async function expectNoFaults(
+  page: Page,
+  language: 'ja' | 'en',
+  faultsOn: () => Promise<string[]>,
+) {
   test.slow();
-  const origins = new Set<string>();
-  context.on('request', sent => origins.add(new URL(sent.url()).origin));
-  await seedLogbook(page, { records: [aRecord({ photos: [aPhoto()] })] });
+  await tour(page, language, stop =>
+    expect
+      .configure({ soft: true })
+      .poll(faultsOn, { message: stop, timeout: 5000 })
+      .toEqual([]),
+  );
+}
 
-  const faults: string[] = [];
-  for (const route of ROUTES) {
-    await page.goto(route);
-    await page.getByRole('heading').first().waitFor();
-    await expect(
-      page.getByRole('progressbar', { name: '読み込み中' }),
-    ).toHaveCount(0);
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa'])
-      .analyze();
-    faults.push(
-      ...violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .map(({ id, nodes }) => `${route}: ${id}: ${nodes[0].html}`),
-    );
-  }
-  expect(faults).toEqual([]);
-  expect([...origins]).toEqual([server.url]);
+async function accessibilityFaults(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa'])
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+test.describe('on a large phone', () => {
+  test.use({ locale: 'ja-JP', viewport: LARGE });
+
+  test('no screen has a serious accessibility fault, clips text or calls another host', async ({
+    page,
+    context,
+    server,
+  }) => {
+    const origins = new Set<string>();
+    context.on('request', sent => origins.add(new URL(sent.url()).origin));
+    await expectNoFaults(page, 'ja', async () => [
+      ...(await accessibilityFaults(page)),
+      ...(await textFaults(page)),
+    ]);
+    expect([...origins]).toEqual([server.url]);
+  });
 });
+
+for (const language of ['ja', 'en'] as const) {
+  test.describe(`on a small phone, in ${language}`, () => {
+    test.use({ locale: language, viewport: SMALL });
+
+    test('no screen clips text at twice the font size', async ({ page }) => {
+      await setFontScale(page, 2);
+      await expectNoFaults(page, language, () => textFaults(page));
+      // The setting took effect, up to the app's limit of 1.6.
+      await expect(page.getByText('Wikipedia')).toHaveCSS(
+        'font-size',
+        '25.6px',
+      );
+    });
+  });
+}

@@ -186,7 +186,7 @@ test('one fan, from a first launch offline to a new phone', async ({
     await button(phone, 'ファイルを選ぶ').waitFor();
     await chooseBackup(phone, backup);
     await confirmImport(phone);
- expect(await phone.getByTestId('badge-earned').count()).toBe(0);
+    expect(await phone.getByTestId('badge-earned').count()).toBe(0);
     await expect(phone.getByTestId('favourite-team')).toContainText('ジェッツ');
     await expect(phone.getByTestId('home-location')).toContainText('千葉県');
     await openTab(phone, '記録');
