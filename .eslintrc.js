@@ -40,6 +40,12 @@ const FRAMEWORKS = {
 
 const BANNED_PATHS = [
   {
+    name: 'react',
+    importNames: ['useDeferredValue', 'useTransition', 'startTransition'],
+    message:
+      'FlashList changes its layouts as it renders, and crashes if React abandons the render.',
+  },
+  {
     name: 'dayjs/plugin/timezone',
     message: 'It gives wrong dates on Hermes. Use @/rules/dates.',
   },

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import { aRecord } from '../test/builders';
 import { jpegPhoto, pngPhoto } from '../test/photos';
 import {
   addPhotos,
@@ -11,6 +12,7 @@ import {
   openTab,
   save,
 } from './support/fan';
+import { seedLogbook } from './support/seed';
 import { expect, test } from './support/test';
 
 const SAMPLE_PHOTOS = path.join(__dirname, '../../shared/photos');
@@ -172,4 +174,20 @@ test('the back button asks before an edit is lost, and the draft outlives a relo
   await page.goto('/records/new');
   await button(page, 'Continue the draft').click();
   await expect(page.getByTestId('field-memo')).toHaveValue('Front row');
+});
+
+test('a search that is cleared and typed again at once keeps the list working', async ({
+  page,
+}) => {
+  const records = Array.from({ length: 150 }, (_, at) =>
+    aRecord({ id: `${at}`, scheduleGameId: null, memo: `game${at}` }),
+  );
+  await seedLogbook(page, { records });
+  const search = page.getByLabel('Search your records');
+  for (let round = 0; round < 8; round++) {
+    await search.fill('game149');
+    await expect(page.getByTestId(/^record-row-/)).toHaveCount(1);
+    await search.clear();
+  }
+  await expect(page.getByRole('heading', { name: '150 games' })).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { seasonOf } from '@contract/season';
 
@@ -25,7 +25,7 @@ export function useGameBrowsing(
   const favouriteTeamId = useSettings(settings => settings.favouriteTeamId);
   // Null while the search box is closed.
   const [search, setSearch] = useState<string | null>(null);
-  const text = useDeferredValue(search ?? '').trim();
+  const text = (search ?? '').trim();
   const searching = search !== null;
   useEffect(() => {
     if (searching) {

@@ -4,7 +4,7 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { seasonOf } from '@contract/season';
@@ -33,19 +33,18 @@ export function RecordList() {
   const { directory } = useNames();
   const records = useLogbook(logbook => logbook.records);
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query);
   const list = useRef<FlashListRef<Row>>(null);
   useScrollToTop(list);
 
   const rows = useMemo(() => {
-    const found = searchRecords(newestFirst(records), sought, directory);
+    const found = searchRecords(newestFirst(records), query, directory);
     return [...groupBy(found, record => seasonOf(record.gameDate))].flatMap(
       ([season, games]): Row[] => [
         { id: season, count: games.length },
         ...games,
       ],
     );
-  }, [records, sought, directory]);
+  }, [records, query, directory]);
 
   return (
     <FlashList
@@ -78,7 +77,7 @@ export function RecordList() {
       }
       ListEmptyComponent={
         <Text centred variant="secondary" style={styles.season}>
-          {t(sought ? 'records.nothingFound' : 'records.empty.title')}
+          {t(query ? 'records.nothingFound' : 'records.empty.title')}
         </Text>
       }
     />
