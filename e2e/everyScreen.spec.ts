@@ -26,6 +26,7 @@ async function expectNoFaults(
 
 async function accessibilityFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa'])
     .setLegacyMode()
     .analyze();
