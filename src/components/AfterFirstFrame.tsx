@@ -1,17 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+
+import { useFirstFrameDrawn } from '@/hooks/useFirstFrameDrawn';
 
 /** Mounts its children once their screen has been drawn, so that they do not delay its opening. */
 export function AfterFirstFrame({ children }: { children: ReactNode }) {
-  const [drawn, setDrawn] = useState(false);
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => setDrawn(true));
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
-  return drawn ? children : null;
+  return useFirstFrameDrawn() ? children : null;
 }

@@ -4,6 +4,7 @@ import { palette } from '@/style/palette';
 import { shadow } from '@/style/tokens';
 import type { Photo } from '@/type/logbook';
 
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { Court } from './Court';
 import { StoredPhoto } from './StoredPhoto';
 
@@ -14,11 +15,13 @@ export function Polaroid({ photo, colour, tilt }: Props) {
   return (
     <View style={[styles.paper, { transform: [{ rotate: `${tilt}deg` }] }]}>
       <View style={styles.picture}>
-        {photo ? (
-          <StoredPhoto path={photo.thumbnailUri} />
-        ) : (
-          <Court thumbnail colour={colour} />
-        )}
+        <AfterFirstFrame>
+          {photo ? (
+            <StoredPhoto path={photo.thumbnailUri} />
+          ) : (
+            <Court thumbnail colour={colour} />
+          )}
+        </AfterFirstFrame>
       </View>
     </View>
   );

@@ -13,6 +13,7 @@ import { RecordRow } from '@/components/RecordRow';
 import { SearchBox } from '@/components/SearchBox';
 import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
+import { useFirstFrameDrawn } from '@/hooks/useFirstFrameDrawn';
 import { useNames } from '@/hooks/useNames';
 import { useTranslation } from '@/i18n/useTranslation';
 import { groupBy } from '@/rules/collections';
@@ -28,6 +29,8 @@ import { Drafts } from './Drafts';
 type SeasonHeading = { id: string; count: number };
 type Row = GameRecord | SeasonHeading;
 
+const DRAWN_AHEAD = 250;
+
 export function RecordList() {
   const { t } = useTranslation();
   const { directory } = useNames();
@@ -35,6 +38,7 @@ export function RecordList() {
   const [query, setQuery] = useState('');
   const list = useRef<FlashListRef<Row>>(null);
   useScrollToTop(list);
+  const drawn = useFirstFrameDrawn();
 
   const rows = useMemo(() => {
     const found = searchRecords(newestFirst(records), query, directory);
@@ -53,6 +57,8 @@ export function RecordList() {
       keyExtractor={row => row.id}
       getItemType={row => ('count' in row ? 'season' : 'record')}
       renderItem={renderRow}
+      // At launch, the rows in view come first.
+      drawDistance={drawn ? DRAWN_AHEAD : 0}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
