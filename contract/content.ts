@@ -16,6 +16,9 @@ export const KNOWN_COMPETITIONS = new Set(['league', 'national']);
 
 export const MAX_SCORE = 200;
 
+/** Of every arena in Japan, and of a game with no arena. */
+export const JAPAN_OFFSET = '+09:00';
+
 const id = z.string().min(1);
 const instant = z.iso.datetime({ offset: true });
 

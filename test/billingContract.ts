@@ -1,7 +1,7 @@
 import type { Billing, EntitlementStorage } from '../src/billing/billing';
 
 /** A new fan's phone and store account. A store-backed `Billing` drives its sandbox through the same controls. */
-export type BillingRig = {
+type BillingRig = {
   billing: Billing;
   entitlement: EntitlementStorage;
   /** Moves the store's clock to just after this instant. */

@@ -3,7 +3,7 @@ import { crc32 } from 'node:zlib';
 import { encode } from 'jpeg-js';
 import { PNG } from 'pngjs';
 
-export type PhotoOptions = {
+type PhotoOptions = {
   /** As stored, before `orientation` turns it. */
   width?: number;
   height?: number;

@@ -1,4 +1,4 @@
-import { type Arena, REGIONS } from '../../contract/content';
+import { type Arena, JAPAN_OFFSET, REGIONS } from '../../contract/content';
 import {
   asCountry,
   asDegrees,
@@ -16,7 +16,6 @@ import type { Row } from './row';
 /** `updatedAt` is stamped when the arena is published. */
 export type ArenaFacts = Omit<Arena, 'updatedAt'>;
 
-export const JAPAN_OFFSET = '+09:00';
 
 export const ARENAS = {
   columns: [

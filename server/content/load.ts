@@ -1,6 +1,6 @@
-import { type Game, KNOWN_COMPETITIONS, type Team } from '../../contract/content';
+import { type Game, JAPAN_OFFSET, KNOWN_COMPETITIONS, type Team } from '../../contract/content';
 import { InputError } from '../errors';
-import { type ArenaFacts, JAPAN_OFFSET, readArena } from './arenas';
+import { type ArenaFacts, readArena } from './arenas';
 import {
   describeFinding,
   describePlace,

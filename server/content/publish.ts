@@ -20,7 +20,7 @@ async function listEditions(store: BlobStore): Promise<number[]> {
   return keys.flatMap(key => /\/(\d+)\.json\.gz$/.exec(key)?.[1] ?? []).map(Number);
 }
 
-export type Edition = { number: number; snapshot: Snapshot };
+type Edition = { number: number; snapshot: Snapshot };
 
 /** The newest snapshot, if there is one after the edition numbered `after`. */
 export async function readLatest(

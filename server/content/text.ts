@@ -3,7 +3,7 @@ import { createReadStream } from 'node:fs';
 
 import { codeOf, InputError } from '../errors';
 
-export const MAX_FILE_MB = 32;
+const MAX_FILE_MB = 32;
 export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
 
 export const tooLarge = () =>

@@ -21,7 +21,7 @@ type Options = {
   dryRun?: boolean;
 };
 
-export type ImportReport = {
+type ImportReport = {
   added: string[];
   changed: string[];
   /** Final games that a row without a result contradicts. */

@@ -18,7 +18,7 @@ import { looksLikeFeed, readFeed } from './feed';
 const DOWNLOAD_SECONDS = 60;
 const GZIP_SIGNATURE = '1f8b';
 
-export type Source = {
+type Source = {
   games: GameCells[];
   /** Venues that were left blank, and teams whose games were skipped. */
   unmatched: Finding[];

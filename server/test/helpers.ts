@@ -36,7 +36,7 @@ export function folderOf(files: Record<string, string | Buffer> = {}) {
 
 export const lines = (...rows: string[]) => `${rows.join('\n')}\n`;
 
-export const TEAMS_CSV = lines(
+const TEAMS_CSV = lines(
   'id,name,shortName,nameEn,league,colour,aliases',
   'akita,秋田ノーザンハピネッツ,秋田,Akita Northern Happinets,premier,#e40073,',
   'chiba,千葉ジェッツ,千葉J,Chiba Jets,premier,#d7000f,ジェッツ',

@@ -8,9 +8,7 @@ export const picture = (width = 216, height = 270, background = '#c03020') =>
   sharp({ create: { width, height, channels: 3, background } });
 
 /** A valid upload, but for the parts given. `null` leaves a part out. */
-export async function cardForm(
-  parts: Record<string, string | Buffer | null> = {},
-) {
+async function cardForm(parts: Record<string, string | Buffer | null> = {}) {
   const form = new FormData();
   const all = {
     image: await picture().jpeg().toBuffer(),

@@ -9,7 +9,7 @@ import { serverUrl } from '@/device/config';
 
 const TIMEOUT_MS = 15_000;
 
-export type ApiFailure = 'offline' | 'timeout' | 'refused' | 'malformed';
+type ApiFailure = 'offline' | 'timeout' | 'refused' | 'malformed';
 
 export class ApiError extends Error {
   constructor(

@@ -36,7 +36,7 @@ export type ArchiveContents = {
   paths: string[];
 };
 
-export type OpenArchive = {
+type OpenArchive = {
   entries: ArchiveEntry[];
   read: (entry: ArchiveEntry) => Promise<Uint8Array>;
   /** Proves that these entries are whole, and readies them for `keep`. */

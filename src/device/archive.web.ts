@@ -1,9 +1,9 @@
 import { makeZip } from 'client-zip';
 
+import { checkFileCount } from '@/rules/backupEntries';
 import { chunks } from '@/rules/collections';
 import {
   BackupError,
-  checkFileCount,
   stopIfCancelled,
   type ArchiveEntry,
   type Job,

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export type ToastAction = { label: string; onPress: () => void };
-export type ToastKind = 'success' | 'error' | 'info';
+type ToastKind = 'success' | 'error' | 'info';
 
 export function showToast(
   kind: ToastKind,

@@ -28,5 +28,3 @@ export function useNames() {
     };
   }, [catalog, teams, arenas, language]);
 }
-
-export type Names = ReturnType<typeof useNames>;

@@ -1,7 +1,6 @@
 import {
   BACKUP_LIMITS,
   BackupError,
-  checkFileCount,
   MANIFEST_NAME,
   type ArchiveEntry,
 } from '@/type/backup';
@@ -17,6 +16,12 @@ const fileName = (path: string) => path.split(SEPARATOR).at(-1) ?? '';
 export function checkArchiveSize(bytes: number): void {
   if (bytes > BACKUP_LIMITS.archiveBytes) {
     throw new BackupError('tooLarge');
+  }
+}
+
+export function checkFileCount(count: number, limit = BACKUP_LIMITS.files) {
+  if (count > limit) {
+    throw new BackupError('tooManyFiles', String(limit));
   }
 }
 

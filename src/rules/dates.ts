@@ -1,16 +1,18 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { JAPAN_OFFSET } from '@contract/content';
+
 dayjs.extend(utc);
 
 // A day is a plain `YYYY-MM-DD`. All arithmetic is in UTC, so the phone's zone never moves one.
-
-export const JAPAN_OFFSET = '+09:00';
 
 function offsetInMilliseconds(offset: string): number {
   const minutes = Number(offset.slice(1, 3)) * 60 + Number(offset.slice(4));
   return (offset.startsWith('-') ? -minutes : minutes) * 60_000;
 }
+
+export const JAPAN_AHEAD_MS = offsetInMilliseconds(JAPAN_OFFSET);
 
 /** What a clock at that UTC offset shows at an instant, as `YYYY-MM-DDTHH:mm`. */
 export const wallClock = (instant: number, offset: string): string =>

@@ -1,10 +1,9 @@
-import type { Arena, Game } from '@contract/content';
+import { type Arena, type Game, JAPAN_OFFSET } from '@contract/content';
 
 import type { DaySpan, LibraryPhoto, ReadPhotos } from '@/type/photoLibrary';
 
 import type { Catalog } from './catalog';
 import { groupBy } from './collections';
-import { JAPAN_OFFSET } from './dates';
 import { calledOff } from './games';
 import { AT_ARENA_KM, hasPosition, haversineKm, type Position } from './geo';
 

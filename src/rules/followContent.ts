@@ -54,7 +54,7 @@ function alignedWith(record: GameRecord, game: Game): GameRecord {
 }
 
 /** Links a record to a game, keeping a score that the fan typed and an arena that the fan chose. */
-export function linkedTo(record: GameRecord, game: Game): GameRecord {
+function linkedTo(record: GameRecord, game: Game): GameRecord {
   const keepsScore = record.scoreTyped && record.homeScore !== null;
   return {
     ...alignedWith(record, game),

@@ -1,8 +1,9 @@
-import type { Game } from '@contract/content';
+import { type Game, JAPAN_OFFSET } from '@contract/content';
 
 import type { Catalog } from './catalog';
 import { groupBy, memoized } from './collections';
-import { JAPAN_OFFSET, wallClock } from './dates';
+import { wallClock } from './dates';
+import { sideOf, type Pairing } from './result';
 
 export type Score = { homeScore: number; awayScore: number };
 
@@ -31,11 +32,8 @@ export function calledOff(game: Game): 'postponed' | 'cancelled' | null {
   return game.cancelled ? 'cancelled' : 'postponed';
 }
 
-type Pairing = { homeTeamId: string | null; awayTeamId: string | null };
-
 export const involves = (pairing: Pairing, teamId: string | null): boolean =>
-  teamId !== null &&
-  (pairing.homeTeamId === teamId || pairing.awayTeamId === teamId);
+  sideOf(pairing, teamId) !== null;
 
 /** Whether two games are between the same teams, whichever way round. */
 export const samePairing = (first: Pairing, second: Pairing): boolean =>

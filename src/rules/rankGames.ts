@@ -8,7 +8,7 @@ import { involves, tipoffClock } from './games';
 import { AT_ARENA_KM, hasPosition, haversineKm } from './geo';
 import { dayTaken } from './recordForm';
 
-export type FanHints = {
+type FanHints = {
   favouriteTeamId: string | null;
   visitedArenas: { has: (arenaId: string) => boolean };
 };

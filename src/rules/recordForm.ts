@@ -144,7 +144,7 @@ export function withCompanion(
   };
 }
 
-export type PhotoDating =
+type PhotoDating =
   | { kind: 'unchanged' | 'noDate' }
   | { kind: 'setsDate' | 'conflicts'; day: string };
 

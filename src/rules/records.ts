@@ -22,7 +22,7 @@ export const recordsByArena = memoized((records: Records) =>
   groupBy(newestFirst(records), record => record.arenaId),
 );
 
-export const recordsByGame = memoized((records: Records) =>
+const recordsByGame = memoized((records: Records) =>
   groupBy(newestFirst(records), record => record.scheduleGameId),
 );
 

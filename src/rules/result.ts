@@ -3,7 +3,7 @@ import type { GameRecord, Side } from '@/type/logbook';
 export type Result = 'win' | 'loss' | 'draw';
 
 type Scored = Pick<GameRecord, 'homeScore' | 'awayScore'>;
-type Pairing = { homeTeamId: string | null; awayTeamId: string | null };
+export type Pairing = { homeTeamId: string | null; awayTeamId: string | null };
 
 /** How a game went for one side. A game with no score has no result, and is no draw. */
 export function resultFor(

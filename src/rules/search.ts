@@ -33,7 +33,7 @@ export const wordsOf = (query: string): string[] =>
 export type Named = (KnownTeam | KnownArena) & Located & { aliases?: string[] };
 
 /** Every folded name of a team or arena: both languages, nicknames and former names. */
-export const namesOf = memoized((item: Named): string[] => {
+const namesOf = memoized((item: Named): string[] => {
   const teamNames =
     'shortName' in item
       ? [

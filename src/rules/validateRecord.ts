@@ -26,7 +26,7 @@ export type FormError =
 export type FormErrors = Partial<Record<keyof RecordForm, FormError>>;
 export type RecordFields = Omit<GameRecord, 'id' | 'createdAt' | 'updatedAt'>;
 
-export type FormContext = {
+type FormContext = {
   today: string;
   catalog: Catalog;
   /** The record being edited, if any. */

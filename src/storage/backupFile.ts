@@ -8,6 +8,7 @@ import {
 } from '@/device/tempFiles';
 import {
   checkArchiveSize,
+  checkFileCount,
   findManifest,
   findPhotoFiles,
 } from '@/rules/backupEntries';
@@ -17,7 +18,6 @@ import { todayInJapan } from '@/rules/dates';
 import {
   BACKUP_LIMITS,
   BackupError,
-  checkFileCount,
   MANIFEST_NAME,
   stopIfCancelled,
   type Job,

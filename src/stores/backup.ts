@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { clearArchives } from '@/device/archive';
 import { saveDocument, type PickedDocument } from '@/device/documents';
 import { newId } from '@/device/ids';
@@ -14,7 +16,6 @@ import type { ImportMode, Job, Manifest } from '@/type/backup';
 
 import { useContent } from './content';
 import { finishImport } from './importedSettings';
-import { createTurns } from './inTurn';
 import { syncLinks } from './links';
 import {
   changeLogbook,
@@ -25,7 +26,7 @@ import {
 import { changeSettings, useSettings } from './settings';
 import { assertEntitled } from './subscription';
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 /** A step that needs a subscription, and leaves no working files behind if it fails. */
 const step = <Value>(work: () => Promise<Value>): Promise<Value> =>

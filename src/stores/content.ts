@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 
 import { ApiError } from '@/api/client';
@@ -12,8 +13,6 @@ import {
 } from '@/rules/catalog';
 import { readContentCache, writeContentCache } from '@/storage/contentCache';
 import type { CachedContent } from '@/type/content';
-
-import { createTurns } from './inTurn';
 
 type ContentState = {
   /** `missing` until the first download succeeds. */
@@ -39,7 +38,7 @@ function show(cached: CachedContent): void {
   }));
 }
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 export const loadContent = (): Promise<void> =>
   inTurn(async () => {

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { createContext, use, useSyncExternalStore } from 'react';
 import { createStore } from 'zustand/vanilla';
 
@@ -16,7 +18,6 @@ import { photoPaths, removeStrayPhotos } from '@/storage/photoFiles';
 import type { Logbook, LogbookChange, Photo } from '@/type/logbook';
 
 import { useContent } from './content';
-import { createTurns } from './inTurn';
 
 const store = createStore<Logbook>(() => EMPTY_LOGBOOK);
 
@@ -32,7 +33,7 @@ function useSelected<Value>(select: (logbook: Logbook) => Value): Value {
 /** A copy of what is on disk: it changes only after a write has succeeded. */
 export const useLogbook = Object.assign(useSelected, store);
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 const pathsInUse = () =>
   new Set(photosIn(useLogbook.getState()).flatMap(photoPaths));

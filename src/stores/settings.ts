@@ -1,9 +1,8 @@
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 
 import { readSettings, writeSettings } from '@/storage/settingsValue';
 import { settingsSchema, type Settings } from '@/type/settings';
-
-import { createTurns } from './inTurn';
 
 export const useSettings = create<Settings>(() => settingsSchema.parse({}));
 
@@ -11,7 +10,7 @@ export async function loadSettings(): Promise<void> {
   useSettings.setState(await readSettings());
 }
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 /** Shows the change only once it is stored. */
 export const changeSettings = (change: Partial<Settings>): Promise<void> =>

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 
 import {
@@ -9,8 +10,6 @@ import {
 import type { Simulation } from '@/billing/localBilling';
 import { isEntitled } from '@/rules/entitlement';
 import type { Benefit, Entitlement } from '@/type/subscription';
-
-import { createTurns } from './inTurn';
 
 export const useSubscription = create<{ entitlement: Entitlement | null }>(
   () => ({ entitlement: null }),
@@ -38,7 +37,7 @@ export const loadSubscription = (): Promise<void> =>
     () => {},
   );
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 const askStore = <Answer>(call: () => Promise<Answer>): Promise<Answer> =>
   inTurn(() => call().finally(loadSubscription));

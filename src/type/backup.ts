@@ -88,12 +88,6 @@ export class BackupError extends Error {
   }
 }
 
-export function checkFileCount(count: number, limit = BACKUP_LIMITS.files) {
-  if (count > limit) {
-    throw new BackupError('tooManyFiles', String(limit));
-  }
-}
-
 /** Hermes's signals have no `throwIfAborted`. */
 export function stopIfCancelled({ signal }: Job): void {
   if (signal.aborted) {

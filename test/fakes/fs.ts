@@ -75,9 +75,6 @@ export const library = {
   get CachesDirectoryPath() {
     return folders.caches;
   },
-  get TemporaryDirectoryPath() {
-    return isIos ? `${folders.temp}/` : folders.temp;
-  },
 
   exists: async path => isPresent(plain(path)),
   mkdir: async path => disk.makeFolder(plain(path)),

@@ -81,13 +81,6 @@ export const library = {
     IOS: isIos ? namesOf('ios') : {},
     ANDROID: isIos ? {} : namesOf('android'),
   },
-  RESULTS: {
-    UNAVAILABLE: 'unavailable',
-    BLOCKED: 'blocked',
-    DENIED: 'denied',
-    GRANTED: 'granted',
-    LIMITED: 'limited',
-  },
   check,
   request,
   checkMultiple: forEach(check),

@@ -1,0 +1,142 @@
+import {
+  backupFiles,
+  backupZip,
+  filePathsOf,
+  withByteChanged,
+  zipOf,
+} from '../backups';
+import { phone } from '../fakes/phone';
+import {
+  coverOf,
+  FILE,
+  fileBytes,
+  IN_FILE,
+  installed,
+  ON_PHONE,
+} from './backupExample';
+import {
+  aJob,
+  everythingIn,
+  exportZip,
+  importZip,
+  launchStores,
+} from './stores';
+import { simulateOnPhone } from './subscription';
+
+describe.each(['merge', 'replace'])('a %s', mode => {
+  test.each(['failWrite', 'killAtWrite'])(
+    'is all or nothing under %s, whichever write it is',
+    async mishap => {
+      const outcomes = new Set();
+      let stores = await installed(ON_PHONE);
+      for (let nth = 1, reached = true; reached; nth++) {
+        const before = everythingIn(stores);
+        phone.files[mishap](nth);
+        const succeeded = await importZip(stores, FILE, mode).then(
+          () => true,
+          () => false,
+        );
+        reached = phone.files.hasFailed();
+        outcomes.add(`${reached} ${succeeded}`);
+        const shown = everythingIn(stores);
+        const next = await launchStores();
+        const after = everythingIn(next);
+
+        // A killed app could not delete its files.
+        const files = mishap === 'failWrite' ? shown.files : after.files;
+        expect({ ...shown, files }).toEqual(after);
+        if (succeeded) {
+          expect(after.records.both.memo).toBe('newer');
+          expect(after.settings.favouriteTeamId).toBe('chiba-jets');
+          expect(coverOf(next, 'both')).toEqual(fileBytes('photos/both.jpg'));
+          expect(Object.keys(after.files)).toHaveLength(
+            mode === 'merge' ? 8 : 6,
+          );
+          stores = await installed(ON_PHONE);
+        } else {
+          expect(after).toEqual(before);
+          stores = next;
+        }
+      }
+      expect([...outcomes]).toEqual(['true false', 'true true', 'false true']);
+    },
+  );
+});
+
+test("the launch's sweep spares the photos of an import that is under way", async () => {
+  const stores = await installed();
+  const sweeps: Promise<void>[] = [];
+  const job = aJob(() => sweeps.push(stores.tidyPhotos()));
+  await importZip(stores, FILE, 'merge', job);
+  await Promise.all(sweeps);
+  expect(phone.files.documents()).toEqual(filePathsOf(IN_FILE).sort());
+});
+
+test('a cancel at any point of an export or import leaves no trace', async () => {
+  const stores = await installed(ON_PHONE);
+  const before = everythingIn(stores);
+  const cancelledAt = (nth: number) => {
+    const control = new AbortController();
+    const onProgress = () => --nth === 0 && control.abort();
+    return { signal: control.signal, onProgress };
+  };
+  for (let nth = 1; nth <= 7; nth++) {
+    await expect(exportZip(stores, cancelledAt(nth))).rejects.toThrow(
+      'cancelled',
+    );
+    await expect(
+      importZip(stores, FILE, 'replace', cancelledAt(nth)),
+    ).rejects.toThrow('cancelled');
+    expect(everythingIn(stores)).toEqual(before);
+    expect(phone.files.temporary()).toEqual([]);
+  }
+  expect(stores.useSettings.getState().lastExportAt).toBeNull();
+});
+
+test('an export that fills the disk is never offered as a backup', async () => {
+  const stores = await installed(ON_PHONE);
+  for (const nth of [1, 2]) {
+    phone.files.failWrite(nth);
+    await expect(exportZip(stores)).rejects.toThrow(/ENOENT|ENOSPC|open zip/);
+    expect(phone.files.temporary()).toEqual([]);
+  }
+  expect(phone.documents.saved).toEqual([]);
+});
+
+test('a bad file is refused with its cause, and changes nothing', async () => {
+  const stores = await installed(ON_PHONE);
+  const before = everythingIn(stores);
+  const files = backupFiles(IN_FILE);
+  const { 'new.jpg': photo, ...lacking } = files;
+  for (const [refusal, zip] of [
+    ['notZip', Buffer.alloc(0)],
+    ['notZip', photo],
+    ['damaged', FILE.subarray(0, -30)],
+    ['damaged', withByteChanged(FILE, 'new-thumb.jpg')],
+    ['foreign', zipOf({ 'new.jpg': photo })],
+    ['unsafePath: ../x.jpg', zipOf({ ...files, '../x.jpg': photo })],
+    ['missingPhoto: new.jpg', zipOf(lacking)],
+    ['newerVersion', backupZip({ version: 2 })],
+    ['notUtf8', zipOf({ 'logbook.json': Buffer.from([0x8f, 0x9f]) })],
+  ] as const) {
+    await expect(importZip(stores, zip, 'replace')).rejects.toThrow(refusal);
+    expect(everythingIn(stores)).toEqual(before);
+    expect(phone.files.temporary()).toEqual([]);
+  }
+  const huge = { size: 2 ** 36, fetch: jest.fn() };
+  await expect(stores.openBackup(huge, aJob())).rejects.toThrow('tooLarge');
+  expect(huge.fetch).not.toHaveBeenCalled();
+});
+
+test('no file grants a subscription, and without one nothing goes in or out', async () => {
+  const stores = await installed();
+  const entitlement = stores.useSubscription.getState().entitlement;
+  const forged = { isSubscriber: true, entitlement };
+  await importZip(stores, backupZip({ ...forged, settings: forged as object }));
+  await simulateOnPhone('lapse');
+
+  const lapsed = await launchStores();
+  expect(lapsed.useSettings.getState()).not.toHaveProperty('isSubscriber');
+  await expect(importZip(lapsed, FILE)).rejects.toThrow('subscription');
+  await expect(exportZip(lapsed)).rejects.toThrow('subscription');
+});
