@@ -1,7 +1,12 @@
+import { chunks } from '@/rules/collections';
+
+import { collectGarbage } from './buffers';
 import type * as Phone from './files';
 import { discardTempFile, tempBlob } from './tempFiles.web';
 
 // The origin private file system stands in for the documents folder.
+
+const LOOKUPS_AT_ONCE = 200;
 
 const objectUrls = new Map<string, string>();
 
@@ -41,6 +46,23 @@ export const listFiles: typeof Phone.listFiles = async folder => {
     paths.push(`${folder}/${name}`);
   }
   return paths;
+};
+
+/** A listing would open every file's handle at once: over 100 MB for 10,000. */
+export const presentFiles: typeof Phone.presentFiles = async (
+  _folder,
+  paths,
+) => {
+  const present = new Set<string>();
+  for (const some of chunks(paths, LOOKUPS_AT_ONCE)) {
+    await Promise.all(
+      some.map(path =>
+        fileHandle(path).then(() => present.add(path), ignoreMissing),
+      ),
+    );
+    collectGarbage();
+  }
+  return present;
 };
 
 export const keepFile: typeof Phone.keepFile = async (tempUri, path) => {
