@@ -57,6 +57,8 @@ test('9: a revoked card says "card removed", its pictures are gone, and no cache
     await revoke(server.url, shareId),
   ]).toEqual([204, 204]);
   expect(await statusesOf(url)).toEqual([410, 410, 410]);
+  // How the app asks after a link from a backup.
+  expect((await fetch(url, { method: 'HEAD' })).status).toBe(410);
   expect(await textAt(url)).toContain('card removed');
   expect(await textAt(url)).not.toContain('Chiba');
   expect(storedKeysOf(url).map(key => blobs.get(key).length)).toEqual([0]);

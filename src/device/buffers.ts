@@ -2,7 +2,8 @@
 
 const PIECE_BYTES = 2 * 1024 * 1024;
 const BALLAST_BYTES = 128 * 1024 * 1024;
-const BUFFERS_PER_COLLECTION = 100;
+const BUFFERS_PER_COLLECTION = 50;
+const WRITES_PER_COLLECTION = 1000;
 
 let nowhere: MessagePort | undefined;
 let freed = 0;
@@ -61,8 +62,14 @@ export function readAhead(blob: Blob) {
 export function buffered(file: FileSystemWritableFileStream) {
   const piece = new Uint8Array(PIECE_BYTES);
   let filled = 0;
+  let writes = 0;
   return new WritableStream<Uint8Array>({
     async write(chunk) {
+      // A zip ends in two small writes for each file, with no pause between them.
+      if (++writes % WRITES_PER_COLLECTION === 0) {
+        collectGarbage();
+        await new Promise(resolve => setTimeout(resolve));
+      }
       for (let at = 0; at < chunk.length;) {
         const part = chunk.subarray(at, at + PIECE_BYTES - filled);
         piece.set(part, filled);
