@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
 
+import { ListCell } from '@/components/ListCell';
 import { Text } from '@/components/Text';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
 import { useDateWords } from '@/hooks/useDateWords';
@@ -135,6 +136,7 @@ export function GameList(props: Props) {
             await refresh();
             setPulled(false);
           }}
+          CellRendererComponent={ListCell}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { seasonOf } from '@contract/season';
 
+import { ListCell } from '@/components/ListCell';
 import { ListRow } from '@/components/ListRow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNames } from '@/hooks/useNames';
@@ -78,6 +79,7 @@ export function ArenaPicker({
       <FlashList
         data={rows}
         keyboardShouldPersistTaps="handled"
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
         getItemType={row => typeof row}

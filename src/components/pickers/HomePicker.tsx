@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ListCell } from '@/components/ListCell';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { OpenSettingsButton } from '@/components/OpenSettingsButton';
@@ -43,6 +44,7 @@ export function HomePicker({ onClose }: { onClose: () => void }) {
       <FlashList
         data={findHomePlaces(arenas, query)}
         keyboardShouldPersistTaps="handled"
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={query ? null : <OtherWays onChoose={choose} />}
         ListEmptyComponent={

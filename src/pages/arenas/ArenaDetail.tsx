@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { Disclaimer } from '@/components/Disclaimer';
+import { ListCell } from '@/components/ListCell';
 import { Notice } from '@/components/Notice';
 import { RecordRow } from '@/components/RecordRow';
 import { Screen } from '@/components/Screen';
@@ -37,6 +38,7 @@ export function ArenaDetail({
         <FlashList
           data={visits}
           keyExtractor={record => record.id}
+          CellRendererComponent={ListCell}
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => <RecordRow record={item} />}
           contentContainerStyle={styles.list}

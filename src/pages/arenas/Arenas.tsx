@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Arena } from '@contract/content';
 
+import { ListCell } from '@/components/ListCell';
 import { ListRow } from '@/components/ListRow';
 import { NeedsContent } from '@/components/NeedsContent';
 import { Page } from '@/components/Page';
@@ -61,6 +62,7 @@ function ArenaList() {
           typeof row === 'string' ? row : `arena-${row.id}`
         }
         getItemType={row => typeof row}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { seasonOf } from '@contract/season';
 
+import { ListCell } from '@/components/ListCell';
 import { RecordRow } from '@/components/RecordRow';
 import { SearchBox } from '@/components/SearchBox';
 import { StickyNote } from '@/components/StickyNote';
@@ -59,6 +60,7 @@ export function RecordList() {
       renderItem={renderRow}
       // At launch, the rows in view come first.
       drawDistance={drawn ? DRAWN_AHEAD : 0}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

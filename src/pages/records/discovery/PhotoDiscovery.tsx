@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ListCell } from '@/components/ListCell';
 import { NeedsContent } from '@/components/NeedsContent';
 import { OpenSettingsButton } from '@/components/OpenSettingsButton';
 import { Screen } from '@/components/Screen';
@@ -80,6 +81,7 @@ function Finds(discovery: Discovery) {
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<ScanStatus {...discovery} />}
       contentContainerStyle={styles.list}
