@@ -1,5 +1,7 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { claimSoleUse } from './soleUse';
+
 /** The part of expo-sqlite that works alike on phones and in the browser. */
 export type Database = Pick<
   SQLiteDatabase,
@@ -10,6 +12,7 @@ export type Database = Pick<
   | 'withTransactionAsync'
 >;
 
-export function openDatabase(): Promise<Database> {
+export async function openDatabase(): Promise<Database> {
+  await claimSoleUse();
   return openDatabaseAsync('logbook.db');
 }
