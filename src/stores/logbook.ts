@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-
 import { createContext, use, useSyncExternalStore } from 'react';
 import { createStore } from 'zustand/vanilla';
 

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   useEffect,
   useMemo,
@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
 
-import { ListCell } from '@/components/ListCell';
+import { List } from '@/components/List';
 import { Text } from '@/components/Text';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
 import { useDateWords } from '@/hooks/useDateWords';
@@ -92,7 +92,7 @@ export function GameList(props: Props) {
     <>
       <FilterBar browsing={browsing} />
       <View style={styles.court}>
-        <FlashList
+        <List
           ref={list}
           testID="game-list"
           data={rows}
@@ -136,9 +136,6 @@ export function GameList(props: Props) {
             await refresh();
             setPulled(false);
           }}
-          CellRendererComponent={ListCell}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.rows}
         />

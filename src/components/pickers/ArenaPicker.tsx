@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 
 import { seasonOf } from '@contract/season';
 
-import { ListCell } from '@/components/ListCell';
+import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNames } from '@/hooks/useNames';
@@ -76,11 +75,8 @@ export function ArenaPicker({
       query={query}
       onQueryChange={setQuery}
       onClose={onClose}>
-      <FlashList
+      <List
         data={rows}
-        keyboardShouldPersistTaps="handled"
-        CellRendererComponent={ListCell}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
         getItemType={row => typeof row}
         ListEmptyComponent={

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { ListCell } from '@/components/ListCell';
+import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { OpenSettingsButton } from '@/components/OpenSettingsButton';
@@ -41,11 +40,8 @@ export function HomePicker({ onClose }: { onClose: () => void }) {
       query={query}
       onQueryChange={setQuery}
       onClose={onClose}>
-      <FlashList
+      <List
         data={findHomePlaces(arenas, query)}
-        keyboardShouldPersistTaps="handled"
-        CellRendererComponent={ListCell}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={query ? null : <OtherWays onChoose={choose} />}
         ListEmptyComponent={
           <PickerHeading>{t('settings.home.noMatch')}</PickerHeading>

@@ -1,9 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { Disclaimer } from '@/components/Disclaimer';
-import { ListCell } from '@/components/ListCell';
+import { List } from '@/components/List';
 import { Notice } from '@/components/Notice';
 import { RecordRow } from '@/components/RecordRow';
 import { Screen } from '@/components/Screen';
@@ -35,11 +34,9 @@ export function ArenaDetail({
       {loading ? (
         <Skeleton />
       ) : (
-        <FlashList
+        <List
           data={visits}
           keyExtractor={record => record.id}
-          CellRendererComponent={ListCell}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => <RecordRow record={item} />}
           contentContainerStyle={styles.list}
           ListHeaderComponent={<Top id={id} games={visits?.length ?? 0} />}

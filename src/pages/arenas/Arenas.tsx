@@ -1,12 +1,12 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Arena } from '@contract/content';
 
-import { ListCell } from '@/components/ListCell';
+import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { NeedsContent } from '@/components/NeedsContent';
 import { Page } from '@/components/Page';
@@ -55,16 +55,13 @@ function ArenaList() {
           onChange={setQuery}
         />
       </View>
-      <FlashList
+      <List
         ref={list}
         data={rows}
         keyExtractor={row =>
           typeof row === 'string' ? row : `arena-${row.id}`
         }
         getItemType={row => typeof row}
-        CellRendererComponent={ListCell}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
         ListEmptyComponent={

@@ -1,15 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { seasonOf } from '@contract/season';
 
-import { ListCell } from '@/components/ListCell';
+import { List } from '@/components/List';
 import { RecordRow } from '@/components/RecordRow';
 import { SearchBox } from '@/components/SearchBox';
 import { StickyNote } from '@/components/StickyNote';
@@ -52,7 +48,7 @@ export function RecordList() {
   }, [records, query, directory]);
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={rows}
       keyExtractor={row => row.id}
@@ -60,9 +56,6 @@ export function RecordList() {
       renderItem={renderRow}
       // At launch, the rows in view come first.
       drawDistance={drawn ? DRAWN_AHEAD : 0}
-      CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
       ListHeaderComponent={

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -7,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ListCell } from '@/components/ListCell';
+import { List } from '@/components/List';
 import { NeedsContent } from '@/components/NeedsContent';
 import { OpenSettingsButton } from '@/components/OpenSettingsButton';
 import { Screen } from '@/components/Screen';
@@ -76,13 +75,11 @@ function Finds(discovery: Discovery) {
     [finds],
   );
   return (
-    <FlashList
+    <List
       data={rows}
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={renderRow}
-      CellRendererComponent={ListCell}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<ScanStatus {...discovery} />}
       contentContainerStyle={styles.list}
     />
