@@ -55,6 +55,7 @@ test('checks 4 and 5: a record stars its arena and counts, until it is deleted',
   );
   await expect(page.getByTestId('badge-earned')).toContainText('First game');
   await expect(page.getByTestId('toast')).toContainText('Saved');
+  await expect(page.getByTestId('toast')).toHaveCSS('pointer-events', 'none');
   await page.goto('/map');
   await expect(marker.locator('img')).toBeVisible();
   await expect(marker.locator('svg')).toBeVisible();

@@ -23,7 +23,13 @@ const look =
   (borderLeftColor: string) =>
   ({ text1, isVisible, hide, props: { action } }: Params) =>
     isVisible && (
-      <View testID="toast" style={[styles.toast, { borderLeftColor }]}>
+      <View
+        testID="toast"
+        style={[
+          styles.toast,
+          { borderLeftColor },
+          !action && styles.untouchable,
+        ]}>
         <Text role="alert" variant="label" style={styles.message}>
           {text1}
         </Text>
@@ -59,5 +65,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.white,
     boxShadow: shadow.panel,
   },
+  // It slides in over Back, just when a quick fan taps it.
+  untouchable: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: space.sm },
 });
