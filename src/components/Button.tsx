@@ -5,6 +5,7 @@ import { palette } from '@/style/palette';
 import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { Icon } from '@/type/icon';
 
+import { LateIcon } from './firstFrame';
 import { Tap, type TapProps } from './Tap';
 import { MAX_TEXT_SCALE, Text } from './Text';
 
@@ -34,7 +35,7 @@ const LABEL_COLOURS = {
 export function Button({
   label,
   kind = 'primary',
-  icon: Glyph,
+  icon,
   compact,
   busy,
   disabled,
@@ -53,7 +54,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colour} />
       ) : (
-        Glyph && <Glyph size={18} color={colour} />
+        icon && <LateIcon icon={icon} size={18} color={colour} />
       )}
       <Text
         centred

@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { palette } from '@/style/palette';
 import type { Icon } from '@/type/icon';
 
+import { LateIcon } from './firstFrame';
 import { Tap, type TapProps } from './Tap';
 
 type Props = TapProps & { icon: Icon; label: string; colour?: string };
 
 export function IconButton({
-  icon: Glyph,
+  icon,
   label,
   colour = palette.ink,
   style,
@@ -16,7 +17,7 @@ export function IconButton({
 }: Props) {
   return (
     <Tap aria-label={label} style={[styles.button, style]} {...rest}>
-      <Glyph size={24} color={colour} strokeWidth={1.8} />
+      <LateIcon icon={icon} size={24} color={colour} strokeWidth={1.8} />
     </Tap>
   );
 }

@@ -11,6 +11,7 @@ import { palette } from '@/style/palette';
 import { space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
 import { TightButtons } from './Button';
+import { FirstFrame } from './firstFrame';
 import { Header } from './Header';
 
 export type PageProps = ComponentProps<typeof Header> & {
@@ -42,21 +43,23 @@ export function Page({
       <View
         testID={testID}
         style={[styles.fill, { paddingTop: insets.top, paddingBottom }]}>
-        <Header {...header} />
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrolled}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer ? (
-          <View style={styles.footer}>
-            <TightButtons>{footer}</TightButtons>
-          </View>
-        ) : null}
+        <FirstFrame>
+          <Header {...header} />
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.scrolled}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer ? (
+            <View style={styles.footer}>
+              <TightButtons>{footer}</TightButtons>
+            </View>
+          ) : null}
+        </FirstFrame>
       </View>
     </KeyboardAvoidingView>
   );

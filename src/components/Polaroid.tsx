@@ -4,8 +4,8 @@ import { palette } from '@/style/palette';
 import { shadow } from '@/style/tokens';
 import type { Photo } from '@/type/logbook';
 
-import { AfterFirstFrame } from './AfterFirstFrame';
 import { Court } from './Court';
+import { AfterFirstFrame } from './firstFrame';
 import { StoredPhoto } from './StoredPhoto';
 
 type Props = { photo: Photo | undefined; colour: string; tilt: number };

@@ -60,8 +60,10 @@ test('check 2: a photo fills in the date, and its copy outlives temporary files 
 
   app = await launchApp();
   const row = await app.screen.findByTestId(/^record-row-/);
-  const [image] = row.findAll(node => node.props.source?.uri);
-  expect(phone.files.read(image.props.source.uri)).toBeDefined();
+  await app.waitFor(() => {
+    const [image] = row.findAll(node => node.props.source?.uri);
+    expect(phone.files.read(image.props.source.uri)).toBeDefined();
+  });
 
   await app.tapId(/^record-row-/);
   await app.tap('Delete');

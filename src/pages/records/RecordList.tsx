@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { seasonOf } from '@contract/season';
 
+import { usePageDrawn } from '@/components/firstFrame';
 import { List } from '@/components/List';
 import { RecordRow } from '@/components/RecordRow';
 import { SearchBox } from '@/components/SearchBox';
 import { StickyNote } from '@/components/StickyNote';
 import { Text } from '@/components/Text';
-import { useFirstFrameDrawn } from '@/hooks/useFirstFrameDrawn';
 import { useNames } from '@/hooks/useNames';
 import { useTranslation } from '@/i18n/useTranslation';
 import { groupBy } from '@/rules/collections';
@@ -35,7 +35,7 @@ export function RecordList() {
   const [query, setQuery] = useState('');
   const list = useRef<FlashListRef<Row>>(null);
   useScrollToTop(list);
-  const drawn = useFirstFrameDrawn();
+  const drawn = usePageDrawn();
 
   const rows = useMemo(() => {
     const found = searchRecords(newestFirst(records), query, directory);

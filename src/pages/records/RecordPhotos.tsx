@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Court } from '@/components/Court';
+import { AfterFirstFrame } from '@/components/firstFrame';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { StoredPhoto } from '@/components/StoredPhoto';
@@ -23,7 +24,9 @@ export function RecordPhotos({ record }: { record: GameRecord }) {
     <Gallery key={photos.map(({ id }) => id).join()} photos={photos} />
   ) : (
     <View style={styles.court}>
-      <Court colour={names.team(homeTeamId).colour} />
+      <AfterFirstFrame>
+        <Court colour={names.team(homeTeamId).colour} />
+      </AfterFirstFrame>
     </View>
   );
 }

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Button } from '@/components/Button';
+import { AfterFirstFrame } from '@/components/firstFrame';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -17,6 +17,7 @@ import { DateField } from './DateField';
 import { GameLink } from './GameLink';
 import { MemoField } from './MemoField';
 import { PhotoField } from './PhotoField';
+import { SideField } from './SideField';
 import { TeamFields } from './TeamFields';
 import { useDraftKeeping } from './useDraftKeeping';
 import { useFormPhotos } from './useFormPhotos';
@@ -109,7 +110,10 @@ export function EditorForm({ id, title, initial, opening }: Props) {
           <PhotoField photos={handle.form.photos} actions={photos} />
           <GameLink {...handle} />
           {fields.slice(0, ABOVE_FOLD)}
-          <AfterFirstFrame>{fields.slice(ABOVE_FOLD)}</AfterFirstFrame>
+          <AfterFirstFrame>
+            <SideField {...handle} errors={errors} />
+            {fields.slice(ABOVE_FOLD)}
+          </AfterFirstFrame>
         </View>
       </ScrollView>
       {writeFailed && (

@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { MAX_SCORE } from '@contract/content';
 
+import { LateIcon } from '@/components/firstFrame';
 import { inputStyles } from '@/components/Input';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
@@ -86,7 +87,7 @@ export function Choice({
       <Text colour={value ? palette.ink : palette.muted} style={styles.value}>
         {value ?? placeholder}
       </Text>
-      <ChevronDown size={18} color={palette.muted} />
+      <LateIcon icon={ChevronDown} size={18} color={palette.muted} />
     </Tap>
   );
 }

@@ -2,6 +2,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { LateIcon } from '@/components/firstFrame';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
 import { useIsSubscriber } from '@/hooks/useGate';
@@ -33,7 +34,12 @@ export function PhotoWell({ count, busy, onPress }: Props) {
       {busy ? (
         <ActivityIndicator aria-hidden color={palette.muted} />
       ) : (
-        <CirclePlus size={28} color={palette.muted} strokeWidth={1.6} />
+        <LateIcon
+          icon={CirclePlus}
+          size={28}
+          color={palette.muted}
+          strokeWidth={1.6}
+        />
       )}
       <View style={styles.caption}>
         {locked && <Lock size={14} color={palette.muted} />}

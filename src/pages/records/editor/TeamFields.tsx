@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Input } from '@/components/Input';
 import { TeamPicker } from '@/components/pickers/TeamPicker';
-import { Segmented } from '@/components/Segmented';
 import { TeamDot } from '@/components/TeamDot';
 import { Text } from '@/components/Text';
 import { useNames } from '@/hooks/useNames';
@@ -21,33 +20,11 @@ import { Choice, Field, FieldError } from './Field';
 import type { FieldProps } from './fieldProps';
 
 export function TeamFields(props: FieldProps) {
-  const { form, change } = props;
-  const { t } = useTranslation();
-  const names = useNames();
-  const { homeTeamId, awayTeamId } = form;
-  const shortName = (id: string) =>
-    names.team(id, parseDay(form.gameDate)).short;
   return (
     <View style={styles.fields}>
       <TeamAndScore side="home" {...props} />
       <TeamAndScore side="away" {...props} />
       <ScoreHint {...props} />
-      {homeTeamId && awayTeamId && (
-        <Field label={t('editor.side')}>
-          <Segmented<Side | null>
-            label={t('editor.side')}
-            value={form.favouriteSide}
-            options={[
-              { value: 'home', label: shortName(homeTeamId) },
-              { value: 'away', label: shortName(awayTeamId) },
-              { value: null, label: t('editor.neither') },
-            ]}
-            onChange={favouriteSide =>
-              change(current => ({ ...current, favouriteSide }))
-            }
-          />
-        </Field>
-      )}
     </View>
   );
 }
