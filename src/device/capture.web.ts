@@ -1,6 +1,7 @@
-import { domToBlob } from 'modern-screenshot';
+import { createContext, domToDataUrl } from 'modern-screenshot';
 
 import type * as Phone from './capture';
+import { tempBlob } from './tempFiles.web';
 import { embeddedFontRules } from './webFonts';
 
 /** The classes that react-native-web has written. */
@@ -24,27 +25,29 @@ export const captureView: typeof Phone.captureView = async (
   const layout = getComputedStyle(node);
   const rules = document.createElement('style');
   rules.textContent = pageRules() + (await embeddedFontRules(node));
-  const jpeg = await domToBlob(node, {
-    type: 'image/jpeg',
+  // The library would read every style of every element, which takes a second. So it gets
+  // an empty frame, and the view goes in as a plain copy under the page's own rules.
+  const drawing = await createContext(document.createElement('div'), {
     quality: 0.92,
     width: parseFloat(layout.width),
     height: parseFloat(layout.height),
-    // The library rounds the canvas down.
+    // It rounds the canvas down.
     scale: Math.max(
       (width + 0.1) / parseFloat(layout.width),
       (height + 0.1) / parseFloat(layout.height),
     ),
-    // It would read every style of every element and fetch every slice of every font.
-    // A plain copy under the page's own rules looks the same.
-    filter: () => false,
-    includeStyleProperties: [],
+    type: 'image/jpeg',
     font: false,
-    onCloneNode(copy) {
-      for (const child of [rules, ...node.children]) {
-        copy.appendChild(child.cloneNode(true));
-      }
+    autoDestruct: true,
+    onCloneNode(frame) {
+      frame.appendChild(rules);
+      frame.appendChild(node.cloneNode(true));
     },
   });
+  // Spares it opening an iframe to learn a div's default style.
+  drawing.defaultComputedStyles.set('div', new Map());
+  // Not as a blob, which a browser encodes only while it is idle.
+  const jpeg = await tempBlob(await domToDataUrl(drawing));
   const uri = URL.createObjectURL(jpeg);
   return { uri, name: 'arena-logbook.jpg', type: 'image/jpeg' };
 };

@@ -2,7 +2,7 @@ import yomogiRanges from '@fontsource/yomogi/unicode.json';
 import zenRanges from '@fontsource/zen-maru-gothic/unicode.json';
 import { fromByteArray } from 'base64-js';
 
-import { groupBy } from '@/rules/collections';
+import { groupBy, memoized } from '@/rules/collections';
 
 /** One small WOFF2 file with the characters of `range`. Browser only. */
 export type FontSlice = { family: string; range: string; url: string };
@@ -53,15 +53,20 @@ export function fontFaceRule({ family, range, url }: FontSlice): string {
   return `@font-face{font-family:"${family}";font-display:swap;src:url("${url}");unicode-range:${range}}`;
 }
 
-function covers(range: string, codePoints: number[]): boolean {
-  return range.split(',').some(span => {
+const spansOf = memoized(({ range }: FontSlice) =>
+  range.split(',').map(span => {
     const [first = 0, last = first] = span
       .replace('U+', '')
       .split('-')
       .map(hex => parseInt(hex, 16));
-    return codePoints.some(point => point >= first && point <= last);
-  });
-}
+    return { first, last };
+  }),
+);
+
+const covers = (slice: FontSlice, codePoints: number[]): boolean =>
+  spansOf(slice).some(({ first, last }) =>
+    codePoints.some(point => point >= first && point <= last),
+  );
 
 async function dataUrlOf(url: string): Promise<string> {
   const bytes = await (await fetch(url)).arrayBuffer();
@@ -92,7 +97,7 @@ export async function embeddedFontRules(element: HTMLElement): Promise<string> {
     ([family, slices]) => {
       const points = writtenIn(element, family);
       return points.length > 0
-        ? slices.filter(({ range }) => covers(range, points))
+        ? slices.filter(slice => covers(slice, points))
         : [];
     },
   );
