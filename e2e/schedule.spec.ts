@@ -25,6 +25,12 @@ const countTaps = (page: Page) =>
   );
 const taps = (page: Page): Promise<number> => page.evaluate('window.taps');
 
+/** For bench/taps.ts. */
+function reported(count: number) {
+  test.info().annotations.push({ type: 'taps', description: `${count}` });
+  return count;
+}
+
 async function search(page: Page, text: string) {
   await button(page, 'Search games').click();
   await page.getByPlaceholder('Team, arena or date').fill(text);
@@ -58,7 +64,7 @@ test('check 3: Japan v Finland goes from its row to a saved record in 2 taps', a
   await expect(page.getByTestId('field-home-score')).toHaveValue('98');
   await expect(page.getByTestId('field-away-score')).toHaveValue('88');
   const id = await save(page);
-  expect((await taps(page)) - before).toBe(2);
+  expect(reported((await taps(page)) - before)).toBe(2);
   expect(await hapticsPlayed(page)).toBe(1);
 
   await button(page, 'Back').click();
@@ -246,8 +252,7 @@ test.describe('on the real results', () => {
     await expect(page.getByTestId('batch-summary')).toContainText(
       'Recorded 120 games',
     );
-    console.log(`120 games took ${await taps(page)} taps.`);
-    expect(await taps(page)).toBeLessThanOrEqual(135);
+    expect(reported(await taps(page))).toBeLessThanOrEqual(135);
     expect(await hapticsPlayed(page)).toBe(1);
 
     await page.goto('/records');
