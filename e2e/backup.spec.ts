@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
@@ -9,28 +9,16 @@ import {
   filesIn,
   jpegNamed,
   withByteChanged,
+  withSizeStated,
   zipOf,
 } from '../test/backups';
 import { aPhoto, aRecord } from '../test/builders';
 import { jpegPhoto } from '../test/photos';
 import { button, goOffline, logGame, openTab } from './support/fan';
 import { chooseBackup, confirmImport, seedLogbook } from './support/seed';
+import { storedFiles } from './support/storedFiles';
 import { buy, subscribe } from './support/subscription';
 import { expect, test } from './support/test';
-
-/** The SHA-256 of every stored photo file, by name. */
-const storedPhotos = (page: Page) =>
-  page.evaluate(async () => {
-    const root = await navigator.storage.getDirectory();
-    const folder = await root.getDirectoryHandle('photos', { create: true });
-    const hashes = {};
-    for await (const [name, handle] of folder.entries()) {
-      const bytes = await (await handle.getFile()).arrayBuffer();
-      const hash = await crypto.subtle.digest('SHA-256', bytes);
-      hashes[name] = new Uint8Array(hash).join();
-    }
-    return hashes;
-  });
 
 const rows = (page: Page) => page.getByTestId(/^record-row-/);
 
@@ -74,9 +62,9 @@ test('check 10: three records and their photos return in a new, offline profile'
   await expect(rows(reinstalled)).toHaveCount(3);
   expect(await rows(reinstalled).allInnerTexts()).toEqual(before);
   await expect(rows(reinstalled).locator('img')).toHaveCount(3);
-  const photos = await storedPhotos(page);
+  const photos = await storedFiles(page);
   expect(Object.keys(photos)).toHaveLength(6);
-  expect(await storedPhotos(reinstalled)).toEqual(photos);
+  expect(await storedFiles(reinstalled)).toEqual(photos);
 });
 
 test('an export of many megabytes holds every byte, and imports unless one is changed', async ({
@@ -112,9 +100,13 @@ test('an export of many megabytes holds every byte, and imports unless one is ch
     Buffer.from(zip).fill('?', 4_000_000, 4_000_001),
   );
   await expect(reinstalled.getByText(/damaged or incomplete/)).toBeVisible();
-  await chooseBackup(reinstalled, zip);
+  // The photos must be copies, not views of the chosen file.
+  const onDisk = test.info().outputPath('backup.zip');
+  writeFileSync(onDisk, zip);
+  await chooseBackup(reinstalled, onDisk);
   await confirmImport(reinstalled);
-  expect(await storedPhotos(reinstalled)).toEqual(await storedPhotos(page));
+  rmSync(onDisk);
+  expect(await storedFiles(reinstalled)).toEqual(await storedFiles(page));
 });
 
 test('bad files are refused with their cause, and a re-zipped one replaces the logbook', async ({
@@ -122,23 +114,26 @@ test('bad files are refused with their cause, and a re-zipped one replaces the l
 }) => {
   const own = aRecord({ id: 'own', photos: [aPhoto({ id: 'own' })] });
   await seedLogbook(page, { records: [own] });
-  const photos = await storedPhotos(page);
+  const photos = await storedFiles(page);
   await openTab(page, 'Settings');
 
   const contents = { records: [aRecord({ photos: [aPhoto()] })] };
   const files = backupFiles(contents);
   const whole = backupZip(contents);
+  const swollen = backupZip(contents, () => Buffer.alloc(5_000_000));
   for (const [file, cause] of [
     [whole.subarray(0, -200), 'damaged or incomplete'],
-    [jpegPhoto(), 'not a zip file'],
     [withByteChanged(whole, 'photo-thumb.jpg'), 'damaged or incomplete'],
+    [withSizeStated(swollen, 'photo.jpg', 10_000), 'damaged or incomplete'],
+    [jpegPhoto(), 'not a zip file'],
+    [withSizeStated(swollen, 'photo.jpg', 6_000_000), 'damaged or incomplete'],
     [zipOf({ ...files, '../a.jpg': whole }), 'leads outside it: ../a.jpg'],
     [backupZip({ records: [aRecord({ homeScore: 201 })] }), '[0].homeScore'],
   ] as const) {
     await chooseBackup(page, file);
     await expect(page.getByRole('alert')).toContainText(cause);
   }
-  expect(await storedPhotos(page)).toEqual(photos);
+  expect(await storedFiles(page)).toEqual(photos);
 
   const inFolder = Object.entries(files).flatMap(([name, bytes]) => [
     [`観戦帳/${name}`, bytes],
@@ -161,8 +156,8 @@ test('bad files are refused with their cause, and a re-zipped one replaces the l
   await openTab(page, 'Records');
   await expect(page.getByTestId('record-row-record')).toBeVisible();
   await expect(rows(page)).toHaveCount(1);
-  expect(Object.keys(await storedPhotos(page)).sort()).toEqual([
-    'photo-thumb.jpg',
-    'photo.jpg',
+  expect(Object.keys(await storedFiles(page)).sort()).toEqual([
+    'photos/photo-thumb.jpg',
+    'photos/photo.jpg',
   ]);
 });

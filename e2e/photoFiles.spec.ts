@@ -7,6 +7,7 @@ import sharp from 'sharp';
 
 import { jpegPhoto } from '../test/photos';
 import { addPhotos, button } from './support/fan';
+import { storedFiles } from './support/storedFiles';
 import { expect, test } from './support/test';
 
 // The fakes follow only an image's size. Here real pixels are decoded, turned and stored.
@@ -23,20 +24,9 @@ function sample(name: string) {
 
 /** The copy, then its thumbnail. */
 async function storedPhotos(page: Page): Promise<Buffer[]> {
-  const files = await page.evaluate(async () => {
-    const root = await navigator.storage.getDirectory();
-    const folder = await root.getDirectoryHandle('photos', { create: true });
-    const contents = [];
-    for await (const handle of folder.values()) {
-      contents.push(
-        new Uint8Array(await (await handle.getFile()).arrayBuffer()),
-      );
-    }
-    return contents;
-  });
-  return files
-    .map(bytes => Buffer.from(bytes))
-    .sort((a, b) => b.length - a.length);
+  return Object.values(await storedFiles(page)).sort(
+    (a, b) => b.length - a.length,
+  );
 }
 
 test('a photo is stored upright, shrunk and without its location, and a broken one not at all', async ({

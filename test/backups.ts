@@ -135,3 +135,14 @@ export function withByteChanged(zip: Buffer, name: string): Buffer {
   changed[zip.indexOf(name) + 60] += 1;
   return changed;
 }
+
+/** The zip with a directory that gives that file a false size. */
+export function withSizeStated(
+  zip: Buffer,
+  name: string,
+  size: number,
+): Buffer {
+  const changed = Buffer.from(zip);
+  changed.writeUInt32LE(size, zip.lastIndexOf(name) - 22);
+  return changed;
+}

@@ -10,25 +10,37 @@ import {
 } from '@/type/backup';
 
 import type * as Phone from './archive';
-import { buffered, bytesOf, free } from './buffers';
-import { fileHandle, fileUri, listFiles, removeFile } from './files.web';
+import { buffered, bytesOf, collectingEvery, free } from './buffers';
+import { storeBlob, storedBlob } from './files.web';
 import { newId } from './ids';
-import { tempBlob } from './tempFiles.web';
+import { discardTempFile, tempBlob, tempUriOf } from './tempFiles.web';
 import { listZip } from './zipEntries';
 
 // Archives stream to and from the disk, a few files at a time.
 
 const FOLDER = 'archives';
 const FILES_AT_ONCE = 8;
+const CHECKS_PER_COLLECTION = 200;
+/** Fewer, since a copy's blob holds its bytes until it is collected. */
+const COPIES_PER_COLLECTION = 80;
 /** client-zip miscounts more, unless the zip is also over 4 GB. */
 const MAX_FILES = 0xffff;
 
-const writerTo = async (path: string) =>
-  (await fileHandle(path, true)).createWritable();
+const exportUris: string[] = [];
+
+/** In the origin private file system, since IndexedDB cannot be written to as a stream. */
+async function newZipFile() {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle(FOLDER, { create: true });
+  return folder.getFileHandle(`${newId()}.zip`, { create: true });
+}
 
 export const clearArchives: typeof Phone.clearArchives = async () => {
-  const paths = await listFiles(FOLDER).catch(() => []);
-  await Promise.allSettled(paths.map(removeFile));
+  exportUris.splice(0).forEach(discardTempFile);
+  await navigator.storage
+    .getDirectory()
+    .then(root => root.removeEntry(FOLDER, { recursive: true }))
+    .catch(() => {});
 };
 
 /** Gives the items a few at a time, and reports those that are done. */
@@ -42,10 +54,10 @@ function* inSteps<Item>(items: Item[], job: Job) {
   }
 }
 
-async function readStored(path: string) {
-  const file = await (await fileHandle(path)).getFile();
-  return { name: file.name, input: await bytesOf(file) };
-}
+const readStored = async (path: string) => ({
+  name: path.slice(path.lastIndexOf('/') + 1),
+  input: await bytesOf(await storedBlob(path)),
+});
 
 async function* inputsOf({ index, paths }: Phone.ArchiveContents, job: Job) {
   yield { name: index.name, input: index.bytes };
@@ -65,15 +77,17 @@ export const createArchive: typeof Phone.createArchive = async (
   job,
 ) => {
   checkFileCount(contents.paths.length + 1, MAX_FILES);
-  const target = `${FOLDER}/${newId()}.zip`;
-  const file = await writerTo(target);
+  const target = await newZipFile();
+  const file = await target.createWritable();
   try {
     await makeZip(inputsOf(contents, job)).pipeTo(buffered(file));
   } catch (error) {
     await file.abort().catch(() => {});
     throw error;
   }
-  return fileUri(target);
+  const uri = tempUriOf(await target.getFile());
+  exportUris.push(uri);
+  return uri;
 };
 
 function damaged(error: unknown): never {
@@ -81,25 +95,29 @@ function damaged(error: unknown): never {
 }
 
 export const openArchive: typeof Phone.openArchive = async uri => {
-  const listed = await listZip(await tempBlob(uri)).catch(damaged);
+  const listed = await listZip(tempBlob(uri)).catch(damaged);
   const read = async (entry: ArchiveEntry) =>
     listed.get(entry)?.().catch(damaged) ?? damaged(entry.name);
+  const afterCheck = collectingEvery(CHECKS_PER_COLLECTION);
+  const afterCopy = collectingEvery(COPIES_PER_COLLECTION);
 
   return {
     entries: [...listed.keys()],
     read,
-    // The chosen file stays readable, so it is only checked here and written by `keep`.
+    // The chosen file stays readable, so it is only checked here and copied by `keep`.
     async unpack(entries, job) {
       for (const some of inSteps(entries, job)) {
-        await Promise.all(some.map(entry => read(entry).then(free)));
+        await Promise.all(
+          some.map(entry => read(entry).then(free).then(afterCheck)),
+        );
       }
     },
+    // Not as a slice of the zip: a private window would keep only a view of that file.
     async keep(entry, path) {
       const bytes = await read(entry);
-      const file = await writerTo(path);
-      await file.write(bytes);
+      await storeBlob(new Blob([bytes]), path);
       free(bytes);
-      await file.close();
+      afterCopy();
     },
   };
 };

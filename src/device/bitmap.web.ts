@@ -1,5 +1,5 @@
 import type * as Phone from './bitmap';
-import { tempBlob } from './tempFiles.web';
+import { tempBlob, tempUriOf } from './tempFiles.web';
 
 export function bitmapOf(image: ImageBitmap): Phone.Bitmap {
   const { width, height } = image;
@@ -25,7 +25,7 @@ export function bitmapOf(image: ImageBitmap): Phone.Bitmap {
       context.fillRect(0, 0, width, height);
       context.drawImage(image, 0, 0);
       const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality });
-      return URL.createObjectURL(jpeg);
+      return tempUriOf(jpeg);
     },
     release: () => image.close(),
   };
@@ -38,6 +38,6 @@ async function decodeHeic(blob: Blob): Promise<ImageBitmap> {
 }
 
 export const decodeImage: typeof Phone.decodeImage = async uri => {
-  const blob = await tempBlob(uri);
+  const blob = tempBlob(uri);
   return bitmapOf(await createImageBitmap(blob).catch(() => decodeHeic(blob)));
 };

@@ -1,12 +1,11 @@
 // Browser only. Each read or write is a round trip to the browser's own process.
 
 const PIECE_BYTES = 2 * 1024 * 1024;
-const BALLAST_BYTES = 128 * 1024 * 1024;
-const BUFFERS_PER_COLLECTION = 50;
-const WRITES_PER_COLLECTION = 1000;
+const TOO_MANY_BYTES = 2 ** 34;
+/** Three writes make a file. */
+const WRITES_PER_COLLECTION = 600;
 
 let nowhere: MessagePort | undefined;
-let freed = 0;
 
 export const bytesOf = async (blob: Blob) =>
   new Uint8Array(await blob.arrayBuffer());
@@ -20,21 +19,26 @@ function closedPort() {
   return nowhere;
 }
 
-/**
- * Starts a garbage collection, by a large allocation that is never touched and so
- * takes no memory. Left alone, Chromium lets over 100 MB of used file handles pile up.
- */
-export function collectGarbage(): void {
-  // Posted, so that no minifier drops it.
-  closedPort().postMessage(new ArrayBuffer(BALLAST_BYTES).byteLength);
-}
-
 /** Frees the memory behind `bytes` at once, which sending it to a closed port does. */
 export function free(bytes: Uint8Array): void {
   closedPort().postMessage(null, [bytes.buffer]);
-  if (++freed % BUFFERS_PER_COLLECTION === 0) {
-    collectGarbage();
-  }
+}
+
+/**
+ * Gives a step for a long loop, which has the garbage collected every `count` calls.
+ * Left alone, Chromium lets over 100 MB of used blobs pile up.
+ */
+export function collectingEvery(count: number) {
+  let calls = 0;
+  return () => {
+    if (++calls % count === 0) {
+      try {
+        free(new Uint8Array(TOO_MANY_BYTES));
+      } catch {
+        // Chromium collects all that it can before it refuses an allocation.
+      }
+    }
+  };
 }
 
 export type ReadAhead = ReturnType<typeof readAhead>;
@@ -62,14 +66,9 @@ export function readAhead(blob: Blob) {
 export function buffered(file: FileSystemWritableFileStream) {
   const piece = new Uint8Array(PIECE_BYTES);
   let filled = 0;
-  let writes = 0;
+  const afterWrite = collectingEvery(WRITES_PER_COLLECTION);
   return new WritableStream<Uint8Array>({
     async write(chunk) {
-      // A zip ends in two small writes for each file, with no pause between them.
-      if (++writes % WRITES_PER_COLLECTION === 0) {
-        collectGarbage();
-        await new Promise(resolve => setTimeout(resolve));
-      }
       for (let at = 0; at < chunk.length;) {
         const part = chunk.subarray(at, at + PIECE_BYTES - filled);
         piece.set(part, filled);
@@ -79,6 +78,7 @@ export function buffered(file: FileSystemWritableFileStream) {
           await file.write(piece);
         }
       }
+      afterWrite();
     },
     async close() {
       await file.write(piece.subarray(0, filled));

@@ -1,7 +1,7 @@
 import { createContext, domToDataUrl } from 'modern-screenshot';
 
 import type * as Phone from './capture';
-import { tempBlob } from './tempFiles.web';
+import { tempUriOf } from './tempFiles.web';
 import { embeddedFontRules } from './webFonts';
 
 /** The classes that react-native-web has written. */
@@ -47,7 +47,7 @@ export const captureView: typeof Phone.captureView = async (
   // Spares it opening an iframe to learn a div's default style.
   drawing.defaultComputedStyles.set('div', new Map());
   // Not as a blob, which a browser encodes only while it is idle.
-  const jpeg = await tempBlob(await domToDataUrl(drawing));
-  const uri = URL.createObjectURL(jpeg);
+  const jpeg = await fetch(await domToDataUrl(drawing));
+  const uri = tempUriOf(await jpeg.blob());
   return { uri, name: 'arena-logbook.jpg', type: 'image/jpeg' };
 };

@@ -1,12 +1,10 @@
 import type * as Phone from './documents';
 import { chooseFiles } from './fileInput';
-import { download } from './tempFiles.web';
+import { download, tempUriOf } from './tempFiles.web';
 
 export const pickDocument: typeof Phone.pickDocument = async () => {
   const [file] = await chooseFiles({});
-  return file
-    ? { size: file.size, fetch: async () => URL.createObjectURL(file) }
-    : null;
+  return file ? { size: file.size, fetch: async () => tempUriOf(file) } : null;
 };
 
 export const saveDocument: typeof Phone.saveDocument = async file => {

@@ -24,15 +24,6 @@ export async function listFiles(folder: string): Promise<string[]> {
     .map(entry => `${folder}/${entry.name}`);
 }
 
-/** Those of the folder's paths that hold a file. */
-export async function presentFiles(
-  folder: string,
-  paths: string[],
-): Promise<Set<string>> {
-  const stored = new Set(await listFiles(folder));
-  return new Set(paths.filter(path => stored.has(path)));
-}
-
 /** Moves a temporary file to a path that is not in use yet. */
 export async function keepFile(tempUri: string, path: string): Promise<void> {
   await mkdir(absolute(path.slice(0, path.lastIndexOf('/'))));

@@ -6,7 +6,7 @@ import { decodeImage } from './bitmap.web';
 import { chooseFiles } from './fileInput';
 import { readFileFacts } from './fileFacts';
 import type * as Phone from './photoLibrary';
-import { tempBlob } from './tempFiles.web';
+import { discardTempFile, tempBlob, tempUriOf } from './tempFiles.web';
 
 const PHOTO_NAME = /\.(jpe?g|hei[cf]|png|webp|avif)$/i;
 
@@ -40,11 +40,9 @@ export const requestLibraryAccess: typeof Phone.requestLibraryAccess =
     if (files.length === 0) {
       return null;
     }
-    [...chosen, ...previews].forEach(uri => URL.revokeObjectURL(uri));
+    [...chosen, ...previews].forEach(discardTempFile);
     previews = [];
-    chosen = files
-      .filter(({ name }) => PHOTO_NAME.test(name))
-      .map(file => URL.createObjectURL(file));
+    chosen = files.filter(({ name }) => PHOTO_NAME.test(name)).map(tempUriOf);
     index = undefined;
     return 'full';
   };
@@ -80,6 +78,6 @@ export const libraryPreview: typeof Phone.libraryPreview = uri =>
   });
 
 export const copyLibraryPhoto: typeof Phone.copyLibraryPhoto = async uri => ({
-  uri: URL.createObjectURL(await tempBlob(uri)),
+  uri: tempUriOf(tempBlob(uri)),
   libraryUri: null,
 });

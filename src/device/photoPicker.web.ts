@@ -1,5 +1,6 @@
 import { chooseFiles } from './fileInput';
 import type * as Phone from './photoPicker';
+import { tempUriOf } from './tempFiles.web';
 
 /** A browser's chooser takes one file or any number, so there may be more than `limit`. */
 export const pickPhotos: typeof Phone.pickPhotos = async limit => {
@@ -11,7 +12,7 @@ export const pickPhotos: typeof Phone.pickPhotos = async limit => {
     return { status: 'cancelled' };
   }
   const files = chosen.map(file => ({
-    uri: URL.createObjectURL(file),
+    uri: tempUriOf(file),
     libraryUri: null,
   }));
   return { status: 'picked', files };

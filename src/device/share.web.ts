@@ -18,7 +18,7 @@ async function openSheet(data: ShareData): Promise<Phone.ShareOutcome | null> {
 }
 
 export const shareFile: typeof Phone.shareFile = async file => {
-  const outcome = await openSheet({ files: [await browserFile(file)] });
+  const outcome = await openSheet({ files: [browserFile(file)] });
   if (!outcome) {
     download(file);
   }

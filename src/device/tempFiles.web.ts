@@ -1,14 +1,27 @@
+import { bytesOf } from './buffers';
 import type * as Phone from './tempFiles';
 
 // In the browser a temporary file is a blob, addressed by its object URL.
 
-export async function tempBlob(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
+/** Fetching an object URL would read the whole file: five seconds for a large backup. */
+const blobs = new Map<string, Blob>();
+
+export function tempUriOf(blob: Blob): string {
+  const uri = URL.createObjectURL(blob);
+  blobs.set(uri, blob);
+  return uri;
 }
 
-export async function browserFile({ uri, name, type }: Phone.TempFile) {
-  return new File([await tempBlob(uri)], name, { type });
+export function tempBlob(uri: string): Blob {
+  const blob = blobs.get(uri);
+  if (!blob) {
+    throw new Error('The temporary file has been discarded.');
+  }
+  return blob;
 }
+
+export const browserFile = ({ uri, name, type }: Phone.TempFile) =>
+  new File([tempBlob(uri)], name, { type });
 
 export function download({ uri, name }: Phone.TempFile): void {
   Object.assign(document.createElement('a'), {
@@ -21,16 +34,15 @@ export const readTempFile: typeof Phone.readTempFile = async (
   uri,
   start,
   end,
-) => {
-  const blob = await tempBlob(uri);
-  return new Uint8Array(await blob.slice(start, end).arrayBuffer());
-};
+) => bytesOf(tempBlob(uri).slice(start, end));
 
-export const discardTempFile: typeof Phone.discardTempFile = async uri =>
+export const discardTempFile: typeof Phone.discardTempFile = async uri => {
   URL.revokeObjectURL(uri);
+  blobs.delete(uri);
+};
 
 export const appendToForm: typeof Phone.appendToForm = async (
   form,
   field,
   file,
-) => form.append(field, await browserFile(file));
+) => form.append(field, browserFile(file));

@@ -8,10 +8,10 @@ import {
 // An export is flat, but one that was unzipped and zipped again may sit in a
 // folder, beside Finder's own files, and with Windows's backslashes.
 
-const SEPARATOR = /[/\\]/;
 const ESCAPES = /^([/\\]|[a-z]:)|(^|[/\\])\.\.([/\\]|$)/i;
 
-const fileName = (path: string) => path.split(SEPARATOR).at(-1) ?? '';
+const fileName = (path: string) =>
+  path.slice(Math.max(path.lastIndexOf('/'), path.lastIndexOf('\\')) + 1);
 
 export function checkArchiveSize(bytes: number): void {
   if (bytes > BACKUP_LIMITS.archiveBytes) {

@@ -24,7 +24,7 @@ import {
   type Manifest,
 } from '@/type/backup';
 
-import { claimPhotoPath, photoPaths, storedAmong } from './photoFiles';
+import { claimPhotoPath, photoPaths, storedPhotoPaths } from './photoFiles';
 
 /** Enough to keep the disk busy while each call waits for its answer. */
 const FILES_AT_ONCE = 8;
@@ -53,7 +53,7 @@ export async function writeBackup(
   job: Job,
 ): Promise<WrittenBackup> {
   const wanted = filesOf(contents);
-  const stored = await storedAmong(wanted);
+  const stored = await storedPhotoPaths();
   const paths = wanted.filter(path => stored.has(path));
   const missingFiles = wanted.filter(path => !stored.has(path));
   const manifest = { ...contents, missingFiles };
@@ -102,7 +102,7 @@ async function unpackBackup(uri: string, job: Job): Promise<CheckedBackup> {
   await archive.unpack([...files.values()], job);
 
   const restore: CheckedBackup['restore'] = async (commit, restoring) => {
-    const taken = await storedAmong([...files.keys()]);
+    const taken = await storedPhotoPaths();
     const written = new Map<string, string>();
     try {
       for (const some of chunks([...files], FILES_AT_ONCE)) {

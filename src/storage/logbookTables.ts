@@ -1,5 +1,5 @@
 import { openDatabase, type Database } from '@/device/database';
-import { byId } from '@/rules/collections';
+import { byId, chunks } from '@/rules/collections';
 import { logbookOf } from '@/rules/logbookChange';
 import {
   TABLE_NAMES,
@@ -10,7 +10,10 @@ import {
 
 import { migrate } from './migrations';
 
-// A table crosses to SQLite as one JSON text: a call per row would cost a second for a few thousand.
+// Rows cross to SQLite many to a JSON text: a call per row would cost a second for a few thousand.
+
+/** Keeps a large import's texts small. */
+const ROWS_PER_CALL = 100;
 
 let database: Database | undefined;
 
@@ -45,10 +48,10 @@ export async function writeChange({ remove, put }: LogbookChange) {
           JSON.stringify(remove[name]),
         );
       }
-      if (put?.[name]?.length) {
+      for (const rows of chunks<object>(put?.[name] ?? [], ROWS_PER_CALL)) {
         await target.runAsync(
           `INSERT OR REPLACE INTO ${name} SELECT value ->> 'id', value FROM json_each(?)`,
-          JSON.stringify(put[name]),
+          JSON.stringify(rows),
         );
       }
     }

@@ -1,6 +1,6 @@
 import { decodeImage, type Bitmap } from '@/device/bitmap';
 import { readFileFacts } from '@/device/fileFacts';
-import { keepFile, listFiles, presentFiles, removeFile } from '@/device/files';
+import { keepFile, listFiles, removeFile } from '@/device/files';
 import { newId } from '@/device/ids';
 import { copyLibraryPhoto } from '@/device/photoLibrary';
 import type { PickedFile } from '@/device/photoPicker';
@@ -36,7 +36,7 @@ export function photoPaths(photo: PhotoPaths): string[] {
   return [photo.localUri, photo.thumbnailUri];
 }
 
-export const storedAmong = (paths: string[]) => presentFiles(FOLDER, paths);
+export const storedPhotoPaths = async () => new Set(await listFiles(FOLDER));
 
 /** Where a file from a backup may go: under its own name unless that is taken. */
 export function claimPhotoPath(wanted: string, taken: ReadonlySet<string>) {
