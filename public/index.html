@@ -22,6 +22,9 @@
       body {
         overflow: hidden;
         overscroll-behavior: none;
+        /* As on a phone, only `selectable` text is. A caret left by a tap would slow each screen's opening. */
+        -webkit-user-select: none;
+        user-select: none;
       }
       #root {
         display: flex;

@@ -23,7 +23,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
         variants[variant],
-        colour !== undefined && { color: colour },
+        colour !== undefined && (tints[colour] ?? { color: colour }),
         centred && styles.centred,
         style,
       ]}
@@ -52,5 +52,10 @@ const variants = StyleSheet.create({
   hand: face(font.hand, 16, palette.ink),
   handLarge: face(font.hand, 32, palette.ink),
 });
+
+/** A browser applies these as classes, which is quicker than an inline colour. */
+const tints = StyleSheet.create(
+  Object.fromEntries(Object.values(palette).map(color => [color, { color }])),
+);
 
 const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
