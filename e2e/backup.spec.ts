@@ -121,14 +121,16 @@ test('bad files are refused with their cause, and a re-zipped one replaces the l
   const files = backupFiles(contents);
   const whole = backupZip(contents);
   const swollen = backupZip(contents, () => Buffer.alloc(5_000_000));
+  const damaged = 'damaged or incomplete';
+  // The causes alternate, so that no row can pass on the message of the one before.
   for (const [file, cause] of [
-    [whole.subarray(0, -200), 'damaged or incomplete'],
-    [withByteChanged(whole, 'photo-thumb.jpg'), 'damaged or incomplete'],
-    [withSizeStated(swollen, 'photo.jpg', 10_000), 'damaged or incomplete'],
+    [whole.subarray(0, -200), damaged],
     [jpegPhoto(), 'not a zip file'],
-    [withSizeStated(swollen, 'photo.jpg', 6_000_000), 'damaged or incomplete'],
+    [withByteChanged(whole, 'photo-thumb.jpg'), damaged],
     [zipOf({ ...files, '../a.jpg': whole }), 'leads outside it: ../a.jpg'],
+    [withSizeStated(swollen, 'photo.jpg', 10_000), damaged],
     [backupZip({ records: [aRecord({ homeScore: 201 })] }), '[0].homeScore'],
+    [withSizeStated(swollen, 'photo.jpg', 6_000_000), damaged],
   ] as const) {
     await chooseBackup(page, file);
     await expect(page.getByRole('alert')).toContainText(cause);
