@@ -83,16 +83,19 @@ function stretchOf(
       dated => seasonOf(dated) === season,
     ) ?? period;
   const periods = [
-    month ?? '',
+    ...(month ? [month] : []),
     ...searched.map(period =>
       period.startsWith('-') ? inSeason(period) : period,
     ),
   ];
-  const starts = [...periods, view === 'upcoming' ? today : ''];
-  const ends = [...periods, view === 'finished' ? today : ''];
+  const starts = view === 'upcoming' ? [...periods, today] : periods;
+  const ends = view === 'finished' ? [...periods, today] : periods;
   return {
-    start: Math.max(...starts.map(from => firstFrom(games, from))),
-    end: Math.min(...ends.map(until => firstFrom(games, until + LAST))),
+    start: Math.max(0, ...starts.map(from => firstFrom(games, from))),
+    end: Math.min(
+      games.length,
+      ...ends.map(until => firstFrom(games, until + LAST)),
+    ),
   };
 }
 

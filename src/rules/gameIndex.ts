@@ -78,10 +78,14 @@ export function meetingAll(
   if (conditions.length === 0 || start >= end) {
     return games.slice(start, end);
   }
+  const placeLists = conditions.map(condition => condition(indexOf(games)));
+  if (!placeLists.every(lists => lists.some(Boolean))) {
+    return [];
+  }
   // How many conditions in a row each game has met.
   const met = new Uint16Array(end);
-  for (const [count, condition] of conditions.entries()) {
-    for (const places of condition(indexOf(games))) {
+  for (const [count, lists] of placeLists.entries()) {
+    for (const places of lists) {
       places?.forEach(at => {
         if (met[at] === count) {
           met[at] = count + 1;
