@@ -128,6 +128,8 @@ export async function tour(
   await back();
   await stop('leaving the editor', byId('dialog'));
   await dismiss(words.editor.leave.discard);
+  // The editor goes back once its draft is deleted, which would abort a `goto`.
+  await expect(page).toHaveURL(/\/records$/);
 
   await page.goto('/records/typed');
   await stop('record with a typed arena', byId('record-detail'));
