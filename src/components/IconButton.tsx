@@ -3,21 +3,22 @@ import { StyleSheet } from 'react-native';
 import { palette } from '@/style/palette';
 import type { Icon } from '@/type/icon';
 
-import { LateIcon } from './firstFrame';
+import { usePageDrawn } from './firstFrame';
 import { Tap, type TapProps } from './Tap';
 
 type Props = TapProps & { icon: Icon; label: string; colour?: string };
 
 export function IconButton({
-  icon,
+  icon: Glyph,
   label,
   colour = palette.ink,
   style,
   ...rest
 }: Props) {
+  const drawn = usePageDrawn();
   return (
     <Tap aria-label={label} style={[styles.button, style]} {...rest}>
-      <LateIcon icon={icon} size={24} color={colour} strokeWidth={1.8} />
+      {drawn && <Glyph size={24} color={colour} strokeWidth={1.8} />}
     </Tap>
   );
 }

@@ -53,5 +53,5 @@ export function parseDay(text: string): string | null {
     .map(part => part.padStart(2, '0'))
     .join('-');
   // dayjs rolls 30 February into March.
-  return formatDay(day, 'YYYY-MM-DD') === day ? day : null;
+  return dayjs.utc(day).toISOString().startsWith(day) ? day : null;
 }

@@ -15,7 +15,7 @@ import type { FieldProps } from './fieldProps';
 
 const SHOWN_ARENAS = 3;
 
-export function ArenaField({ form, change, errors }: FieldProps) {
+export function ArenaField({ form, change, errors, ref }: FieldProps) {
   const { t } = useTranslation();
   const names = useNames();
   const catalog = useContent(state => state.catalog);
@@ -28,6 +28,7 @@ export function ArenaField({ form, change, errors }: FieldProps) {
 
   return (
     <Field
+      ref={ref}
       label={t('editor.arena')}
       source={!!form.arenaId && game?.arenaId === form.arenaId && 'schedule'}
       error={errors.arenaId}>

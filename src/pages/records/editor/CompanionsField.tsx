@@ -19,7 +19,7 @@ import type { FieldProps } from './fieldProps';
 
 const SHOWN_SUGGESTIONS = 5;
 
-export function CompanionsField({ form, change, errors }: FieldProps) {
+export function CompanionsField({ form, change, errors, ref }: FieldProps) {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   const [firstText] = useState(form.companionText);
@@ -45,7 +45,10 @@ export function CompanionsField({ form, change, errors }: FieldProps) {
     }));
 
   return (
-    <Field label={t('editor.companions')} error={errors.companionText}>
+    <Field
+      ref={ref}
+      label={t('editor.companions')}
+      error={errors.companionText}>
       <View style={styles.row}>
         <Input
           ref={input}

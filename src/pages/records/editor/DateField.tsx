@@ -15,7 +15,7 @@ import { radius, space } from '@/style/tokens';
 import { ChipRow, Field } from './Field';
 import type { FieldProps } from './fieldProps';
 
-export function DateField({ form, change, errors }: FieldProps) {
+export function DateField({ form, change, errors, ref }: FieldProps) {
   const { t } = useTranslation();
   const [shownMonth, setShownMonth] = useState<string | null>(null);
   const day = parseDay(form.gameDate);
@@ -26,6 +26,7 @@ export function DateField({ form, change, errors }: FieldProps) {
 
   return (
     <Field
+      ref={ref}
       label={t('editor.date')}
       source={form.scheduleGameId !== null ? 'schedule' : fromPhoto && 'photo'}
       error={errors.gameDate}>

@@ -73,14 +73,14 @@ export function EditorForm({ id, title, initial, opening }: Props) {
   );
 
   const fields = SECTIONS.map(({ Fields, shows }, at) => (
-    <View
+    <Fields
       key={shows[0]}
-      collapsable={false}
       ref={view => {
         sections.current[at] = view;
-      }}>
-      <Fields {...handle} errors={errors} />
-    </View>
+      }}
+      {...handle}
+      errors={errors}
+    />
   ));
 
   return (

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_SCORE } from '@contract/content';
 
-import { LateIcon } from '@/components/firstFrame';
+import { usePageDrawn } from '@/components/firstFrame';
 import { inputStyles } from '@/components/Input';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
@@ -23,17 +23,19 @@ const LIMITS = {
   maxMemo: MAX_MEMO_LENGTH,
 };
 
-type FieldProps = ViewProps & {
+type FieldProps = {
   label: string;
   /** Where a value that the fan did not enter came from. */
   source?: 'schedule' | 'photo' | false;
   error?: FormError;
+  children: ReactNode;
+  ref?: Ref<View>;
 };
 
-export function Field({ label, source, error, children, style }: FieldProps) {
+export function Field({ label, source, error, children, ref }: FieldProps) {
   const { t } = useTranslation();
   return (
-    <View style={[styles.field, style]}>
+    <View ref={ref} collapsable={false} style={styles.field}>
       <View style={styles.heading}>
         <Text variant="label" colour={palette.muted}>
           {label}
@@ -59,6 +61,8 @@ export function FieldError({ error }: { error?: FormError }) {
   ) : null;
 }
 
+const CHEVRON = 18;
+
 type ChoiceProps = {
   testID: string;
   label: string;
@@ -78,6 +82,7 @@ export function Choice({
   leading,
   ...tap
 }: ChoiceProps) {
+  const drawn = usePageDrawn();
   return (
     <Tap
       aria-label={`${label}: ${value ?? placeholder}`}
@@ -87,7 +92,11 @@ export function Choice({
       <Text colour={value ? palette.ink : palette.muted} style={styles.value}>
         {value ?? placeholder}
       </Text>
-      <LateIcon icon={ChevronDown} size={18} color={palette.muted} />
+      {drawn && (
+        <View style={styles.chevron}>
+          <ChevronDown size={CHEVRON} color={palette.muted} />
+        </View>
+      )}
     </Tap>
   );
 }
@@ -115,7 +124,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    paddingRight: space.sm + CHEVRON + space.md,
   },
+  chevron: { position: 'absolute', right: space.md },
   value: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -10,13 +10,13 @@ import { palette } from '@/style/palette';
 import { Field } from './Field';
 import type { FieldProps } from './fieldProps';
 
-export function MemoField({ form, change, errors }: FieldProps) {
+export function MemoField({ form, change, errors, ref }: FieldProps) {
   const { t } = useTranslation();
   const [firstText] = useState(form.memo);
   const length = lengthOf(form.memo);
   const tooLong = length > MAX_MEMO_LENGTH;
   return (
-    <Field label={t('editor.memo')} error={errors.memo}>
+    <Field ref={ref} label={t('editor.memo')} error={errors.memo}>
       <Input
         testID="field-memo"
         multiline

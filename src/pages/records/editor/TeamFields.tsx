@@ -19,13 +19,13 @@ import type { Side } from '@/type/logbook';
 import { Choice, Field, FieldError } from './Field';
 import type { FieldProps } from './fieldProps';
 
-export function TeamFields(props: FieldProps) {
+export function TeamFields({ ref, ...props }: FieldProps) {
   return (
-    <View style={styles.fields}>
-      <TeamAndScore side="home" {...props} />
+    <>
+      <TeamAndScore ref={ref} side="home" {...props} />
       <TeamAndScore side="away" {...props} />
       <ScoreHint {...props} />
-    </View>
+    </>
   );
 }
 
@@ -34,6 +34,7 @@ function TeamAndScore({
   form,
   change,
   errors,
+  ref,
 }: FieldProps & { side: Side }) {
   const { t } = useTranslation();
   const names = useNames();
@@ -48,6 +49,7 @@ function TeamAndScore({
 
   return (
     <Field
+      ref={ref}
       label={label}
       source={form.scheduleGameId !== null && 'schedule'}
       error={errors[teamField]}>
@@ -117,7 +119,6 @@ function ScoreHint({ form }: FieldProps) {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: space.md },
   row: { flexDirection: 'row', gap: space.sm },
   score: {
     flexShrink: 0,

@@ -1,5 +1,12 @@
+import type { Ref } from 'react';
+import type { View } from 'react-native';
+
 import type { FormErrors } from '@/rules/validateRecord';
 
 import type { FormHandle } from './useRecordForm';
 
-export type FieldProps = FormHandle & { errors: FormErrors };
+export type FieldProps = FormHandle & {
+  errors: FormErrors;
+  /** What the form scrolls to when one of these fields is wrong. */
+  ref?: Ref<View>;
+};
