@@ -35,8 +35,8 @@ const SECTIONS = [
   { Fields: MemoField, shows: ['memo'] },
 ] as const;
 
-/** The sections that describe the game. The rest lie at or below the fold. */
-const ABOVE_FOLD = 3;
+/** How many of the sections, from the first, describe the game. */
+const GAME_SECTIONS = 3;
 
 type Props = {
   id: string;
@@ -44,9 +44,11 @@ type Props = {
   initial: RecordForm;
   /** Shown on top until the first edit. */
   opening?: ReactNode;
+  /** Puts a game that was just picked ahead of the photo, so that a small phone shows all of it above Save. */
+  gameLeads?: boolean;
 };
 
-export function EditorForm({ id, title, initial, opening }: Props) {
+export function EditorForm({ id, title, initial, opening, gameLeads }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scroller = useRef<ScrollView>(null);
@@ -82,6 +84,10 @@ export function EditorForm({ id, title, initial, opening }: Props) {
       errors={errors}
     />
   ));
+  const photoField = (
+    <PhotoField photos={handle.form.photos} actions={photos} />
+  );
+  const gameLink = <GameLink {...handle} />;
 
   return (
     <Screen
@@ -107,12 +113,14 @@ export function EditorForm({ id, title, initial, opening }: Props) {
         <View ref={content} collapsable={false} style={styles.form}>
           {handle.form === initial && opening}
           {draft.restored && <Notice message={t('editor.draftRestored')} />}
-          <PhotoField photos={handle.form.photos} actions={photos} />
-          <GameLink {...handle} />
-          {fields.slice(0, ABOVE_FOLD)}
+          {!gameLeads && photoField}
+          {!gameLeads && gameLink}
+          {fields.slice(0, GAME_SECTIONS)}
           <AfterFirstFrame>
+            {gameLeads && gameLink}
+            {gameLeads && photoField}
             <SideField {...handle} errors={errors} />
-            {fields.slice(ABOVE_FOLD)}
+            {fields.slice(GAME_SECTIONS)}
           </AfterFirstFrame>
         </View>
       </ScrollView>

@@ -34,18 +34,24 @@ type FieldProps = {
 
 export function Field({ label, source, error, children, ref }: FieldProps) {
   const { t } = useTranslation();
+  const drawn = usePageDrawn();
+  const name = (
+    <Text variant="label" colour={palette.muted}>
+      {label}
+    </Text>
+  );
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
-      <View style={styles.heading}>
-        <Text variant="label" colour={palette.muted}>
-          {label}
-        </Text>
-        {source && (
+      {source && drawn ? (
+        <View style={styles.heading}>
+          {name}
           <Text variant="caption" colour={palette.link} style={styles.source}>
             {t(`editor.source.${source}`)}
           </Text>
-        )}
-      </View>
+        </View>
+      ) : (
+        name
+      )}
       {children}
       <FieldError error={error} />
     </View>

@@ -43,13 +43,14 @@ function NewRecordForm({ gameId }: { gameId?: string }) {
       initial: game ? withGame(BLANK_FORM, game, favouriteTeamId) : BLANK_FORM,
     };
   });
-  const gameIsGone = gameId && start.initial === BLANK_FORM;
+  const isFilled = start.initial !== BLANK_FORM;
   return (
     <EditorForm
       {...start}
       title={t('editor.newTitle')}
+      gameLeads={isFilled}
       opening={
-        gameIsGone ? (
+        gameId && !isFilled ? (
           <Notice message={t('editor.gameGone')} />
         ) : (
           <DraftOffer gameId={gameId} />

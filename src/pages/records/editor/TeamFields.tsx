@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/firstFrame';
 import { Input } from '@/components/Input';
 import { TeamPicker } from '@/components/pickers/TeamPicker';
 import { TeamDot } from '@/components/TeamDot';
@@ -24,7 +25,9 @@ export function TeamFields({ ref, ...props }: FieldProps) {
     <>
       <TeamAndScore ref={ref} side="home" {...props} />
       <TeamAndScore side="away" {...props} />
-      <ScoreHint {...props} />
+      <AfterFirstFrame>
+        <ScoreHint {...props} />
+      </AfterFirstFrame>
     </>
   );
 }
