@@ -81,6 +81,26 @@ test('check 3: Japan v Finland goes from its row to a saved record in 2 taps', a
   );
 });
 
+test('a small phone shows all of a picked game above Save, and scrolls back to a wrong score', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/records/new?game=t-saturday');
+  await expect(page.getByText('From schedule', { exact: true })).toHaveCount(4);
+  for (const field of ['date', 'arena', 'home', 'away', 'away-score']) {
+    await expect(page.getByTestId(`field-${field}`)).toBeInViewport({
+      ratio: 1,
+    });
+  }
+
+  const score = page.getByTestId('field-home-score');
+  await score.fill('201');
+  await page.getByTestId('field-memo').fill('Overtime');
+  await expect(score).not.toBeInViewport();
+  await button(page, 'Save').click();
+  await expect(score).toBeInViewport({ ratio: 1 });
+});
+
 test('check 11: offline, the cached list shows with its last-updated time', async ({
   page,
 }) => {

@@ -32,36 +32,33 @@ export function PhotoField({ photos, actions }: Props) {
     styles.cell,
     { width: `${Math.floor(10_000 / columns) / 100}%` } as const,
   ];
-  const well = <PhotoWell count={photos.length} busy={busy} onPress={add} />;
 
   return (
     <>
-      {photos.length === 0 ? (
-        well
-      ) : (
-        <View>
-          <View style={styles.grid}>
-            {photos.map((photo, at) => (
-              <View key={photo.id} style={cell}>
-                <PhotoTile
-                  photo={photo}
-                  place={several ? at + 1 : null}
-                  selected={several && photo.id === selectedId}
-                  disabled={busy}
-                  onPress={() =>
-                    several ? setSelectedId(photo.id) : replace(photo)
-                  }
-                  onRemove={() => remove(photo)}
-                />
-              </View>
-            ))}
-            <View style={cell}>{well}</View>
+      <View>
+        <View style={styles.grid}>
+          {photos.map((photo, at) => (
+            <View key={photo.id} style={cell}>
+              <PhotoTile
+                photo={photo}
+                place={several ? at + 1 : null}
+                selected={several && photo.id === selectedId}
+                disabled={busy}
+                onPress={() =>
+                  several ? setSelectedId(photo.id) : replace(photo)
+                }
+                onRemove={() => remove(photo)}
+              />
+            </View>
+          ))}
+          <View style={cell}>
+            <PhotoWell count={photos.length} busy={busy} onPress={add} />
           </View>
-          {several && (
-            <ArrangeBar photos={photos} selectedId={selectedId} move={move} />
-          )}
         </View>
-      )}
+        {several && (
+          <ArrangeBar photos={photos} selectedId={selectedId} move={move} />
+        )}
+      </View>
       {undated && <Notice message={t('editor.photo.undated')} />}
       <PhotoProblems problems={problems} />
     </>

@@ -41,18 +41,12 @@ export function PhotoWell({ count, busy, onPress }: Props) {
           strokeWidth={1.6}
         />
       )}
-      {locked ? (
-        <View style={styles.caption}>
-          <Lock size={14} color={palette.muted} />
-          <Text centred variant="secondary" style={styles.words}>
-            {t('editor.photo.upTo', limit)}
-          </Text>
-        </View>
-      ) : (
-        <Text centred variant="secondary">
-          {tally}
+      <View style={styles.caption}>
+        {locked && <Lock size={14} color={palette.muted} />}
+        <Text centred variant="secondary" style={styles.words}>
+          {locked ? t('editor.photo.upTo', limit) : tally}
         </Text>
-      )}
+      </View>
     </Tap>
   );
 }
@@ -60,7 +54,6 @@ export function PhotoWell({ count, busy, onPress }: Props) {
 const styles = StyleSheet.create({
   well: {
     flexGrow: 1,
-    minHeight: 108,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
