@@ -191,3 +191,25 @@ test('a search that is cleared and typed again at once keeps the list working', 
   }
   await expect(page.getByRole('heading', { name: '150 games' })).toBeVisible();
 });
+
+test('a narrow row wraps between Japanese team names, not inside one', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await seedLogbook(page, {
+    records: [
+      aRecord({
+        scheduleGameId: null,
+        homeTeamId: 'local:北町',
+        awayTeamId: 'local:南町中学校',
+      }),
+    ],
+  });
+  const away = page.getByText('南町中学校', { exact: true });
+  const home = await page.getByText(/^北町/).boundingBox();
+  expect(await away.boundingBox()).toMatchObject({
+    x: home.x,
+    y: home.y + home.height,
+    height: home.height,
+  });
+});

@@ -20,7 +20,7 @@ export const RecordRow = memo(function Row({ record }: { record: GameRecord }) {
   const navigation = useNavigation();
   const names = useNames();
   const dates = useDateWords();
-  const words = useGameWords();
+  const [homeAndScore, away] = useGameWords().halvesOf(record);
   const result = resultFor(record, record.favouriteSide);
   const dayOfMonth = Number(record.gameDate.slice(8));
   return (
@@ -37,7 +37,14 @@ export const RecordRow = memo(function Row({ record }: { record: GameRecord }) {
         <Text variant="hand" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {dates.dotted(record.gameDate)}
         </Text>
-        <Text variant="strong">{words.ofRecord(record)}</Text>
+        <View style={styles.matchup}>
+          <Text variant="strong" style={styles.half}>
+            {homeAndScore}
+          </Text>
+          <Text variant="strong" style={styles.half}>
+            {away}
+          </Text>
+        </View>
         <Text variant="caption" numberOfLines={2}>
           {names.arena(record.arenaId)}
         </Text>
@@ -56,5 +63,7 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     paddingVertical: space.sm,
   },
+  matchup: { flexDirection: 'row', flexWrap: 'wrap' },
+  half: { flexShrink: 1 },
   words: { flex: 1, marginLeft: space.sm },
 });

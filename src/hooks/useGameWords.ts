@@ -20,7 +20,7 @@ export function useGameWords() {
   const names = useNames();
   const catalog = useContent(state => state.catalog);
   return useMemo(() => {
-    const ofRecord = (record: Matchup) => {
+    const halvesOf = (record: Matchup) => {
       const [home, away] = [record.homeTeamId, record.awayTeamId].map(
         id => names.team(id, record.gameDate).short,
       );
@@ -29,9 +29,12 @@ export function useGameWords() {
         record.homeScore === null
           ? 'vs'
           : `${record.homeScore}\u00a0–\u2060\u00a0${record.awayScore}`;
-      return `${home} ${middle} ${away}`;
+      return [`${home} ${middle} `, away];
     };
+    const ofRecord = (record: Matchup) => halvesOf(record).join('');
     return {
+      /** The line, cut before the away team. Left whole, Japanese can wrap inside a name. */
+      halvesOf,
       /** `Akita 72 – 65 Chiba J`. */
       ofRecord,
       ofGame: (game: Game) =>

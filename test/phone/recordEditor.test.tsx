@@ -25,7 +25,10 @@ test('check 1: a new install saves a manual record offline, and links its names 
 
   network.setOnline(true);
   await app.comeBack();
-  await app.screen.findByText('Akita vs Chiba J');
+  await app.screen.findByText('Chiba J');
+  expect(app.screen.getByTestId(/^record-row-/)).toHaveTextContent(
+    /Akita vs Chiba J/,
+  );
   await app.tapId(/^record-row-/);
   await app.tap('Link “市民体育館”');
   await app.tapId('arena-option-akita-city-gymnasium');
