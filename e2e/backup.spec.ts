@@ -9,6 +9,7 @@ import {
   filesIn,
   jpegNamed,
   withByteChanged,
+  withBzip2Stated,
   withSizeStated,
   zipOf,
 } from '../test/backups';
@@ -131,6 +132,7 @@ test('bad files are refused with their cause, and a re-zipped one replaces the l
     [withSizeStated(swollen, 'photo.jpg', 10_000), damaged],
     [backupZip({ records: [aRecord({ homeScore: 201 })] }), '[0].homeScore'],
     [withSizeStated(swollen, 'photo.jpg', 6_000_000), damaged],
+    [withBzip2Stated(whole, 'photo.jpg'), 'uses a compression'],
   ] as const) {
     await chooseBackup(page, file);
     await expect(page.getByRole('alert')).toContainText(cause);

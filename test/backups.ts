@@ -146,3 +146,10 @@ export function withSizeStated(
   changed.writeUInt32LE(size, zip.lastIndexOf(name) - 22);
   return changed;
 }
+
+/** The directory says that this entry is compressed with bzip2. */
+export function withBzip2Stated(zip: Buffer, name: string): Buffer {
+  const changed = Buffer.from(zip);
+  changed.writeUInt16LE(12, zip.lastIndexOf(name) - 36);
+  return changed;
+}

@@ -107,12 +107,18 @@ export async function createArchive(
   return uriOfPath(target);
 }
 
-/** Both systems give a full disk and a bad checksum the same code. */
+/** Both systems give these causes the same code, and only Android names the compression. */
+function causeIn(message: string) {
+  if (/ENOSPC|No space|failed to write/i.test(message)) {
+    return 'storage';
+  }
+  return /compression method/i.test(message) ? 'compression' : 'damaged';
+}
+
 function unzipFailure(error: unknown): never {
-  const isFull = /ENOSPC|No space|failed to write/i.test(String(error));
   throw error instanceof BackupError
     ? error
-    : new BackupError(isFull ? 'storage' : 'damaged', '', error);
+    : new BackupError(causeIn(String(error)), '', error);
 }
 
 export async function openArchive(uri: string): Promise<OpenArchive> {

@@ -1,6 +1,6 @@
 import { makeZip } from 'client-zip';
 
-import { checkFileCount } from '@/rules/backupEntries';
+import { checkFileCount, fileName } from '@/rules/backupEntries';
 import { chunks } from '@/rules/collections';
 import {
   BackupError,
@@ -55,7 +55,7 @@ function* inSteps<Item>(items: Item[], job: Job) {
 }
 
 const readStored = async (path: string) => ({
-  name: path.slice(path.lastIndexOf('/') + 1),
+  name: fileName(path),
   input: await bytesOf(await storedBlob(path)),
 });
 
@@ -91,7 +91,9 @@ export const createArchive: typeof Phone.createArchive = async (
 };
 
 function damaged(error: unknown): never {
-  throw new BackupError('damaged', '', error);
+  throw error instanceof BackupError
+    ? error
+    : new BackupError('damaged', '', error);
 }
 
 export const openArchive: typeof Phone.openArchive = async uri => {

@@ -4,6 +4,8 @@ const PIECE_BYTES = 2 * 1024 * 1024;
 const TOO_MANY_BYTES = 2 ** 34;
 /** Three writes make a file. */
 const WRITES_PER_COLLECTION = 600;
+/** A browser inflates a piece whole, and it can grow a thousand times. */
+const INFLATE_BYTES = 32 * 1024;
 
 let nowhere: MessagePort | undefined;
 
@@ -85,4 +87,33 @@ export function buffered(file: FileSystemWritableFileStream) {
       await file.close();
     },
   });
+}
+
+/** Consumes `packed`, and fails as soon as it outgrows its stated size. */
+export async function inflated(packed: Uint8Array<ArrayBuffer>, size: number) {
+  const bytes = new Uint8Array(size);
+  let filled = 0;
+  let fed = 0;
+  const input = new ReadableStream<BufferSource>({
+    pull(pieces) {
+      if (fed < packed.length) {
+        pieces.enqueue(packed.subarray(fed, fed + INFLATE_BYTES));
+        fed += INFLATE_BYTES;
+      } else {
+        pieces.close();
+      }
+    },
+  });
+  const output = new WritableStream<Uint8Array>({
+    write(chunk) {
+      bytes.set(chunk, filled);
+      filled += chunk.length;
+      free(chunk);
+    },
+  });
+  await input
+    .pipeThrough(new DecompressionStream('deflate-raw'))
+    .pipeTo(output);
+  free(packed);
+  return bytes;
 }

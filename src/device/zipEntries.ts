@@ -5,9 +5,14 @@ import {
 } from '@zip.js/zip.js/lib/zip-core-custom.js';
 import { buf as crc32Of } from 'crc-32';
 
-import type { ArchiveEntry } from '@/type/backup';
+import { BackupError, type ArchiveEntry } from '@/type/backup';
 
-import { collectingEvery, free, readAhead, type ReadAhead } from './buffers';
+import {
+  collectingEvery,
+  inflated,
+  readAhead,
+  type ReadAhead,
+} from './buffers';
 
 // Browser only. zip.js only lists the entries: its streams cost 3 ms and 100 KB for each.
 
@@ -15,9 +20,8 @@ import { collectingEvery, free, readAhead, type ReadAhead } from './buffers';
 type ReadEntry = () => Promise<Uint8Array<ArrayBuffer>>;
 
 const STORED = 0;
+const DEFLATED = 8;
 const ENTRIES_PER_COLLECTION = 1000;
-/** A browser inflates a piece whole, and it can grow a thousand times. */
-const INFLATE_BYTES = 32 * 1024;
 const LOCAL_HEADER = {
   fixedBytes: 30,
   mostBytes: 30 + 2 * 0xffff,
@@ -56,6 +60,9 @@ const readerOf =
     }: Entry,
   ): ReadEntry =>
   async () => {
+    if (compressionMethod !== STORED && compressionMethod !== DEFLATED) {
+      throw new BackupError('compression');
+    }
     const length = Math.min(compressedSize, mostPackedBytes(size));
     const packed = await read(offset, LOCAL_HEADER.mostBytes + length, span => {
       const header = new DataView(span.buffer, span.byteOffset, span.length);
@@ -72,32 +79,3 @@ const readerOf =
     }
     return bytes;
   };
-
-/** Consumes `packed`, and fails as soon as it outgrows its stated size. */
-async function inflated(packed: Uint8Array<ArrayBuffer>, size: number) {
-  const bytes = new Uint8Array(size);
-  let filled = 0;
-  let fed = 0;
-  const input = new ReadableStream<BufferSource>({
-    pull(pieces) {
-      if (fed < packed.length) {
-        pieces.enqueue(packed.subarray(fed, fed + INFLATE_BYTES));
-        fed += INFLATE_BYTES;
-      } else {
-        pieces.close();
-      }
-    },
-  });
-  const output = new WritableStream<Uint8Array>({
-    write(chunk) {
-      bytes.set(chunk, filled);
-      filled += chunk.length;
-      free(chunk);
-    },
-  });
-  await input
-    .pipeThrough(new DecompressionStream('deflate-raw'))
-    .pipeTo(output);
-  free(packed);
-  return bytes;
-}

@@ -89,6 +89,8 @@ export const en = {
       'The file is damaged or incomplete. Copy or download it again, or use another backup.',
     encrypted:
       'The zip is protected by a password. Unzip it, then zip it again without one.',
+    compression:
+      "The zip uses a compression that this app can't read. Unzip it, then zip it again with the standard one (Deflate).",
     unsafePath: 'The zip has a path that leads outside it: {{where}}',
     tooLarge: 'The file is too large. A backup can be up to {{gigabytes}} GB.',
     tooManyFiles: 'There are too many files. A backup can hold {{where}}.',
@@ -191,6 +193,8 @@ export const ja: Translation<typeof en> = {
       'ファイルが壊れているか、途中で切れています。コピーやダウンロードをやり直すか、別のバックアップを選んでください。',
     encrypted:
       'パスワード付きのzipです。一度展開し、パスワードなしで圧縮し直してください。',
+    compression:
+      '対応していない方式で圧縮されたzipです。一度展開し、標準の方式（Deflate）で圧縮し直してください。',
     unsafePath: 'zipの外を指すパスが含まれています：{{where}}',
     tooLarge: 'ファイルが大きすぎます。上限は{{gigabytes}}GBです。',
     tooManyFiles: 'ファイルの数が多すぎます。上限は{{where}}個です。',

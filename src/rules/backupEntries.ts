@@ -10,7 +10,7 @@ import {
 
 const ESCAPES = /^([/\\]|[a-z]:)|(^|[/\\])\.\.([/\\]|$)/i;
 
-const fileName = (path: string) =>
+export const fileName = (path: string) =>
   path.slice(Math.max(path.lastIndexOf('/'), path.lastIndexOf('\\')) + 1);
 
 export function checkArchiveSize(bytes: number): void {

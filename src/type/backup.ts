@@ -63,6 +63,7 @@ type Refusal =
   | 'notZip'
   | 'damaged'
   | 'encrypted'
+  | 'compression'
   | 'unsafePath'
   | 'tooLarge'
   | 'tooManyFiles'

@@ -23,7 +23,7 @@ async function nextFile() {
   }
 }
 
-function entriesOf(path: string) {
+function directoryOf(path: string) {
   try {
     const bytes = disk.get(path) ?? Buffer.alloc(0);
     return new AdmZip(bytes, { noSort: true }).getEntries();
@@ -32,6 +32,15 @@ function entriesOf(path: string) {
       ? nativeError('ERR_FILE_NOT_FOUND', 'failed to open zip file')
       : nativeError('ERR_CORRUPT_ARCHIVE', 'Zip headers not found.');
   }
+}
+
+/** zip4j refuses a whole directory for one entry that is neither stored nor deflated. */
+function entriesOf(path: string) {
+  const entries = directoryOf(path);
+  if (!isIos && entries.some(({ header }) => ![0, 8].includes(header.method))) {
+    throw nativeError('ERR_UNZIP', 'Unknown compression method');
+  }
+  return entries;
 }
 
 function dataOf(entry): Buffer {

@@ -3,9 +3,12 @@ import {
   backupZip,
   filePathsOf,
   withByteChanged,
+  withBzip2Stated,
   zipOf,
 } from '../backups';
+import { aRecord } from '../builders';
 import { phone } from '../fakes/phone';
+import { isIos } from '../fakes/state';
 import {
   coverOf,
   FILE,
@@ -61,6 +64,39 @@ describe.each(['merge', 'replace'])('a %s', mode => {
       expect([...outcomes]).toEqual(['true false', 'true true', 'false true']);
     },
   );
+});
+
+test('a change that takes several statements is undone whole when a later one fails', async () => {
+  const stores = await installed(ON_PHONE);
+  const before = everythingIn(stores);
+  const records = Array.from({ length: 250 }, (_, at) =>
+    aRecord({ id: `many-${at}` }),
+  );
+  const earlier = phone.database.statements.length;
+
+  phone.files.failWrite(2);
+  await expect(
+    stores.changeLogbook(() => ({ put: { records } })),
+  ).rejects.toThrow('disk is full');
+
+  const insert = expect.stringContaining('INTO records');
+  expect(phone.database.statements.slice(earlier)).toEqual([
+    'BEGIN',
+    insert,
+    insert,
+    'ROLLBACK',
+  ]);
+  expect(everythingIn(stores)).toEqual(before);
+  expect(everythingIn(await launchStores())).toEqual(before);
+});
+
+test('a zip with an unknown compression is refused, by name where the system tells', async () => {
+  const stores = await installed(ON_PHONE);
+  const before = everythingIn(stores);
+  await expect(
+    importZip(stores, withBzip2Stated(FILE, 'logbook.json'), 'merge'),
+  ).rejects.toMatchObject({ reason: isIos ? 'damaged' : 'compression' });
+  expect(everythingIn(stores)).toEqual(before);
 });
 
 test("the launch's sweep spares the photos of an import that is under way", async () => {
