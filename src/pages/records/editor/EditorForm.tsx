@@ -87,7 +87,6 @@ export function EditorForm({ id, title, initial, opening, gameLeads }: Props) {
   const photoField = (
     <PhotoField photos={handle.form.photos} actions={photos} />
   );
-  const gameLink = <GameLink {...handle} />;
 
   return (
     <Screen
@@ -114,11 +113,10 @@ export function EditorForm({ id, title, initial, opening, gameLeads }: Props) {
           {handle.form === initial && opening}
           {draft.restored && <Notice message={t('editor.draftRestored')} />}
           {!gameLeads && photoField}
-          {!gameLeads && gameLink}
+          {!gameLeads && <GameLink {...handle} />}
           {fields.slice(0, GAME_SECTIONS)}
           <AfterFirstFrame>
-            {gameLeads && gameLink}
-            {gameLeads && photoField}
+            {gameLeads && <GameLink {...handle}>{photoField}</GameLink>}
             <SideField {...handle} errors={errors} />
             {fields.slice(GAME_SECTIONS)}
           </AfterFirstFrame>

@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { Game } from '@contract/content';
 
@@ -13,8 +13,13 @@ import { GameSuggestion } from './GameSuggestion';
 import { SchedulePicker } from './SchedulePicker';
 import type { FormHandle } from './useRecordForm';
 
+type Props = FormHandle & {
+  /** Goes between the notes and the button. */
+  children?: ReactNode;
+};
+
 /** The ways to link the form to a schedule game, and the word that an edit unlinked it. */
-export function GameLink({ form, change }: FormHandle) {
+export function GameLink({ form, change, children }: Props) {
   const { t } = useTranslation();
   const favouriteId = useSettings(settings => settings.favouriteTeamId);
   const [picking, setPicking] = useState(false);
@@ -30,6 +35,7 @@ export function GameLink({ form, change }: FormHandle) {
     <>
       <GameSuggestion form={form} onPick={pick} />
       {wasLinked && !linked && <Notice message={t('editor.unlinked')} />}
+      {children}
       <Button
         kind="outline"
         icon={CalendarDays}
