@@ -89,6 +89,27 @@ for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles', 'UTC']) {
   });
 }
 
+test('a photo from another day asks, and a switch offers the games of that day', async ({
+  page,
+}) => {
+  const photo = jpegPhoto({ takenAt: '2024-11-03T14:30:00' });
+  const date = page.getByTestId('field-date');
+  await page.goto('/records/new?game=t-shibuya');
+  const gameDay = await date.inputValue();
+  await addPhotos(page, photo);
+  await button(page, 'Keep this game').click();
+  await button(page, 'Remove the photo').click();
+  await expect(date).toHaveValue(gameDay);
+
+  await addPhotos(page, photo);
+  await button(page, "Switch to the photo's day").click();
+  await expect(date).toHaveValue('2024-11-03');
+  await expect(page.getByTestId('field-home')).toHaveText('Choose a team');
+  await expect(page.getByTestId('game-suggestion')).toContainText(
+    'Taken 2024.11.03',
+  );
+});
+
 test('check 7: the same team twice blocks Save with a message', async ({
   page,
 }) => {

@@ -14,6 +14,7 @@ import {
   withArena,
   withDate,
   withGame,
+  withPhotoDay,
   withScore,
   withTeam,
 } from './recordForm';
@@ -182,6 +183,23 @@ describe('editing a picked game', () => {
     expect(datingBy(late, picked('t-sunday')).kind).toBe('unchanged');
     expect(datingBy(late, picked('t-saturday')).kind).toBe('conflicts');
     expect(datingBy(aPhoto(), BLANK_FORM).kind).toBe('noDate');
+  });
+
+  test("a switch to a photo's day keeps a game's teams only if they met on that day", () => {
+    const day = '2024-11-03';
+    const switched = form =>
+      withPhotoDay(form, day, catalog.gamesByDay.get(day));
+    const saturday = picked('t-saturday');
+    expect(switched(saturday)).toEqual(withDate(saturday, day));
+
+    const other = { ...picked('t-shibuya'), memo: 'Kept' };
+    const cleared = { ...BLANK_FORM, gameDate: day, memo: 'Kept' };
+    expect(switched(other)).toEqual(cleared);
+    const gym = localId('Town Gym');
+    expect(switched(withArena(other, gym))).toEqual(withArena(cleared, gym));
+
+    const entered = withTeam(BLANK_FORM, 'homeTeamId', localId('North'), null);
+    expect(switched(entered)).toEqual({ ...entered, gameDate: day });
   });
 });
 

@@ -103,6 +103,28 @@ export function withDate(form: RecordForm, gameDate: string): RecordForm {
   return { ...(sameDay ? form : unlinked(form)), gameDate };
 }
 
+/** Moves to a photo's day. A linked game's teams and arena come along only if those teams met on that day too. */
+export function withPhotoDay(
+  form: RecordForm,
+  day: string,
+  gamesThatDay: Game[],
+): RecordForm {
+  const dated = withDate(form, day);
+  if (
+    form.scheduleGameId === null ||
+    gamesThatDay.some(game => samePairing(form, game))
+  ) {
+    return dated;
+  }
+  return {
+    ...dated,
+    homeTeamId: null,
+    awayTeamId: null,
+    favouriteSide: null,
+    arenaId: form.arenaChosen ? form.arenaId : null,
+  };
+}
+
 export function withTeam(
   form: RecordForm,
   field: 'homeTeamId' | 'awayTeamId',

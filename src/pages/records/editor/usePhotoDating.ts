@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { useDateWords } from '@/hooks/useDateWords';
 import { useTranslation } from '@/i18n/useTranslation';
-import { datingBy, withDate } from '@/rules/recordForm';
+import { datingBy, withPhotoDay } from '@/rules/recordForm';
+import { useContent } from '@/stores/content';
 import { ask } from '@/stores/dialog';
 import type { Photo } from '@/type/logbook';
 
@@ -34,7 +35,8 @@ export function usePhotoDating({ form, latest, change }: FormHandle) {
       dating.kind === 'setsDate' ||
       (dating.kind === 'conflicts' && (await confirmSwitch(dating.day)))
     ) {
-      change(current => withDate(current, dating.day));
+      const games = useContent.getState().catalog.gamesByDay.get(dating.day);
+      change(current => withPhotoDay(current, dating.day, games ?? []));
     }
   }
 
