@@ -159,3 +159,22 @@ test('a photo, memo and companions survive "Pick from schedule"', async () => {
     },
   ]);
 });
+
+test("a switch to a photo's day leaves the picked game behind and offers that day's", async () => {
+  const app = await openSchedule('にほん ﾌｨﾝﾗﾝﾄﾞ');
+  await app.tap('Record this game');
+  phone.picker.willPick(jpegPhoto({ takenAt: '2024:11:03 14:30:00' }));
+  await app.tapId('add-photo');
+  await app.tap("Switch to the photo's day");
+  await app.tap(/2 other games/);
+  await app.tapId('suggested-t-sunday');
+  await saveAndShow(app);
+  expect(savedRecords(app)).toMatchObject([
+    {
+      scheduleGameId: 't-sunday',
+      arenaId: 'akita-city-gymnasium',
+      homeScore: 81,
+      photos: [{ takenAt: expect.stringMatching(/^2024-11-03/) }],
+    },
+  ]);
+});
