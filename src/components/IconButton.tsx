@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { palette } from '@/style/palette';
 import type { Icon } from '@/type/icon';
 
-import { usePageDrawn } from './firstFrame';
+import { AfterFirstFrame } from './firstFrame';
 import { Tap, type TapProps } from './Tap';
 
 type Props = TapProps & { icon: Icon; label: string; colour?: string };
@@ -15,10 +15,11 @@ export function IconButton({
   style,
   ...rest
 }: Props) {
-  const drawn = usePageDrawn();
   return (
     <Tap aria-label={label} style={[styles.button, style]} {...rest}>
-      {drawn && <Glyph size={24} color={colour} strokeWidth={1.8} />}
+      <AfterFirstFrame>
+        <Glyph size={24} color={colour} strokeWidth={1.8} />
+      </AfterFirstFrame>
     </Tap>
   );
 }

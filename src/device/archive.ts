@@ -16,6 +16,7 @@ import {
 } from 'react-native-zip-archive';
 
 import {
+  asBackupError,
   BackupError,
   stopIfCancelled,
   type ArchiveEntry,
@@ -116,9 +117,7 @@ function causeIn(message: string) {
 }
 
 function unzipFailure(error: unknown): never {
-  throw error instanceof BackupError
-    ? error
-    : new BackupError(causeIn(String(error)), '', error);
+  throw asBackupError(error, causeIn(String(error)));
 }
 
 export async function openArchive(uri: string): Promise<OpenArchive> {

@@ -3,7 +3,7 @@ import { makeZip } from 'client-zip';
 import { checkFileCount, fileName } from '@/rules/backupEntries';
 import { chunks } from '@/rules/collections';
 import {
-  BackupError,
+  asBackupError,
   stopIfCancelled,
   type ArchiveEntry,
   type Job,
@@ -91,9 +91,7 @@ export const createArchive: typeof Phone.createArchive = async (
 };
 
 function damaged(error: unknown): never {
-  throw error instanceof BackupError
-    ? error
-    : new BackupError('damaged', '', error);
+  throw asBackupError(error, 'damaged');
 }
 
 export const openArchive: typeof Phone.openArchive = async uri => {

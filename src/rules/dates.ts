@@ -52,6 +52,6 @@ export function parseDay(text: string): string | null {
     .filter(Boolean)
     .map(part => part.padStart(2, '0'))
     .join('-');
-  // dayjs rolls 30 February into March.
+  // dayjs rolls 30 February into March. This runs in every render of a form, and `formatDay` is slower.
   return dayjs.utc(day).toISOString().startsWith(day) ? day : null;
 }

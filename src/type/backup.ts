@@ -89,6 +89,10 @@ export class BackupError extends Error {
   }
 }
 
+/** Gives `reason` to an error that has none of its own. */
+export const asBackupError = (error: unknown, reason: Refusal): BackupError =>
+  error instanceof BackupError ? error : new BackupError(reason, '', error);
+
 /** Hermes's signals have no `throwIfAborted`. */
 export function stopIfCancelled({ signal }: Job): void {
   if (signal.aborted) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_SCORE } from '@contract/content';
 
-import { usePageDrawn } from '@/components/firstFrame';
+import { AfterFirstFrame, usePageDrawn } from '@/components/firstFrame';
 import { inputStyles } from '@/components/Input';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
@@ -88,7 +88,6 @@ export function Choice({
   leading,
   ...tap
 }: ChoiceProps) {
-  const drawn = usePageDrawn();
   return (
     <Tap
       aria-label={`${label}: ${value ?? placeholder}`}
@@ -98,11 +97,11 @@ export function Choice({
       <Text colour={value ? palette.ink : palette.muted} style={styles.value}>
         {value ?? placeholder}
       </Text>
-      {drawn && (
+      <AfterFirstFrame>
         <View style={styles.chevron}>
           <ChevronDown size={CHEVRON} color={palette.muted} />
         </View>
-      )}
+      </AfterFirstFrame>
     </Tap>
   );
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { closeBackup } from '@/stores/backup';
-import { BackupError, type Job } from '@/type/backup';
+import { asBackupError, type BackupError, type Job } from '@/type/backup';
 
 export type JobName = 'exporting' | 'checking' | 'importing';
 
@@ -55,5 +55,4 @@ export function useBackupJob() {
 }
 
 /** Whatever is not the file's fault is a write that failed. */
-const asRefusal = (error: unknown) =>
-  error instanceof BackupError ? error : new BackupError('storage', '', error);
+const asRefusal = (error: unknown) => asBackupError(error, 'storage');
