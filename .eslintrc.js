@@ -7,6 +7,7 @@ const LAYERS = [
   ['api', 'storage', 'billing'],
   ['device'],
   ['rules'],
+  ['utils'],
   ['type', 'style', 'i18n', 'assets'],
 ];
 
@@ -35,7 +36,7 @@ const NATIVE_LIBRARIES = {
 
 const FRAMEWORKS = {
   group: ['react', 'react-native', 'react-native-*', 'zustand'],
-  message: 'Rules are pure TypeScript.',
+  message: 'Rules and utilities are pure TypeScript.',
 };
 
 const BANNED_PATHS = [
@@ -47,7 +48,7 @@ const BANNED_PATHS = [
   },
   {
     name: 'dayjs/plugin/timezone',
-    message: 'It gives wrong dates on Hermes. Use @/rules/dates.',
+    message: 'It gives wrong dates on Hermes. Use @/utils/dates.',
   },
   {
     name: 'lucide-react-native',
@@ -86,7 +87,7 @@ const importRules = (folder, foldersAbove) => ({
             message: 'Imports use @/ and point down the list of layers.',
           },
           ...(folder === 'device' ? [] : [NATIVE_LIBRARIES]),
-          ...(folder === 'rules' ? [FRAMEWORKS] : []),
+          ...(['rules', 'utils'].includes(folder) ? [FRAMEWORKS] : []),
         ],
       },
     ],

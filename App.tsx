@@ -9,12 +9,12 @@ import {
 } from 'react-native-safe-area-context';
 
 import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
-import { Breakdown } from '@/components/Breakdown';
-import { Column } from '@/components/Column';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { ToastHost } from '@/components/ToastHost';
-import { useFontsReady } from '@/device/fonts';
-import { phoneLanguage } from '@/device/locale';
+import { Column } from '@/components/ui/Column';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ErrorScreen } from '@/components/ui/ErrorScreen';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { useFontsReady } from '@/device/system/fonts';
+import { phoneLanguage } from '@/device/system/locale';
 import { useFreshContent } from '@/hooks/useContentRefresh';
 import { useLaunch } from '@/hooks/useLaunch';
 import { useLinkSync } from '@/hooks/useLinkSync';
@@ -48,7 +48,7 @@ export default function App() {
 }
 
 function BrokenScreen({ resetErrorBoundary }: FallbackProps) {
-  return <Breakdown cause="screen" onRetry={resetErrorBoundary} />;
+  return <ErrorScreen cause="screen" onRetry={resetErrorBoundary} />;
 }
 
 function Launch() {
@@ -56,7 +56,7 @@ function Launch() {
   const fontsReady = useFontsReady();
   if (error) {
     const cause = error instanceof NewerDatabaseError ? 'newerStore' : 'store';
-    return <Breakdown cause={cause} onRetry={() => refetch()} />;
+    return <ErrorScreen cause={cause} onRetry={() => refetch()} />;
   }
   return isSuccess && fontsReady ? <OpenLogbook /> : null;
 }

@@ -16,20 +16,20 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import MapIcon from 'lucide-react-native/icons/map';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Cog from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { RestingWhenCovered } from '@/components/RestingWhenCovered';
-import { TabBar } from '@/components/TabBar';
-import { discoveryEnabled } from '@/device/config';
+import { InertWhenCovered } from '@/components/ui/InertWhenCovered';
+import { TabBar } from '@/components/ui/TabBar';
+import { discoveryEnabled } from '@/device/system/config';
 import { PAYWALL_SLIDE_MS } from '@/hooks/useGate';
-import { useTranslation } from '@/i18n/useTranslation';
 import { ArenaDetail } from '@/pages/arenas/ArenaDetail';
 import { Arenas } from '@/pages/arenas/Arenas';
 import { CardEditor } from '@/pages/cards/editor/CardEditor';
 import { CardReview } from '@/pages/cards/review/CardReview';
+import { PhotoDiscovery } from '@/pages/discovery/PhotoDiscovery';
 import { ArenaMap } from '@/pages/map/ArenaMap';
-import { PhotoDiscovery } from '@/pages/records/discovery/PhotoDiscovery';
 import { Progress } from '@/pages/map/Progress';
 import { EditRecord, NewRecord } from '@/pages/records/editor/RecordEditor';
 import { RecordDetail } from '@/pages/records/RecordDetail';
@@ -115,9 +115,8 @@ const TABS = [
 
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-const screenLayout = ({ children }: { children: ReactNode }) => (
-  <RestingWhenCovered>{children}</RestingWhenCovered>
-);
+const screenLayout = ({ children }: { children: ReactElement }) =>
+  inBrowser ? <InertWhenCovered>{children}</InertWhenCovered> : children;
 
 export function Router() {
   const { t } = useTranslation();

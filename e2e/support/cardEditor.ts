@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { button } from './fan';
 
-type Spot = { x: number; y: number };
+type Point = { x: number; y: number };
 
 export const part = (page: Page, name: string) =>
   page.getByTestId(`card-part-${name}`);
@@ -19,7 +19,7 @@ export async function spotIn(target: Locator, across = 0.5, down = 0.5) {
   return { x: x + width * across, y: y + height * down };
 }
 
-export const shifted = ({ x, y }: Spot, dx: number, dy: number) => ({
+export const shifted = ({ x, y }: Point, dx: number, dy: number) => ({
   x: x + dx,
   y: y + dy,
 });
@@ -27,17 +27,17 @@ export const shifted = ({ x, y }: Spot, dx: number, dy: number) => ({
 /** Real touch input, which Playwright itself has only for taps. */
 export async function fingersOn(page: Page) {
   const session = await page.context().newCDPSession(page);
-  let down: Spot[] = [];
-  const send = (type, spots: Spot[]) => {
+  let down: Point[] = [];
+  const send = (type, spots: Point[]) => {
     down = spots;
     return session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: spots.map((spot, id) => ({ ...spot, id })),
     });
   };
-  const press = (...spots: Spot[]) => send('touchStart', spots);
+  const press = (...spots: Point[]) => send('touchStart', spots);
   const lift = () => send('touchEnd', []);
-  async function slide(to: Spot[], steps = 6) {
+  async function slide(to: Point[], steps = 6) {
     const from = down;
     for (let step = 1; step <= steps; step++) {
       await send(
@@ -52,12 +52,12 @@ export async function fingersOn(page: Page) {
       );
     }
   }
-  async function swipe(from: Spot[], to: Spot[]) {
+  async function swipe(from: Point[], to: Point[]) {
     await press(...from);
     await slide(to);
     await lift();
   }
-  const around = (middle: Spot, span: number) => [
+  const around = (middle: Point, span: number) => [
     shifted(middle, -span / 2, 0),
     shifted(middle, span / 2, 0),
   ];
@@ -65,10 +65,10 @@ export async function fingersOn(page: Page) {
     press,
     slide,
     lift,
-    tap: (...spots: Spot[]) => Promise.all([press(...spots), lift()]),
-    drag: (from: Spot, dx: number, dy: number) =>
+    tap: (...spots: Point[]) => Promise.all([press(...spots), lift()]),
+    drag: (from: Point, dx: number, dy: number) =>
       swipe([from], [shifted(from, dx, dy)]),
-    pinch: (middle: Spot, fromSpan: number, toSpan: number) =>
+    pinch: (middle: Point, fromSpan: number, toSpan: number) =>
       swipe(around(middle, fromSpan), around(middle, toSpan)),
   };
 }

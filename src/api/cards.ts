@@ -7,7 +7,7 @@ import {
   type CardReply,
 } from '@contract/cards';
 
-import { appendToForm, type TempFile } from '@/device/tempFiles';
+import { appendToForm, type TempFile } from '@/device/files/tempFiles';
 
 import { request, statusOf } from './client';
 

@@ -5,7 +5,7 @@ import axios, {
 } from 'axios';
 import type { z } from 'zod';
 
-import { serverUrl } from '@/device/config';
+import { serverUrl } from '@/device/system/config';
 
 const TIMEOUT_MS = 15_000;
 

@@ -2,7 +2,7 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
 import { ApiError } from '@/api/client';
-import { isRefreshDue } from '@/rules/catalog';
+import { isRefreshDue } from '@/rules/content/contentUpdate';
 import { downloadContent, loadContent, useContent } from '@/stores/content';
 import { updateFromContent } from '@/stores/logbook';
 

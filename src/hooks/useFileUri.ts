@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { fileUri, knownFileUri } from '@/device/files';
+import { fileUri, knownFileUri } from '@/device/files/files';
 
 /** An address for showing a stored file: undefined while it is looked up, null when the file is gone. */
 export function useFileUri(path: string): string | null | undefined {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
-import { isEntitled } from '@/rules/entitlement';
+import { isEntitled } from '@/rules/subscription/entitlement';
 import {
   isSubscriber,
   recheckSubscription,

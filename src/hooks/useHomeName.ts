@@ -1,5 +1,6 @@
-import { useTranslation } from '@/i18n/useTranslation';
-import { homeName } from '@/rules/homePlaces';
+import { useTranslation } from 'react-i18next';
+
+import { homeName } from '@/rules/map/homePlaces';
 import { useContent } from '@/stores/content';
 import { useSettings } from '@/stores/settings';
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { useEffect } from 'react';
 
-import { phoneLanguage } from '@/device/locale';
+import { phoneLanguage } from '@/device/system/locale';
 import { openStores } from '@/stores/launch';
 import { useSettings } from '@/stores/settings';
 import { recheckSubscription } from '@/stores/subscription';

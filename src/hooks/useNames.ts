@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { seasonOf } from '@contract/season';
 
-import { arenaName, directoryOf, teamNames } from '@/rules/directory';
+import { arenaName, directoryOf, teamNames } from '@/rules/content/directory';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 

@@ -1,4 +1,4 @@
-import { progressOf, type Progress } from '@/rules/progress';
+import { progressOf, type Progress } from '@/rules/map/progress';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 

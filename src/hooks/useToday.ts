@@ -1,6 +1,6 @@
 import { useReducer } from 'react';
 
-import { todayInJapan } from '@/rules/dates';
+import { todayInJapan } from '@/utils/dates';
 
 import { useOnReturn } from './useOnReturn';
 

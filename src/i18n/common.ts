@@ -57,7 +57,7 @@ export const en = {
       storage: "The data couldn't be saved to this phone.",
     },
   },
-  breakdown: {
+  errorScreen: {
     screen: {
       title: 'Something went wrong',
       message: 'Your records are safe.',
@@ -152,7 +152,7 @@ export const ja: Translation<typeof en> = {
       storage: 'データを端末に保存できませんでした。',
     },
   },
-  breakdown: {
+  errorScreen: {
     screen: {
       title: '問題が発生しました',
       message: '記録は失われていません。',

@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/type/settings';
 
@@ -11,7 +12,7 @@ declare module 'i18next' {
 }
 
 export function startTranslations(language: Language): void {
-  void i18next.init({
+  void i18next.use(initReactI18next).init({
     lng: language,
     resources: { en: { translation: en }, ja: { translation: ja } },
     initAsync: false,

@@ -1,28 +1,28 @@
-import { createArchive, openArchive } from '@/device/archive';
-import type { PickedDocument } from '@/device/documents';
-import { removeFile } from '@/device/files';
+import { chunk } from 'es-toolkit/array/chunk';
+
+import { createArchive, openArchive } from '@/device/files/archive';
+import type { PickedDocument } from '@/device/files/documents';
+import { removeFile } from '@/device/files/files';
 import {
   discardTempFile,
   readTempFile,
   type TempFile,
-} from '@/device/tempFiles';
+} from '@/device/files/tempFiles';
 import {
   checkArchiveSize,
   checkFileCount,
   findManifest,
   findPhotoFiles,
-} from '@/rules/backupEntries';
-import { photosOf, readManifest, withFilesAt } from '@/rules/backupManifest';
-import { chunks } from '@/rules/collections';
-import { todayInJapan } from '@/rules/dates';
+} from '@/rules/backup/backupEntries';
+import { BackupError, stopIfCancelled } from '@/rules/backup/backupError';
+import { BACKUP_LIMITS } from '@/rules/backup/backupLimits';
 import {
-  BACKUP_LIMITS,
-  BackupError,
-  MANIFEST_NAME,
-  stopIfCancelled,
-  type Job,
-  type Manifest,
-} from '@/type/backup';
+  photosOf,
+  readManifest,
+  withFilesAt,
+} from '@/rules/backup/backupManifest';
+import { MANIFEST_NAME, type Job, type Manifest } from '@/type/backup';
+import { todayInJapan } from '@/utils/dates';
 
 import { claimPhotoPath, photoPaths, storedPhotoPaths } from './photoFiles';
 
@@ -105,7 +105,7 @@ async function unpackBackup(uri: string, job: Job): Promise<CheckedBackup> {
     const taken = await storedPhotoPaths();
     const written = new Map<string, string>();
     try {
-      for (const some of chunks([...files], FILES_AT_ONCE)) {
+      for (const some of chunk([...files], FILES_AT_ONCE)) {
         stopIfCancelled(restoring);
         const writes = some.map(([wanted, entry]) => {
           const path = claimPhotoPath(wanted, taken);

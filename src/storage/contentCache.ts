@@ -1,9 +1,10 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import { z } from 'zod';
 
-import { newId } from '@/device/ids';
-import { keyValue } from '@/device/keyValue';
-import { chunks, groupBy } from '@/rules/collections';
+import { keyValue } from '@/device/files/keyValue';
+import { newId } from '@/device/system/ids';
 import type { CachedContent, Content } from '@/type/content';
+import { groupBy } from '@/utils/collections';
 
 // The parts are written under new keys and the manifest last, so a refresh applies whole or not at all.
 const MANIFEST_KEY = 'content';
@@ -52,10 +53,10 @@ export async function readContentCache(): Promise<CachedContent | null> {
 
 async function writeParts({ teams, arenas, games }: Content) {
   const parts: Partial<Content>[] = [
-    ...chunks(teams, PLACES_PER_PART).map(some => ({ teams: some })),
-    ...chunks(arenas, PLACES_PER_PART).map(some => ({ arenas: some })),
+    ...chunk(teams, PLACES_PER_PART).map(some => ({ teams: some })),
+    ...chunk(arenas, PLACES_PER_PART).map(some => ({ arenas: some })),
     ...[...groupBy(games, game => game.season).values()]
-      .flatMap(season => chunks(season, GAMES_PER_PART))
+      .flatMap(season => chunk(season, GAMES_PER_PART))
       .map(some => ({ games: some })),
   ];
   const keys: string[] = [];

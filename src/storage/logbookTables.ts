@@ -1,12 +1,14 @@
-import { openDatabase, type Database } from '@/device/database';
-import { byId, chunks } from '@/rules/collections';
-import { logbookOf } from '@/rules/logbookChange';
+import { chunk } from 'es-toolkit/array/chunk';
+
+import { openDatabase, type Database } from '@/device/files/database';
+import { logbookOf } from '@/rules/records/logbookChange';
 import {
   TABLE_NAMES,
   type Logbook,
   type LogbookChange,
   type TableName,
 } from '@/type/logbook';
+import { byId } from '@/utils/collections';
 
 import { migrate } from './migrations';
 
@@ -48,7 +50,7 @@ export async function writeChange({ remove, put }: LogbookChange) {
           JSON.stringify(remove[name]),
         );
       }
-      for (const rows of chunks<object>(put?.[name] ?? [], ROWS_PER_CALL)) {
+      for (const rows of chunk<object>(put?.[name] ?? [], ROWS_PER_CALL)) {
         await target.runAsync(
           `INSERT OR REPLACE INTO ${name} SELECT value ->> 'id', value FROM json_each(?)`,
           JSON.stringify(rows),

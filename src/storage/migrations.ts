@@ -1,4 +1,4 @@
-import type { Database } from '@/device/database';
+import type { Database } from '@/device/files/database';
 
 /** Entry N takes the database from version N to N + 1. A released entry is never edited. */
 const MIGRATIONS = [

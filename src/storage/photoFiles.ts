@@ -1,10 +1,10 @@
-import { decodeImage, type Bitmap } from '@/device/bitmap';
-import { readFileFacts } from '@/device/fileFacts';
-import { keepFile, listFiles, removeFile } from '@/device/files';
-import { newId } from '@/device/ids';
-import { copyLibraryPhoto } from '@/device/photoLibrary';
-import type { PickedFile } from '@/device/photoPicker';
-import { discardTempFile } from '@/device/tempFiles';
+import { keepFile, listFiles, removeFile } from '@/device/files/files';
+import { discardTempFile } from '@/device/files/tempFiles';
+import { decodeImage, type Bitmap } from '@/device/photos/bitmap';
+import { readFileFacts } from '@/device/photos/fileFacts';
+import { copyLibraryPhoto } from '@/device/photos/photoLibrary';
+import type { PickedFile } from '@/device/photos/photoPicker';
+import { newId } from '@/device/system/ids';
 import type { Photo } from '@/type/logbook';
 
 const FOLDER = 'photos';

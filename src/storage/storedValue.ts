@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { keyValue } from '@/device/keyValue';
+import { keyValue } from '@/device/files/keyValue';
 
 /** One small JSON value under a key. Until it is first written, it reads as `unset` does. */
 export const storedValue = <Value>(

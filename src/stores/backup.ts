@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
 
-import { clearArchives } from '@/device/archive';
-import { saveDocument, type PickedDocument } from '@/device/documents';
-import { newId } from '@/device/ids';
-import { shareFile } from '@/device/share';
-import { importChange, importedSettings } from '@/rules/backupImport';
-import { manifestOf, photosOf } from '@/rules/backupManifest';
+import { clearArchives } from '@/device/files/archive';
+import { saveDocument, type PickedDocument } from '@/device/files/documents';
+import { shareFile } from '@/device/sharing/share';
+import { newId } from '@/device/system/ids';
+import { importChange, importedSettings } from '@/rules/backup/backupImport';
+import { manifestOf, photosOf } from '@/rules/backup/backupManifest';
 import {
   checkBackup,
   writeBackup,

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 
-import { designOf, isFreeChange } from '@/rules/card/layouts';
+import { designOf, isFreeChange } from '@/rules/cards/layouts';
 import {
   cardSchema,
   layoutSchema,

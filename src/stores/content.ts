@@ -4,13 +4,12 @@ import { create } from 'zustand';
 import { ApiError } from '@/api/client';
 import { fetchContent } from '@/api/content';
 import {
-  applyReply,
   buildCatalog,
   EMPTY_CATALOG,
-  findDanglingGame,
   NO_CONTENT,
   type Catalog,
-} from '@/rules/catalog';
+} from '@/rules/content/catalog';
+import { applyReply, findDanglingGame } from '@/rules/content/contentUpdate';
 import { readContentCache, writeContentCache } from '@/storage/contentCache';
 import type { CachedContent } from '@/type/content';
 

@@ -1,6 +1,6 @@
-import { newId } from '@/device/ids';
-import type { Find } from '@/rules/discovery';
-import { factsOf, formFor } from '@/rules/discoveryOffer';
+import { newId } from '@/device/system/ids';
+import type { Find } from '@/rules/discovery/discovery';
+import { factsOf, formFor } from '@/rules/discovery/discoveryOffer';
 import { keepLibraryPhoto } from '@/storage/photoFiles';
 import type { Photo } from '@/type/logbook';
 

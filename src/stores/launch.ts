@@ -1,4 +1,4 @@
-import { clearArchives } from '@/device/archive';
+import { clearArchives } from '@/device/files/archive';
 
 import { finishImport } from './importedSettings';
 import { loadLogbook, tidyPhotos } from './logbook';

@@ -1,9 +1,9 @@
 import type { CardFields } from '@contract/cards';
 
 import { deleteCard, isCardRemoved, uploadCard } from '@/api/cards';
-import { newSecret } from '@/device/ids';
-import type { TempFile } from '@/device/tempFiles';
-import { liveLinksOf, type LiveLink } from '@/rules/links';
+import type { TempFile } from '@/device/files/tempFiles';
+import { newSecret } from '@/device/system/ids';
+import { liveLinksOf, type LiveLink } from '@/rules/cards/links';
 import type { Link } from '@/type/card';
 
 import { createInFlight } from './inFlight';

@@ -1,36 +1,24 @@
 import pLimit from 'p-limit';
-import { createContext, use, useSyncExternalStore } from 'react';
-import { createStore } from 'zustand/vanilla';
+import { create } from 'zustand';
 
-import { removeFile } from '@/device/files';
-import { withBadges } from '@/rules/badges';
-import { changeAfterSync } from '@/rules/followContent';
+import { removeFile } from '@/device/files/files';
+import { withBadges } from '@/rules/map/badges';
+import { changeAfterSync } from '@/rules/records/followContent';
 import {
   EMPTY_LOGBOOK,
   isEmptyChange,
   photosIn,
   photosTouchedBy,
   withNames,
-} from '@/rules/logbookChange';
+} from '@/rules/records/logbookChange';
 import { readLogbook, writeChange } from '@/storage/logbookTables';
 import { photoPaths, removeStrayPhotos } from '@/storage/photoFiles';
 import type { Logbook, LogbookChange, Photo } from '@/type/logbook';
 
 import { useContent } from './content';
 
-const store = createStore<Logbook>(() => EMPTY_LOGBOOK);
-
-/** How the components under it hear of a write. Whenever they render, they read the latest logbook. */
-export const LogbookUpdates = createContext(store.subscribe);
-
-function useSelected<Value>(select: (logbook: Logbook) => Value): Value {
-  return useSyncExternalStore(use(LogbookUpdates), () =>
-    select(store.getState()),
-  );
-}
-
 /** A copy of what is on disk: it changes only after a write has succeeded. */
-export const useLogbook = Object.assign(useSelected, store);
+export const useLogbook = create<Logbook>(() => EMPTY_LOGBOOK);
 
 const inTurn = pLimit(1);
 

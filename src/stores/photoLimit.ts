@@ -1,5 +1,5 @@
-import type { PickedFile } from '@/device/photoPicker';
-import { needsSubscription } from '@/rules/entitlement';
+import type { PickedFile } from '@/device/photos/photoPicker';
+import { needsSubscription } from '@/rules/subscription/entitlement';
 import { keepPhoto } from '@/storage/photoFiles';
 import { MAX_PHOTOS, type Logbook, type Photo } from '@/type/logbook';
 

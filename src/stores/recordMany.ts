@@ -1,5 +1,5 @@
-import { newId } from '@/device/ids';
-import { planBatch, type Batch } from '@/rules/recordMany';
+import { newId } from '@/device/system/ids';
+import { planBatch, type Batch } from '@/rules/records/recordMany';
 import type { GameRecord } from '@/type/logbook';
 
 import { firstCards } from './cards';

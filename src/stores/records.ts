@@ -1,9 +1,9 @@
 import { dequal } from 'dequal/lite';
 
-import { followContent, relinked } from '@/rules/followContent';
-import { withoutSide } from '@/rules/records';
-import { sideOf } from '@/rules/result';
-import type { RecordFields } from '@/rules/validateRecord';
+import { followContent, relinked } from '@/rules/records/followContent';
+import { withoutSide } from '@/rules/records/records';
+import { sideOf } from '@/rules/records/result';
+import type { RecordFields } from '@/rules/records/validateRecord';
 import type { Draft, GameRecord } from '@/type/logbook';
 
 import { firstCards } from './cards';

@@ -8,7 +8,7 @@ import {
   testAccount,
 } from '@/billing/installed';
 import type { Simulation } from '@/billing/localBilling';
-import { isEntitled } from '@/rules/entitlement';
+import { isEntitled } from '@/rules/subscription/entitlement';
 import type { Benefit, Entitlement } from '@/type/subscription';
 
 export const useSubscription = create<{ entitlement: Entitlement | null }>(

@@ -19,7 +19,7 @@ export const SMALLEST = {
 export const MAX_ZOOM = 4;
 
 /** Fractions that differ by less are the same place. */
-export const HAIR = 1e-6;
+export const EPSILON = 1e-6;
 
 const fraction = z.number().min(0).max(1);
 
@@ -33,12 +33,12 @@ const placementSchema = z
     visible: z.boolean(),
   })
   .refine(
-    ({ x, y, w, h }) => Math.max(x + w, y + h) <= 1 + HAIR,
+    ({ x, y, w, h }) => Math.max(x + w, y + h) <= 1 + EPSILON,
     'A part lies outside the card.',
   )
   .refine(
     ({ part, w, h }) =>
-      w >= SMALLEST[part].w - HAIR && h >= SMALLEST[part].h - HAIR,
+      w >= SMALLEST[part].w - EPSILON && h >= SMALLEST[part].h - EPSILON,
     'A part is too small to read.',
   );
 

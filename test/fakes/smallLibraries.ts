@@ -1,4 +1,4 @@
-import { randomFillSync } from 'node:crypto';
+import { randomFillSync, randomUUID } from 'node:crypto';
 
 import { phonePart, system } from './state';
 
@@ -29,4 +29,4 @@ export const localize = {
   },
 };
 
-export const crypto = { getRandomValues: randomFillSync };
+export const crypto = { getRandomValues: randomFillSync, randomUUID };

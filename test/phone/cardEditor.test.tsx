@@ -1,4 +1,4 @@
-import { namedLayout, STANDARD_DESIGN } from '../../src/rules/card/layouts';
+import { namedLayout, STANDARD_DESIGN } from '../../src/rules/cards/layouts';
 import { aRecord } from '../builders';
 import { network } from '../fakes/network';
 import { phone } from '../fakes/phone';
@@ -146,9 +146,9 @@ describe('the card editor', () => {
         move: onTouchesMove,
         up: onTouchesUp,
         end: onFinalize,
-        stamp: require('@/rules/card/stamp').stampBox,
-        picture: require('@/rules/card/crop').pictureBox,
-        fit: require('@/rules/card/box').fittedIn,
+        stamp: require('@/rules/cards/stamp').stampBox,
+        picture: require('@/rules/cards/crop').pictureBox,
+        fit: require('@/rules/cards/box').fittedIn,
       }).flatMap(entry => notWorklets(...entry)),
     ).toEqual([]);
 

@@ -180,7 +180,7 @@ if (Platform.OS === 'android') {
     ],
   ])('API %i asks for its own permissions', async (api, names) => {
     phone.system.androidApi = api;
-    const { requestLibraryAccess } = require('@/device/photoLibrary');
+    const { requestLibraryAccess } = require('@/device/photos/photoLibrary');
     expect(await requestLibraryAccess()).toBe('full');
     expect(phone.permissions.requested).toEqual(
       names.map(name => `android.permission.${name}`),

@@ -14,10 +14,10 @@ const recordWith = (ids: string) => aRecord({ photos: photos(ids) });
 const draftWith = held => ({
   id: 'draft',
   origin: 'editor',
-  form: require('@/rules/recordForm').formOf(aRecord({ photos: held })),
+  form: require('@/rules/records/recordForm').formOf(aRecord({ photos: held })),
 });
 function changeCard(change) {
-  const { designOf } = require('@/rules/card/layouts');
+  const { designOf } = require('@/rules/cards/layouts');
   const { layout } = designOf(logbook().useLogbook.getState().cards, 'record');
   return require('@/stores/cards').saveDesign('record', {
     layout: change(layout),
@@ -70,7 +70,7 @@ const PAID = {
 const FREE = {
   'hiding a card’s part': () =>
     changeCard(layout =>
-      require('@/rules/card/layouts').toggled(layout, 'map'),
+      require('@/rules/cards/layouts').toggled(layout, 'map'),
     ),
   'saving one photo': () => records().saveRecord('one', recordWith('z')),
   'reordering and trimming': () =>
@@ -115,7 +115,7 @@ test('a sixth photo is refused even to a subscriber', async () => {
 test('photos added just before a lapse can be saved though no draft holds them yet', async () => {
   await subscribeOnPhone();
   phone.picker.willPick(jpegPhoto());
-  const { files } = await require('@/device/photoPicker').pickPhotos(1);
+  const { files } = await require('@/device/photos/photoPicker').pickPhotos(1);
   const held = photos('x');
   held.push(await require('@/stores/photoLimit').keepFormPhoto(files[0], held));
   await simulateOnPhone('lapse');

@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { List } from '@/components/List';
+import { List } from '@/components/ui/List';
 
 const listOf = data => (
   <List<string> data={data} renderItem={({ item }) => <Text>{item}</Text>} />

@@ -92,11 +92,11 @@ test('the built-in map follows a drag and a pinch, and a tap opens the dot under
   }
   await app.tap('Map', 'tab');
   await layOutOutlineMap(app);
-  const { onScreen, wholeJapan } = require('@/rules/mapCamera');
+  const { onScreen, wholeJapan } = require('@/rules/map/mapCamera');
   const okinawa = (await arenasInJapan()).find(
     ({ id }) => id === 'okinawa-arena',
   );
-  const point = require('@/rules/japanMap').pointOnMap(okinawa);
+  const point = require('@/rules/map/japanMap').pointOnMap(okinawa);
   const { x, y } = onScreen(point, wholeJapan(MAP), MAP);
 
   const focus = { focalX: x, focalY: y };

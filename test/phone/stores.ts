@@ -74,7 +74,7 @@ export async function importZip(
   job = aJob(),
 ) {
   phone.documents.willPick(zip);
-  const document = await require('@/device/documents').pickDocument();
+  const document = await require('@/device/files/documents').pickDocument();
   await stores.importBackup(await stores.openBackup(document, job), mode, job);
 }
 

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { StickyNote } from '@/components/StickyNote';
-import { Text } from '@/components/Text';
-import { useBadgeWords } from '@/hooks/useBadgeWords';
-import { useTranslation } from '@/i18n/useTranslation';
-import { goalsOf, type Goal } from '@/rules/badges';
+import { StickyNote } from '@/components/ui/StickyNote';
+import { Text } from '@/components/ui/Text';
+import { useBadgeText } from '@/hooks/useBadgeText';
+import { goalsOf, type Goal } from '@/rules/map/badges';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { space } from '@/style/tokens';
@@ -56,7 +56,7 @@ export function BadgeCelebration() {
 function Note({ goal, others }: { goal: Goal; others: number }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const { title } = useBadgeWords()(goal);
+  const { title } = useBadgeText()(goal);
   const heading = t('map.badges.earned');
   const names =
     others > 0 ? t('map.badges.andOthers', { title, others }) : title;

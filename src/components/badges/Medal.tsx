@@ -3,8 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/Text';
-import type { Goal } from '@/rules/badges';
+import { Text } from '@/components/ui/Text';
+import type { Goal } from '@/rules/map/badges';
 import { palette } from '@/style/palette';
 import { radius, shadow } from '@/style/tokens';
 

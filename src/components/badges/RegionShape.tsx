@@ -2,7 +2,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { Region } from '@contract/content';
 
-import { pointOnMap, PREFECTURE_OUTLINES } from '@/rules/japanMap';
+import { pointOnMap, PREFECTURE_OUTLINES } from '@/rules/map/japanMap';
 
 /** Each region's prefectures, and the square that frames them without their far islands. */
 const SHAPES = {

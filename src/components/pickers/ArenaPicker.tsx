@@ -1,19 +1,19 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { seasonOf } from '@contract/season';
 
-import { List } from '@/components/List';
-import { ListRow } from '@/components/ListRow';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { todayInJapan } from '@/rules/dates';
-import { usualArenaIds } from '@/rules/games';
-import { placeOf } from '@/rules/prefectures';
-import { recordsByArena } from '@/rules/records';
-import { searchByName, type Named } from '@/rules/search';
+import { placeOf } from '@/rules/content/prefectures';
+import { recordsByArena } from '@/rules/records/records';
+import { usualArenaIds } from '@/rules/schedule/games';
+import { searchByName, type Named } from '@/rules/search/search';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
+import { todayInJapan } from '@/utils/dates';
 
 import { PickerHeading, PickerSheet } from './PickerSheet';
 import { TypedNameRow } from './TypedNameRow';

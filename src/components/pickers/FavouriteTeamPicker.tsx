@@ -1,10 +1,11 @@
-import { stored } from '@/hooks/toast';
+import { useTranslation } from 'react-i18next';
+
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { withoutSide } from '@/rules/records';
+import { withoutSide } from '@/rules/records/records';
 import { ask } from '@/stores/dialog';
 import { useLogbook } from '@/stores/logbook';
 import { cheerFor } from '@/stores/records';
+import { trySave } from '@/stores/reportFailure';
 import { changeSettings, useSettings } from '@/stores/settings';
 
 import { TeamPicker } from './TeamPicker';
@@ -34,8 +35,8 @@ export function FavouriteTeamPicker({ onClose }: { onClose: () => void }) {
     const stamping =
       favouriteTeamId !== null && (await wantsStamps(favouriteTeamId));
     if (
-      (!stamping || (await stored(cheerFor(favouriteTeamId)))) &&
-      (await stored(changeSettings({ favouriteTeamId, favouriteAsked: true })))
+      (!stamping || (await trySave(cheerFor(favouriteTeamId)))) &&
+      (await trySave(changeSettings({ favouriteTeamId, favouriteAsked: true })))
     ) {
       onClose();
     }

@@ -1,20 +1,20 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { List } from '@/components/List';
-import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { OpenSettingsButton } from '@/components/OpenSettingsButton';
-import { Text } from '@/components/Text';
-import { currentPosition } from '@/device/position';
-import { stored } from '@/hooks/toast';
+import { Button } from '@/components/ui/Button';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { OpenSettingsButton } from '@/components/ui/OpenSettingsButton';
+import { Text } from '@/components/ui/Text';
+import { currentPosition } from '@/device/map/position';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useTranslation } from '@/i18n/useTranslation';
-import { inLanguage } from '@/rules/directory';
-import { findHomePlaces, homeAt } from '@/rules/homePlaces';
+import { inLanguage } from '@/rules/content/directory';
+import { findHomePlaces, homeAt } from '@/rules/map/homePlaces';
 import { useContent } from '@/stores/content';
+import { trySave } from '@/stores/reportFailure';
 import { changeSettings, useSettings } from '@/stores/settings';
 import { space } from '@/style/tokens';
 import type { Home } from '@/type/settings';
@@ -28,7 +28,7 @@ export function HomePicker({ onClose }: { onClose: () => void }) {
   const [query, setQuery] = useState('');
 
   async function choose(home: Home | null) {
-    if (await stored(changeSettings({ home }))) {
+    if (await trySave(changeSettings({ home }))) {
       onClose();
     }
   }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SearchBox } from '@/components/SearchBox';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/style/tokens';
 
 type Props = {

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
@@ -7,18 +8,17 @@ import {
 } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { ListRow } from '@/components/ListRow';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
+import { ListRow } from '@/components/ui/ListRow';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { groupBy } from '@/rules/collections';
-import { searchByName } from '@/rules/search';
+import { searchByName } from '@/rules/search/search';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { useSettings } from '@/stores/settings';
 import { palette } from '@/style/palette';
 import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
+import { groupBy } from '@/utils/collections';
 
 import { PickerHeading, PickerSheet } from './PickerSheet';
 import { TypedNameRow } from './TypedNameRow';

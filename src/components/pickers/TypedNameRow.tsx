@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
-import { useTranslation } from '@/i18n/useTranslation';
-import { localId, MAX_LOCAL_NAME_LENGTH } from '@/rules/directory';
-import { onlyOneNamed, type Named } from '@/rules/search';
+import { ListRow } from '@/components/ui/ListRow';
+import { localId, MAX_LOCAL_NAME_LENGTH } from '@/rules/content/directory';
+import { onlyOneNamed, type Named } from '@/rules/search/search';
 import { palette } from '@/style/palette';
 
 type Props = { query: string; found: Named[]; onPick: (id: string) => void };

@@ -4,17 +4,17 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import TrainFront from 'lucide-react-native/icons/train-front';
+import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
 import type { Arena } from '@contract/content';
 
-import { Button } from '@/components/Button';
-import { StickyNote } from '@/components/StickyNote';
-import { Text } from '@/components/Text';
-import { showToast } from '@/hooks/toast';
+import { Button } from '@/components/ui/Button';
+import { StickyNote } from '@/components/ui/StickyNote';
+import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useTranslation } from '@/i18n/useTranslation';
-import { inLanguage } from '@/rules/directory';
+import { inLanguage } from '@/rules/content/directory';
+import { showToast } from '@/stores/toast';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 import type { Icon } from '@/type/icon';

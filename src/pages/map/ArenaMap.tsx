@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NeedsContent } from '@/components/NeedsContent';
-import { Page } from '@/components/Page';
-import { StickyNote } from '@/components/StickyNote';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
-import { startMapbox } from '@/device/mapbox';
+import { NeedsContent } from '@/components/schedule/NeedsContent';
+import { Page } from '@/components/ui/Page';
+import { StickyNote } from '@/components/ui/StickyNote';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { startMapbox } from '@/device/map/mapbox';
 import { useProgress } from '@/hooks/useProgress';
-import { useTranslation } from '@/i18n/useTranslation';
 import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';
 

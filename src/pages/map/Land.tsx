@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { PREFECTURE_OUTLINES } from '@/rules/japanMap';
-import { onScreen, type Camera, type Size } from '@/rules/mapCamera';
-import type { Pin } from '@/rules/mapPins';
+import { PREFECTURE_OUTLINES } from '@/rules/map/japanMap';
+import { onScreen, type Camera } from '@/rules/map/mapCamera';
+import type { Pin } from '@/rules/map/mapPins';
 import { palette } from '@/style/palette';
+import type { Size } from '@/utils/geometry';
 
 type Props = { camera: Camera; size: Size; dots: Pin[] };
 

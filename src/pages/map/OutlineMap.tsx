@@ -1,15 +1,15 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import type { Point } from '@/rules/japanMap';
-import { onScreen, ZOOM_STEP, type Size } from '@/rules/mapCamera';
-import { NAME_WIDTH, pinAt, pinsOf } from '@/rules/mapPins';
+import { onScreen, ZOOM_STEP } from '@/rules/map/mapCamera';
+import { NAME_WIDTH, pinAt, pinsOf } from '@/rules/map/mapPins';
 import { palette } from '@/style/palette';
 import { TOUCH_TARGET } from '@/style/tokens';
+import type { Point, Size } from '@/utils/geometry';
 
 import { Land } from './Land';
 import { useMapArenas } from './useMapArenas';

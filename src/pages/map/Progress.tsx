@@ -1,21 +1,21 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Medal } from '@/components/badges/Medal';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { StickyNote } from '@/components/StickyNote';
-import { Text } from '@/components/Text';
-import { useBadgeWords } from '@/hooks/useBadgeWords';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { StickyNote } from '@/components/ui/StickyNote';
+import { Text } from '@/components/ui/Text';
+import { useBadgeText } from '@/hooks/useBadgeText';
 import { useProgress } from '@/hooks/useProgress';
-import { useTranslation } from '@/i18n/useTranslation';
-import { goalsOf, type Goal } from '@/rules/badges';
-import { dottedDay, todayInJapan } from '@/rules/dates';
-import type { Tally } from '@/rules/progress';
+import { goalsOf, type Goal } from '@/rules/map/badges';
+import type { Tally } from '@/rules/map/progress';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { EarnedBadge } from '@/type/logbook';
+import { dottedDay, todayInJapan } from '@/utils/dates';
 
 export function Progress() {
   const { t } = useTranslation();
@@ -95,7 +95,7 @@ type BadgeProps = { goal: Goal; earned: EarnedBadge | undefined };
 
 function Badge({ goal, earned }: BadgeProps) {
   const { t } = useTranslation();
-  const { title, condition } = useBadgeWords()(goal);
+  const { title, condition } = useBadgeText()(goal);
   return (
     <View
       accessible

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
-import type { MapboxView } from '@/device/mapbox';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import type { MapboxView } from '@/device/map/mapbox';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useTranslation } from '@/i18n/useTranslation';
 import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';
 

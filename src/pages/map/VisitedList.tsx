@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Polaroid } from '@/components/Polaroid';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
+import { Polaroid } from '@/components/records/Polaroid';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { visitedArenas, type VisitedArena } from '@/rules/visits';
+import { visitedArenas, type VisitedArena } from '@/rules/map/visits';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { space, TAB_BAR_OVERLAP } from '@/style/tokens';

@@ -1,12 +1,12 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StoredPhoto } from '@/components/StoredPhoto';
-import { Tap } from '@/components/Tap';
-import { VisitedStar } from '@/components/VisitedStar';
+import { VisitedStar } from '@/components/badges/VisitedStar';
+import { StoredPhoto } from '@/components/records/StoredPhoto';
+import { Tap } from '@/components/ui/Tap';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import type { VisitedArena } from '@/rules/visits';
+import type { VisitedArena } from '@/rules/map/visits';
 import { palette } from '@/style/palette';
 import { radius, shadow, TOUCH_TARGET } from '@/style/tokens';
 

@@ -1,20 +1,20 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Shrink from 'lucide-react-native/icons/shrink';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { useTranslation } from '@/i18n/useTranslation';
+import { IconButton } from '@/components/ui/IconButton';
 import {
   MAX_SCALE,
   wholeJapan,
   ZOOM_STEP,
   zoomed,
   type Camera,
-  type Size,
-} from '@/rules/mapCamera';
+} from '@/rules/map/mapCamera';
 import { palette } from '@/style/palette';
 import { radius, shadow, space } from '@/style/tokens';
+import type { Size } from '@/utils/geometry';
 
 type Props = {
   camera: Camera;

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 
 import { useProgress } from '@/hooks/useProgress';
-import { byId } from '@/rules/collections';
-import { visitedArenas } from '@/rules/visits';
+import { visitedArenas } from '@/rules/map/visits';
 import { useLogbook } from '@/stores/logbook';
+import { byId } from '@/utils/collections';
 
 /** What both maps draw, and what a tap does. */
 export function useMapArenas() {

@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { watchWheel } from '@/device/wheel';
+import { watchWheel } from '@/device/map/wheel';
 import {
   between,
   confined,
@@ -11,8 +11,8 @@ import {
   wholeJapan,
   zoomed,
   type Camera,
-  type Size,
-} from '@/rules/mapCamera';
+} from '@/rules/map/mapCamera';
+import type { Size } from '@/utils/geometry';
 
 const GLIDE_MS = 240;
 /** A browser ends a drag with a click on whatever was dragged. */

@@ -1,24 +1,24 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { StoredPhoto } from '@/components/StoredPhoto';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
-import { stored } from '@/hooks/toast';
+import { StoredPhoto } from '@/components/records/StoredPhoto';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { compareText } from '@/rules/collections';
-import { parseDay } from '@/rules/dates';
 import { ask } from '@/stores/dialog';
 import { useLogbook } from '@/stores/logbook';
 import { discardDraft } from '@/stores/records';
+import { trySave } from '@/stores/reportFailure';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 import type { Draft } from '@/type/logbook';
+import { compareText } from '@/utils/collections';
+import { parseDay } from '@/utils/dates';
 
 const PAGE = 3;
 
@@ -78,7 +78,7 @@ function DraftRow({ id, form }: Draft) {
       ],
     });
     if (answer) {
-      await stored(discardDraft(id));
+      await trySave(discardDraft(id));
     }
   }
 

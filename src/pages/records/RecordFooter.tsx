@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import CardIcon from 'lucide-react-native/icons/image';
 import LinkIcon from 'lucide-react-native/icons/link';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { useCardSharing } from '@/components/cardSharing/useCardSharing';
-import { useTranslation } from '@/i18n/useTranslation';
+import { useCardSharing } from '@/components/cards/sharing/useCardSharing';
+import { Button } from '@/components/ui/Button';
 import type { GameRecord } from '@/type/logbook';
 
 export function RecordFooter({ record }: { record: GameRecord }) {

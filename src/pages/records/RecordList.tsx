@@ -1,25 +1,24 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { seasonOf } from '@contract/season';
 
-import { usePageDrawn } from '@/components/firstFrame';
-import { List } from '@/components/List';
-import { RecordRow } from '@/components/RecordRow';
-import { SearchBox } from '@/components/SearchBox';
-import { StickyNote } from '@/components/StickyNote';
-import { Text } from '@/components/Text';
+import { RecordRow } from '@/components/records/RecordRow';
+import { List } from '@/components/ui/List';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { StickyNote } from '@/components/ui/StickyNote';
+import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { groupBy } from '@/rules/collections';
-import { newestFirst, recordsByArena } from '@/rules/records';
-import { searchRecords } from '@/rules/searchRecords';
+import { newestFirst, recordsByArena } from '@/rules/records/records';
+import { searchRecords } from '@/rules/search/searchRecords';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';
 import type { GameRecord } from '@/type/logbook';
+import { groupBy } from '@/utils/collections';
 
 import { Drafts } from './Drafts';
 
@@ -35,7 +34,6 @@ export function RecordList() {
   const [query, setQuery] = useState('');
   const list = useRef<FlashListRef<Row>>(null);
   useScrollToTop(list);
-  const drawn = usePageDrawn();
 
   const rows = useMemo(() => {
     const found = searchRecords(newestFirst(records), query, directory);
@@ -54,8 +52,7 @@ export function RecordList() {
       keyExtractor={row => row.id}
       getItemType={row => ('count' in row ? 'season' : 'record')}
       renderItem={renderRow}
-      // At launch, the rows in view come first.
-      drawDistance={drawn ? DRAWN_AHEAD : 0}
+      drawDistance={DRAWN_AHEAD}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}
       ListHeaderComponent={

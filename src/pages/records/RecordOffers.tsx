@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { stored } from '@/hooks/toast';
-import { useDateWords } from '@/hooks/useDateWords';
-import { useGameWords } from '@/hooks/useGameWords';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useGameText } from '@/hooks/useGameText';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { acceptOffer, offersFor, type Offer } from '@/rules/followContent';
-import { findDuplicate } from '@/rules/records';
+import {
+  acceptOffer,
+  offersFor,
+  type Offer,
+} from '@/rules/records/followContent';
+import { findDuplicate } from '@/rules/records/records';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { amendRecord } from '@/stores/records';
+import { trySave } from '@/stores/reportFailure';
 import type { GameRecord } from '@/type/logbook';
 
 import { TypedNameOffers } from './TypedNameOffers';
@@ -21,8 +25,8 @@ export function RecordOffers({ record }: { record: GameRecord }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const names = useNames();
-  const dates = useDateWords();
-  const words = useGameWords();
+  const dates = useDateFormat();
+  const words = useGameText();
   const catalog = useContent(state => state.catalog);
   const records = useLogbook(logbook => logbook.records);
 
@@ -67,7 +71,7 @@ export function RecordOffers({ record }: { record: GameRecord }) {
               kind="outline"
               label={t(`records.offers.${offer.kind}.accept`)}
               onPress={() =>
-                stored(amendRecord(record.id, now => acceptOffer(now, offer)))
+                trySave(amendRecord(record.id, now => acceptOffer(now, offer)))
               }
             />
           </Notice>

@@ -1,13 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Stamp } from '@/components/Stamp';
-import { TeamDot } from '@/components/TeamDot';
-import { Text } from '@/components/Text';
-import { useDateWords } from '@/hooks/useDateWords';
+import { Stamp } from '@/components/records/Stamp';
+import { TeamDot } from '@/components/schedule/TeamDot';
+import { Text } from '@/components/ui/Text';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { calledOff } from '@/rules/games';
-import { resultFor } from '@/rules/result';
+import { resultFor } from '@/rules/records/result';
+import { calledOff } from '@/rules/schedule/games';
 import { useContent } from '@/stores/content';
 import { palette } from '@/style/palette';
 import { shadow, space } from '@/style/tokens';
@@ -18,7 +18,7 @@ import { RecordPhotos } from './RecordPhotos';
 /** The record as a large polaroid: photos, stamp, date and score. */
 export function RecordPaper({ record }: { record: GameRecord }) {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const game = useContent(state =>
     state.catalog.games.get(record.scheduleGameId ?? ''),
   );

@@ -1,16 +1,15 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Court } from '@/components/Court';
-import { AfterFirstFrame } from '@/components/firstFrame';
-import { IconButton } from '@/components/IconButton';
-import { Sheet } from '@/components/Sheet';
-import { StoredPhoto } from '@/components/StoredPhoto';
-import { Tap } from '@/components/Tap';
+import { Court } from '@/components/cards/Court';
+import { StoredPhoto } from '@/components/records/StoredPhoto';
+import { IconButton } from '@/components/ui/IconButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { Tap } from '@/components/ui/Tap';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
 import { palette } from '@/style/palette';
 import type { GameRecord, Photo } from '@/type/logbook';
 
@@ -24,9 +23,7 @@ export function RecordPhotos({ record }: { record: GameRecord }) {
     <Gallery key={photos.map(({ id }) => id).join()} photos={photos} />
   ) : (
     <View style={styles.court}>
-      <AfterFirstFrame>
-        <Court colour={names.team(homeTeamId).colour} />
-      </AfterFirstFrame>
+      <Court colour={names.team(homeTeamId).colour} />
     </View>
   );
 }

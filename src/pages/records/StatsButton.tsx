@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { useGate } from '@/hooks/useGate';
-import { useTranslation } from '@/i18n/useTranslation';
 
 export function StatsButton() {
   const { t } = useTranslation();

@@ -1,13 +1,14 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { ArenaPicker } from '@/components/pickers/ArenaPicker';
 import { TeamPicker } from '@/components/pickers/TeamPicker';
-import { showToast, stored } from '@/hooks/toast';
-import { useTranslation } from '@/i18n/useTranslation';
-import { isLocalId, localName } from '@/rules/directory';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { isLocalId, localName } from '@/rules/content/directory';
 import { relinkTypedName } from '@/stores/records';
+import { trySave } from '@/stores/reportFailure';
+import { showToast } from '@/stores/toast';
 import type { GameRecord } from '@/type/logbook';
 
 const NAMING_FIELDS = ['arenaId', 'homeTeamId', 'awayTeamId'] as const;
@@ -32,7 +33,7 @@ export function TypedNameOffers({ record }: { record: GameRecord }) {
       const opponent = field === 'homeTeamId' ? 'awayTeamId' : 'homeTeamId';
       if (kind === 'team' && id === record[opponent]) {
         showToast('error', t('editor.errors.sameTeams'));
-      } else if (await stored(relinkTypedName(kind, record[field], id))) {
+      } else if (await trySave(relinkTypedName(kind, record[field], id))) {
         showToast('success', t('records.typedNames.done'));
       }
     },

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-import { showToast, stored } from '@/hooks/toast';
-import { useTranslation } from '@/i18n/useTranslation';
-import { liveLinksOf } from '@/rules/links';
+import { liveLinksOf } from '@/rules/cards/links';
 import { ask } from '@/stores/dialog';
 import { revokeLinks } from '@/stores/links';
 import { useLogbook } from '@/stores/logbook';
 import { deleteRecords } from '@/stores/records';
+import { trySave } from '@/stores/reportFailure';
+import { showToast } from '@/stores/toast';
 
 export function useDeleteRecord(id: string) {
   const { t } = useTranslation();
@@ -45,7 +46,7 @@ export function useDeleteRecord(id: string) {
     }
     // The deletion does not wait for the server.
     const revoked = revokeLinks(answer === 'keepLink' ? [] : publicLinks());
-    if (await stored(deleteRecords([id]))) {
+    if (await trySave(deleteRecords([id]))) {
       showToast('info', t('records.deletion.done'));
       navigation.goBack();
     }

@@ -1,14 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, TightButtons } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { FavouriteTeamPicker } from '@/components/pickers/FavouriteTeamPicker';
-import { StickyNote } from '@/components/StickyNote';
-import { Text } from '@/components/Text';
-import { stored } from '@/hooks/toast';
-import { useTranslation } from '@/i18n/useTranslation';
+import { Button, TightButtons } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { StickyNote } from '@/components/ui/StickyNote';
+import { Text } from '@/components/ui/Text';
+import { trySave } from '@/stores/reportFailure';
 import { changeSettings, useSettings } from '@/stores/settings';
 import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
@@ -40,7 +40,7 @@ export function FavouriteQuestion() {
       <IconButton
         icon={X}
         label={t('schedule.favourite.dismiss')}
-        onPress={() => stored(changeSettings({ favouriteAsked: true }))}
+        onPress={() => trySave(changeSettings({ favouriteAsked: true }))}
       />
       {picking && <FavouriteTeamPicker onClose={() => setPicking(false)} />}
     </StickyNote>

@@ -1,20 +1,20 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
 
-import { Button } from '@/components/Button';
-import { ListRow } from '@/components/ListRow';
 import { ArenaPicker } from '@/components/pickers/ArenaPicker';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useDateWords } from '@/hooks/useDateWords';
-import { useGameWords } from '@/hooks/useGameWords';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useGameText } from '@/hooks/useGameText';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { groupBy } from '@/rules/collections';
-import type { BatchPlan } from '@/rules/recordMany';
+import type { BatchPlan } from '@/rules/records/recordMany';
 import { space } from '@/style/tokens';
+import { groupBy } from '@/utils/collections';
 
 import type { Selection } from './useSelection';
 
@@ -24,8 +24,8 @@ type Props = { plan: BatchPlan; selection: Selection };
 export function MissingArenas({ plan, selection }: Props) {
   const { t } = useTranslation();
   const names = useNames();
-  const dates = useDateWords();
-  const words = useGameWords();
+  const dates = useDateFormat();
+  const words = useGameText();
   const [choosingFor, setChoosingFor] = useState<Game[]>([]);
   const [example] = choosingFor;
   const games = plan.needArena;

@@ -1,13 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { GameList, type GameListHandle } from '@/components/games/GameList';
-import { useGameBrowsing } from '@/components/games/useGameBrowsing';
-import { ViewButtons } from '@/components/games/ViewButtons';
-import { NeedsContent } from '@/components/NeedsContent';
-import { Page } from '@/components/Page';
-import { useTranslation } from '@/i18n/useTranslation';
+import { GameList, type GameListHandle } from '@/components/schedule/GameList';
+import { NeedsContent } from '@/components/schedule/NeedsContent';
+import { useGameBrowsing } from '@/components/schedule/useGameBrowsing';
+import { ViewButtons } from '@/components/schedule/ViewButtons';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
 import { useContent } from '@/stores/content';
 
 import { FavouriteQuestion } from './FavouriteQuestion';

@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
 
-import { Button } from '@/components/Button';
 import {
   GameRow,
   RecordedMark,
   useRecordIdOf,
-} from '@/components/games/GameRow';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
-import { wasPlayed } from '@/rules/recordMany';
+} from '@/components/schedule/GameRow';
+import { Button } from '@/components/ui/Button';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { wasPlayed } from '@/rules/records/recordMany';
 import { setTicked, useTickedGames } from '@/stores/tickedGames';
 import { palette } from '@/style/palette';
 import { TIGHT_TEXT_SCALE } from '@/style/tokens';

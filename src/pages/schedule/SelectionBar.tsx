@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Button, TightButtons } from '@/components/Button';
-import type { Browsing } from '@/components/games/useGameBrowsing';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
-import { selectableAtOnce } from '@/rules/recordMany';
+import type { Browsing } from '@/components/schedule/useGameBrowsing';
+import { Button, TightButtons } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { selectableAtOnce } from '@/rules/records/recordMany';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { setTicked, useTickedGames } from '@/stores/tickedGames';

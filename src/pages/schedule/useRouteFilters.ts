@@ -8,7 +8,7 @@ import {
   paramsOf,
   withFilter,
   type ScheduleFilters,
-} from '@/rules/scheduleFilters';
+} from '@/rules/schedule/scheduleFilters';
 import { useContent } from '@/stores/content';
 import { useSettings } from '@/stores/settings';
 import type { TabRoutes } from '@/type/navigation';

@@ -1,10 +1,13 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { playSuccessHaptic } from '@/device/haptics';
-import { showToast, stored } from '@/hooks/toast';
-import { useTranslation } from '@/i18n/useTranslation';
-import { planBatch, type Batch, type BatchPlan } from '@/rules/recordMany';
+import { playSuccessHaptic } from '@/device/system/haptics';
+import {
+  planBatch,
+  type Batch,
+  type BatchPlan,
+} from '@/rules/records/recordMany';
 import { useContent } from '@/stores/content';
 import { ask } from '@/stores/dialog';
 import { useLogbook } from '@/stores/logbook';
@@ -13,8 +16,10 @@ import {
   undoRecordGames,
   type BatchResult,
 } from '@/stores/recordMany';
+import { trySave } from '@/stores/reportFailure';
 import { useSettings } from '@/stores/settings';
 import { setTicked, useTickedGames } from '@/stores/tickedGames';
+import { showToast } from '@/stores/toast';
 
 /** Fewer than this are quicker to select again than to confirm. */
 const WORTH_CONFIRMING = 5;
@@ -48,7 +53,7 @@ export function useSelection(today: string) {
   async function once(write: () => Promise<void>) {
     if (!writing.current) {
       writing.current = true;
-      await stored(write());
+      await trySave(write());
       writing.current = false;
     }
   }

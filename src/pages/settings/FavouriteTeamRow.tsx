@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
 import { FavouriteTeamPicker } from '@/components/pickers/FavouriteTeamPicker';
+import { ListRow } from '@/components/ui/ListRow';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
 import { useSettings } from '@/stores/settings';
 
 export function FavouriteTeamRow() {

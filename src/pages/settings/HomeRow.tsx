@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
 import { HomePicker } from '@/components/pickers/HomePicker';
+import { ListRow } from '@/components/ui/ListRow';
 import { useHomeName } from '@/hooks/useHomeName';
-import { useTranslation } from '@/i18n/useTranslation';
 
 export function HomeRow() {
   const { t } = useTranslation();

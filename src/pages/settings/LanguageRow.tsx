@@ -1,7 +1,8 @@
-import { ListRow } from '@/components/ListRow';
-import { stored } from '@/hooks/toast';
-import { useTranslation } from '@/i18n/useTranslation';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
 import { ask } from '@/stores/dialog';
+import { trySave } from '@/stores/reportFailure';
 import { changeSettings, useSettings } from '@/stores/settings';
 
 const CHOICES = ['phone', 'ja', 'en'] as const;
@@ -20,7 +21,7 @@ export function LanguageRow() {
       })),
     });
     if (answer) {
-      await stored(
+      await trySave(
         changeSettings({ language: answer === 'phone' ? null : answer }),
       );
     }

@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SettingsSection } from '@/components/SettingsSection';
-import { Text } from '@/components/Text';
+import { SettingsSection } from '@/components/ui/SettingsSection';
+import { Text } from '@/components/ui/Text';
 import { useAccent } from '@/hooks/useAccent';
-import { useTranslation } from '@/i18n/useTranslation';
+import { BackupSection } from '@/pages/backup/BackupSection';
 import { SubscriptionSection } from '@/pages/subscription/SubscriptionSection';
 import { palette } from '@/style/palette';
 import { shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
-import { BackupSection } from './backup/BackupSection';
 import { AboutSection } from './about/AboutSection';
 import { FavouriteTeamRow } from './FavouriteTeamRow';
 import { HomeRow } from './HomeRow';

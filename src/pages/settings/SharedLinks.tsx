@@ -1,18 +1,18 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { offerLink } from '@/components/cardSharing/linkDialogs';
-import { SettingsSection } from '@/components/SettingsSection';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
-import { showToast } from '@/hooks/toast';
-import { useDateWords } from '@/hooks/useDateWords';
-import { useTranslation } from '@/i18n/useTranslation';
-import { isLive, listedLinks } from '@/rules/links';
+import { offerLink } from '@/components/cards/sharing/linkDialogs';
+import { Button } from '@/components/ui/Button';
+import { SettingsSection } from '@/components/ui/SettingsSection';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { isLive, listedLinks } from '@/rules/cards/links';
 import { ask } from '@/stores/dialog';
 import { revokeLinks, useLinksInFlight } from '@/stores/links';
 import { useLogbook } from '@/stores/logbook';
+import { showToast } from '@/stores/toast';
 import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';
 import type { Link } from '@/type/card';
@@ -47,7 +47,7 @@ export function SharedLinks() {
 
 function LinkRow({ link }: { link: Link }) {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const busy = useLinksInFlight(({ ids }) => ids.includes(link.id));
   const teams = `${link.homeTeam} vs ${link.awayTeam}`;
   const action = t(link.revoking ? 'common.retry' : 'links.revoke.action');

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
+import { Text } from '@/components/ui/Text';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 

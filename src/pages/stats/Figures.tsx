@@ -1,14 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
 import {
   favouritesOf,
   teamRecordOf,
   travelOf,
   type Ranking,
   type Season,
-} from '@/rules/stats';
+} from '@/rules/stats/stats';
 import { useSettings } from '@/stores/settings';
 import { space } from '@/style/tokens';
 import type { GameRecord } from '@/type/logbook';

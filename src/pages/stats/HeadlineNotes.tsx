@@ -1,20 +1,20 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { FavouriteTeamPicker } from '@/components/pickers/FavouriteTeamPicker';
 import { HomePicker } from '@/components/pickers/HomePicker';
-import { StickyNote } from '@/components/StickyNote';
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
-import type { TeamRecord, Travel } from '@/rules/stats';
+import { Button } from '@/components/ui/Button';
+import { StickyNote } from '@/components/ui/StickyNote';
+import { Text } from '@/components/ui/Text';
+import type { TeamRecord, Travel } from '@/rules/stats/stats';
 import { space } from '@/style/tokens';
 
-import { useFigureWords } from './useFigureWords';
+import { useNumberFormat } from './useNumberFormat';
 
 export function DistanceNote({ travel }: { travel: Travel | null }) {
   const { t } = useTranslation();
-  const words = useFigureWords();
+  const words = useNumberFormat();
   const [picking, setPicking] = useState(false);
   return (
     <>
@@ -37,7 +37,7 @@ export function DistanceNote({ travel }: { travel: Travel | null }) {
 
 export function WinRateNote({ team }: { team: TeamRecord | null }) {
   const { t } = useTranslation();
-  const words = useFigureWords();
+  const words = useNumberFormat();
   const [picking, setPicking] = useState(false);
   return (
     <>

@@ -1,13 +1,13 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useAccent } from '@/hooks/useAccent';
-import { useDateWords } from '@/hooks/useDateWords';
-import { useTranslation } from '@/i18n/useTranslation';
-import type { Season } from '@/rules/stats';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import type { Season } from '@/rules/stats/stats';
 import { palette } from '@/style/palette';
 import { font, space } from '@/style/tokens';
 
@@ -68,7 +68,7 @@ function Key({ colour, label }: { colour: string; label: string }) {
 
 function SeasonChart({ season, months, most }: Season & { most: number }) {
   const { t } = useTranslation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const accent = useAccent();
   const top = (count: number) => BASELINE - (BAR.tallest * count) / most;
   const bar = (count: number) => ({

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { EmptyState } from '@/components/EmptyState';
-import { Locked } from '@/components/Locked';
-import { Screen } from '@/components/Screen';
-import { useTranslation } from '@/i18n/useTranslation';
-import { newestFirst } from '@/rules/records';
-import { seasonsOf } from '@/rules/stats';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Locked } from '@/components/ui/Locked';
+import { Screen } from '@/components/ui/Screen';
+import { newestFirst } from '@/rules/records/records';
+import { seasonsOf } from '@/rules/stats/stats';
 import { useLogbook } from '@/stores/logbook';
 import { useSettings } from '@/stores/settings';
 import { space } from '@/style/tokens';

@@ -1,12 +1,13 @@
-import { useTranslation } from '@/i18n/useTranslation';
-import type { TeamRecord } from '@/rules/stats';
+import { useTranslation } from 'react-i18next';
+
+import type { TeamRecord } from '@/rules/stats/stats';
 
 import { Fact, StatsSection } from './StatsSection';
-import { useFigureWords } from './useFigureWords';
+import { useNumberFormat } from './useNumberFormat';
 
 export function TeamSection({ team }: { team: TeamRecord & { name: string } }) {
   const { t } = useTranslation();
-  const words = useFigureWords();
+  const words = useNumberFormat();
   const { name, home, away, streak, mostWins, unscored, otherTeams } = team;
   return (
     <StatsSection

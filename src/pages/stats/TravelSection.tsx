@@ -1,15 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
 import { useHomeName } from '@/hooks/useHomeName';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { ROUTE_FACTOR, type Travel } from '@/rules/stats';
+import { ROUTE_FACTOR, type Travel } from '@/rules/stats/stats';
 
 import { Fact, StatsSection } from './StatsSection';
-import { useFigureWords } from './useFigureWords';
+import { useNumberFormat } from './useNumberFormat';
 
 export function TravelSection({ travel }: { travel: Travel }) {
   const { t } = useTranslation();
   const names = useNames();
-  const words = useFigureWords();
+  const words = useNumberFormat();
   const home = useHomeName();
   const { longest, leftOut } = travel;
   return (

@@ -3,10 +3,10 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal';
 import Images from 'lucide-react-native/icons/images';
 import Move from 'lucide-react-native/icons/move';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
+import { Text } from '@/components/ui/Text';
 import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';
 import type { Icon } from '@/type/icon';

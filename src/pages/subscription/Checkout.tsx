@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { loadProducts } from '@/stores/subscription';
 import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/Text';
 import { useAccent } from '@/hooks/useAccent';
 import { useAnswerGateOnClose, useIsSubscriber } from '@/hooks/useGate';
-import { useTranslation } from '@/i18n/useTranslation';
 import { palette } from '@/style/palette';
 import { shadow, space } from '@/style/tokens';
 import type { RootRoutes } from '@/type/navigation';

@@ -1,12 +1,12 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RecordCard } from '@/components/card/RecordCard';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
-import { newestFirst } from '@/rules/records';
+import { RecordCard } from '@/components/cards/RecordCard';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { newestFirst } from '@/rules/records/records';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { shadow, space, TIGHT_TEXT_SCALE } from '@/style/tokens';

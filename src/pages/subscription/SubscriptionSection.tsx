@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { SettingsSection } from '@/components/SettingsSection';
-import { Text } from '@/components/Text';
-import { useDateWords } from '@/hooks/useDateWords';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { SettingsSection } from '@/components/ui/SettingsSection';
+import { Text } from '@/components/ui/Text';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGate } from '@/hooks/useGate';
-import { useTranslation } from '@/i18n/useTranslation';
-import { ExportSheet } from '@/pages/settings/backup/ExportSheet';
-import { todayInJapan } from '@/rules/dates';
-import { subscriptionState } from '@/rules/entitlement';
+import { ExportSheet } from '@/pages/backup/ExportSheet';
+import { subscriptionState } from '@/rules/subscription/entitlement';
 import { ask } from '@/stores/dialog';
 import { useSettings } from '@/stores/settings';
 import { useSubscription } from '@/stores/subscription';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
+import { todayInJapan } from '@/utils/dates';
 
 import { BenefitList } from './BenefitList';
 import { TestStore } from './TestStore';
@@ -25,7 +25,7 @@ import { useCheckout } from './useCheckout';
 export function SubscriptionSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dates = useDateWords();
+  const dates = useDateFormat();
   const { entitlement } = useSubscription();
   const lastExportAt = useSettings(settings => settings.lastExportAt);
   const { task, message, resume, stopRenewal, restore } = useCheckout();

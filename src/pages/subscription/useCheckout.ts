@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/hooks/toast';
-import { useTranslation } from '@/i18n/useTranslation';
 import {
   loadProducts,
   purchase,
   restorePurchases,
   runSimulation,
 } from '@/stores/subscription';
+import { showToast } from '@/stores/toast';
 import type { Plan } from '@/type/subscription';
 
 type Task = 'purchase' | 'restore' | 'cancel';

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { load } from 'exifreader';
 
-import { fileUri } from '@/device/files';
-import { pickPhotos } from '@/device/photoPicker';
+import { fileUri } from '@/device/files/files';
+import { pickPhotos } from '@/device/photos/photoPicker';
 import {
   keepLibraryPhoto,
   keepPhoto,

@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 
-import { captureView } from '@/device/capture';
-import { copyText } from '@/device/clipboard';
-import { saveToPhotos } from '@/device/saveToPhotos';
-import { shareFile, shareLink } from '@/device/share';
-import { appendToForm, discardTempFile } from '@/device/tempFiles';
+import { captureView } from '@/device/sharing/capture';
+import { copyText } from '@/device/sharing/clipboard';
+import { saveToPhotos } from '@/device/photos/saveToPhotos';
+import { shareFile, shareLink } from '@/device/sharing/share';
+import { appendToForm, discardTempFile } from '@/device/files/tempFiles';
 
 import { uprightSize } from '../../fakes/images';
 import { phone } from '../../fakes/phone';

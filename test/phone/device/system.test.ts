@@ -1,21 +1,21 @@
 import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
 
-import { openDatabase } from '@/device/database';
+import { openDatabase } from '@/device/files/database';
 import {
   fileUri,
   keepFile,
   knownFileUri,
   listFiles,
   removeFile,
-} from '@/device/files';
-import { playLightHaptic, playSuccessHaptic } from '@/device/haptics';
-import { newId, newSecret } from '@/device/ids';
-import { keyValue } from '@/device/keyValue';
-import { phoneLanguage } from '@/device/locale';
-import { currentPosition } from '@/device/position';
-import { openSystemSettings } from '@/device/systemSettings';
-import { readTempFile } from '@/device/tempFiles';
+} from '@/device/files/files';
+import { playLightHaptic, playSuccessHaptic } from '@/device/system/haptics';
+import { newId, newSecret } from '@/device/system/ids';
+import { keyValue } from '@/device/files/keyValue';
+import { phoneLanguage } from '@/device/system/locale';
+import { currentPosition } from '@/device/map/position';
+import { openSystemSettings } from '@/device/system/systemSettings';
+import { readTempFile } from '@/device/files/tempFiles';
 
 import { phone } from '../../fakes/phone';
 

@@ -6,7 +6,7 @@ import {
   LAYOUT_NAMES,
   namedLayout,
   STANDARD_DESIGN,
-} from '../../../src/rules/card/layouts';
+} from '../../../src/rules/cards/layouts';
 import { aDraft, filePathsOf, jpegNamed } from '../../backups';
 import { aPhoto, aRecord } from '../../builders';
 import { contentOf } from '../../content';

@@ -6,19 +6,19 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { boxStyle, paperStyle, stampOf } from '@/components/card/parts';
-import type { CardFacts } from '@/components/card/useCardFacts';
-import { Text } from '@/components/Text';
+import { boxStyle, paperStyle, stampOf } from '@/components/cards/parts';
+import type { CardFacts } from '@/components/cards/useCardFacts';
+import { Text } from '@/components/ui/Text';
 import {
   cardSize,
   onCard,
   placementOf,
   scaleToFit,
-  type Size,
-} from '@/rules/card/box';
-import { pictureOf, shownPhoto } from '@/rules/card/crop';
-import { stampBox } from '@/rules/card/stamp';
-import type { Touch } from '@/rules/card/touch';
+  type BoxSize,
+} from '@/rules/cards/box';
+import { pictureOf, shownPhoto } from '@/rules/cards/crop';
+import { stampBox } from '@/rules/cards/stamp';
+import type { Touch } from '@/rules/cards/touch';
 import { palette } from '@/style/palette';
 import { shadow, space } from '@/style/tokens';
 import type { CardPart, Design } from '@/type/card';
@@ -45,7 +45,7 @@ const NARROWEST = 120;
 
 /** The card, as large as fits. The whole area takes touches, since a handle or a pinch reaches past the card. */
 export function Canvas(props: Props) {
-  const [area, setArea] = useState<Size | null>(null);
+  const [area, setArea] = useState<BoxSize | null>(null);
   return (
     <View
       testID="card-desk"
@@ -66,7 +66,7 @@ function CardOnDesk({
   hint,
   onAction,
   ...editing
-}: Props & { area: Size }) {
+}: Props & { area: BoxSize }) {
   const { design, selected } = editing;
   const photo = shownPhoto(facts.photos, design.crop);
   const { surface, origin, hasHint } = useMemo(() => {
@@ -148,7 +148,7 @@ function LiveStamp({
   children,
 }: Pick<CardFacts, 'fanSide'> & {
   live: SharedValue<Touch>;
-  card: Size;
+  card: BoxSize;
   children: ReactNode;
 }) {
   const placed = useAnimatedStyle(() => {

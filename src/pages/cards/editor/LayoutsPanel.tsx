@@ -1,23 +1,24 @@
 import { dequal } from 'dequal/lite';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardFace } from '@/components/card/CardFace';
-import type { CardFacts } from '@/components/card/useCardFacts';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
-import { showToast, stored } from '@/hooks/toast';
-import { useTranslation } from '@/i18n/useTranslation';
-import { cardSize } from '@/rules/card/box';
+import { CardFace } from '@/components/cards/CardFace';
+import type { CardFacts } from '@/components/cards/useCardFacts';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { cardSize } from '@/rules/cards/box';
 import {
   hiddenIn,
   LAYOUT_NAMES,
   namedLayout,
   nameOf,
-} from '@/rules/card/layouts';
+} from '@/rules/cards/layouts';
 import { setNewCardLayout } from '@/stores/cards';
+import { trySave } from '@/stores/reportFailure';
 import { useSettings } from '@/stores/settings';
+import { showToast } from '@/stores/toast';
 import { palette } from '@/style/palette';
 import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { Design, Layout } from '@/type/card';
@@ -85,7 +86,7 @@ function ForNewCards({ layout }: { layout: Layout }) {
     dequal(newCardLayout, layout),
   );
   async function toggle() {
-    if (await stored(setNewCardLayout(checked ? null : layout))) {
+    if (await trySave(setNewCardLayout(checked ? null : layout))) {
       showToast('info', t(checked ? 'cards.newCardsOff' : 'cards.newCardsOn'));
     }
   }

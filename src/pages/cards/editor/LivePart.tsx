@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Platform,
   StyleSheet,
@@ -11,15 +12,14 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { CardPicture } from '@/components/card/CardPicture';
-import { frameStyle, writtenPart } from '@/components/card/parts';
-import type { CardFacts } from '@/components/card/useCardFacts';
-import { useTranslation } from '@/i18n/useTranslation';
-import { fittedIn, onCard, placementOf, type Size } from '@/rules/card/box';
-import { pictureBox } from '@/rules/card/crop';
-import { DIRECTIONS, type Direction } from '@/rules/card/edits';
-import { NUDGES, type Nudge } from '@/rules/card/nudge';
-import type { Surface, Touch } from '@/rules/card/touch';
+import { CardPicture } from '@/components/cards/CardPicture';
+import { frameStyle, writtenPart } from '@/components/cards/parts';
+import type { CardFacts } from '@/components/cards/useCardFacts';
+import { fittedIn, onCard, placementOf, type BoxSize } from '@/rules/cards/box';
+import { pictureBox } from '@/rules/cards/crop';
+import { DIRECTIONS, type Direction } from '@/rules/cards/edits';
+import { NUDGES, type Nudge } from '@/rules/cards/nudge';
+import type { Surface, Touch } from '@/rules/cards/touch';
 import type { CardPart, Crop, Placement } from '@/type/card';
 import type { Photo } from '@/type/logbook';
 
@@ -154,7 +154,7 @@ function Scaled({
   crop,
   surface: { card, picture },
   children,
-}: Live & { size: Size; children: ReactNode }) {
+}: Live & { size: BoxSize; children: ReactNode }) {
   const placed = useAnimatedStyle(() => {
     const room = onCard(now.get(), card);
     const { x, y, w, h } =

@@ -6,14 +6,14 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { boxStyle } from '@/components/card/parts';
-import { onCard, placementOf, type Box, type Size } from '@/rules/card/box';
-import { handleBox } from '@/rules/card/reach';
-import { markedIn, type Touch } from '@/rules/card/touch';
+import { boxStyle } from '@/components/cards/parts';
+import { onCard, placementOf, type Box, type BoxSize } from '@/rules/cards/box';
+import { handleBox } from '@/rules/cards/reach';
+import { markedIn, type Touch } from '@/rules/cards/touch';
 import { palette } from '@/style/palette';
 import { radius, shadow, TOUCH_TARGET } from '@/style/tokens';
 
-type Props = { live: SharedValue<Touch>; card: Size };
+type Props = { live: SharedValue<Touch>; card: BoxSize };
 
 const GUIDE = '#e5177b';
 

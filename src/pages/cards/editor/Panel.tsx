@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { useTranslation } from '@/i18n/useTranslation';
+import { Button } from '@/components/ui/Button';
 import { space } from '@/style/tokens';
 
 type Props = {

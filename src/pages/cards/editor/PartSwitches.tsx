@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
-import { showToast } from '@/hooks/toast';
-import { useTranslation } from '@/i18n/useTranslation';
-import { placementOf } from '@/rules/card/box';
-import { isLastShown, toggled } from '@/rules/card/layouts';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { placementOf } from '@/rules/cards/box';
+import { isLastShown, toggled } from '@/rules/cards/layouts';
+import { showToast } from '@/stores/toast';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 import { CARD_PARTS, type CardPart, type Layout } from '@/type/card';

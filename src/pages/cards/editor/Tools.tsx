@@ -1,13 +1,13 @@
-import Crop from 'lucide-react-native/icons/crop';
-import LayersDown from 'lucide-react-native/icons/send-to-back';
 import LayersUp from 'lucide-react-native/icons/bring-to-front';
+import Crop from 'lucide-react-native/icons/crop';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Move from 'lucide-react-native/icons/move';
+import LayersDown from 'lucide-react-native/icons/send-to-back';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
 import { palette } from '@/style/palette';
 
 const ICONS = {

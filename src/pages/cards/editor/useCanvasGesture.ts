@@ -4,9 +4,8 @@ import { Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { playLightHaptic } from '@/device/haptics';
-import type { Spot } from '@/rules/card/box';
-import { meetsNewGuide } from '@/rules/card/snap';
+import { playLightHaptic } from '@/device/system/haptics';
+import { meetsNewGuide } from '@/rules/cards/snap';
 import {
   fingerDown,
   fingersMoved,
@@ -15,8 +14,9 @@ import {
   untouched,
   type Surface,
   type Touch,
-} from '@/rules/card/touch';
+} from '@/rules/cards/touch';
 import type { CardPart, Design } from '@/type/card';
+import type { Point } from '@/utils/geometry';
 
 export type GestureEvents = {
   onFinish: (design: Design, selected: CardPart | null) => void;
@@ -29,7 +29,7 @@ type Options = GestureEvents & {
   selected: CardPart | null;
   surface: Surface;
   /** The card's top left corner in the view that takes the touches. */
-  origin: Spot;
+  origin: Point;
   enabled: boolean;
 };
 

@@ -1,18 +1,18 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/hooks/toast';
-import { useTranslation } from '@/i18n/useTranslation';
 import {
   edited,
   historyFrom,
   redone,
   undone,
   type History,
-} from '@/rules/card/history';
-import { designOf } from '@/rules/card/layouts';
+} from '@/rules/cards/history';
+import { designOf } from '@/rules/cards/layouts';
 import { saveDesign } from '@/stores/cards';
 import { settledLogbook, useLogbook } from '@/stores/logbook';
 import { NotEntitledError } from '@/stores/subscription';
+import { showToast } from '@/stores/toast';
 import type { Design } from '@/type/card';
 import type { Logbook } from '@/type/logbook';
 

@@ -2,7 +2,7 @@ import { memo, useCallback, useMemo, useState, type Ref } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
-import { RecordCard } from '@/components/card/RecordCard';
+import { RecordCard } from '@/components/cards/RecordCard';
 import { useLogbook } from '@/stores/logbook';
 import { shadow, space } from '@/style/tokens';
 import { CARD_ASPECT } from '@/type/card';

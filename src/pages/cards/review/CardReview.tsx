@@ -4,20 +4,20 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CarouselRef } from 'react-native-reanimated-carousel';
 
 import { seasonOf } from '@contract/season';
 
-import { Button } from '@/components/Button';
-import { CardActions } from '@/components/cardSharing/CardActions';
-import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { Locked } from '@/components/Locked';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
-import { newestFirst } from '@/rules/records';
+import { CardActions } from '@/components/cards/sharing/CardActions';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Locked } from '@/components/ui/Locked';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { newestFirst } from '@/rules/records/records';
 import { useLogbook } from '@/stores/logbook';
 import { space } from '@/style/tokens';
 

@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { seasonOf } from '@contract/season';
 
-import { Chip } from '@/components/Chip';
-import { groupBy } from '@/rules/collections';
+import { Chip } from '@/components/ui/Chip';
 import { space } from '@/style/tokens';
 import type { GameRecord } from '@/type/logbook';
+import { groupBy } from '@/utils/collections';
 
 /** Enough of the season before the current one stays in view to be tapped. */
 const KEPT_IN_VIEW = 100;

@@ -1,16 +1,17 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/Chip';
 import { ArenaPicker } from '@/components/pickers/ArenaPicker';
-import { Text } from '@/components/Text';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Select } from '@/components/ui/Select';
+import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { parseDay } from '@/rules/dates';
-import { usualArenaIds } from '@/rules/games';
-import { withArena } from '@/rules/recordForm';
+import { withArena } from '@/rules/records/recordForm';
+import { usualArenaIds } from '@/rules/schedule/games';
 import { useContent } from '@/stores/content';
+import { parseDay } from '@/utils/dates';
 
-import { ChipRow, Choice, Field } from './Field';
+import { Field } from './Field';
 import type { FieldProps } from './fieldProps';
 
 const SHOWN_ARENAS = 3;
@@ -32,7 +33,7 @@ export function ArenaField({ form, change, errors, ref }: FieldProps) {
       label={t('editor.arena')}
       source={!!form.arenaId && game?.arenaId === form.arenaId && 'schedule'}
       error={errors.arenaId}>
-      <Choice
+      <Select
         testID="field-arena"
         label={t('editor.arena')}
         value={form.arenaId && names.arena(form.arenaId)}

@@ -1,20 +1,20 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { Input } from '@/components/Input';
-import { useTranslation } from '@/i18n/useTranslation';
-import { withCompanion } from '@/rules/recordForm';
-import { usualCompanions } from '@/rules/records';
-import { fold } from '@/rules/search';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Input } from '@/components/ui/Input';
+import { withCompanion } from '@/rules/records/recordForm';
+import { usualCompanions } from '@/rules/records/records';
+import { fold } from '@/rules/search/search';
 import { useLogbook } from '@/stores/logbook';
 import { space } from '@/style/tokens';
 
-import { ChipRow, Field } from './Field';
+import { Field } from './Field';
 import type { FieldProps } from './fieldProps';
 
 const SHOWN_SUGGESTIONS = 5;

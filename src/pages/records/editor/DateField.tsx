@@ -1,18 +1,18 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { IconButton } from '@/components/IconButton';
-import { Input } from '@/components/Input';
-import { MonthCalendar } from '@/components/MonthCalendar';
-import { useTranslation } from '@/i18n/useTranslation';
-import { addDays, monthOf, parseDay, todayInJapan } from '@/rules/dates';
-import { dayTaken, withDate } from '@/rules/recordForm';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Input } from '@/components/ui/Input';
+import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { dayTaken, withDate } from '@/rules/records/recordForm';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
+import { addDays, monthOf, parseDay, todayInJapan } from '@/utils/dates';
 
-import { ChipRow, Field } from './Field';
+import { Field } from './Field';
 import type { FieldProps } from './fieldProps';
 
 export function DateField({ form, change, errors, ref }: FieldProps) {

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { AfterFirstFrame } from '@/components/firstFrame';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { useTranslation } from '@/i18n/useTranslation';
-import type { FormErrors } from '@/rules/validateRecord';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import type { FormErrors } from '@/rules/records/validateRecord';
 import { space } from '@/style/tokens';
 import type { RecordForm } from '@/type/logbook';
 
@@ -115,11 +114,9 @@ export function EditorForm({ id, title, initial, opening, gameLeads }: Props) {
           {!gameLeads && photoField}
           {!gameLeads && <GameLink {...handle} />}
           {fields.slice(0, GAME_SECTIONS)}
-          <AfterFirstFrame>
-            {gameLeads && <GameLink {...handle}>{photoField}</GameLink>}
-            <SideField {...handle} errors={errors} />
-            {fields.slice(GAME_SECTIONS)}
-          </AfterFirstFrame>
+          {gameLeads && <GameLink {...handle}>{photoField}</GameLink>}
+          <SideField {...handle} errors={errors} />
+          {fields.slice(GAME_SECTIONS)}
         </View>
       </ScrollView>
       {writeFailed && (

@@ -1,19 +1,15 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_SCORE } from '@contract/content';
 
-import { AfterFirstFrame, usePageDrawn } from '@/components/firstFrame';
-import { inputStyles } from '@/components/Input';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
+import { Text } from '@/components/ui/Text';
 import {
   MAX_COMPANION_LENGTH,
   MAX_MEMO_LENGTH,
   type FormError,
-} from '@/rules/validateRecord';
+} from '@/rules/records/validateRecord';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 
@@ -34,7 +30,6 @@ type FieldProps = {
 
 export function Field({ label, source, error, children, ref }: FieldProps) {
   const { t } = useTranslation();
-  const drawn = usePageDrawn();
   const name = (
     <Text variant="label" colour={palette.muted}>
       {label}
@@ -42,7 +37,7 @@ export function Field({ label, source, error, children, ref }: FieldProps) {
   );
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
-      {source && drawn ? (
+      {source ? (
         <View style={styles.heading}>
           {name}
           <Text variant="caption" colour={palette.link} style={styles.source}>
@@ -67,49 +62,6 @@ export function FieldError({ error }: { error?: FormError }) {
   ) : null;
 }
 
-const CHEVRON = 18;
-
-type ChoiceProps = {
-  testID: string;
-  label: string;
-  value: string | null;
-  placeholder: string;
-  invalid: boolean;
-  leading?: ReactNode;
-  onPress: () => void;
-};
-
-/** Looks like an input and opens a picker. */
-export function Choice({
-  label,
-  value,
-  placeholder,
-  invalid,
-  leading,
-  ...tap
-}: ChoiceProps) {
-  return (
-    <Tap
-      aria-label={`${label}: ${value ?? placeholder}`}
-      style={[inputStyles.box, styles.choice, invalid && inputStyles.invalid]}
-      {...tap}>
-      {leading}
-      <Text colour={value ? palette.ink : palette.muted} style={styles.value}>
-        {value ?? placeholder}
-      </Text>
-      <AfterFirstFrame>
-        <View style={styles.chevron}>
-          <ChevronDown size={CHEVRON} color={palette.muted} />
-        </View>
-      </AfterFirstFrame>
-    </Tap>
-  );
-}
-
-export function ChipRow({ children }: { children: ReactNode }) {
-  return <View style={styles.chips}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
   field: { gap: space.xs },
   heading: {
@@ -123,15 +75,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     backgroundColor: palette.mint,
   },
-  choice: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingRight: space.sm + CHEVRON + space.md,
-  },
-  chevron: { position: 'absolute', right: space.md },
-  value: { flex: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

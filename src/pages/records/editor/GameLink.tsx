@@ -1,12 +1,12 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Game } from '@contract/content';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { useTranslation } from '@/i18n/useTranslation';
-import { withGame } from '@/rules/recordForm';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { withGame } from '@/rules/records/recordForm';
 import { useSettings } from '@/stores/settings';
 
 import { GameSuggestion } from './GameSuggestion';

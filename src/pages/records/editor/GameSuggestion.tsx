@@ -1,33 +1,33 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
 
-import { Button } from '@/components/Button';
-import { ListRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
-import { StickyNote } from '@/components/StickyNote';
-import { Text } from '@/components/Text';
-import { useDateWords } from '@/hooks/useDateWords';
-import { useGameWords } from '@/hooks/useGameWords';
-import { useTranslation } from '@/i18n/useTranslation';
-import { dottedDay } from '@/rules/dates';
-import { suggestGames } from '@/rules/rankGames';
-import { dayTaken } from '@/rules/recordForm';
-import { recordsByArena } from '@/rules/records';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { StickyNote } from '@/components/ui/StickyNote';
+import { Text } from '@/components/ui/Text';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useGameText } from '@/hooks/useGameText';
+import { dayTaken } from '@/rules/records/recordForm';
+import { recordsByArena } from '@/rules/records/records';
+import { suggestGames } from '@/rules/schedule/rankGames';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { useSettings } from '@/stores/settings';
 import { space } from '@/style/tokens';
 import type { RecordForm } from '@/type/logbook';
+import { dottedDay } from '@/utils/dates';
 
 type Props = { form: RecordForm; onPick: (game: Game) => void };
 
 /** Offers the likeliest game of the form's day. It never picks for the fan. */
 export function GameSuggestion({ form, onPick }: Props) {
   const { t } = useTranslation();
-  const words = useGameWords();
-  const dates = useDateWords();
+  const words = useGameText();
+  const dates = useDateFormat();
   const catalog = useContent(state => state.catalog);
   const visitedArenas = useLogbook(logbook => recordsByArena(logbook.records));
   const favouriteTeamId = useSettings(settings => settings.favouriteTeamId);

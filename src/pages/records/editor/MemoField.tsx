@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Input } from '@/components/Input';
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
-import { lengthOf, MAX_MEMO_LENGTH } from '@/rules/validateRecord';
+import { Input } from '@/components/ui/Input';
+import { Text } from '@/components/ui/Text';
+import { lengthOf, MAX_MEMO_LENGTH } from '@/rules/records/validateRecord';
 import { palette } from '@/style/palette';
 
 import { Field } from './Field';

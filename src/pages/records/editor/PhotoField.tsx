@@ -2,13 +2,13 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { space, TOUCH_TARGET } from '@/style/tokens';
 import type { Photo } from '@/type/logbook';
 

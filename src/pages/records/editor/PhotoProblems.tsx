@@ -1,8 +1,9 @@
-import { Notice } from '@/components/Notice';
-import { OpenSettingsButton } from '@/components/OpenSettingsButton';
-import { useTranslation } from '@/i18n/useTranslation';
-import { groupBy } from '@/rules/collections';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { OpenSettingsButton } from '@/components/ui/OpenSettingsButton';
 import { MAX_PHOTOS } from '@/type/logbook';
+import { groupBy } from '@/utils/collections';
 
 import type { PhotoProblem } from './useFormPhotos';
 

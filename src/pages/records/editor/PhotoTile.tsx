@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StoredPhoto } from '@/components/StoredPhoto';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
-import { useTranslation } from '@/i18n/useTranslation';
+import { StoredPhoto } from '@/components/records/StoredPhoto';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 import type { Photo } from '@/type/logbook';

@@ -1,13 +1,12 @@
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { LateIcon } from '@/components/firstFrame';
-import { Tap } from '@/components/Tap';
-import { Text } from '@/components/Text';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
 import { useIsSubscriber } from '@/hooks/useGate';
-import { useTranslation } from '@/i18n/useTranslation';
-import { photoLimit } from '@/rules/entitlement';
+import { photoLimit } from '@/rules/subscription/entitlement';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 import { MAX_PHOTOS } from '@/type/logbook';
@@ -34,12 +33,7 @@ export function PhotoWell({ count, busy, onPress }: Props) {
       {busy ? (
         <ActivityIndicator aria-hidden color={palette.muted} />
       ) : (
-        <LateIcon
-          icon={CirclePlus}
-          size={28}
-          color={palette.muted}
-          strokeWidth={1.6}
-        />
+        <CirclePlus size={28} color={palette.muted} strokeWidth={1.6} />
       )}
       <View style={styles.caption}>
         {locked && <Lock size={14} color={palette.muted} />}

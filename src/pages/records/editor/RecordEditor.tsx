@@ -1,15 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { MissingRecord } from '@/components/MissingRecord';
-import { NeedsContent } from '@/components/NeedsContent';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { newId } from '@/device/ids';
-import { useTranslation } from '@/i18n/useTranslation';
-import { BLANK_FORM, formOf, withGame } from '@/rules/recordForm';
+import { MissingRecord } from '@/components/records/MissingRecord';
+import { NeedsContent } from '@/components/schedule/NeedsContent';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { newId } from '@/device/system/ids';
+import { BLANK_FORM, formOf, withGame } from '@/rules/records/recordForm';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { useSettings } from '@/stores/settings';

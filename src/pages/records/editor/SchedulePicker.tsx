@@ -1,27 +1,30 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
 
-import { GameList, type GameListHandle } from '@/components/games/GameList';
+import { GameList, type GameListHandle } from '@/components/schedule/GameList';
 import {
   GameRow,
   RecordedMark,
   useRecordIdOf,
-} from '@/components/games/GameRow';
-import { useGameBrowsing } from '@/components/games/useGameBrowsing';
-import { ViewButtons } from '@/components/games/ViewButtons';
-import { NeedsContent } from '@/components/NeedsContent';
-import { Sheet } from '@/components/Sheet';
+} from '@/components/schedule/GameRow';
+import { NeedsContent } from '@/components/schedule/NeedsContent';
+import { useGameBrowsing } from '@/components/schedule/useGameBrowsing';
+import { ViewButtons } from '@/components/schedule/ViewButtons';
+import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useToday';
-import { useTranslation } from '@/i18n/useTranslation';
-import { parseDay } from '@/rules/dates';
-import { filtersForForm, type ScheduleFilters } from '@/rules/scheduleFilters';
+import {
+  filtersForForm,
+  type ScheduleFilters,
+} from '@/rules/schedule/scheduleFilters';
 import { useContent } from '@/stores/content';
 import { useSettings } from '@/stores/settings';
 import { palette } from '@/style/palette';
 import type { RecordForm } from '@/type/logbook';
+import { parseDay } from '@/utils/dates';
 
 type Props = {
   form: RecordForm;

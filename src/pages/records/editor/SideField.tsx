@@ -1,8 +1,9 @@
-import { Segmented } from '@/components/Segmented';
+import { useTranslation } from 'react-i18next';
+
+import { Segmented } from '@/components/ui/Segmented';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { parseDay } from '@/rules/dates';
 import type { Side } from '@/type/logbook';
+import { parseDay } from '@/utils/dates';
 
 import { Field } from './Field';
 import type { FieldProps } from './fieldProps';

@@ -1,23 +1,23 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AfterFirstFrame } from '@/components/firstFrame';
-import { Input } from '@/components/Input';
 import { TeamPicker } from '@/components/pickers/TeamPicker';
-import { TeamDot } from '@/components/TeamDot';
-import { Text } from '@/components/Text';
+import { TeamDot } from '@/components/schedule/TeamDot';
+import { Input } from '@/components/ui/Input';
+import { Select } from '@/components/ui/Select';
+import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
-import { useTranslation } from '@/i18n/useTranslation';
-import { parseDay, todayInJapan } from '@/rules/dates';
-import { calledOff } from '@/rules/games';
-import { withScore, withTeam } from '@/rules/recordForm';
+import { withScore, withTeam } from '@/rules/records/recordForm';
+import { calledOff } from '@/rules/schedule/games';
 import { useContent } from '@/stores/content';
 import { useSettings } from '@/stores/settings';
 import { palette } from '@/style/palette';
 import { font, space } from '@/style/tokens';
 import type { Side } from '@/type/logbook';
+import { parseDay, todayInJapan } from '@/utils/dates';
 
-import { Choice, Field, FieldError } from './Field';
+import { Field, FieldError } from './Field';
 import type { FieldProps } from './fieldProps';
 
 export function TeamFields({ ref, ...props }: FieldProps) {
@@ -25,9 +25,7 @@ export function TeamFields({ ref, ...props }: FieldProps) {
     <>
       <TeamAndScore ref={ref} side="home" {...props} />
       <TeamAndScore side="away" {...props} />
-      <AfterFirstFrame>
-        <ScoreHint {...props} />
-      </AfterFirstFrame>
+      <ScoreHint {...props} />
     </>
   );
 }
@@ -57,7 +55,7 @@ function TeamAndScore({
       source={form.scheduleGameId !== null && 'schedule'}
       error={errors[teamField]}>
       <View style={styles.row}>
-        <Choice
+        <Select
           testID={`field-${side}`}
           label={label}
           value={team?.full ?? null}

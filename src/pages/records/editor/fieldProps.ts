@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import type { View } from 'react-native';
 
-import type { FormErrors } from '@/rules/validateRecord';
+import type { FormErrors } from '@/rules/records/validateRecord';
 
 import type { FormHandle } from './useRecordForm';
 

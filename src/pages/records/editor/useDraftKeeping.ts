@@ -1,14 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { dequal } from 'dequal/lite';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { stored } from '@/hooks/toast';
-import { useTranslation } from '@/i18n/useTranslation';
-import { hasOwnContent } from '@/rules/recordForm';
+import { hasOwnContent } from '@/rules/records/recordForm';
 import { ask } from '@/stores/dialog';
 import { releasePhotos, useLogbook } from '@/stores/logbook';
 import { discardDraft, saveDraft } from '@/stores/records';
+import { trySave } from '@/stores/reportFailure';
 import type { RecordForm } from '@/type/logbook';
 
 const AUTOSAVE_AFTER_MS = 300;
@@ -77,7 +77,7 @@ export function useDraftKeeping(
       dismissLabel: t('editor.leave.stay'),
     });
     return (
-      answer !== null && stored(finishWith(answer === 'keep' ? keep : discard))
+      answer !== null && trySave(finishWith(answer === 'keep' ? keep : discard))
     );
   }
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { pickPhotos, type PickedFile } from '@/device/photoPicker';
-import { discardTempFile } from '@/device/tempFiles';
+import { discardTempFile } from '@/device/files/tempFiles';
+import { pickPhotos, type PickedFile } from '@/device/photos/photoPicker';
 import { useGate } from '@/hooks/useGate';
-import { photoLimit } from '@/rules/entitlement';
+import { photoLimit } from '@/rules/subscription/entitlement';
 import { PhotoError } from '@/storage/photoFiles';
 import { releasePhotos } from '@/stores/logbook';
 import { keepFormPhoto } from '@/stores/photoLimit';

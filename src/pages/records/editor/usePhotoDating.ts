@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useDateWords } from '@/hooks/useDateWords';
-import { useTranslation } from '@/i18n/useTranslation';
-import { datingBy, withPhotoDay } from '@/rules/recordForm';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { datingBy, withPhotoDay } from '@/rules/records/recordForm';
 import { useContent } from '@/stores/content';
 import { ask } from '@/stores/dialog';
 import type { Photo } from '@/type/logbook';
@@ -12,7 +12,7 @@ import type { FormHandle } from './useRecordForm';
 /** Lets a form's first photo set its date, asking first when a game is already linked. */
 export function usePhotoDating({ form, latest, change }: FormHandle) {
   const { t } = useTranslation();
-  const words = useDateWords();
+  const words = useDateFormat();
   const [undatedId, setUndatedId] = useState<string | null>(null);
 
   const confirmSwitch = async (day: string) =>

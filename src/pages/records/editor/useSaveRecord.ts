@@ -1,24 +1,25 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { playSuccessHaptic } from '@/device/haptics';
-import { showToast, stored } from '@/hooks/toast';
+import { playSuccessHaptic } from '@/device/system/haptics';
 import { useGate } from '@/hooks/useGate';
-import { useTranslation } from '@/i18n/useTranslation';
-import { todayInJapan } from '@/rules/dates';
-import { findDuplicate } from '@/rules/records';
+import { findDuplicate } from '@/rules/records/records';
 import {
   validateForm,
   type FormErrors,
   type RecordFields,
-} from '@/rules/validateRecord';
+} from '@/rules/records/validateRecord';
 import { useContent } from '@/stores/content';
 import { ask } from '@/stores/dialog';
 import { useLogbook } from '@/stores/logbook';
 import { saveRecord } from '@/stores/records';
+import { trySave } from '@/stores/reportFailure';
 import { NotEntitledError } from '@/stores/subscription';
+import { showToast } from '@/stores/toast';
 import type { RecordForm } from '@/type/logbook';
+import { todayInJapan } from '@/utils/dates';
 
 import type { DraftKeeping } from './useDraftKeeping';
 import type { FormHandle } from './useRecordForm';
@@ -91,7 +92,7 @@ export function useSaveRecord(
       ],
     });
     if (answer === 'open') {
-      return (await stored(draft.setAside())) && showRecord(duplicate.id);
+      return (await trySave(draft.setAside())) && showRecord(duplicate.id);
     }
     return answer === 'save' && write(fields);
   }

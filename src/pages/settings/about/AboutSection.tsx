@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Disclaimer } from '@/components/Disclaimer';
-import { ListRow } from '@/components/ListRow';
-import { SettingsSection } from '@/components/SettingsSection';
-import { useTranslation } from '@/i18n/useTranslation';
+import { Disclaimer } from '@/components/schedule/Disclaimer';
+import { ListRow } from '@/components/ui/ListRow';
+import { SettingsSection } from '@/components/ui/SettingsSection';
 import { space } from '@/style/tokens';
 
 export function AboutSection() {

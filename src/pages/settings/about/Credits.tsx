@@ -1,5 +1,6 @@
-import { Screen } from '@/components/Screen';
-import { useTranslation } from '@/i18n/useTranslation';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/Screen';
 
 import { Topics } from './Topics';
 

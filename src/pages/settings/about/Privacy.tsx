@@ -1,8 +1,9 @@
-import { Screen } from '@/components/Screen';
-import { StickyNote } from '@/components/StickyNote';
-import { Text } from '@/components/Text';
-import { startMapbox } from '@/device/mapbox';
-import { useTranslation } from '@/i18n/useTranslation';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/Screen';
+import { StickyNote } from '@/components/ui/StickyNote';
+import { Text } from '@/components/ui/Text';
+import { startMapbox } from '@/device/map/mapbox';
 
 import { Topics } from './Topics';
 

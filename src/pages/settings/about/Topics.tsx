@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/style/tokens';
 
 type Props = { topics: Record<string, { title: string; text: string }> };

@@ -1,0 +1,56 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import { palette } from '@/style/palette';
+import { font } from '@/style/tokens';
+
+type Props = TextProps & {
+  variant?: keyof typeof variants;
+  colour?: string;
+  centred?: boolean;
+};
+
+export const MAX_TEXT_SCALE = 1.6;
+
+export function Text({
+  variant = 'body',
+  colour,
+  centred,
+  style,
+  ...rest
+}: Props) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[
+        variants[variant],
+        colour !== undefined && { color: colour },
+        centred && styles.centred,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const face = (fontFamily: string, fontSize: number, color: string) => ({
+  fontFamily,
+  fontSize,
+  color,
+  lineHeight: Math.round(fontSize * 1.4),
+  includeFontPadding: false,
+});
+
+const variants = StyleSheet.create({
+  title: face(font.bold, 28, palette.ink),
+  heading: face(font.bold, 18, palette.ink),
+  strong: face(font.bold, 16, palette.ink),
+  body: face(font.regular, 16, palette.ink),
+  label: face(font.bold, 14, palette.ink),
+  secondary: face(font.regular, 14, palette.muted),
+  caption: face(font.regular, 12, palette.muted),
+  /** Only for what is written on paper: notes, polaroids and cards. */
+  hand: face(font.hand, 16, palette.ink),
+  handLarge: face(font.hand, 32, palette.ink),
+});
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import type { ToastAction } from '@/stores/toast';
+import { palette } from '@/style/palette';
+import { radius, shadow, space } from '@/style/tokens';
+
+import { Button } from './Button';
+import { Text } from './Text';
+
+/** Toasts sit under the header, so that they never cover its buttons. */
+const HEADER_HEIGHT = 56;
+
+export function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={LOOKS} topOffset={top + HEADER_HEIGHT} />;
+}
+
+type Params = ToastConfigParams<{ action?: ToastAction }>;
+
+const look =
+  (borderLeftColor: string) =>
+  ({ text1, isVisible, hide, props: { action } }: Params) =>
+    isVisible && (
+      <View
+        testID="toast"
+        style={[
+          styles.toast,
+          { borderLeftColor },
+          !action && styles.untouchable,
+        ]}>
+        <Text role="alert" variant="label" style={styles.message}>
+          {text1}
+        </Text>
+        {action && (
+          <Button
+            compact
+            kind="text"
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    );
+
+const LOOKS = {
+  success: look(palette.green),
+  error: look(palette.danger),
+  info: look(palette.saturday),
+};
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '92%',
+    minHeight: 52,
+    paddingHorizontal: space.md,
+    borderLeftWidth: 5,
+    borderRadius: radius.tile,
+    backgroundColor: palette.white,
+    boxShadow: shadow.panel,
+  },
+  // It slides in over Back, just when a quick fan taps it.
+  untouchable: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: space.sm },
+});

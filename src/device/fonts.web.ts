@@ -1,9 +1,0 @@
-import type * as Phone from './fonts';
-import { FONT_SLICES, fontFaceRule } from './webFonts';
-
-const sheet = document.createElement('style');
-sheet.textContent = FONT_SLICES.map(fontFaceRule).join('');
-document.head.append(sheet);
-
-/** Text shows at once in a system font, and each slice is fetched when a character needs it. */
-export const useFontsReady: typeof Phone.useFontsReady = () => true;

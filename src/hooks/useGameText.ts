@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Game } from '@contract/content';
+
+import { calledOff, officialScore, tipoffClock } from '@/rules/schedule/games';
+import { useContent } from '@/stores/content';
+import type { GameRecord } from '@/type/logbook';
+
+import { useNames } from './useNames';
+
+type Matchup = Pick<
+  GameRecord,
+  'gameDate' | 'homeTeamId' | 'awayTeamId' | 'homeScore' | 'awayScore'
+>;
+
+/** A game or record in a line of text. */
+export function useGameText() {
+  const { t } = useTranslation();
+  const names = useNames();
+  const catalog = useContent(state => state.catalog);
+  return useMemo(() => {
+    const halvesOf = (record: Matchup) => {
+      const [home, away] = [record.homeTeamId, record.awayTeamId].map(
+        id => names.team(id, record.gameDate).short,
+      );
+      // The score never breaks across lines, which a dash allows without a word joiner.
+      const middle =
+        record.homeScore === null
+          ? 'vs'
+          : `${record.homeScore}\u00a0–\u2060\u00a0${record.awayScore}`;
+      return [`${home} ${middle} `, away];
+    };
+    const ofRecord = (record: Matchup) => halvesOf(record).join('');
+    return {
+      /** The line, cut before the away team. Left whole, Japanese can wrap inside a name. */
+      halvesOf,
+      /** `Akita 72 – 65 Chiba J`. */
+      ofRecord,
+      ofGame: (game: Game) =>
+        ofRecord({
+          ...game,
+          gameDate: game.date,
+          ...(officialScore(game) ?? { homeScore: null, awayScore: null }),
+        }),
+      /** `14:05 · CNA Arena Akita`. */
+      whenAndWhere: (game: Game) => {
+        const off = calledOff(game);
+        return [
+          off ? t(`game.${off}`) : tipoffClock(game, catalog),
+          game.arenaId ? names.arena(game.arenaId) : t('game.noArena'),
+        ]
+          .filter(Boolean)
+          .join(' · ');
+      },
+    };
+  }, [names, catalog, t]);
+}

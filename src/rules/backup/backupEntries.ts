@@ -1,0 +1,67 @@
+import { MANIFEST_NAME, type ArchiveEntry } from '@/type/backup';
+
+import { BackupError } from './backupError';
+import { BACKUP_LIMITS } from './backupLimits';
+
+// An export is flat, but one that was unzipped and zipped again may sit in a
+// folder, beside Finder's own files, and with Windows's backslashes.
+
+const ESCAPES = /^([/\\]|[a-z]:)|(^|[/\\])\.\.([/\\]|$)/i;
+
+export const fileName = (path: string) =>
+  path.slice(Math.max(path.lastIndexOf('/'), path.lastIndexOf('\\')) + 1);
+
+export function checkArchiveSize(bytes: number): void {
+  if (bytes > BACKUP_LIMITS.archiveBytes) {
+    throw new BackupError('tooLarge');
+  }
+}
+
+export function checkFileCount(count: number, limit = BACKUP_LIMITS.files) {
+  if (count > limit) {
+    throw new BackupError('tooManyFiles', String(limit));
+  }
+}
+
+/** Judges an archive by its directory, before anything is unpacked, and finds its manifest. */
+export function findManifest(entries: ArchiveEntry[]): ArchiveEntry {
+  const escaping = entries.find(({ name }) => ESCAPES.test(name));
+  if (escaping) {
+    throw new BackupError('unsafePath', escaping.name);
+  }
+  const [manifest, another] = entries.filter(
+    ({ name }) =>
+      fileName(name) === MANIFEST_NAME && !name.startsWith('__MACOSX/'),
+  );
+  if (!manifest || another) {
+    throw new BackupError(manifest ? 'severalBackups' : 'foreign');
+  }
+  if (entries.some(entry => entry.encrypted)) {
+    throw new BackupError('encrypted');
+  }
+  checkFileCount(entries.length);
+  const oversized = entries.find(({ size }) => size > BACKUP_LIMITS.fileBytes);
+  if (oversized) {
+    throw new BackupError('fileTooLarge', oversized.name);
+  }
+  checkArchiveSize(entries.reduce((sum, { size }) => sum + size, 0));
+  return manifest;
+}
+
+/** The entry that holds each of the photo files at these paths: it lies beside the manifest. */
+export function findPhotoFiles(
+  entries: ArchiveEntry[],
+  paths: string[],
+): Map<string, ArchiveEntry> {
+  const folder = findManifest(entries).name.slice(0, -MANIFEST_NAME.length);
+  const named = new Map(entries.map(entry => [entry.name, entry]));
+  return new Map(
+    paths.map(path => {
+      const entry = named.get(folder + fileName(path));
+      if (!entry) {
+        throw new BackupError('missingPhoto', fileName(path));
+      }
+      return [path, entry];
+    }),
+  );
+}

@@ -1,0 +1,24 @@
+import { recordsByArena } from '@/rules/records/records';
+import type { GameRecord, Logbook, Photo } from '@/type/logbook';
+import { memoized } from '@/utils/collections';
+
+export type VisitedArena = {
+  id: string;
+  games: number;
+  latest: GameRecord;
+  /** The cover of the newest record that has one. */
+  photo: Photo | undefined;
+};
+
+/** Every arena with a record, in the content or not; the one visited last comes first. */
+export const visitedArenas = memoized(
+  (records: Logbook['records']): VisitedArena[] =>
+    [...recordsByArena(records)].flatMap(([id, visits]) =>
+      visits.slice(0, 1).map(latest => ({
+        id,
+        games: visits.length,
+        latest,
+        photo: visits.find(visit => visit.photos.length > 0)?.photos[0],
+      })),
+    ),
+);
