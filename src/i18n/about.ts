@@ -74,6 +74,7 @@ export const en = {
       title: 'Fonts, icons and software',
       text: lines(
         'Zen Maru Gothic: © 2021 The Zen Maru Gothic Project Authors (SIL Open Font License 1.1)',
+        'Barlow Condensed: © 2017 The Barlow Project Authors (SIL Open Font License 1.1)',
         'Yomogi: © 2020 The Yomogi Project Authors (SIL Open Font License 1.1)',
         'Icons: Lucide (ISC License)',
         'HEIC photos in the browser: heic-to and libheif (LGPL-3.0)',
@@ -152,6 +153,7 @@ export const ja: Translation<typeof en> = {
       title: 'フォント・アイコン・ソフトウェア',
       text: lines(
         'Zen Maru Gothic: © 2021 The Zen Maru Gothic Project Authors (SIL Open Font License 1.1)',
+        'Barlow Condensed: © 2017 The Barlow Project Authors (SIL Open Font License 1.1)',
         'Yomogi: © 2020 The Yomogi Project Authors (SIL Open Font License 1.1)',
         'アイコン: Lucide (ISC License)',
         'ブラウザでのHEIC写真の読み込み: heic-to、libheif (LGPL-3.0)',

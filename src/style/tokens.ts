@@ -20,6 +20,9 @@ export const font = {
   regular: 'ZenMaruGothic-Medium',
   bold: 'ZenMaruGothic-Bold',
   hand: 'Yomogi-Regular',
+  /** These two have Latin letters and digits only. */
+  figure: 'BarlowCondensed-Bold',
+  score: 'BarlowCondensed-ExtraBoldItalic',
 } as const;
 
 export const TOUCH_TARGET = 44;

@@ -26,6 +26,7 @@ export const TightButtons = ({ children }: { children: ReactNode }) => (
 
 const LABEL_COLOURS = {
   primary: palette.ink,
+  quiet: palette.link,
   outline: palette.ink,
   danger: palette.danger,
   text: palette.link,
@@ -69,6 +70,7 @@ export function Button({
 
 const kinds = StyleSheet.create({
   primary: { backgroundColor: palette.green },
+  quiet: { backgroundColor: palette.mint },
   outline: { backgroundColor: palette.white, borderColor: palette.border },
   danger: { backgroundColor: palette.white, borderColor: palette.danger },
   text: {},

@@ -48,6 +48,10 @@ const variants = StyleSheet.create({
   label: face(font.bold, 14, palette.ink),
   secondary: face(font.regular, 14, palette.muted),
   caption: face(font.regular, 12, palette.muted),
+  /** For digits and Latin capitals: a score in a line, a count, a scoreboard. */
+  figure: face(font.figure, 20, palette.ink),
+  count: face(font.score, 30, palette.ink),
+  score: face(font.score, 56, palette.ink),
   /** Only for what is written on paper: notes, polaroids and cards. */
   hand: face(font.hand, 16, palette.ink),
   handLarge: face(font.hand, 32, palette.ink),

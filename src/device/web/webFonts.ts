@@ -1,3 +1,4 @@
+import barlowRanges from '@fontsource/barlow-condensed/unicode.json';
 import yomogiRanges from '@fontsource/yomogi/unicode.json';
 import zenRanges from '@fontsource/zen-maru-gothic/unicode.json';
 import { fromByteArray } from 'base64-js';
@@ -24,6 +25,11 @@ const yomogiFiles = require.context(
   false,
   /-(\d+|latin|latin-ext)-400-normal\.woff2$/,
 );
+const barlowFiles = require.context(
+  '../../../node_modules/@fontsource/barlow-condensed/files',
+  false,
+  /-(latin|latin-ext)-(700-normal|800-italic)\.woff2$/,
+);
 
 function slicesOf(
   family: string,
@@ -46,6 +52,12 @@ export const FONT_SLICES: FontSlice[] = [
   ),
   ...slicesOf('Yomogi-Regular', yomogiRanges, subset =>
     yomogiFiles(`./yomogi-${subset}-400-normal.woff2`),
+  ),
+  ...slicesOf('BarlowCondensed-Bold', barlowRanges, subset =>
+    barlowFiles(`./barlow-condensed-${subset}-700-normal.woff2`),
+  ),
+  ...slicesOf('BarlowCondensed-ExtraBoldItalic', barlowRanges, subset =>
+    barlowFiles(`./barlow-condensed-${subset}-800-italic.woff2`),
   ),
 ];
 
