@@ -3,7 +3,8 @@ import path from 'node:path';
 import AdmZip from 'adm-zip';
 
 import type { Manifest } from '../src/type/backup';
-import { CARD_PARTS, cardSchema, type Link } from '../src/type/card';
+import { CARD_PARTS, cardSchema } from '../src/type/card';
+import type { Link } from '../src/type/link';
 import type { Draft, Photo } from '../src/type/logbook';
 import { jpegPhoto, withJpegSegment } from './photos';
 

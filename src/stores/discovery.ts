@@ -4,9 +4,10 @@ import { factsOf, formFor } from '@/rules/discovery/discoveryOffer';
 import { keepLibraryPhoto } from '@/storage/photoFiles';
 import type { Photo } from '@/type/logbook';
 
+import { saveDraft } from './drafts';
 import { createInFlight } from './inFlight';
 import { releasePhotos } from './logbook';
-import { amendRecord, saveDraft } from './records';
+import { amendRecord } from './records';
 import { useSettings } from './settings';
 
 const [useFindsBeingKept, inFlight] = createInFlight();

@@ -4,7 +4,7 @@ import { deleteCard, isCardRemoved, uploadCard } from '@/api/cards';
 import type { TempFile } from '@/device/files/tempFiles';
 import { newSecret } from '@/device/system/ids';
 import { liveLinksOf, type LiveLink } from '@/rules/cards/links';
-import type { Link } from '@/type/card';
+import type { Link } from '@/type/link';
 
 import { createInFlight } from './inFlight';
 import { changeLogbook, useLogbook } from './logbook';

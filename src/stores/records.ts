@@ -4,7 +4,7 @@ import { followContent, relinked } from '@/rules/records/followContent';
 import { withoutSide } from '@/rules/records/records';
 import { sideOf } from '@/rules/records/result';
 import type { RecordFields } from '@/rules/records/validateRecord';
-import type { Draft, GameRecord } from '@/type/logbook';
+import type { GameRecord } from '@/type/logbook';
 
 import { firstCards } from './cards';
 import { useContent } from './content';
@@ -77,16 +77,3 @@ export const cheerFor = (teamId: string): Promise<void> =>
 /** Links stay: their handles are the only way to revoke a public card. */
 export const deleteRecords = (ids: string[]): Promise<void> =>
   changeLogbook(() => ({ remove: { records: ids, drafts: ids, cards: ids } }));
-
-export const saveDraft = (draft: Omit<Draft, 'updatedAt'>): Promise<void> =>
-  changeLogbook(logbook => {
-    assertPhotosAllowed(draft.id, draft.form.photos, logbook);
-    return {
-      put: { drafts: [{ ...draft, updatedAt: new Date().toISOString() }] },
-    };
-  });
-
-export const discardDraft = (id: string): Promise<void> =>
-  changeLogbook(({ drafts }) =>
-    drafts.has(id) ? { remove: { drafts: [id] } } : {},
-  );

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { shareIdSchema } from '@contract/cards';
-
 export const CARD_PARTS = ['photo', 'score', 'venue', 'map', 'date'] as const;
 
 /** A card's height over its width. */
@@ -74,23 +72,6 @@ export const cardSchema = z.object({
   updatedAt: z.iso.datetime(),
 });
 
-/** Kept until the server confirms a revocation, so it may outlive its record. */
-export const linkSchema = z.object({
-  /** The secret `shareId`. */
-  id: shareIdSchema,
-  recordId: z.string().min(1),
-  /** Null while the server has not confirmed the upload. */
-  url: z.url({ protocol: /^https?$/ }).nullable(),
-  homeTeam: z.string(),
-  awayTeam: z.string(),
-  date: z.iso.date(),
-  sharedAt: z.iso.datetime(),
-  /** What the card showed when it was uploaded, to tell whether it has been edited since. */
-  snapshot: z.string().optional(),
-  /** It is to be revoked, and the server has not confirmed that yet. */
-  revoking: z.boolean(),
-});
-
 export type CardPart = (typeof CARD_PARTS)[number];
 export type Layout = z.infer<typeof layoutSchema>;
 export type Placement = Layout[number];
@@ -98,4 +79,3 @@ export type Crop = z.infer<typeof cropSchema>;
 export type Card = z.infer<typeof cardSchema>;
 /** What the fan can change about a card. */
 export type Design = Pick<Card, 'layout' | 'crop'>;
-export type Link = z.infer<typeof linkSchema>;

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { scoreSchema, teamSchema, arenaSchema } from '@contract/content';
 
-import { cardSchema, linkSchema } from './card';
+import { cardSchema } from './card';
+import { linkSchema } from './link';
 import { portableSettingsSchema } from './settings';
 
 export const MAX_PHOTOS = 5;

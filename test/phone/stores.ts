@@ -21,6 +21,7 @@ export async function launchStores() {
     ...require('@/stores/backup'),
     ...require('@/stores/cards'),
     ...require('@/stores/content'),
+    ...require('@/stores/drafts'),
     ...require('@/stores/links'),
     ...require('@/stores/logbook'),
     ...require('@/stores/recordMany'),

@@ -15,7 +15,7 @@ import { useLogbook } from '@/stores/logbook';
 import { showToast } from '@/stores/toast';
 import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';
-import type { Link } from '@/type/card';
+import type { Link } from '@/type/link';
 
 const SHOWN_AT_FIRST = 5;
 

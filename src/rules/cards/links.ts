@@ -1,4 +1,4 @@
-import type { Link } from '@/type/card';
+import type { Link } from '@/type/link';
 import type { GameRecord, Logbook } from '@/type/logbook';
 import { compareText, groupBy, memoized } from '@/utils/collections';
 

@@ -6,8 +6,8 @@ import { AppState } from 'react-native';
 
 import { hasOwnContent } from '@/rules/records/recordForm';
 import { ask } from '@/stores/dialog';
+import { discardDraft, saveDraft } from '@/stores/drafts';
 import { releasePhotos, useLogbook } from '@/stores/logbook';
-import { discardDraft, saveDraft } from '@/stores/records';
 import { trySave } from '@/stores/reportFailure';
 import type { RecordForm } from '@/type/logbook';
 
