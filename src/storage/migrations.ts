@@ -12,6 +12,7 @@ const MIGRATIONS = [
    CREATE TABLE imports (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;`,
   `CREATE TABLE revokedLinks (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE uncheckedLinks (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;`,
+  'CREATE TABLE plans (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;',
 ];
 
 export class NewerDatabaseError extends Error {}

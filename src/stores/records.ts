@@ -8,7 +8,7 @@ import type { GameRecord } from '@/type/logbook';
 
 import { firstCards } from './cards';
 import { useContent } from './content';
-import { changeLogbook } from './logbook';
+import { changeLogbook, changeWithUndo, type Undo } from './logbook';
 import { assertPhotosAllowed } from './photoLimit';
 
 const edited = (record: Omit<GameRecord, 'updatedAt'>): GameRecord =>
@@ -17,7 +17,7 @@ const edited = (record: Omit<GameRecord, 'updatedAt'>): GameRecord =>
     useContent.getState().catalog,
   );
 
-/** Creates or replaces the record with this id, and drops its draft. */
+/** Creates or replaces the record with this id, and drops its draft and its plan. */
 export const saveRecord = (id: string, fields: RecordFields): Promise<void> =>
   changeLogbook(logbook => {
     assertPhotosAllowed(id, fields.photos, logbook);
@@ -29,7 +29,7 @@ export const saveRecord = (id: string, fields: RecordFields): Promise<void> =>
         records,
         cards: logbook.records.has(id) ? [] : firstCards(records),
       },
-      remove: { drafts: [id] },
+      remove: { drafts: [id], plans: [id] },
     };
   });
 
@@ -64,16 +64,23 @@ export const relinkTypedName = (
     },
   }));
 
-/** Gives that team's side to its games that were recorded without one. */
+/** Gives that team's side to its games that were recorded without one. It is no edit of theirs, so `updatedAt` stays. */
 export const cheerFor = (teamId: string): Promise<void> =>
   changeLogbook(({ records }) => ({
     put: {
-      records: withoutSide(records, teamId).map(record =>
-        edited({ ...record, favouriteSide: sideOf(record, teamId) }),
-      ),
+      records: withoutSide(records, teamId).map(record => ({
+        ...record,
+        favouriteSide: sideOf(record, teamId),
+      })),
     },
   }));
 
 /** Links stay: their handles are the only way to revoke a public card. */
-export const deleteRecords = (ids: string[]): Promise<void> =>
-  changeLogbook(() => ({ remove: { records: ids, drafts: ids, cards: ids } }));
+export const deleteRecords = (ids: string[]): Promise<Undo> =>
+  changeWithUndo(() => ({ remove: { records: ids, drafts: ids, cards: ids } }));
+
+export const deleteDraft = (id: string): Promise<Undo> =>
+  changeWithUndo(() => ({ remove: { drafts: [id] } }));
+
+export const deletePlan = (id: string): Promise<Undo> =>
+  changeWithUndo(() => ({ remove: { plans: [id], drafts: [id] } }));

@@ -5,7 +5,7 @@ import { portableSettingsSchema } from './settings';
 
 export const MANIFEST_NAME = 'logbook.json';
 export const BACKUP_FORMAT = 'arena-logbook';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 /** What every version of the manifest begins with. */
 export const manifestHeadSchema = z.object({
@@ -17,6 +17,7 @@ export const manifestHeadSchema = z.object({
 export const BACKUP_TABLES = [
   'records',
   'drafts',
+  'plans',
   'cards',
   'links',
   'badges',
@@ -29,6 +30,7 @@ export const manifestSchema = manifestHeadSchema.extend({
   settings: portableSettingsSchema,
   records: z.array(tableSchemas.records),
   drafts: z.array(tableSchemas.drafts),
+  plans: z.array(tableSchemas.plans).default([]),
   cards: z.array(tableSchemas.cards),
   links: z.array(tableSchemas.links),
   badges: z.array(tableSchemas.badges),

@@ -43,6 +43,8 @@ export const recordSchema = z.object({
   /** Likewise for the arena: true when the fan chose it. */
   arenaChosen: z.boolean(),
   scheduleGameId: id.nullable(),
+  /** The fan's own name for the game, such as a cup round. */
+  title: z.string().default(''),
   companions: z.array(z.string()),
   memo: z.string(),
   favouriteSide: sideSchema.nullable(),
@@ -59,6 +61,7 @@ export const recordFormSchema = recordSchema
     scoreTyped: true,
     arenaChosen: true,
     scheduleGameId: true,
+    title: true,
     companions: true,
     memo: true,
     favouriteSide: true,
@@ -80,6 +83,15 @@ export const draftSchema = z.object({
   id,
   origin: z.enum(['editor', 'discovery']),
   form: recordFormSchema,
+  updatedAt: instant,
+});
+
+/** A game that the fan means to attend. It counts as no visit. */
+export const planSchema = z.object({
+  /** The id that its record will have. */
+  id,
+  form: recordFormSchema,
+  createdAt: instant,
   updatedAt: instant,
 });
 
@@ -119,6 +131,7 @@ const importSchema = z.object({ id, settings: portableSettingsSchema });
 export const tableSchemas = {
   records: recordSchema,
   drafts: draftSchema,
+  plans: planSchema,
   cards: cardSchema,
   links: linkSchema,
   badges: earnedBadgeSchema,
@@ -136,6 +149,7 @@ export type Side = z.infer<typeof sideSchema>;
 export type GameRecord = z.infer<typeof recordSchema>;
 export type RecordForm = z.infer<typeof recordFormSchema>;
 export type Draft = z.infer<typeof draftSchema>;
+export type Plan = z.infer<typeof planSchema>;
 export type KnownTeam = z.infer<typeof knownTeamSchema>;
 export type KnownArena = z.infer<typeof knownArenaSchema>;
 export type EarnedBadge = z.infer<typeof earnedBadgeSchema>;

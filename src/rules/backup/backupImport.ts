@@ -80,6 +80,9 @@ function mergeChange(logbook: Logbook, manifest: Manifest, catalog: Catalog) {
           !logbook.drafts.has(draft.id) &&
           isNewer(draft, logbook.records.get(draft.id)),
       ),
+      plans: absentFrom(logbook.records, manifest.plans).filter(plan =>
+        isNewer(plan, logbook.plans.get(plan.id)),
+      ),
       badges: manifest.badges.filter(({ id, unlockedAt }) => {
         const own = logbook.badges.get(id);
         return !own || Date.parse(unlockedAt) < Date.parse(own.unlockedAt);
@@ -101,6 +104,7 @@ function replaceChange(logbook: Logbook, manifest: Manifest) {
       cards,
       badges,
       drafts: absentFrom(logbook.drafts, manifest.drafts),
+      plans: absentFrom(logbook.plans, manifest.plans),
     },
   };
 }

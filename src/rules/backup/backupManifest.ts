@@ -18,9 +18,9 @@ import type { Settings } from '@/type/settings';
 
 import { BackupError } from './backupError';
 
-export const photosOf = ({ records, drafts }: Manifest): Photo[] => [
+export const photosOf = ({ records, drafts, plans }: Manifest): Photo[] => [
   ...records.flatMap(record => record.photos),
-  ...drafts.flatMap(draft => draft.form.photos),
+  ...[...drafts, ...plans].flatMap(({ form }) => form.photos),
 ];
 
 export function countsOf(manifest: Manifest) {
@@ -58,6 +58,7 @@ export function withFilesAt(
       ...draft,
       form: moved(draft.form),
     })),
+    plans: manifest.plans.map(plan => ({ ...plan, form: moved(plan.form) })),
   };
 }
 

@@ -40,24 +40,69 @@ export function applyChange(logbook: Logbook, change: LogbookChange): Logbook {
   });
 }
 
-export const photosIn = ({ records, drafts }: Logbook): Photo[] => [
-  ...[...records.values()].flatMap(record => record.photos),
-  ...[...drafts.values()].flatMap(draft => draft.form.photos),
+/** The tables whose rows hold photos. */
+const PHOTO_TABLES = ['records', 'drafts', 'plans'] as const;
+
+const photosOfRow = (row: Row<(typeof PHOTO_TABLES)[number]>): Photo[] =>
+  'form' in row ? row.form.photos : row.photos;
+
+export const photosIn = (logbook: Logbook): Photo[] =>
+  PHOTO_TABLES.flatMap(name =>
+    [...logbook[name].values()].flatMap(photosOfRow),
+  );
+
+const idsTouchedBy = ({ put, remove }: LogbookChange, name: TableName) => [
+  ...new Set([
+    ...(remove?.[name] ?? []),
+    ...(put?.[name] ?? []).map(row => row.id),
+  ]),
 ];
 
 /** The photos of the rows that a change replaces or removes. Some may still be in use. */
-export function photosTouchedBy(
-  { records, drafts }: Logbook,
-  { put = {}, remove = {} }: LogbookChange,
-): Photo[] {
-  const idsIn = (name: 'records' | 'drafts') => [
-    ...(remove[name] ?? []),
-    ...(put[name] ?? []).map(row => row.id),
-  ];
-  return [
-    ...idsIn('records').flatMap(id => records.get(id)?.photos ?? []),
-    ...idsIn('drafts').flatMap(id => drafts.get(id)?.form.photos ?? []),
-  ];
+export const photosTouchedBy = (
+  logbook: Logbook,
+  change: LogbookChange,
+): Photo[] =>
+  PHOTO_TABLES.flatMap(name =>
+    idsTouchedBy(change, name).flatMap(id => {
+      const row = logbook[name].get(id);
+      return row ? photosOfRow(row) : [];
+    }),
+  );
+
+/** A change that has been stored, with the logbook on either side of it. */
+export type AppliedChange = {
+  before: Logbook;
+  change: LogbookChange;
+  after: Logbook;
+};
+
+/** Links and names are never taken back: a link's handle is the only way to revoke its card. */
+const UNDOABLE_TABLES = [...PHOTO_TABLES, 'cards', 'badges'] as const;
+
+const lastEdit = (row: object | undefined) =>
+  row && 'updatedAt' in row ? row.updatedAt : undefined;
+
+/** Takes a change back, except in the rows that the fan has edited since. */
+export function undoChange(
+  { before, change, after }: AppliedChange,
+  current: Logbook,
+): LogbookChange {
+  const unedited = UNDOABLE_TABLES.map(name => ({
+    name,
+    ids: idsTouchedBy(change, name).filter(
+      id => lastEdit(current[name].get(id)) === lastEdit(after[name].get(id)),
+    ),
+  }));
+  return {
+    remove: Object.fromEntries(unedited.map(({ name, ids }) => [name, ids])),
+    put: Object.fromEntries(
+      unedited.map(({ name, ids }) => [
+        name,
+        ids.flatMap<object>(id => before[name].get(id) ?? []),
+      ]),
+    ),
+  };
 }
 
 function changedCopies<Known>(
@@ -99,7 +144,7 @@ export function namesToKeep(
   };
 }
 
-/** Adds the names that the change's records and drafts refer to, so that they outlive the content. */
+/** Adds the names that the change's rows refer to, so that they outlive the content. */
 export function withNames(
   change: LogbookChange,
   logbook: Logbook,
@@ -108,11 +153,12 @@ export function withNames(
   const {
     records = [],
     drafts = [],
+    plans = [],
     teams = [],
     arenas = [],
   } = change.put ?? {};
   const names = namesToKeep(
-    [...records, ...drafts.map(draft => draft.form)],
+    [...records, ...[...drafts, ...plans].map(({ form }) => form)],
     applyChange(logbook, {
       remove: { teams: change.remove?.teams, arenas: change.remove?.arenas },
       put: { teams, arenas },

@@ -10,6 +10,7 @@ import { withCompanion } from './recordForm';
 
 export const MAX_MEMO_LENGTH = 2000;
 export const MAX_COMPANION_LENGTH = 50;
+export const MAX_TITLE_LENGTH = 40;
 
 export type FormError =
   | 'dateRequired'
