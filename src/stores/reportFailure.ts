@@ -1,13 +1,36 @@
 import { t } from 'i18next';
 
+import { logError } from '@/utils/logger';
+import { isStorageFull } from '@/utils/storageFull';
+
 import { showToast } from './toast';
 
+/** Logs a failure and words it: full storage when that is the cause, else `otherwise`. */
+export function explainFailure(
+  where: string,
+  error: unknown,
+  otherwise: string = t('about.errors.general'),
+): string {
+  logError(where, error);
+  return isStorageFull(error) ? t('about.errors.storageFull') : otherwise;
+}
+
+/** `explainFailure`, shown as a toast. */
+export const reportFailure = (
+  where: string,
+  error: unknown,
+  otherwise?: string,
+): void => showToast('error', explainFailure(where, error, otherwise));
+
 /** Awaits a write to the phone's storage and tells the fan if it failed. */
-export const trySave = (write: Promise<unknown>): Promise<boolean> =>
+export const trySave = (
+  write: Promise<unknown>,
+  where = 'save',
+): Promise<boolean> =>
   write.then(
     () => true,
-    () => {
-      showToast('error', t('common.writeFailed'));
+    error => {
+      reportFailure(where, error, t('about.errors.saveFailed'));
       return false;
     },
   );

@@ -91,11 +91,10 @@ export const disk = {
       );
     }
     if (!disk.hasRoom()) {
-      // iOS reports every failed write as a missing file.
       throw isIos
         ? nativeError(
-            'ENOENT',
-            `ENOENT: no such file or directory, open '${path}'`,
+            'ENSCOCOAERRORDOMAIN640',
+            `空き領域が足りないため、“${posix.basename(path)}”を保存できませんでした。`,
           )
         : nativeError('RNFS', 'write failed: ENOSPC (No space left on device)');
     }

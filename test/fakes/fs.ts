@@ -108,11 +108,15 @@ export const library = {
     );
   },
 
-  writeFile: async (path, text, options?) =>
-    disk.write(
-      plain(path),
-      withinLimit(Buffer.from(text, encodingOf(options))),
-    ),
+  async writeFile(path, text, options?) {
+    const bytes = withinLimit(Buffer.from(text, encodingOf(options)));
+    try {
+      disk.write(plain(path), bytes);
+    } catch (error) {
+      // iOS reports every failure of this call as a missing file.
+      throw isIos ? missing(path) : error;
+    }
+  },
 
   async appendFile(path, text, options?) {
     const added = withinLimit(Buffer.from(text, encodingOf(options)));
