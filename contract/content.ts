@@ -12,7 +12,7 @@ export const REGIONS = [
 ] as const;
 
 /** The app leaves out the games of any other competition. */
-export const KNOWN_COMPETITIONS = new Set(['league', 'national']);
+export const KNOWN_COMPETITIONS = new Set(['league', 'national', 'cup']);
 
 export const MAX_SCORE = 200;
 
@@ -21,6 +21,9 @@ export const JAPAN_OFFSET = '+09:00';
 
 const id = z.string().min(1);
 const instant = z.iso.datetime({ offset: true });
+
+/** How the names are read, in hiragana. For search, not for display. */
+const readings = z.array(z.string()).optional();
 
 export const seasonSchema = z.string().regex(/^\d{4}-\d{2}$/);
 export const scoreSchema = z.int().min(0).max(MAX_SCORE);
@@ -35,6 +38,7 @@ export const teamSchema = z.object({
   colour: z.string().regex(/^#[0-9a-f]{6}$/i),
   prefecture: z.string().nullable(),
   aliases: z.array(z.string()),
+  readings,
   /** Oldest first. `untilSeason` is the last season in which the name was used. */
   formerNames: z.array(
     z.object({
@@ -52,6 +56,13 @@ export const arenaSchema = z.object({
   name: z.string().min(1),
   nameEn: z.string(),
   aliases: z.array(z.string()),
+  readings,
+  /** Oldest first. `until` is the last day on which the name was used. */
+  formerNames: z
+    .array(
+      z.object({ name: z.string(), nameEn: z.string(), until: z.iso.date() }),
+    )
+    .optional(),
   country: z.string(),
   /** Null abroad. */
   region: z.enum(REGIONS).nullable(),
@@ -91,7 +102,11 @@ export const gameSchema = z.object({
   awayScore: scoreSchema.nullable(),
   competition: z.string(),
   division: z.string().optional(),
+  /** The round: `regular`, `group`, `playoff`, `quarterfinal`, `semifinal`, `final` and others. */
   stage: z.string().optional(),
+  /** The game's place in a play-off series: 2 for "GAME2". */
+  gameNumber: z.int().positive().optional(),
+  /** The tournament. A league game has none. */
   event: z.string().optional(),
   eventEn: z.string().optional(),
 });

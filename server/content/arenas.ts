@@ -1,6 +1,7 @@
 import { type Arena, JAPAN_OFFSET, REGIONS } from '../../contract/content';
 import {
   asCountry,
+  asDate,
   asDegrees,
   asId,
   asList,
@@ -40,13 +41,16 @@ export const ARENAS = {
     'tips',
     'tipsEn',
     'website',
+    'reading',
   ],
   required: ['id', 'name', 'lat', 'lon'],
   unpublished: ['coordBasis', 'factsBasis'],
 } as const;
 
+type ArenaColumn = (typeof ARENAS.columns)[number];
+
 export function readArena(
-  row: Row<(typeof ARENAS.columns)[number]>,
+  row: Row<ArenaColumn>,
   findTeam: CellParser<string>,
 ): ArenaFacts {
   const country = row.optional('country', asCountry) ?? 'JP';
@@ -54,16 +58,18 @@ export function readArena(
   if (!inJapan && row.text('region')) {
     row.fault('region', 'must be empty for an arena outside Japan');
   }
-  const listOf = (column: 'aliases' | 'barrierFree' | 'tips' | 'tipsEn') =>
+  const listOf = (column: ArenaColumn) =>
     row.optional(column, asList) ?? [];
   const utcOffset = inJapan
     ? row.optional('utcOffset', asUtcOffset)
     : row.required('utcOffset', asUtcOffset);
+  const readings = listOf('reading');
   return {
     id: row.required('id', asId) ?? '',
     name: row.required('name', asText) ?? '',
     nameEn: row.text('nameEn'),
     aliases: listOf('aliases'),
+    ...(readings.length > 0 && { readings }),
     country,
     region: inJapan ? row.required('region', asOneOf(REGIONS)) : null,
     prefecture: row.optional('prefecture', asText),
@@ -82,4 +88,34 @@ export function readArena(
     tipsEn: listOf('tipsEn'),
     website: row.optional('website', asWebsite),
   };
+}
+
+export const ARENA_NAMES = {
+  columns: ['arenaId', 'name', 'nameEn', 'until'],
+  required: ['arenaId', 'name', 'until'],
+} as const;
+
+export function readArenaName(
+  row: Row<(typeof ARENA_NAMES.columns)[number]>,
+  findArena: CellParser<string>,
+) {
+  const arenaId = row.required('arenaId', findArena);
+  const until = row.required('until', asDate) ?? '';
+  const name = row.required('name', asText) ?? '';
+  return {
+    id: arenaId && until ? `${arenaId} until ${until}` : '',
+    arenaId,
+    former: { name, nameEn: row.text('nameEn'), until },
+  };
+}
+
+export function withArenaNames(
+  arena: ArenaFacts,
+  names: ReturnType<typeof readArenaName>[],
+): ArenaFacts {
+  const formerNames = names
+    .filter(({ arenaId }) => arenaId === arena.id)
+    .map(({ former }) => former)
+    .sort((a, b) => a.until.localeCompare(b.until));
+  return formerNames.length > 0 ? { ...arena, formerNames } : arena;
 }

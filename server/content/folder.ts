@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 
 import { InputError } from '../errors';
-import { ARENAS } from './arenas';
+import { ARENA_NAMES, ARENAS } from './arenas';
 import { type Layout, readTable, type Table } from './csv';
 import type { Findings } from './findings';
 import { GAMES } from './games';
@@ -11,7 +11,7 @@ import { decode, readBytes, unreadable } from './text';
 
 export type Folder = Awaited<ReturnType<typeof readFolder>>;
 
-const TOP_FILES = ['teams.csv', 'team-names.csv', 'arenas.csv'];
+const TOP_FILES = ['teams.csv', 'team-names.csv', 'arenas.csv', 'arena-names.csv'];
 const SPREADSHEET = /\.(csv|tsv|txt|xlsx?|ods|numbers)$/i;
 /** Hidden files, and the lock files of Excel and LibreOffice. */
 const NOT_CONTENT = /^(\.|~\$)/;
@@ -80,6 +80,7 @@ export async function readFolder(
     teams: await tables(TEAMS, ['teams.csv']),
     formerNames: await tables(FORMER_NAMES, ['team-names.csv']),
     arenas: await tables(ARENAS, ['arenas.csv']),
+    arenaNames: await tables(ARENA_NAMES, ['arena-names.csv']),
     games: await tables(GAMES, gameFiles),
   };
 }

@@ -29,6 +29,7 @@ export const GAMES = {
     'stage',
     'event',
     'eventEn',
+    'gameNumber',
   ],
   required: ['id', 'date', 'home', 'away'],
 } as const;
@@ -72,6 +73,7 @@ export function readGame(row: Row<GameColumn>, find: Finders): GameCells {
     stage: row.optional('stage', asCode) ?? '',
     event: row.text('event'),
     eventEn: row.text('eventEn'),
+    gameNumber: String(row.optional('gameNumber', asWholeNumber(1, 9)) ?? ''),
   };
 }
 
@@ -114,6 +116,7 @@ export function toGame(
     competition: cells.competition || usualCompetition,
     ...(division && { division }),
     ...(stage && { stage }),
+    ...(cells.gameNumber && { gameNumber: Number(cells.gameNumber) }),
     ...(event && { event }),
     ...(eventEn && { eventEn }),
     arenaId: cells.arena || null,

@@ -1,6 +1,6 @@
 import { type Game, JAPAN_OFFSET, KNOWN_COMPETITIONS, type Team } from '../../contract/content';
 import { InputError } from '../errors';
-import { type ArenaFacts, readArena } from './arenas';
+import { type ArenaFacts, readArena, readArenaName, withArenaNames } from './arenas';
 import {
   describeFinding,
   describePlace,
@@ -12,6 +12,7 @@ import { type Folder, readFolder } from './folder';
 import { type Finders, type GameCells, readGame, toGame } from './games';
 import { arenaFinder, teamFinder } from './names';
 import type { Row } from './row';
+import { withGameNumbers } from './series';
 import { readFormerName, readTeam, withFormerNames } from './teams';
 
 export type Content = { teams: Team[]; arenas: ArenaFacts[]; games: Game[] };
@@ -66,12 +67,20 @@ export async function loadContent(
   );
   const teams = currentTeams.map(team => withFormerNames(team, formerNames));
   const findTeam = teamFinder(teams);
-  const arenas = valuesOf(
+  const currentArenas = valuesOf(
     merge(
       folder => folder.arenas,
       row => readArena(row, findTeam),
     ),
   );
+  const findCurrentArena = arenaFinder(currentArenas);
+  const arenaNames = valuesOf(
+    merge(
+      folder => folder.arenaNames,
+      row => readArenaName(row, findCurrentArena),
+    ),
+  );
+  const arenas = currentArenas.map(arena => withArenaNames(arena, arenaNames));
   const find = { team: findTeam, arena: arenaFinder(arenas) };
   const games = merge(
     folder => folder.games,
@@ -83,7 +92,7 @@ export async function loadContent(
   const content = {
     teams,
     arenas,
-    games: toGames(valuesOf(games), teams, arenas),
+    games: withGameNumbers(toGames(valuesOf(games), teams, arenas)),
   };
   return { content, folders, games, find, notes };
 }
@@ -119,7 +128,7 @@ function hiddenCompetitions(games: Loaded['games']): Finding[] {
   const firstUses = new Map<string, Finding>();
   for (const { value: { competition }, place } of games.values()) {
     if (!competition || KNOWN_COMPETITIONS.has(competition) || firstUses.has(competition)) continue;
-    const cause = `the app shows no "${competition}" games, only ${[...KNOWN_COMPETITIONS].join(' and ')}`;
+    const cause = `the app shows no "${competition}" games, only ${[...KNOWN_COMPETITIONS].join(', ')}`;
     firstUses.set(competition, { ...place, column: 'competition', cause });
   }
   return [...firstUses.values()];

@@ -14,13 +14,20 @@ export const TEAMS = {
     'colour',
     'prefecture',
     'aliases',
+    'reading',
   ],
   required: ['id', 'name', 'colour'],
 } as const;
 
+const HIRAGANA = /^[\p{Script=Hiragana}ー]+$/u;
+
 export function readTeam(row: Row<(typeof TEAMS.columns)[number]>): Team {
   const id = row.required('id', asId) ?? '';
   const name = row.required('name', asText) ?? '';
+  const aliases = row.optional('aliases', asList) ?? [];
+  const readings =
+    row.optional('reading', asList) ??
+    aliases.filter(alias => HIRAGANA.test(alias));
   return {
     id,
     name,
@@ -30,7 +37,8 @@ export function readTeam(row: Row<(typeof TEAMS.columns)[number]>): Team {
     league: row.optional('league', asCode) ?? '',
     colour: row.required('colour', asColour) ?? '',
     prefecture: row.optional('prefecture', asText),
-    aliases: row.optional('aliases', asList) ?? [],
+    aliases,
+    ...(readings.length > 0 && { readings }),
     formerNames: [],
   };
 }
