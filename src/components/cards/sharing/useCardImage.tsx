@@ -4,20 +4,18 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { RecordCard } from '@/components/cards/RecordCard';
 import type { TempFile } from '@/device/files/tempFiles';
 import { captureView } from '@/device/sharing/capture';
+import { designOf } from '@/rules/cards/layouts';
 import { snapshotOf } from '@/rules/cards/links';
 import { settledLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import type { GameRecord } from '@/type/logbook';
 
+import type { DrawnCard } from './useCardLink';
+
 const IMAGE = { width: 1080, height: 1350 };
 const DRAWING_LIMIT_MS = 15_000;
 
-export type CardImage = {
-  file: TempFile;
-  /** The record and the card as they were drawn. */
-  record: GameRecord;
-  snapshot: string;
-};
+export type CardImage = DrawnCard;
 
 type Order = {
   record: GameRecord;
@@ -41,7 +39,11 @@ export function useCardImage() {
     const file = await new Promise<TempFile>((resolve, reject) =>
       setOrder({ record, resolve, reject }),
     ).finally(() => setOrder(null));
-    return { file, record, snapshot: snapshotOf(record, cards) };
+    const showsDate = designOf(cards, recordId).layout.some(
+      ({ part, visible }) => part === 'date' && visible,
+    );
+    const snapshot = snapshotOf(record, cards);
+    return { file, size: IMAGE, record, snapshot, showsDate };
   }
 
   return { makeImage, stage: order && <Stage {...order} /> };

@@ -6,15 +6,13 @@ import { discardTempFile } from '@/device/files/tempFiles';
 import { saveToPhotos } from '@/device/photos/saveToPhotos';
 import { shareFile } from '@/device/sharing/share';
 import { openSystemSettings } from '@/device/system/systemSettings';
-import { useNames } from '@/hooks/useNames';
-import { liveLinksOf, snapshotOf } from '@/rules/cards/links';
-import { createLink } from '@/stores/links';
+import { snapshotOf } from '@/rules/cards/links';
 import { useLogbook } from '@/stores/logbook';
 import { showToast } from '@/stores/toast';
 import type { GameRecord } from '@/type/logbook';
 
-import { confirmPublishing, offerLink } from './linkDialogs';
 import { useCardImage, type CardImage } from './useCardImage';
+import { useCardLink } from './useCardLink';
 
 type Action = 'save' | 'image' | 'link';
 
@@ -22,36 +20,36 @@ type Action = 'save' | 'image' | 'link';
 export function useCardSharing(record: GameRecord) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const names = useNames();
   const { makeImage, stage } = useCardImage();
-  const link = useLogbook(({ links }) => liveLinksOf(links, record.id)[0]);
-  const upToDate = useLogbook(
-    ({ cards }) => link?.snapshot === snapshotOf(record, cards),
-  );
+  const snapshot = useLogbook(({ cards }) => snapshotOf(record, cards));
+  const { linkAction, shareAsLink } = useCardLink(record.id, snapshot);
   const [busy, setBusy] = useState<Action | null>(null);
   // Two quick taps both arrive before the state has changed.
   const running = useRef(false);
 
-  const withImage =
-    (action: Action, send: (image: CardImage) => Promise<void>) => async () => {
-      if (running.current) {
-        return;
-      }
-      running.current = true;
-      setBusy(action);
-      try {
-        const image = await makeImage(record.id);
-        const sending = navigation.isFocused() ? send(image) : undefined;
-        await Promise.resolve(sending).finally(() =>
-          discardTempFile(image.file.uri),
-        );
-      } catch {
-        showToast('error', t(`links.failed.${action}`));
-      } finally {
-        running.current = false;
-        setBusy(null);
-      }
-    };
+  async function withImage(send: (image: CardImage) => Promise<void>) {
+    const image = await makeImage(record.id);
+    const sending = navigation.isFocused() ? send(image) : undefined;
+    await Promise.resolve(sending).finally(() =>
+      discardTempFile(image.file.uri),
+    );
+  }
+
+  const run = (action: Action, work: () => Promise<void>) => async () => {
+    if (running.current) {
+      return;
+    }
+    running.current = true;
+    setBusy(action);
+    try {
+      await work();
+    } catch {
+      showToast('error', t(`links.failed.${action}`));
+    } finally {
+      running.current = false;
+      setBusy(null);
+    }
+  };
 
   async function save({ file }: CardImage) {
     const outcome = await saveToPhotos(file);
@@ -71,36 +69,12 @@ export function useCardSharing(record: GameRecord) {
     }
   }
 
-  async function publish({ file, record: drawn, snapshot }: CardImage) {
-    const answer = await confirmPublishing(file.uri, link !== undefined);
-    if (answer === 'current' && link) {
-      void offerLink(link, t('links.title'));
-    } else if (answer === 'publish') {
-      const date = drawn.gameDate;
-      const homeTeam = names.team(drawn.homeTeamId, date).full;
-      const awayTeam = names.team(drawn.awayTeamId, date).full;
-      const created = await createLink(
-        { recordId: drawn.id, snapshot, homeTeam, awayTeam, date },
-        file,
-      );
-      if (navigation.isFocused()) {
-        void offerLink(created, t('links.created'));
-      } else if (useLogbook.getState().records.has(drawn.id)) {
-        showToast('success', t('links.createdMeanwhile'));
-      }
-    }
-  }
-
   return {
     stage,
     busy,
-    /** What `shareAsLink` will do. */
-    linkAction: !link ? 'create' : upToDate ? 'share' : 'update',
-    saveImage: withImage('save', save),
-    shareImage: withImage('image', share),
-    shareAsLink:
-      link && upToDate
-        ? () => offerLink(link, t('links.title'))
-        : withImage('link', publish),
+    linkAction,
+    saveImage: run('save', () => withImage(save)),
+    shareImage: run('image', () => withImage(share)),
+    shareAsLink: run('link', () => shareAsLink(withImage)),
   } as const;
 }
