@@ -2,6 +2,7 @@ import type { Translation } from './translation';
 
 export const en = {
   add: 'Add a record',
+  undo: 'Undo',
   search: 'Search your records',
   nothingFound: 'No record matches. Try fewer words.',
   games_one: 'game',
@@ -68,6 +69,7 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   add: '記録を追加',
+  undo: '元に戻す',
   search: '記録を検索',
   nothingFound: '該当する記録がありません。キーワードを減らしてみてください。',
   games_one: '試合',
