@@ -25,6 +25,7 @@ export const aRecord = (fields: Partial<GameRecord> = {}): GameRecord => ({
   scoreTyped: false,
   arenaChosen: false,
   scheduleGameId: 't-sunday',
+  title: '',
   companions: [],
   memo: '',
   favouriteSide: 'away',

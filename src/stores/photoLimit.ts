@@ -21,18 +21,19 @@ export async function keepFormPhoto(
   return photo;
 }
 
-/** The limit is on adding photos, never on keeping those of the record or of its draft. */
+/** The limit is on adding photos, never on keeping those of the record, its draft or its plan. */
 export function assertPhotosAllowed(
   id: string,
   photos: Photo[],
-  { records, drafts }: Logbook,
+  { records, drafts, plans }: Logbook,
 ): void {
   if (photos.length > MAX_PHOTOS) {
     throw new RangeError(`A record holds up to ${MAX_PHOTOS} photos.`);
   }
   const addsTo = (stored: Photo[] = []) =>
     needsSubscription(photos, [...stored.map(photo => photo.id), ...paidFor]);
-  if (addsTo(records.get(id)?.photos) && addsTo(drafts.get(id)?.form.photos)) {
+  const holders = [records.get(id), drafts.get(id)?.form, plans.get(id)?.form];
+  if (holders.every(holder => addsTo(holder?.photos))) {
     assertEntitled('photos');
   }
 }

@@ -16,6 +16,7 @@ export const BLANK_FORM: RecordForm = {
   scoreTyped: false,
   arenaChosen: false,
   scheduleGameId: null,
+  title: '',
   companions: [],
   companionText: '',
   memo: '',
