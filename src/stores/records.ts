@@ -4,7 +4,7 @@ import { followContent, relinked } from '@/rules/records/followContent';
 import { withoutSide } from '@/rules/records/records';
 import { sideOf } from '@/rules/records/result';
 import type { RecordFields } from '@/rules/records/validateRecord';
-import type { GameRecord } from '@/type/logbook';
+import type { GameRecord, Logbook, LogbookChange } from '@/type/logbook';
 
 import { firstCards } from './cards';
 import { useContent } from './content';
@@ -17,21 +17,33 @@ const edited = (record: Omit<GameRecord, 'updatedAt'>): GameRecord =>
     useContent.getState().catalog,
   );
 
+function savingChange(
+  logbook: Logbook,
+  id: string,
+  fields: RecordFields,
+): LogbookChange {
+  assertPhotosAllowed(id, fields.photos, logbook);
+  const saved = logbook.records.get(id);
+  const createdAt = saved?.createdAt ?? new Date().toISOString();
+  const records = [edited({ ...fields, id, createdAt })];
+  return {
+    put: {
+      records,
+      cards: saved || logbook.cards.has(id) ? [] : firstCards(records),
+    },
+    remove: { drafts: [id], plans: [id] },
+  };
+}
+
 /** Creates or replaces the record with this id, and drops its draft and its plan. */
 export const saveRecord = (id: string, fields: RecordFields): Promise<void> =>
-  changeLogbook(logbook => {
-    assertPhotosAllowed(id, fields.photos, logbook);
-    const createdAt =
-      logbook.records.get(id)?.createdAt ?? new Date().toISOString();
-    const records = [edited({ ...fields, id, createdAt })];
-    return {
-      put: {
-        records,
-        cards: logbook.records.has(id) ? [] : firstCards(records),
-      },
-      remove: { drafts: [id], plans: [id] },
-    };
-  });
+  changeLogbook(logbook => savingChange(logbook, id, fields));
+
+export const saveRecordWithUndo = (
+  id: string,
+  fields: RecordFields,
+): Promise<Undo> =>
+  changeWithUndo(logbook => savingChange(logbook, id, fields));
 
 export const amendRecord = (
   id: string,
@@ -81,6 +93,3 @@ export const deleteRecords = (ids: string[]): Promise<Undo> =>
 
 export const deleteDraft = (id: string): Promise<Undo> =>
   changeWithUndo(() => ({ remove: { drafts: [id] } }));
-
-export const deletePlan = (id: string): Promise<Undo> =>
-  changeWithUndo(() => ({ remove: { plans: [id], drafts: [id] } }));

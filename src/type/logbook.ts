@@ -4,6 +4,7 @@ import { scoreSchema, teamSchema, arenaSchema } from '@contract/content';
 
 import { cardSchema } from './card';
 import { linkSchema } from './link';
+import { brokenRules } from './recordRules';
 import { portableSettingsSchema } from './settings';
 
 export const MAX_PHOTOS = 5;
@@ -30,7 +31,7 @@ export const photoSchema = z.object({
 
 const sideSchema = z.enum(['home', 'away']);
 
-export const recordSchema = z.object({
+const recordFieldsSchema = z.object({
   id,
   gameDate: z.iso.date(),
   arenaId: id,
@@ -55,8 +56,14 @@ export const recordSchema = z.object({
   updatedAt: instant,
 });
 
+export const recordSchema = recordFieldsSchema.superRefine((record, context) =>
+  brokenRules(record).forEach(({ field, error }) =>
+    context.addIssue({ code: 'custom', path: [field], message: error }),
+  ),
+);
+
 /** The editor's fields as typed, valid or not. */
-export const recordFormSchema = recordSchema
+export const recordFormSchema = recordFieldsSchema
   .pick({
     scoreTyped: true,
     arenaChosen: true,
@@ -81,8 +88,11 @@ export const recordFormSchema = recordSchema
 export const draftSchema = z.object({
   /** The id that the record has, or will have once saved. */
   id,
-  origin: z.enum(['editor', 'discovery']),
+  /** A `merge` draft holds what did not fit when two records were combined. */
+  origin: z.enum(['editor', 'discovery', 'merge']),
   form: recordFormSchema,
+  /** The saved record's form when the edit began, so that only what the draft changed is applied. */
+  base: recordFormSchema.optional(),
   updatedAt: instant,
 });
 
@@ -108,7 +118,7 @@ export const knownTeamSchema = teamSchema.pick({
 
 /** The same for an arena. A typed one has no region and no position. */
 export const knownArenaSchema = arenaSchema
-  .pick({ id: true, name: true, nameEn: true, region: true })
+  .pick({ id: true, name: true, nameEn: true, formerNames: true, region: true })
   .extend({
     lat: arenaSchema.shape.lat.nullable(),
     lon: arenaSchema.shape.lon.nullable(),

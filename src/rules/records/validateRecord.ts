@@ -4,25 +4,32 @@ import type { Catalog } from '@/rules/content/catalog';
 import { isLocalId, localName } from '@/rules/content/directory';
 import { fold } from '@/rules/search/search';
 import type { GameRecord, RecordForm } from '@/type/logbook';
+import { brokenRules, type RecordRule } from '@/type/recordRules';
 import { parseDay } from '@/utils/dates';
 
 import { withCompanion } from './recordForm';
 
-export const MAX_MEMO_LENGTH = 2000;
-export const MAX_COMPANION_LENGTH = 50;
-export const MAX_TITLE_LENGTH = 40;
+export {
+  lengthOf,
+  MAX_COMPANION_LENGTH,
+  MAX_MEMO_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '@/type/recordRules';
 
+/** An earlier year is a slip of the finger, such as 1024 for 2024. */
+export const EARLIEST_YEAR = 1900;
+
+/** The rules of every stored record, and what only the editor refuses. */
 export type FormError =
+  | RecordRule['error']
   | 'dateRequired'
   | 'dateUnreadable'
+  | 'dateTooEarly'
   | 'dateInFuture'
   | 'arenaRequired'
   | 'teamRequired'
-  | 'sameTeams'
   | 'scoreOutOfRange'
-  | 'scoreOneSided'
-  | 'companionTooLong'
-  | 'memoTooLong';
+  | 'scoreBeforeGame';
 
 export type FormErrors = Partial<Record<keyof RecordForm, FormError>>;
 export type RecordFields = Omit<GameRecord, 'id' | 'createdAt' | 'updatedAt'>;
@@ -33,9 +40,6 @@ type FormContext = {
   /** The record being edited, if any. */
   saved?: GameRecord;
 };
-
-/** Counts an emoji or a rare kanji as one character, as people do. */
-export const lengthOf = (text: string): number => [...text].length;
 
 /** Null when blank, NaN when it is not a score. Full-width digits count. */
 function parseScore(text: string): number | null {
@@ -55,9 +59,12 @@ function dateError(
   if (day === null) {
     return form.gameDate.trim() === '' ? 'dateRequired' : 'dateUnreadable';
   }
-  const scheduled =
-    catalog.games.get(form.scheduleGameId ?? '')?.status === 'scheduled';
-  // A record made ahead stays editable after its game is called off or leaves the content.
+  if (Number(day.slice(0, 4)) < EARLIEST_YEAR) {
+    return 'dateTooEarly';
+  }
+  const game = catalog.games.get(form.scheduleGameId ?? '');
+  const scheduled = game !== undefined && game.status !== 'final';
+  // A record made ahead stays editable after its game leaves the content.
   const alreadySaved =
     saved?.gameDate === day && saved.scheduleGameId === form.scheduleGameId;
   return day > today && !scheduled && !alreadySaved
@@ -65,50 +72,45 @@ function dateError(
     : undefined;
 }
 
-function scoreError(score: number | null, other: number | null) {
-  if (Number.isNaN(score)) {
-    return 'scoreOutOfRange';
-  }
-  return score === null && other !== null ? 'scoreOneSided' : undefined;
-}
-
-const identityOf = (teamId: string) =>
-  isLocalId(teamId) ? fold(localName(teamId)) : teamId;
-
-function awayTeamError({ homeTeamId, awayTeamId }: RecordForm) {
-  if (awayTeamId === null) {
-    return 'teamRequired';
-  }
-  return homeTeamId !== null &&
-    identityOf(homeTeamId) === identityOf(awayTeamId)
-    ? 'sameTeams'
-    : undefined;
-}
+/** Two spellings of one typed name are one team. */
+const identityOf = (teamId: string | null) =>
+  teamId !== null && isLocalId(teamId) ? fold(localName(teamId)) : teamId;
 
 /** The record's fields, or an error for each field that is wrong. */
 export function validateForm(
   typed: RecordForm,
   context: FormContext,
 ): { fields: RecordFields | null; errors: FormErrors } {
-  const form = withCompanion(typed);
+  const form = { ...withCompanion(typed), title: typed.title.trim() };
   const { companionText, arenaId, homeTeamId, awayTeamId, ...rest } = form;
   const gameDate = parseDay(form.gameDate);
   const homeScore = parseScore(form.homeScore);
   const awayScore = parseScore(form.awayScore);
+  const broken: FormErrors = Object.fromEntries(
+    brokenRules({
+      ...form,
+      homeTeamId: identityOf(homeTeamId),
+      awayTeamId: identityOf(awayTeamId),
+      homeScore,
+      awayScore,
+    }).map(({ field, error }) => [field, error]),
+  );
   const checks: FormErrors = {
     gameDate: dateError(form, context),
     arenaId: arenaId === null ? 'arenaRequired' : undefined,
     homeTeamId: homeTeamId === null ? 'teamRequired' : undefined,
-    awayTeamId: awayTeamError(form),
-    homeScore: scoreError(homeScore, awayScore),
-    awayScore: scoreError(awayScore, homeScore),
-    companionText: form.companions.some(
-      name => lengthOf(name) > MAX_COMPANION_LENGTH,
-    )
-      ? 'companionTooLong'
-      : undefined,
-    memo: lengthOf(form.memo) > MAX_MEMO_LENGTH ? 'memoTooLong' : undefined,
+    awayTeamId: awayTeamId === null ? 'teamRequired' : broken.awayTeamId,
+    homeScore: Number.isNaN(homeScore) ? 'scoreOutOfRange' : broken.homeScore,
+    awayScore: Number.isNaN(awayScore) ? 'scoreOutOfRange' : broken.awayScore,
+    title: broken.title,
+    companionText: broken.companions,
+    memo: broken.memo,
   };
+  const isAhead = !checks.gameDate && (gameDate ?? '') > context.today;
+  if (isAhead && (homeScore ?? awayScore) !== null) {
+    checks.homeScore = 'scoreBeforeGame';
+    checks.awayScore = undefined;
+  }
   const failed = Object.entries(checks).filter(([, error]) => error);
   if (failed.length > 0 || !(gameDate && arenaId && homeTeamId && awayTeamId)) {
     return { fields: null, errors: Object.fromEntries(failed) };

@@ -1,0 +1,89 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
+import { MAX_PHOTOS, type GameRecord } from '@/type/logbook';
+import {
+  isWithin,
+  MAX_COMPANION_LENGTH,
+  MAX_MEMO_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '@/type/recordRules';
+
+/** What the fan adds to a game, which no schedule can fill in again. */
+export type Notes = Pick<
+  GameRecord,
+  'title' | 'companions' | 'memo' | 'photos'
+>;
+
+export const NO_NOTES: Notes = {
+  title: '',
+  companions: [],
+  memo: '',
+  photos: [],
+};
+
+/** What stands between two joined memos, and between two joined titles or captions. */
+export const SEPARATORS = { paragraph: '\n\n', line: ' / ' };
+
+/** Piece by piece, so that two phones which joined the same texts in opposite orders agree. */
+const holdsText = (text: string, other: string, separator: string) =>
+  other.split(separator).every(piece => text.includes(piece.trim()));
+
+/** Both texts, unless one holds the other. The second is left over if the result would pass the limit. */
+export function combineText(
+  first: string,
+  second: string,
+  separator: string,
+  limit: number,
+): { text: string; leftOver: string } {
+  if (holdsText(first, second, separator)) {
+    return { text: first, leftOver: '' };
+  }
+  const text = holdsText(second, first, separator)
+    ? second
+    : first + separator + second;
+  return isWithin(text, limit)
+    ? { text, leftOver: '' }
+    : { text: first, leftOver: second };
+}
+
+/** The part of `notes` that none of the holders has, or null if they have it all. */
+export function notesBeyond(notes: Notes, holders: Notes[]): Notes | null {
+  const unheld = (field: 'title' | 'memo', separator: string) =>
+    [NO_NOTES, ...holders].some(holder =>
+      holdsText(holder[field], notes[field], separator),
+    )
+      ? ''
+      : notes[field];
+  const beyond: Notes = {
+    title: unheld('title', SEPARATORS.line),
+    memo: unheld('memo', SEPARATORS.paragraph),
+    companions: notes.companions.filter(
+      name => !holders.some(holder => holder.companions.includes(name)),
+    ),
+    photos: notes.photos.filter(
+      ({ id }) =>
+        !holders.some(holder => holder.photos.some(held => held.id === id)),
+    ),
+  };
+  return Object.values(beyond).some(part => part.length > 0) ? beyond : null;
+}
+
+/** All of `first`, then as much of `second` as a record has room for. */
+export function combineNotes(
+  first: Notes,
+  second: Notes,
+): { combined: Notes; leftOver: Notes | null } {
+  const { paragraph, line } = SEPARATORS;
+  const companions = [...new Set(second.companions)].filter(
+    name =>
+      !first.companions.includes(name) && isWithin(name, MAX_COMPANION_LENGTH),
+  );
+  const photos = uniqBy([...first.photos, ...second.photos], ({ id }) => id);
+  const combined: Notes = {
+    title: combineText(first.title, second.title, line, MAX_TITLE_LENGTH).text,
+    memo: combineText(first.memo, second.memo, paragraph, MAX_MEMO_LENGTH).text,
+    companions: [...first.companions, ...companions],
+    photos: photos.slice(0, MAX_PHOTOS),
+  };
+  return { combined, leftOver: notesBeyond(second, [combined]) };
+}
