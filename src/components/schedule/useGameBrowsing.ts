@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { seasonOf } from '@contract/season';
 
@@ -6,7 +6,6 @@ import { useToday } from '@/hooks/useToday';
 import { BLANK_FORM } from '@/rules/records/recordForm';
 import { recordsByArena } from '@/rules/records/records';
 import { findGames, type GameQuery } from '@/rules/schedule/findGames';
-import { prepareSearch } from '@/rules/schedule/gameIndex';
 import { suggestGames } from '@/rules/schedule/rankGames';
 import {
   withFilter,
@@ -29,12 +28,6 @@ export function useGameBrowsing(
   // Null while the search box is closed.
   const [search, setSearch] = useState<string | null>(null);
   const text = (search ?? '').trim();
-  const searching = search !== null;
-  useEffect(() => {
-    if (searching) {
-      prepareSearch(catalog);
-    }
-  }, [searching, catalog]);
   const [inCalendar, setInCalendar] = useState(false);
   const [tappedDay, setTappedDay] = useState<string | null>(null);
 

@@ -2,12 +2,10 @@ import type { Game } from '@contract/content';
 import { seasonOf } from '@contract/season';
 
 import type { Catalog } from '@/rules/content/catalog';
-import { wordsOf } from '@/rules/search/search';
-import { groupBy } from '@/utils/collections';
+import { fold, searchTextOf, wordsOf } from '@/rules/search/search';
 import { parseDay } from '@/utils/dates';
 
-import { meetingAll, mentions } from './gameIndex';
-import { officialScore } from './games';
+import { involves, officialScore } from './games';
 
 export type ScheduleView = 'upcoming' | 'finished';
 type Competition = 'league' | 'national';
@@ -54,68 +52,20 @@ function readText(text: string) {
   };
 }
 
-/** The place of the first game on or after a day. */
-function firstFrom(games: Game[], day: string): number {
-  let [low, high] = [0, games.length];
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if ((games[middle]?.date ?? day) < day) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
-// Sorts after every day that begins with what it is added to.
-const LAST = '~';
-
-/** The stretch of a season's list that the view, the month and the searched dates leave. */
-function stretchOf(
-  season: string,
-  games: Game[],
-  { view, month, today }: GameQuery,
-  searched: string[],
-) {
-  const year = Number(season.slice(0, 4));
-  const inSeason = (period: string) =>
-    [`${year}${period}`, `${year + 1}${period}`].find(
-      dated => seasonOf(dated) === season,
-    ) ?? period;
-  const periods = [
-    ...(month ? [month] : []),
-    ...searched.map(period =>
-      period.startsWith('-') ? inSeason(period) : period,
-    ),
-  ];
-  const starts = view === 'upcoming' ? [...periods, today] : periods;
-  const ends = view === 'finished' ? [...periods, today] : periods;
-  return {
-    start: Math.max(0, ...starts.map(from => firstFrom(games, from))),
-    end: Math.min(
-      games.length,
-      ...ends.map(until => firstFrom(games, until + LAST)),
-    ),
-  };
-}
-
-/** The first `count` games, and the rest of the day on which they end. */
-function earliest(games: Game[], count: number) {
-  const lastDay = games[count - 1]?.date ?? '';
-  const end = firstFrom(games, lastDay + LAST);
-  return { taken: games.slice(0, end), more: end < games.length };
-}
-
-/** Likewise from the end: latest day first, each day still in playing order. Today's games count once they have a result. */
-function latest(games: Game[], count: number, today: string) {
-  const todayAt = firstFrom(games, today);
-  const over = games
-    .slice(0, todayAt)
-    .concat(games.slice(todayAt).filter(officialScore));
-  const start = firstFrom(over, over[over.length - count]?.date ?? '');
-  const days = groupBy(over.slice(start), game => game.date);
-  return { taken: [...days.values()].reverse().flat(), more: start > 0 };
+function mentions(word: string, catalog: Catalog) {
+  const named = (items: Catalog['teams' | 'arenas']) =>
+    new Set<string | null>(
+      [...items.values()]
+        .filter(item => searchTextOf(item).includes(word))
+        .map(item => item.id),
+    );
+  const [teams, arenas] = [named(catalog.teams), named(catalog.arenas)];
+  return (game: Game) =>
+    teams.has(game.homeTeamId) ||
+    teams.has(game.awayTeamId) ||
+    arenas.has(game.arenaId) ||
+    game.date.slice(0, 4) === word ||
+    (game.event && fold(`${game.event} ${game.eventEn ?? ''}`).includes(word));
 }
 
 /**
@@ -128,34 +78,31 @@ export function findGames(
   query: GameQuery,
   enough = Infinity,
 ): { games: Game[]; more: boolean } {
-  const { team, competition, today } = query;
+  const { view, season, month, team, competition, today } = query;
   const { words, periods } = readText(query.text);
-  const conditions = words.map(word => mentions(word, catalog));
-  if (team) {
-    conditions.push(index => [index.teams.get(team)]);
-  }
-  if (competition) {
-    conditions.push(index => [index.competitions.get(competition)]);
-  }
-  const seasons = [...catalog.gamesBySeason].filter(
-    ([season]) => query.season === null || season === query.season,
+  const tests = words.map(word => mentions(word, catalog));
+  const days = [...catalog.gamesByDay].filter(
+    ([day]) =>
+      (view !== 'upcoming' || day >= today) &&
+      (view !== 'finished' || day <= today) &&
+      (!season || seasonOf(day) === season) &&
+      (!month || day.startsWith(month)) &&
+      periods.every(period =>
+        day.startsWith(period, period[0] === '-' ? 4 : 0),
+      ),
   );
-  const backwards = query.view === 'finished';
-  let games: Game[] = [];
-  for (const [season, all] of backwards ? seasons.reverse() : seasons) {
+  const wanted = (game: Game) =>
+    (!team || involves(game, team)) &&
+    (!competition || game.competition === competition) &&
+    (view !== 'finished' || game.date < today || officialScore(game)) &&
+    tests.every(test => test(game));
+
+  const games: Game[] = [];
+  for (const [, sameDay] of view === 'finished' ? days.reverse() : days) {
     if (games.length >= enough) {
       return { games, more: true };
     }
-    const stretch = stretchOf(season, all, query, periods);
-    const found = meetingAll(all, conditions, stretch);
-    if (found.length > 0) {
-      const take = backwards ? latest : earliest;
-      const { taken, more } = take(found, enough - games.length, today);
-      games = games.concat(taken);
-      if (more) {
-        return { games, more };
-      }
-    }
+    games.push(...sameDay.filter(wanted));
   }
   return { games, more: false };
 }
