@@ -173,4 +173,6 @@ if (REAL_FOLDERS) {
   });
 } else {
   console.log(NO_REAL_RESULTS);
+  // eslint-disable-next-line jest/no-disabled-tests
+  test.skip(`and so it does on the real games. ${NO_REAL_RESULTS}`, () => {});
 }
