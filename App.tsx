@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -36,11 +37,13 @@ export default function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queries}>
           <StatusBar barStyle="dark-content" />
-          <Column>
-            <ErrorBoundary FallbackComponent={BrokenScreen}>
-              <Launch />
-            </ErrorBoundary>
-          </Column>
+          <KeyboardProvider preload={false}>
+            <Column>
+              <ErrorBoundary FallbackComponent={BrokenScreen}>
+                <Launch />
+              </ErrorBoundary>
+            </Column>
+          </KeyboardProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

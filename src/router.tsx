@@ -89,6 +89,8 @@ const THEME = {
 // No screen is a native modal: iOS could not show a dialog or a toast over one.
 const STACK_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
+  // From iOS 26 a swipe anywhere would go back, and fight every sideways pan.
+  fullScreenGestureEnabled: false,
   contentStyle: { backgroundColor: palette.white },
   // A browser hides a covered screen, and a hidden list loses its place.
   ...(inBrowser && { presentation: 'transparentModal' }),

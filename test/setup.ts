@@ -38,6 +38,9 @@ jest.mock(
   'react-native-image-picker',
   () => require('./fakes/imagePicker').library,
 );
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock(
   'react-native-localize',
   () => require('./fakes/smallLibraries').localize,

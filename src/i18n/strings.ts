@@ -5,6 +5,7 @@ import * as cards from './cards';
 import * as common from './common';
 import * as discovery from './discovery';
 import * as editor from './editor';
+import * as errors from './errors';
 import * as links from './links';
 import * as map from './map';
 import * as records from './records';
@@ -22,6 +23,7 @@ export const en = {
   cards: cards.en,
   discovery: discovery.en,
   editor: editor.en,
+  errors: errors.en,
   links: links.en,
   map: map.en,
   records: records.en,
@@ -40,6 +42,7 @@ export const ja = {
   cards: cards.ja,
   discovery: discovery.ja,
   editor: editor.ja,
+  errors: errors.ja,
   links: links.ja,
   map: map.ja,
   records: records.ja,
