@@ -8,7 +8,8 @@ const teamName = z.string().trim().min(1).max(MAX_TEAM_NAME_LENGTH);
 export const cardFieldsSchema = z.object({
   homeTeam: teamName,
   awayTeam: teamName,
-  date: z.iso.date(),
+  /** Left out when the card hides its date, so that the page cannot print it. */
+  date: z.iso.date().optional(),
 });
 
 /**
@@ -16,6 +17,12 @@ export const cardFieldsSchema = z.object({
  * it can still revoke a card whose reply never arrived.
  */
 export const SHARE_ID_HEADER = 'x-share-id';
+
+/**
+ * Sent as `true` when revoking a card whose upload was confirmed. A store that
+ * has never held the card then answers 404, and the sender keeps its `shareId`.
+ */
+export const MUST_EXIST_HEADER = 'x-must-exist';
 
 /** A card's public page is at this path, followed by its slug. */
 export const PAGE_PREFIX = '/c/';

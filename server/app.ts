@@ -3,7 +3,9 @@ import type { AddressInfo } from 'node:net';
 import Fastify, { type FastifyError } from 'fastify';
 
 import type { HealthReply } from '../contract/health';
+import { checkStore, createWriteProbe } from './blobs/check';
 import { type BlobStore, StoreError } from './blobs/store';
+import { sweepCancellations } from './cards/cardRepository';
 import { cardRoutes } from './cards/routes';
 import { followContent } from './content/live';
 import { serveContent } from './content/routes';
@@ -25,6 +27,10 @@ const TIMINGS = {
   requestMs: 30_000,
   /** Between looks for newly published content. */
   pollMs: 2_000,
+  /** Between the trial writes of `/health`, at least. */
+  probeMs: 5_000,
+  /** Between removals of expired markers. */
+  sweepMs: 6 * 3_600_000,
   /** For the requests in progress at shutdown. */
   shutdownMs: 8_000,
 };
@@ -37,8 +43,13 @@ export async function startServer(
   store: BlobStore,
   log: (line: string) => void,
   timings?: Partial<Timings>,
+  moreHealth: () => Partial<HealthReply> = () => ({}),
 ): Promise<RunningServer> {
-  const { requestMs, pollMs, shutdownMs } = { ...TIMINGS, ...timings };
+  const { requestMs, pollMs, probeMs, sweepMs, shutdownMs } = {
+    ...TIMINGS,
+    ...timings,
+  };
+  await checkStore(store);
   const content = await followContent(store, pollMs, log);
   const app = Fastify({
     trustProxy: (_address, hop) => hop < settings.proxyHops,
@@ -57,21 +68,30 @@ export async function startServer(
     const status = statusOf(error);
     if (status >= 500) {
       const route = `${request.method} ${request.routeOptions.url}`;
-      log(`${route} failed (${codeOf(error)})`);
+      const cause = error instanceof Refusal ? error.message : codeOf(error);
+      log(`${route} failed (${cause})`);
+    }
+    if (error instanceof Refusal && error.retryAfterSeconds) {
+      reply.header('retry-after', error.retryAfterSeconds);
     }
     const message = status === 500 ? 'internal error' : error.message;
     return reply.code(status).send({ error: message });
   });
 
-  app.get('/health', (_request, reply) =>
-    reply
-      .header('cache-control', 'no-store')
-      .send({ status: 'ok', ...content.status() } satisfies HealthReply),
-  );
+  const findStoreProblem = createWriteProbe(store, probeMs);
+  // Always 200: a balancer that took this server out would stop content and revocation too.
+  app.get('/health', async (_request, reply): Promise<HealthReply> => {
+    reply.header('cache-control', 'no-store');
+    const storeProblem = await findStoreProblem();
+    const served = content.status();
+    const works = served.cursor && served.storeReachable && !storeProblem;
+    const status = works ? 'ok' : 'degraded';
+    return { status, ...served, storeProblem, ...moreHealth() };
+  });
   serveContent(app, content);
   await app.register(cardRoutes, {
     store,
-    uploadsPerMinute: settings.uploadsPerMinute,
+    settings,
     publicUrl: () => settings.publicUrl ?? url,
   });
   await app.register(webRoutes, { webDir: settings.webDir });
@@ -87,11 +107,19 @@ export async function startServer(
   });
   url = urlOf(app.server.address() as AddressInfo);
 
+  const sweep = () =>
+    sweepCancellations(store).catch(error =>
+      log(`Cannot remove expired markers (${codeOf(error)})`),
+    );
+  void sweep();
+  const sweeps = setInterval(sweep, sweepMs).unref();
+
   return {
     url,
     refreshContent: content.refresh,
     async close() {
       content.stop();
+      clearInterval(sweeps);
       const { server } = app;
       // A kept-alive connection would otherwise stay open after its last reply.
       const idle = setInterval(() => server.closeIdleConnections(), 50);

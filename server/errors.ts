@@ -6,10 +6,14 @@ export class Refusal extends Error {
   constructor(
     readonly statusCode: number,
     message: string,
+    readonly retryAfterSeconds?: number,
   ) {
     super(message);
   }
 }
+
+export const busy = () =>
+  new Refusal(429, 'the server is busy with other uploads', 1);
 
 /** The system's code for an error, such as `ENOSPC`, else its name. Unlike a message, it holds no path or address. */
 export function codeOf(error: unknown): string {

@@ -4,6 +4,7 @@ import {
   cardFieldsSchema,
   cardReplySchema,
   errorReplySchema,
+  MUST_EXIST_HEADER,
   PAGE_PREFIX,
   SHARE_ID_HEADER,
   shareIdSchema,
@@ -98,6 +99,7 @@ export const openApiDocument = {
           200: json('Content', 'Replace the cache if complete, else amend it.'),
           304: { description: 'The ETag in If-None-Match is current.' },
           400: json('Error', 'since is malformed.'),
+          503: json('Error', 'No snapshot can be read.'),
         },
       },
     },
@@ -136,11 +138,25 @@ export const openApiDocument = {
         summary: 'Revoke a card for good',
         parameters: [
           parameter('path', 'shareId', shareIdSchema, "The card's secret."),
+          parameter(
+            'header',
+            MUST_EXIST_HEADER,
+            z.literal('true'),
+            'Send it for a card whose upload was confirmed, so that only the store that held the card answers 204.',
+          ),
         ],
         responses: {
           204: { description: 'The card is gone, or was never stored.' },
           400: json('Error', 'The shareId is malformed.'),
+          404: json(
+            'Error',
+            `With ${MUST_EXIST_HEADER}: this store has never held the card.`,
+          ),
           ...WRITE_FAILURES,
+          503: json(
+            'Error',
+            'The store is unreachable, or has never held any card.',
+          ),
         },
       },
     },
@@ -162,8 +178,10 @@ export const openApiDocument = {
     '/health': {
       get: {
         operationId: 'getHealth',
-        summary: 'Whether the server is up, and which content it serves',
-        responses: { 200: json('Health', 'The server is up.') },
+        summary: 'Whether the store works, and which content is served',
+        responses: {
+          200: json('Health', 'The server is up, though perhaps degraded.'),
+        },
       },
     },
   },

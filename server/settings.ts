@@ -24,7 +24,15 @@ export type Settings = {
   dataDir: string;
   contentDirs: string[];
   webDir: string;
+  /** For each address. */
   uploadsPerMinute: number;
+  uploadsPerDay: number;
+  /** Where viewers report a card: an email address or a page. */
+  contact: string | null;
+  /** Where the league's results are followed, if anywhere. */
+  resultsUrl: string | null;
+  /** Between checks for results on a game day. */
+  resultsPollSeconds: number;
   /** How many proxies stand in front of the server. */
   proxyHops: number;
   s3: S3Settings | null;
@@ -42,13 +50,31 @@ const address = z
   .regex(/^[^?#@]*$/, ADDRESS_RULE)
   .transform(url => new URL(url).href.replace(/\/+$/, ''));
 
+const CONTACT_RULE = 'must be an email address, or an http or https address';
+
+/** Enough for the crowd behind one arena's Wi-Fi address. */
+const UPLOADS_PER_MINUTE = 600;
+const BUSY_MINUTES_PER_DAY = 5;
+
 const environmentSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(8787),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: address.optional(),
   DATA_DIR: z.string().default('.data'),
   CONTENT_DIRS: z.string().optional(),
-  UPLOADS_PER_MINUTE: wholeNumber(1, 1_000_000).default(20),
+  UPLOADS_PER_MINUTE: wholeNumber(1, 1_000_000).default(UPLOADS_PER_MINUTE),
+  UPLOADS_PER_DAY: wholeNumber(1, 1_000_000_000).optional(),
+  OPERATOR_CONTACT: z
+    .union(
+      [
+        z.email(CONTACT_RULE),
+        z.url({ protocol: /^https?$/, error: CONTACT_RULE }),
+      ],
+      CONTACT_RULE,
+    )
+    .optional(),
+  RESULTS_URL: address.optional(),
+  RESULTS_POLL_SECONDS: wholeNumber(1, 3_600).default(120),
   TRUST_PROXY: z
     .union(
       [wholeNumber(0, 10), z.stringbool().transform(Number)],
@@ -83,6 +109,11 @@ export function readSettings(environment: Environment): Settings {
       .filter(([, value]) => value),
   );
   const values = parse(environmentSchema, given);
+  if (values.TRUST_PROXY > 0 && !values.PUBLIC_URL) {
+    throw new InputError(
+      "PUBLIC_URL must be set with TRUST_PROXY, to the proxy's public address: every card link starts with it",
+    );
+  }
   const usesS3 = Object.keys(s3Schema.in.shape).some(name => name in given);
   const contentDirs =
     values.CONTENT_DIRS?.split(',').flatMap(folder => folder.trim() || []) ??
@@ -95,6 +126,13 @@ export function readSettings(environment: Environment): Settings {
     contentDirs: contentDirs.map(folder => path.resolve(folder)),
     webDir: path.join(PROJECT_ROOT, 'dist/web'),
     uploadsPerMinute: values.UPLOADS_PER_MINUTE,
+    uploadsPerDay:
+      values.UPLOADS_PER_DAY ??
+      BUSY_MINUTES_PER_DAY *
+        Math.max(values.UPLOADS_PER_MINUTE, UPLOADS_PER_MINUTE),
+    contact: values.OPERATOR_CONTACT ?? null,
+    resultsUrl: values.RESULTS_URL ?? null,
+    resultsPollSeconds: values.RESULTS_POLL_SECONDS,
     proxyHops: values.TRUST_PROXY,
     s3: usesS3 ? parse(s3Schema, given) : null,
   };

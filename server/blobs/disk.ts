@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 
 import { codeOf, ifMissing } from '../errors';
 import type { BlobStore } from './store';
@@ -18,7 +20,11 @@ export function diskStore(root: string): BlobStore {
   setTimeout(sweep, ABANDONED_AFTER_MS).unref();
 
   return {
-    get: key => fs.readFile(pathOf(key)).catch(ifMissing(null)),
+    get: (key, maxBytes) =>
+      (maxBytes
+        ? buffer(createReadStream(pathOf(key), { end: maxBytes - 1 }))
+        : fs.readFile(pathOf(key))
+      ).catch(ifMissing(null)),
 
     async create(key, bytes) {
       const file = pathOf(key);
@@ -45,9 +51,12 @@ export function diskStore(root: string): BlobStore {
         .then(() => flushFolder(path.dirname(pathOf(key))))
         .catch(ifMissing(undefined)),
 
-    async list(folder) {
+    async list(folder, limit) {
       const names = await fs.readdir(pathOf(folder)).catch(ifMissing([]));
-      return names.sort().map(name => `${folder}/${name}`);
+      return names
+        .sort()
+        .slice(0, limit)
+        .map(name => `${folder}/${name}`);
     },
   };
 }

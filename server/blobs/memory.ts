@@ -2,7 +2,7 @@ import type { BlobStore } from './store';
 
 export function memoryStore(blobs = new Map<string, Buffer>()): BlobStore {
   return {
-    get: async key => blobs.get(key) ?? null,
+    get: async (key, maxBytes) => blobs.get(key)?.subarray(0, maxBytes) ?? null,
     async create(key, bytes) {
       if (blobs.has(key)) return false;
       blobs.set(key, bytes);
@@ -11,7 +11,10 @@ export function memoryStore(blobs = new Map<string, Buffer>()): BlobStore {
     async remove(key) {
       blobs.delete(key);
     },
-    list: async folder =>
-      [...blobs.keys()].filter(key => key.startsWith(`${folder}/`)).sort(),
+    list: async (folder, limit) =>
+      [...blobs.keys()]
+        .filter(key => key.startsWith(`${folder}/`))
+        .sort()
+        .slice(0, limit),
   };
 }

@@ -5,13 +5,14 @@ import { codeOf } from '../errors';
  * so `create` is the only coordination that replicas need.
  */
 export type BlobStore = {
-  get(key: string): Promise<Buffer | null>;
+  /** With `maxBytes`, only the start of a blob that is not empty. */
+  get(key: string, maxBytes?: number): Promise<Buffer | null>;
   /** Stores the bytes whole and durably. False, with nothing changed, if the key is taken. */
   create(key: string, bytes: Buffer): Promise<boolean>;
   /** Succeeds for a missing key too. */
   remove(key: string): Promise<void>;
-  /** The sorted keys of a small folder that has no subfolders. */
-  list(folder: string): Promise<string[]>;
+  /** The sorted keys of a folder. If it has subfolders, only whether the list is empty is defined. */
+  list(folder: string, limit?: number): Promise<string[]>;
 };
 
 const FULL_CODES = ['ENOSPC', 'EDQUOT', 'QuotaExceeded'];
@@ -35,8 +36,8 @@ const fail = (cause: unknown): never => {
 
 /** Gives every store's failures one type, with no path, key or address in the message. */
 export const withStoreErrors = (store: BlobStore): BlobStore => ({
-  get: key => store.get(key).catch(fail),
+  get: (key, maxBytes) => store.get(key, maxBytes).catch(fail),
   create: (key, bytes) => store.create(key, bytes).catch(fail),
   remove: key => store.remove(key).catch(fail),
-  list: folder => store.list(folder).catch(fail),
+  list: (folder, limit) => store.list(folder, limit).catch(fail),
 });

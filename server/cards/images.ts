@@ -3,14 +3,17 @@ import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
-import { Refusal } from '../errors';
+import { busy, Refusal } from '../errors';
 
 export const MAX_MEGAPIXELS = 25;
 export const PREVIEW = { width: 1200, height: 630 };
 
-const CARD = { width: 1080, height: 1350 };
-const PREVIEW_MARGIN = 24;
-const COURT_WOOD = '#dcb985';
+/** The tallest size, 9:16. */
+const CARD = { width: 1080, height: 1920 };
+/** Under a transparent sticker, whose type is white. */
+const GROUND = '#1c1b22';
+/** The preview's backdrop is blurred at this fraction of its size, which costs far less. */
+const BACKDROP_SCALE = 1 / 10;
 /** Optimised coding would more than double the encoding time, to save a few bytes in a hundred. */
 const JPEG = { quality: 88, optimiseCoding: false };
 
@@ -24,6 +27,8 @@ const usualQueue = pLimit(Math.min(availableParallelism(), 4));
 /** Pictures far larger than the app's take turns alone, so they neither fill the memory nor hold up cards. */
 const largeQueue = pLimit(1);
 const LARGE_PIXELS = 4e6;
+/** So that waiting large pictures leave most of the uploads' memory to cards. */
+const MAX_LARGE_WAITING = 8;
 
 export type CardImages = {
   width: number;
@@ -49,6 +54,9 @@ export async function renderImages(
     throw new Refusal(413, `image has more than ${MAX_MEGAPIXELS} megapixels`);
   }
   const queue = pixelCount > LARGE_PIXELS ? largeQueue : usualQueue;
+  if (queue === largeQueue && queue.pendingCount >= MAX_LARGE_WAITING) {
+    throw busy();
+  }
   return queue(() => {
     if (isAbandoned()) throw new Refusal(408, 'the sender stopped waiting');
     return draw(image);
@@ -60,31 +68,34 @@ function damaged(): never {
 }
 
 async function draw(image: Sharp): Promise<CardImages> {
-  const { data, info } = await image
-    .resize({ ...CARD, fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: '#ffffff' })
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(damaged);
-  const { width, height, channels } = info;
-  const pixels = () => sharp(data, { raw: { width, height, channels } });
+  const { data, info } = await pixelsOf(
+    image
+      .resize({ ...CARD, fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: GROUND }),
+  ).catch(damaged);
+  const pixels = () => sharp(data, { raw: info });
   const card = await pixels().jpeg(JPEG).toBuffer();
-  const preview = await pixels()
-    .resize({
-      width: PREVIEW.width - 2 * PREVIEW_MARGIN,
-      height: PREVIEW.height - 2 * PREVIEW_MARGIN,
-      fit: 'contain',
-      kernel: 'cubic',
-      background: COURT_WOOD,
-    })
-    .extend({
-      top: PREVIEW_MARGIN,
-      bottom: PREVIEW_MARGIN,
-      left: PREVIEW_MARGIN,
-      right: PREVIEW_MARGIN,
-      background: COURT_WOOD,
-    })
+  const preview = await drawPreview(pixels());
+  return { width: info.width, height: info.height, card, preview };
+}
+
+/** The whole card at full height, in the middle since some chat apps crop to a square, over a blurred enlargement of itself. */
+async function drawPreview(card: Sharp): Promise<Buffer> {
+  const front = await pixelsOf(
+    card.resize({ ...PREVIEW, fit: 'inside', kernel: 'cubic' }),
+  );
+  const backdrop = await pixelsOf(
+    sharp(front.data, { raw: front.info })
+      .resize(PREVIEW.width * BACKDROP_SCALE, PREVIEW.height * BACKDROP_SCALE)
+      .blur(1.5)
+      .linear(0.6),
+  );
+  return sharp(backdrop.data, { raw: backdrop.info })
+    .resize({ ...PREVIEW, kernel: 'linear' })
+    .composite([{ input: front.data, raw: front.info }])
     .jpeg(JPEG)
     .toBuffer();
-  return { width, height, card, preview };
 }
+
+const pixelsOf = (image: Sharp) =>
+  image.raw().toBuffer({ resolveWithObject: true });

@@ -1,7 +1,7 @@
 import { PAGE_PREFIX } from '../../contract/cards';
 import type { BlobStore } from '../blobs/store';
 import { InputError } from '../errors';
-import { findCard, revokeCard } from './shelf';
+import { findCard, revokeCard } from './cardRepository';
 
 /** The operator's way to take a card down, given the address of its page or of either picture. */
 export async function removeCardAt(
@@ -24,5 +24,5 @@ export async function removeCardAt(
   await revokeCard(store, slug);
   if (card === 'removed') return 'This card was already removed.';
   const teams = JSON.stringify(`${card.homeTeam} v ${card.awayTeam}`);
-  return `Removed the card of ${teams}, ${card.date}.`;
+  return `Removed the card of ${teams}${card.date ? `, ${card.date}` : ''}.`;
 }

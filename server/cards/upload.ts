@@ -6,6 +6,7 @@ import {
   MAX_TEAM_NAME_LENGTH,
 } from '../../contract/cards';
 import { codeOf, Refusal } from '../errors';
+import type { UploadBuffer } from './uploadMemory';
 
 export const MAX_IMAGE_MB = 8;
 
@@ -24,23 +25,28 @@ const TEAM_NAME_RULE = `text of 1 to ${MAX_TEAM_NAME_LENGTH} characters`;
 const tooLarge = () =>
   new Refusal(413, `image is larger than ${MAX_IMAGE_MB} MB`);
 
-export async function readUpload(
-  request: FastifyRequest,
-): Promise<{ fields: CardFields; image: Buffer }> {
+export function checkUploadHeaders(request: FastifyRequest): void {
   if (!request.isMultipart()) {
     throw new Refusal(415, 'the body must be multipart/form-data');
   }
   if (Number(request.headers['content-length']) > MAX_BODY_BYTES) {
     throw tooLarge();
   }
-  const { texts, image } = await readParts(request).catch(error => {
+}
+
+export async function readUpload(
+  request: FastifyRequest,
+  buffer: UploadBuffer,
+): Promise<{ fields: CardFields; image: Buffer }> {
+  const reading = Promise.race([buffer.dropped, readParts(request, buffer)]);
+  const { texts, hasImage } = await reading.catch(error => {
     // The rest is discarded, or a sender that is still writing would never read the refusal.
     request.raw.unpipe().resume();
     return explain(error);
   });
-  if (!image) throw new Refusal(400, 'the file part "image" is missing');
+  if (!hasImage) throw new Refusal(400, 'the file part "image" is missing');
   const fields = cardFieldsSchema.safeParse(Object.fromEntries(texts));
-  if (fields.success) return { fields: fields.data, image };
+  if (fields.success) return { fields: fields.data, image: buffer.finish() };
   const rules = fields.error.issues.map(({ path: [name] }) =>
     name === 'date'
       ? 'date must be a real day, as YYYY-MM-DD'
@@ -49,21 +55,22 @@ export async function readUpload(
   throw new Refusal(400, rules.join('; '));
 }
 
-async function readParts(request: FastifyRequest) {
+async function readParts(request: FastifyRequest, buffer: UploadBuffer) {
   const texts = new Map<string, unknown>();
-  let image: Buffer | undefined;
+  let hasImage = false;
   for await (const part of request.parts({ limits: LIMITS })) {
     if (part.type === 'field') {
       texts.set(part.fieldname, part.valueTruncated ? null : part.value);
     } else if (part.fieldname === 'image') {
       // Left to itself, the parser reads an oversized file to its end.
       part.file.once('limit', () => part.file.destroy(tooLarge()));
-      image = await part.toBuffer();
+      for await (const chunk of part.file) buffer.append(chunk);
+      hasImage = true;
     } else {
       throw new Refusal(400, 'the only file part is "image"');
     }
   }
-  return { texts, image };
+  return { texts, hasImage };
 }
 
 function explain(error: unknown): never {

@@ -117,20 +117,63 @@ test('the picture is upright, and nothing but its pixels is kept', async () => {
   expect(blobs.get(storedKeysOf(url)[0]).includes('private')).toBe(false);
 });
 
-test('the wide preview holds the whole card', async () => {
-  const image = await picture(1080, 1350, '#000').png().toBuffer();
-  const { url } = await upload(server.url, { image });
-  const preview = await bytesAt(`${url}/preview.jpg`);
-  expect(await sharp(preview).metadata()).toMatchObject({
-    width: 1200,
-    height: 630,
+test.each([1350, 1920, 1080])(
+  'a 1080×%i card keeps its size, and its preview holds all of it and no other colour',
+  async height => {
+    const image = await picture(1080, height, '#00f').png().toBuffer();
+    const { url } = await upload(server.url, { image });
+    expect(
+      await sharp(await bytesAt(`${url}/card.jpg`)).metadata(),
+    ).toMatchObject({ width: 1080, height });
+
+    const preview = await bytesAt(`${url}/preview.jpg`);
+    expect(await sharp(preview).metadata()).toMatchObject({
+      width: 1200,
+      height: 630,
+    });
+    const [red, green, blue] = (await sharp(preview).stats()).channels;
+    expect(Math.max(red.max, green.max)).toBeLessThan(30);
+    expect(blue.min).toBeGreaterThan(120);
+    const { info } = await sharp(preview)
+      .trim({ threshold: 50 })
+      .toBuffer({ resolveWithObject: true });
+    expect(info.height).toBe(630);
+    expect(info.width / info.height).toBeCloseTo(1080 / height, 1);
+  },
+);
+
+test('the page of a card that was sent without a date has none', async () => {
+  const { url } = await upload(server.url, { date: null });
+  const page = await textAt(url);
+  expect(page).toContain('og:description" content="観戦カード / Game card"');
+  expect(page).not.toMatch(/<time|年|undefined|Invalid/);
+});
+
+test.each([
+  ['help@example.com', 'href="mailto:help@example.com?body=http%3A%2F%2F127'],
+  ['https://example.com/?a="&b', 'href="https://example.com/?a=&quot;&amp;b"'],
+])('the page offers %s as the way to report a card', async (contact, link) => {
+  const page = await textAt(
+    (await upload((await serverWith({ contact })).url)).url,
+  );
+  expect(page).toContain('Report this card');
+  expect(page).toContain(link);
+  expect(await textAt((await upload(server.url)).url)).not.toContain('Report');
+});
+
+test('a page reads only the start of its card, even with the longest names', async () => {
+  const store = memoryStore();
+  const get = jest.spyOn(store, 'get');
+  const name = '\u0001'.repeat(100);
+  const { url } = await upload((await serverWith({ store })).url, {
+    homeTeam: name,
+    awayTeam: name,
   });
-  const { info } = await sharp(preview)
-    .trim({ threshold: 100 })
-    .toBuffer({ resolveWithObject: true });
-  expect(info.width / info.height).toBeCloseTo(4 / 5, 2);
-  expect(info.height).toBeGreaterThan(550);
-  expect(info.height).toBeLessThan(630);
+  get.mockClear();
+  expect(await textAt(url)).toContain(`${name} vs ${name}`);
+  expect(get.mock.calls.filter(([key]) => key.startsWith('cards/'))).toEqual([
+    [expect.any(String), 4096],
+  ]);
 });
 
 test('a picture at the pixel limit is taken, and stored at the size of a card', async () => {
@@ -141,23 +184,27 @@ test('a picture at the pixel limit is taken, and stored at the size of a card', 
   ).toMatchObject({ width: 1080, height: 1080 });
 });
 
-test('transparency becomes white, and grey and 16-bit pictures are taken', async () => {
-  const clear = sharp({
-    create: { width: 8, height: 8, channels: 4, background: '#0000' },
-  });
+test('transparency becomes dark, under white type, and grey and 16-bit pictures are taken', async () => {
+  const clear = () =>
+    sharp({
+      create: { width: 8, height: 8, channels: 4, background: '#fff0' },
+    });
   const white = () => picture(8, 8, '#fff');
-  for (const source of [
-    clear,
-    white().toColourspace('b-w'),
-    white().toColourspace('rgb16'),
+  for (const [source, level] of [
+    [clear(), 29],
+    [clear().toColourspace('b-w'), 29],
+    [white().toColourspace('b-w'), 255],
+    [white().toColourspace('rgb16'), 255],
+    [picture(1, 1900, '#fff'), 255],
+    [picture(4000, 1, '#fff'), 255],
   ]) {
     const { url } = await upload(server.url, {
       image: await source.png().toBuffer(),
     });
-    const pixels = await sharp(await bytesAt(`${url}/card.jpg`))
+    const [red] = await sharp(await bytesAt(`${url}/card.jpg`))
       .raw()
       .toBuffer();
-    expect(Math.min(...pixels)).toBeGreaterThan(250);
+    expect(red).toBeCloseTo(level, -1);
   }
 });
 

@@ -13,6 +13,23 @@ export function storeContract(name: string, open: () => BlobStore) {
       expect((await store.get('a/b/large'))?.equals(bytes)).toBe(true);
     });
 
+    test('reads the start of a blob', async () => {
+      const store = open();
+      expect(await store.get('a/start', 4)).toBeNull();
+      await store.create('a/start', Buffer.from('headbody'));
+      expect(String(await store.get('a/start', 1))).toBe('h');
+      expect(String(await store.get('a/start', 4))).toBe('head');
+      expect(String(await store.get('a/start', 99))).toBe('headbody');
+    });
+
+    test('tells a folder that has only subfolders from an empty one', async () => {
+      const store = open();
+      expect(await store.list('deep', 1)).toEqual([]);
+      await store.create('deep/a/1', Buffer.from('x'));
+      await store.create('deep/b/2', Buffer.from('x'));
+      expect(await store.list('deep', 1)).toHaveLength(1);
+    });
+
     test('tells an empty blob from a missing one, and does not replace it', async () => {
       const store = open();
       await store.create('a/empty', Buffer.alloc(0));

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import http from 'node:http';
 
 import sharp from 'sharp';
 
@@ -30,8 +31,23 @@ export async function upload(url: string, parts = {}, headers = {}) {
   return { status: reply.status, ...(await reply.json()) };
 }
 
-export const revoke = async (url: string, shareId: string) =>
-  (await fetch(`${url}/cards/${shareId}`, { method: 'DELETE' })).status;
+export const FILE_PART_START =
+  '--x\r\nContent-Disposition: form-data; name="image"; filename="a.jpg"\r\n\r\n';
+
+/** An upload of unstated length that has begun and is not finished. */
+export function openUpload(url) {
+  const request = http.request(`${url}/cards`, {
+    method: 'POST',
+    agent: new http.Agent({ keepAlive: true }),
+    headers: { 'content-type': 'multipart/form-data; boundary=x' },
+  });
+  request.on('error', () => {}).write(FILE_PART_START);
+  return request;
+}
+
+export const revoke = async (url: string, shareId: string, headers = {}) =>
+  (await fetch(`${url}/cards/${shareId}`, { method: 'DELETE', headers }))
+    .status;
 
 export const bytesAt = async (url: string) =>
   Buffer.from(await (await fetch(url)).arrayBuffer());

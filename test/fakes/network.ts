@@ -1,5 +1,5 @@
 import { SHARE_ID_HEADER } from '../../contract/cards';
-import { slugOf } from '../../server/cards/shelf';
+import { slugOf } from '../../server/cards/cardRepository';
 import { nextSnapshot, replySince } from '../../server/content/snapshot';
 import { phonePart } from './state';
 
