@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { slugOf } from '../cards/shelf';
+import { slugOf } from '../cards/cardRepository';
 import {
   contentOf,
   folderOf,

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal/lite';
 import fc from 'fast-check';
 
-import { slugOf } from '../../../server/cards/shelf';
+import { slugOf } from '../../../server/cards/cardRepository';
 import {
   LAYOUT_NAMES,
   namedLayout,
