@@ -28,6 +28,9 @@ export const formatDay = (day: string, pattern: string): string =>
 export const addDays = (day: string, days: number): string =>
   dayjs.utc(day).add(days, 'day').format('YYYY-MM-DD');
 
+export const daysBetween = (from: string, to: string): number =>
+  dayjs.utc(to).diff(dayjs.utc(from), 'day');
+
 export const addMonths = (month: string, months: number): string =>
   dayjs.utc(month).add(months, 'month').format('YYYY-MM');
 
