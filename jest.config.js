@@ -35,7 +35,12 @@ const onPhone = platform => ({
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: [path.join(__dirname, 'test/setup.ts')],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    '/node_modules/.+\\.(m?js|jsx|tsx?)$': [
+      '<rootDir>/test/libraryTransformer.js',
+      { caller: { name: 'metro', bundler: 'jest', platform } },
+    ],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',

@@ -1,6 +1,7 @@
 import { contentOf, NOW } from '../content';
 import { network } from '../fakes/network';
 import { phone } from '../fakes/phone';
+import { forgetApp } from './forgetApp';
 
 export const fixtureContent = contentOf();
 
@@ -55,7 +56,7 @@ export async function launchApp() {
   if (!network.hasContent) {
     network.publish(await fixtureContent);
   }
-  jest.resetModules();
+  forgetApp();
   require('axios').defaults.adapter = require('../fakes/network').transport;
   const library = require('@testing-library/react-native/pure');
   require('@testing-library/react-native/build/matchers/extend-expect');

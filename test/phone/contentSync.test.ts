@@ -1,6 +1,7 @@
 import { contentOf } from '../content';
 import { network, transport } from '../fakes/network';
 import { phone } from '../fakes/phone';
+import { forgetApp } from './forgetApp';
 
 let content;
 beforeAll(async () => {
@@ -10,7 +11,7 @@ afterEach(() => jest.useRealTimers());
 
 /** The content store as a new launch finds it. */
 async function relaunch() {
-  jest.resetModules();
+  forgetApp();
   require('axios').defaults.adapter = transport;
   const store = require('@/stores/content');
   await store.loadContent();

@@ -1,6 +1,7 @@
 import { aPhoto, aRecord } from '../builders';
 import { phone } from '../fakes/phone';
 import { jpegPhoto } from '../photos';
+import { forgetApp } from './forgetApp';
 import { simulateOnPhone, subscribeOnPhone } from './subscription';
 
 // The actions, with no screen in front of them. e2e/subscription.spec.ts has the same table for the buttons.
@@ -27,7 +28,7 @@ function changeCard(change) {
 const job = () => ({ signal: new AbortController().signal, onProgress() {} });
 
 beforeEach(async () => {
-  jest.resetModules();
+  forgetApp();
   await logbook().loadLogbook();
   await logbook().changeLogbook(() => ({
     put: { records: [recordWith('abc')] },
@@ -58,7 +59,8 @@ const STATES: [string, boolean, () => Promise<void>][] = [
 
 const PAID = {
   'saving two photos': () => records().saveRecord('new', recordWith('xy')),
-  'drafting two photos': () => records().saveDraft(draftWith(photos('xy'))),
+  'drafting two photos': () =>
+    require('@/stores/drafts').saveDraft(draftWith(photos('xy'))),
   'adding to a record': () =>
     records().amendRecord('record', () => recordWith('abcd')),
   'restacking a card': () => changeCard(layout => [...layout].reverse()),
@@ -128,7 +130,7 @@ test('photos added just before a lapse can be saved though no draft holds them y
 test('a damaged entitlement opens as free, and Restore mends it', async () => {
   await subscribeOnPhone();
   phone.storage.values.set('entitlement', '{"plan":');
-  jest.resetModules();
+  forgetApp();
   await subscription().loadSubscription();
   expect(subscription().isSubscriber()).toBe(false);
   await subscription().restorePurchases();

@@ -1,12 +1,7 @@
 import { jpegNamed } from '../backups';
 import { phone } from '../fakes/phone';
+import { forgetApp } from './forgetApp';
 import { subscribeOnPhone } from './subscription';
-
-// These hold nothing of the app's, and loading them again is half of a launch's time.
-for (const name of ['zod', 'adm-zip', 'better-sqlite3']) {
-  const library = jest.requireActual(name);
-  jest.doMock(name, () => library);
-}
 
 /** Lets the work that an action left running in the background end. */
 export const settle = () => new Promise(resolve => setImmediate(resolve));
@@ -15,7 +10,7 @@ export const settle = () => new Promise(resolve => setImmediate(resolve));
 export async function launchStores() {
   phone.files.freeDisk();
   phone.betweenLaunches();
-  jest.resetModules();
+  forgetApp();
   require('axios').defaults.adapter = require('../fakes/network').transport;
   const stores = {
     ...require('@/stores/backup'),
