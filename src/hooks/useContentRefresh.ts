@@ -1,12 +1,11 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { ApiError } from '@/api/client';
-import { isRefreshDue } from '@/rules/content/contentUpdate';
+import { freshFor } from '@/rules/content/contentUpdate';
 import { downloadContent, loadContent, useContent } from '@/stores/content';
-import { updateFromContent } from '@/stores/logbook';
-
-import { useOnReturn } from './useOnReturn';
+import { updateFromContent, useLogbook } from '@/stores/logbook';
+import { logged } from '@/utils/logger';
 
 const refreshQuery = queryOptions({
   queryKey: ['content'],
@@ -15,6 +14,15 @@ const refreshQuery = queryOptions({
     await updateFromContent();
     return null;
   },
+  // A refresh in the future means that the phone's clock was put back.
+  staleTime: ({ state }) =>
+    state.dataUpdatedAt > Date.now()
+      ? -Infinity
+      : freshFor(
+          useLogbook.getState().records,
+          useContent.getState().catalog,
+          Date.now(),
+        ),
   retry: false,
   networkMode: 'always',
 });
@@ -33,25 +41,23 @@ export function useContentRefresh() {
   } as const;
 }
 
-/** Mounted once, after the first screen: loads the cache, then refreshes it when due. */
+/** Mounted once, after the first screen: loads the cache, then refreshes it whenever the app is opened with a stale one. */
 export function useFreshContent(): void {
   const client = useQueryClient();
-  const refreshIfDue = useCallback(() => {
-    const { status, cached } = useContent.getState();
-    if (
-      status !== 'loading' &&
-      isRefreshDue(cached?.syncedAt ?? null, Date.now())
-    ) {
-      void client.prefetchQuery(refreshQuery);
-    }
-  }, [client]);
+  const [loaded, setLoaded] = useState(false);
+  useQuery({ ...refreshQuery, enabled: loaded, notifyOnChangeProps: [] });
 
   useEffect(() => {
     void loadContent().then(() => {
-      refreshIfDue();
+      const { cached } = useContent.getState();
+      if (cached && !cached.outdated) {
+        client.setQueryData(refreshQuery.queryKey, null, {
+          updatedAt: cached.syncedAt,
+        });
+      }
+      setLoaded(true);
       // The last run may have ended between caching content and applying it. A failure is retried at the next refresh.
-      return updateFromContent().catch(() => {});
+      return updateFromContent().catch(logged('content.apply'));
     });
-  }, [refreshIfDue]);
-  useOnReturn(refreshIfDue);
+  }, [client]);
 }

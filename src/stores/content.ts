@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
-import { ApiError } from '@/api/client';
 import { fetchContent } from '@/api/content';
 import {
   buildCatalog,
@@ -9,9 +8,10 @@ import {
   NO_CONTENT,
   type Catalog,
 } from '@/rules/content/catalog';
-import { applyReply, findDanglingGame } from '@/rules/content/contentUpdate';
+import { applyUpdate } from '@/rules/content/contentUpdate';
 import { readContentCache, writeContentCache } from '@/storage/contentCache';
 import type { CachedContent } from '@/type/content';
+import { logError } from '@/utils/logger';
 
 type ContentState = {
   /** `missing` until the first download succeeds. */
@@ -53,13 +53,16 @@ export const loadContent = (): Promise<void> =>
 export const downloadContent = (): Promise<void> =>
   inTurn(async () => {
     const previous = useContent.getState().cached;
-    const reply = await fetchContent(previous?.cursor);
-    const content = applyReply(previous?.content ?? NO_CONTENT, reply);
-    const dangling = content !== previous?.content && findDanglingGame(content);
-    if (dangling) {
-      throw new ApiError('malformed', `${dangling.id} names an unknown id.`);
+    const update = await fetchContent(previous?.cursor ?? undefined);
+    const { content, whole } = applyUpdate(
+      previous?.content ?? NO_CONTENT,
+      update,
+    );
+    if (!whole) {
+      logError('content.download', new Error('Some rows could not be used.'));
     }
-    const cached = { content, cursor: reply.cursor, syncedAt: Date.now() };
-    await writeContentCache(cached, previous);
+    const cursor = whole ? update.cursor : null;
+    const cached = { content, cursor, syncedAt: Date.now() };
+    await writeContentCache(cached);
     show(cached);
   });

@@ -12,8 +12,8 @@ console.warn = (...parts) =>
 
 let running = null;
 
-function killApp() {
-  running?.cleanup();
+async function killApp() {
+  await running?.cleanupAsync();
   running = null;
 }
 
@@ -39,8 +39,8 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => {
-  killApp();
+afterEach(async () => {
+  await killApp();
   jest.useRealTimers();
 });
 
@@ -50,7 +50,7 @@ afterEach(() => {
  */
 export async function launchApp() {
   if (running) {
-    killApp();
+    await killApp();
     phone.betweenLaunches();
   }
   if (!network.hasContent) {

@@ -1,50 +1,100 @@
-import type { ContentReply, Game } from '@contract/content';
+import { z } from 'zod';
+
+import type { ContentReply } from '@contract/content';
 
 import type { Content } from '@/type/content';
+import type { Logbook } from '@/type/logbook';
 import { byId } from '@/utils/collections';
 
-import { NO_CONTENT } from './catalog';
+import type { Catalog } from './catalog';
+import type { CheckedRows } from './contentRows';
 
-function amended<Item extends { id: string }>(
-  items: Item[],
-  changed: Item[],
-  removed: string[],
-): Item[] {
-  const kept = byId(items);
-  removed.forEach(id => kept.delete(id));
-  changed.forEach(item => kept.set(item.id, item));
-  return [...kept.values()];
-}
+export type ContentUpdate = ContentReply & CheckedRows;
 
-/** The content after a reply: the same object when the reply changes nothing. */
-export function applyReply(cached: Content, reply: ContentReply): Content {
-  const { teams, arenas, games, removed, complete } = reply;
+const idOf = (row: unknown) =>
+  z.object({ id: z.string() }).safeParse(row).data?.id;
+
+/**
+ * The content after an update: the same object when nothing changes. It is not
+ * `whole` if a row had to be left out or kept as it was.
+ */
+export function applyUpdate(
+  cached: Content,
+  update: ContentUpdate,
+): { content: Content; whole: boolean } {
+  const { teams, arenas, games, removed, complete, unreadable } = update;
   const changes = [teams, arenas, games, ...Object.values(removed)];
   if (!complete && changes.every(list => list.length === 0)) {
-    return cached;
+    return { content: cached, whole: true };
   }
-  const base = complete ? NO_CONTENT : cached;
+
+  // A cached row stays if its successor is unreadable, or if a game still names it.
+  const needed = new Set<string | null | undefined>(unreadable.map(idOf));
+  function amend<Row extends { id: string }>(
+    rows: Row[],
+    changed: Row[],
+    removedIds: string[],
+  ): Row[] {
+    const gone = new Set(removedIds);
+    const replaced = byId(changed);
+    const stays = ({ id }: Row) =>
+      !replaced.has(id) && (needed.has(id) || !(complete || gone.has(id)));
+    return [...rows.filter(stays), ...replaced.values()];
+  }
+
+  const listed = amend(cached.games, games, removed.games);
+  for (const game of listed) {
+    needed.add(game.homeTeamId).add(game.awayTeamId).add(game.arenaId);
+  }
+  const content = withKnownNames({
+    teams: amend(cached.teams, teams, removed.teams),
+    arenas: amend(cached.arenas, arenas, removed.arenas),
+    games: listed,
+  });
   return {
-    teams: amended(base.teams, teams, removed.teams),
-    arenas: amended(base.arenas, arenas, removed.arenas),
-    games: amended(base.games, games, removed.games),
+    content,
+    whole: unreadable.length === 0 && content.games === listed,
   };
 }
 
-/** A game whose team or arena the content does not hold. */
-export function findDanglingGame(content: Content): Game | undefined {
-  const teams = byId(content.teams);
-  const arenas = byId(content.arenas);
-  return content.games.find(
-    game =>
-      !teams.has(game.homeTeamId) ||
-      !teams.has(game.awayTeamId) ||
-      (game.arenaId !== null && !arenas.has(game.arenaId)),
+/** Leaves out the games of unknown teams. A game at an unknown arena stays, without one. */
+export function withKnownNames({ teams, arenas, games }: Content): Content {
+  const teamIds = new Set(teams.map(team => team.id));
+  const arenaIds = new Set([null, ...arenas.map(arena => arena.id)]);
+  const playable = games.filter(
+    game => teamIds.has(game.homeTeamId) && teamIds.has(game.awayTeamId),
   );
+  const sound =
+    playable.length === games.length &&
+    games.every(game => arenaIds.has(game.arenaId));
+  return {
+    teams,
+    arenas,
+    games: sound
+      ? games
+      : playable.map(game =>
+          arenaIds.has(game.arenaId) ? game : { ...game, arenaId: null },
+        ),
+  };
 }
 
-const REFRESH_AFTER_MS = 6 * 60 * 60 * 1000;
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
 
-/** A last refresh in the future means that the phone's clock was put back. */
-export const isRefreshDue = (syncedAt: number | null, now: number): boolean =>
-  syncedAt === null || syncedAt > now || now - syncedAt > REFRESH_AFTER_MS;
+/** A result that is later than this is not about to arrive. */
+const RESULT_EXPECTED_WITHIN = 72 * HOUR;
+
+/** How long a download stays fresh: six hours, or five minutes while a recorded game awaits its result. */
+export function freshFor(
+  records: Logbook['records'],
+  { games }: Catalog,
+  now: number,
+): number {
+  const awaitsResult = [...records.values()].some(({ scheduleGameId }) => {
+    const game = games.get(scheduleGameId ?? '');
+    const sinceTipoff =
+      game?.status === 'scheduled' ? now - Date.parse(game.tipoff) : -1;
+    return sinceTipoff >= 0 && sinceTipoff < RESULT_EXPECTED_WITHIN;
+  });
+  return awaitsResult ? 5 * MINUTE : 6 * HOUR;
+}
