@@ -19,7 +19,7 @@ const HERMESC = `node_modules/hermes-compiler/hermesc/${
 const BROWSER_ONLY = [
   /^\/src\/.*\.web\.tsx?$/,
   /^\/src\/device\/web\//,
-  /\/node_modules\/(react-dom|react-native-web|modern-screenshot|heic-to|idb-keyval|@fontsource|@zip\.js|client-zip)\//,
+  /\/node_modules\/(react-dom|react-native-web|modern-screenshot|heic-to|idb-keyval|@fontsource|@zip\.js)\//,
 ];
 
 const env = {

@@ -1,5 +1,3 @@
-import { bytesOf } from '@/device/web/buffers';
-
 import type * as Phone from './tempFiles';
 
 // In the browser a temporary file is a blob, addressed by its object URL.
@@ -35,7 +33,7 @@ export const readTempFile: typeof Phone.readTempFile = async (
   uri,
   start,
   end,
-) => bytesOf(tempBlob(uri).slice(start, end));
+) => new Uint8Array(await tempBlob(uri).slice(start, end).arrayBuffer());
 
 export const discardTempFile: typeof Phone.discardTempFile = async uri => {
   URL.revokeObjectURL(uri);
