@@ -108,11 +108,15 @@ const tabIcon =
   );
 
 const TABS = [
-  { name: 'Records', component: Records, icon: tabIcon(NotebookPen) },
-  { name: 'Map', component: ArenaMap, icon: tabIcon(MapIcon) },
-  { name: 'Schedule', component: Schedule, icon: tabIcon(CalendarDays) },
-  { name: 'Arenas', component: Arenas, icon: tabIcon(Landmark) },
-  { name: 'Settings', component: Settings, icon: tabIcon(Cog) },
+  { name: 'Records', getComponent: () => Records, icon: tabIcon(NotebookPen) },
+  { name: 'Map', getComponent: () => ArenaMap, icon: tabIcon(MapIcon) },
+  {
+    name: 'Schedule',
+    getComponent: () => Schedule,
+    icon: tabIcon(CalendarDays),
+  },
+  { name: 'Arenas', getComponent: () => Arenas, icon: tabIcon(Landmark) },
+  { name: 'Settings', getComponent: () => Settings, icon: tabIcon(Cog) },
 ] as const;
 
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
@@ -120,6 +124,7 @@ const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 const screenLayout = ({ children }: { children: ReactElement }) =>
   inBrowser ? <InertWhenCovered>{children}</InertWhenCovered> : children;
 
+// With Metro's inline requires, `getComponent` loads a screen when it is first opened.
 export function Router() {
   const { t } = useTranslation();
   return (
@@ -133,28 +138,31 @@ export function Router() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen
           name="Paywall"
-          component={Paywall}
+          getComponent={() => Paywall}
           options={PAYWALL_OPTIONS}
         />
-        <Stack.Screen name="Stats" component={Stats} />
-        <Stack.Screen name="NewRecord" component={NewRecord} />
-        <Stack.Screen name="EditRecord" component={EditRecord} />
+        <Stack.Screen name="Stats" getComponent={() => Stats} />
+        <Stack.Screen name="NewRecord" getComponent={() => NewRecord} />
+        <Stack.Screen name="EditRecord" getComponent={() => EditRecord} />
         <Stack.Screen
           name="CardEditor"
-          component={CardEditor}
+          getComponent={() => CardEditor}
           // Dragging a part to the right must not swipe the screen away.
           options={{ gestureEnabled: false }}
         />
-        <Stack.Screen name="RecordDetail" component={RecordDetail} />
-        <Stack.Screen name="CardReview" component={CardReview} />
+        <Stack.Screen name="RecordDetail" getComponent={() => RecordDetail} />
+        <Stack.Screen name="CardReview" getComponent={() => CardReview} />
         {discoveryEnabled && (
-          <Stack.Screen name="PhotoDiscovery" component={PhotoDiscovery} />
+          <Stack.Screen
+            name="PhotoDiscovery"
+            getComponent={() => PhotoDiscovery}
+          />
         )}
 
-        <Stack.Screen name="ArenaDetail" component={ArenaDetail} />
-        <Stack.Screen name="Progress" component={Progress} />
-        <Stack.Screen name="Privacy" component={Privacy} />
-        <Stack.Screen name="Credits" component={Credits} />
+        <Stack.Screen name="ArenaDetail" getComponent={() => ArenaDetail} />
+        <Stack.Screen name="Progress" getComponent={() => Progress} />
+        <Stack.Screen name="Privacy" getComponent={() => Privacy} />
+        <Stack.Screen name="Credits" getComponent={() => Credits} />
       </Stack.Navigator>
     </NavigationContainer>
   );
@@ -167,11 +175,11 @@ function Tabs() {
       tabBar={tabBar}
       screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, component, icon }) => (
+      {TABS.map(({ name, getComponent, icon }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{ title: t(`tabs.${name}`), tabBarIcon: icon }}
         />
       ))}
