@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const browserOnPath = require('./browserOnPath');
 const { installPackages, run, succeeds } = require('./steps');
 
@@ -15,9 +17,14 @@ function installBrowser() {
 
 installPackages();
 installBrowser();
-run('npm run lint');
-run('npm run types');
-run('npx jest');
-run('npm run check:phone');
-run('npm run build:web');
-run('npx playwright test');
+
+const STAGES = {
+  browser: 'npm run build:web && npx playwright test',
+  jest: 'npx jest --maxWorkers=50%',
+  checks: 'npm run types && npm run lint && npm run check:phone',
+};
+
+require('concurrently')(
+  Object.entries(STAGES).map(([name, command]) => ({ name, command })),
+  { cwd: path.join(__dirname, '..'), timings: true },
+).result.catch(() => process.exit(1));
