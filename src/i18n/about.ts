@@ -1,4 +1,3 @@
-import * as errors from './errors';
 import type { Translation } from './translation';
 
 const lines = (...paragraphs: string[]) => paragraphs.join('\n');
@@ -6,7 +5,6 @@ const lines = (...paragraphs: string[]) => paragraphs.join('\n');
 // docs/privacy.md says the same as `leaves`, and content/SOURCES.md as `sources.data`.
 
 export const en = {
-  errors: errors.en,
   heading: 'About this app',
   disclaimer:
     'This is not an official league or club app. Check official club announcements for the latest information.',
@@ -86,7 +84,6 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  errors: errors.ja,
   heading: 'このアプリについて',
   disclaimer:
     '本アプリはリーグやクラブの公式アプリではありません。最新の情報は各クラブの公式発表をご確認ください。',

@@ -17,13 +17,17 @@ export type Question<Id extends string = string> = {
   dismissLabel?: string;
 };
 
-type DialogState = {
-  open: { question: Question; answer: (id: string | null) => void } | null;
-  /** The mounted hosts. iOS shows a modal only from the topmost one. */
-  hosts: string[];
+export type OpenQuestion = {
+  key: number;
+  question: Question;
+  answer: (id: string | null) => void;
 };
 
-export const useDialog = create<DialogState>(() => ({ open: null, hosts: [] }));
+export const useDialog = create<{ open: OpenQuestion | null }>(() => ({
+  open: null,
+}));
+
+let asked = 0;
 
 /**
  * Resolves with the chosen id, or null when dismissed, once the dialog has gone:
@@ -40,6 +44,6 @@ export function ask<Id extends string>(
       useDialog.setState({ open: null });
       resolve(question.choices.find(choice => choice.id === id)?.id ?? null);
     };
-    useDialog.setState({ open: { question, answer } });
+    useDialog.setState({ open: { key: ++asked, question, answer } });
   });
 }

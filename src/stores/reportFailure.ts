@@ -9,10 +9,10 @@ import { showToast } from './toast';
 export function explainFailure(
   where: string,
   error: unknown,
-  otherwise: string = t('about.errors.general'),
+  otherwise: string = t('errors.general'),
 ): string {
   logError(where, error);
-  return isStorageFull(error) ? t('about.errors.storageFull') : otherwise;
+  return isStorageFull(error) ? t('errors.storageFull') : otherwise;
 }
 
 /** `explainFailure`, shown as a toast. */
@@ -30,7 +30,7 @@ export const trySave = (
   write.then(
     () => true,
     error => {
-      reportFailure(where, error, t('about.errors.saveFailed'));
+      reportFailure(where, error, t('errors.saveFailed'));
       return false;
     },
   );

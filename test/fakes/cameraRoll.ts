@@ -12,6 +12,8 @@ type LibraryPhoto = {
   bytes?: Buffer;
   /** False for a photo outside the selection that limited access shows. */
   selected?: boolean;
+  /** True for a photo that is only in the cloud, where the fetch fails. */
+  fetchFails?: boolean;
 };
 
 const state = phonePart('library', () => ({
@@ -37,7 +39,9 @@ const isVisible = (photo: LibraryPhoto) =>
 /** What a library URI gives while the app may see that photo. */
 export function libraryBytes(uri: string): Buffer | undefined {
   const photo = state.photos.get(uri);
-  return photo && isVisible(photo) ? (photo.bytes ??= jpegPhoto()) : undefined;
+  return photo && isVisible(photo) && !photo.fetchFails
+    ? (photo.bytes ??= jpegPhoto())
+    : undefined;
 }
 
 function locationOf({ location }: LibraryPhoto) {

@@ -13,6 +13,7 @@ const state = phonePart('disk', () => ({
   folders: new Set<string>(),
   moves: 0,
   full: false,
+  lastWriteFitted: true,
   writesUntilFailure: Infinity,
   failureKills: false,
 }));
@@ -75,7 +76,12 @@ export const disk = {
     ),
 
   /** Counts one write. Files, SQLite and AsyncStorage all ask here first. */
-  hasRoom: () => --state.writesUntilFailure !== 0 && !state.full && !isKilled(),
+  hasRoom() {
+    state.lastWriteFitted =
+      --state.writesUntilFailure !== 0 && !state.full && !isKilled();
+    return state.lastWriteFitted;
+  },
+  freeBytes: () => (state.lastWriteFitted && !state.full ? 2 ** 34 : 0),
 
   /** Places a file without counting a write, as another process would. */
   put(path: string, bytes: Buffer) {
@@ -93,7 +99,7 @@ export const disk = {
     if (!disk.hasRoom()) {
       throw isIos
         ? nativeError(
-            'ENSCOCOAERRORDOMAIN640',
+            'NSCocoaErrorDomain:640',
             `空き領域が足りないため、“${posix.basename(path)}”を保存できませんでした。`,
           )
         : nativeError('RNFS', 'write failed: ENOSPC (No space left on device)');
@@ -166,6 +172,7 @@ export const files = {
   freeDisk() {
     state.failureKills = false;
     state.full = false;
+    state.lastWriteFitted = true;
     state.writesUntilFailure = Infinity;
   },
 };

@@ -1,7 +1,6 @@
 import { posix } from 'node:path';
 
 import { disk, folders } from './disk';
-import { redrawnJpeg, uprightSize } from './images';
 import { libraryBytes } from './cameraRoll';
 import { isIos, nativeError } from './state';
 
@@ -61,7 +60,7 @@ function entry(path: string) {
 function refuseToReplaceOnIos(path: string) {
   if (isIos && isPresent(path)) {
     throw nativeError(
-      'ENSCOCOAERRORDOMAIN516',
+      'NSCocoaErrorDomain:516',
       `“${posix.basename(path)}” couldn’t be written because an item with the same name already exists.`,
     );
   }
@@ -77,6 +76,7 @@ export const library = {
   },
 
   exists: async path => isPresent(plain(path)),
+  getFSInfo: async () => ({ freeSpace: disk.freeBytes() }),
   mkdir: async path => disk.makeFolder(plain(path)),
 
   async stat(path) {
@@ -88,7 +88,7 @@ export const library = {
 
   async readDir(path) {
     if (!disk.isFolder(plain(path))) {
-      throw missing(path, isIos ? 'ENSCOCOAERRORDOMAIN260' : 'RNFS');
+      throw missing(path, isIos ? 'NSCocoaErrorDomain:260' : 'RNFS');
     }
     return disk.children(plain(path)).map(entry);
   },
@@ -139,29 +139,5 @@ export const library = {
       throw missing(path, isIos ? 'ENOENT' : 'RNFS');
     }
     disk.remove(plain(path));
-  },
-
-  /** Gives a JPEG without metadata, and resolves even when the write failed. */
-  async copyAssetsFileIOS(uri, to, width, height) {
-    const original = isIos ? libraryBytes(uri) : undefined;
-    if (!original) {
-      throw nativeError(
-        'RNFS',
-        `Failed to fetch PHAsset with local identifier ${uri}`,
-      );
-    }
-    const size = uprightSize(original);
-    const scale =
-      width && height
-        ? Math.min(1, width / size.width, height / size.height)
-        : 1;
-    const fitted = {
-      width: Math.round(size.width * scale),
-      height: Math.round(size.height * scale),
-    };
-    if (disk.isFolder(posix.dirname(to)) && disk.hasRoom()) {
-      disk.put(to, redrawnJpeg(fitted, original));
-    }
-    return to;
   },
 };

@@ -1,13 +1,27 @@
+import { NativeModules } from 'react-native';
+
 import { libraryBytes } from './cameraRoll';
 import { disk, folders, toPath, toUri } from './disk';
-import { redrawnJpeg, saveEncoded, uprightSize, type Size } from './images';
-import { nativeError, phonePart, uniqueName } from './state';
+import {
+  isTransparent,
+  redrawnJpeg,
+  saveEncoded,
+  transparentPng,
+  uprightSize,
+  type Size,
+} from './images';
+import { isIos, nativeError, phonePart, uniqueName } from './state';
 
-// expo-image-manipulator
+// expo-image-manipulator, and the app's own JpegWriter.kt
+
+const WHITE = [255, 255, 255];
+const BLACK = [0, 0, 0];
 
 export const bitmaps = phonePart('bitmaps', () => ({
   /** Native objects that were made and not released. */
   held: new Set<object>(),
+  /** The original that each saved PNG was drawn from, by path. */
+  pngSources: new Map<string, Buffer>(),
 }));
 
 function shared<Value extends object>(value: Value) {
@@ -36,15 +50,26 @@ function load(uri: string) {
   }
 }
 
+const jpegOf = (size: Size, source: Buffer, ground: number[]) =>
+  redrawnJpeg(size, source, isTransparent(source) ? ground : undefined);
+
 function imageRef({ width, height }: Size, source: Buffer) {
   const image = shared({
     width,
     height,
     source,
-    async saveAsync() {
+    async saveAsync({ format }) {
       requireHeld(image);
-      const path = `${folders.caches}/ImageManipulator/${uniqueName()}.jpg`;
-      saveEncoded(path, redrawnJpeg({ width, height }, source));
+      const path = `${folders.caches}/ImageManipulator/${uniqueName()}.${format === 'png' ? 'png' : 'jpg'}`;
+      if (format === 'png') {
+        bitmaps.pngSources.set(path, source);
+        saveEncoded(path, transparentPng({ width, height }));
+      } else {
+        saveEncoded(
+          path,
+          jpegOf({ width, height }, source, isIos ? WHITE : BLACK),
+        );
+      }
       return { uri: toUri(path), width, height };
     },
   });
@@ -77,7 +102,16 @@ function manipulate(input) {
   return context;
 }
 
+if (!isIos) {
+  NativeModules.JpegWriter = {
+    async writeOnWhite(from: string, to: string) {
+      const size = uprightSize(disk.get(from));
+      saveEncoded(to, jpegOf(size, bitmaps.pngSources.get(from), WHITE));
+    },
+  };
+}
+
 export const library = {
   ImageManipulator: { manipulate },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 };

@@ -1,13 +1,19 @@
 import { disk, folders, toUri } from './disk';
 import { redrawnJpeg, uprightSize } from './images';
-import { isIos, phonePart, uniqueName } from './state';
+import { crash, isIos, phonePart, uniqueName } from './state';
 
 // react-native-image-picker
 
 /** An iCloud photo picked offline: iOS reports success, and there is no file. */
 type Choice = Buffer | 'not-downloaded';
 
-const state = phonePart('picker', () => ({ answers: [], requests: [] }));
+const SWIPE_DOWN = 'swipe-down';
+
+const state = phonePart('picker', () => ({
+  answers: [],
+  requests: [],
+  waiting: false,
+}));
 
 function sizeOf(choice: Choice) {
   try {
@@ -53,7 +59,18 @@ function asset(choice: Choice, options) {
 export const library = {
   async launchImageLibrary(options) {
     state.requests.push(options);
-    const answer = state.answers.shift() ?? { didCancel: true };
+    // On iOS both end with the one callback being called twice.
+    if (isIos && state.waiting) {
+      return crash('The photo picker was launched before it had answered.');
+    }
+    const isSheet = options.presentationStyle !== 'fullScreen';
+    if (isIos && isSheet && state.answers[0] === SWIPE_DOWN) {
+      return crash('The photo picker was swiped down.');
+    }
+    state.waiting = true;
+    const next = await state.answers.shift();
+    state.waiting = false;
+    const answer = !next || next === SWIPE_DOWN ? { didCancel: true } : next;
     if (!Array.isArray(answer)) {
       return answer;
     }
@@ -67,6 +84,14 @@ export const library = {
 /** Each `will…` answers one opening of the picker. With none left, the fan cancels. */
 export const picker = {
   willPick: (...photos: Choice[]) => state.answers.push(photos),
+  /** Photos that come from the cloud. The picker answers once the result is called. */
+  willPickSlowly(...photos: Choice[]) {
+    let arrive;
+    state.answers.push(new Promise(resolve => (arrive = resolve)));
+    return async () => arrive(photos);
+  },
+  /** The fan swipes the picker away if it is a sheet, and otherwise cancels. */
+  willSwipeDown: () => state.answers.push(SWIPE_DOWN),
   willDeny: () => state.answers.push({ errorCode: 'permission' }),
   willFail: () =>
     state.answers.push({

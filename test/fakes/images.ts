@@ -1,12 +1,13 @@
 import { createHash } from 'node:crypto';
 
 import imageSize from 'image-size';
+import { PNG } from 'pngjs';
 
 import { jpegPhoto, withJpegSegment } from '../photos';
 import { disk } from './disk';
 import { isIos, nativeError } from './state';
 
-// The fakes follow an image's size and origin, not its pixels.
+// The fakes follow an image's size, origin and transparency, not its pixels.
 
 export type Size = { width: number; height: number };
 
@@ -23,23 +24,49 @@ export function uprightSize(bytes: Buffer): Size {
 
 const blanks = new Map<string, Buffer>();
 
-/** A real JPEG of that size without EXIF, whose bytes differ for each source. */
-export function redrawnJpeg(size: Size, source: Buffer | string): Buffer {
-  const key = `${size.width}x${size.height}`;
+const fingerprint = (source: Buffer | string) =>
+  createHash('sha1').update(source).digest('hex');
+
+/** A real JPEG of that size without EXIF, whose bytes differ for each source. `colour` fills its top. */
+export function redrawnJpeg(
+  size: Size,
+  source: Buffer | string,
+  colour?,
+): Buffer {
+  const key = `${size.width}x${size.height} ${colour}`;
   if (!blanks.has(key)) {
-    blanks.set(key, jpegPhoto(size));
+    blanks.set(key, jpegPhoto({ ...size, colour }));
   }
-  const origin = createHash('sha1').update(source).digest('hex');
-  return withJpegSegment(blanks.get(key), 0xfe, Buffer.from(origin));
+  return withJpegSegment(
+    blanks.get(key),
+    0xfe,
+    Buffer.from(fingerprint(source)),
+  );
+}
+
+export function transparentPng({ width, height }: Size): Buffer {
+  const data = Buffer.alloc(width * height * 4);
+  return PNG.sync.write({ width, height, data }, { filterType: 0 });
+}
+
+export function isTransparent(bytes: Buffer): boolean {
+  try {
+    return PNG.sync.read(bytes).data[3] === 0;
+  } catch {
+    return false;
+  }
 }
 
 /** On a full disk iOS fails, while Android's encoder stops early and says nothing. */
-export function saveEncoded(path: string, jpeg: Buffer) {
+export function saveEncoded(path: string, image: Buffer) {
   if (disk.hasRoom()) {
-    disk.put(path, jpeg);
+    disk.put(path, image);
   } else if (isIos) {
-    throw nativeError('ERR_IMAGE_WRITE_FAILED', 'The volume is out of space.');
+    throw nativeError(
+      'ERR_IMAGE_WRITE_FAILED',
+      'ボリュームに空き領域がありません。',
+    );
   } else {
-    disk.put(path, jpeg.subarray(0, 100));
+    disk.put(path, image.subarray(0, 50));
   }
 }

@@ -1,16 +1,25 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { isIos } from './state';
+import { isIos, phonePart } from './state';
 
-/** React Native's Modal. Only iOS reports that one has been dismissed. */
-export default function Modal({ visible = true, onDismiss, ...props }) {
-  const wasVisible = useRef(visible);
+export const modals = phonePart('modals', () => ({
+  /** While it is set, iOS refuses to present a modal, as when a picker is still closing. */
+  refusing: false,
+}));
+
+/** React Native's Modal. Only iOS reports a dismissal. A refused one shows nothing and reports nothing. */
+export default function Modal({ visible = true, onShow, onDismiss, ...props }) {
+  const [refused] = useState(isIos && modals.refusing);
+  const shown = visible && !refused;
+  const wasShown = useRef(false);
   useEffect(() => {
-    if (isIos && wasVisible.current && !visible) {
+    if (shown && !wasShown.current) {
+      onShow?.();
+    } else if (isIos && wasShown.current && !shown) {
       onDismiss?.();
     }
-    wasVisible.current = visible;
+    wasShown.current = shown;
   });
-  return visible ? <View {...props} /> : null;
+  return shown ? <View {...props} /> : null;
 }

@@ -6,6 +6,7 @@ import { position } from './geolocation';
 import { bitmaps } from './imageManipulator';
 import { picker } from './imagePicker';
 import { mapbox } from './mapbox';
+import { modals } from './modal';
 import { permissions } from './permissions';
 import { shareSheet } from './share';
 import { outputs } from './smallLibraries';
@@ -26,6 +27,7 @@ export const phone = {
   captures,
   position,
   mapbox,
+  modals,
   bitmaps,
   /** `androidApi`, and `languages` in order of preference. */
   system,

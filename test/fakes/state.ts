@@ -29,7 +29,15 @@ export const system = phonePart('system', () => ({
   androidApi: 35,
   languages: ['en-US'],
   names: 0,
+  /** What would have killed the app. The test fails with it. */
+  crashes: [] as string[],
 }));
+
+/** Native code aborts the app. Catching the rejection does not hide that from the test. */
+export function crash(cause: string): Promise<never> {
+  system.crashes.push(cause);
+  return Promise.reject(new Error(`The app crashed: ${cause}`));
+}
 
 /** Unique within a test, and the same on every run. */
 export function uniqueName(): string {

@@ -28,7 +28,8 @@ export function Chip({
   return (
     <Tap style={[styles.target, style]} {...rest}>
       <View style={[styles.pill, selected && styles.selected]}>
-        {leading}
+        {/* A browser shrinks a bare icon to make room for a long label, but never a view. */}
+        {leading ? <View>{leading}</View> : null}
         <Text
           variant="secondary"
           colour={palette.ink}
@@ -36,7 +37,11 @@ export function Chip({
           style={styles.label}>
           {label}
         </Text>
-        {Glyph && <Glyph size={14} color={palette.ink} />}
+        {Glyph && (
+          <View>
+            <Glyph size={14} color={palette.ink} />
+          </View>
+        )}
       </View>
     </Tap>
   );

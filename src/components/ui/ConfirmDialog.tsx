@@ -1,44 +1,44 @@
-import { useEffect, useId, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 
-import { useDialog, type Question } from '@/stores/dialog';
+import { useDialog, type OpenQuestion } from '@/stores/dialog';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 
 import { Button } from './Button';
+import { useIsOnTop, usePresentation } from './modals';
 import { Text } from './Text';
+import { useTapGuard } from './useTapGuard';
 
 const FADE_MS = 120;
+const RETRY_MS = 600;
 
-/** Shows the question put by `ask`. */
-export function ConfirmDialog() {
-  const host = useId();
-  useEffect(() => {
-    useDialog.setState(({ hosts }) => ({ hosts: [...hosts, host] }));
-    return () =>
-      useDialog.setState(({ hosts }) => ({
-        hosts: hosts.filter(other => other !== host),
-      }));
-  }, [host]);
-  const open = useDialog(state =>
-    state.hosts.at(-1) === host ? state.open : null,
+/** Shows the question put by `ask`, in the window that is on top. */
+export function ConfirmDialog({ sheetId }: { sheetId?: string }) {
+  const open = useDialog(state => state.open);
+  return (
+    useIsOnTop(sheetId) &&
+    open && (
+      <Dialog key={open.key} question={open.question} answer={open.answer} />
+    )
   );
-  return open && <Dialog key={open.question.title} {...open} />;
 }
 
-type DialogProps = { question: Question; answer: (id: string | null) => void };
-
-function Dialog({ question, answer }: DialogProps) {
+function Dialog({ question, answer }: Omit<OpenQuestion, 'key'>) {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<{ id: string | null }>();
   const choose = (id: string | null) => setChosen(first => first ?? { id });
+  const pressBackdrop = useTapGuard(() => choose(null));
+  const { attempt, onShow } = usePresentation(RETRY_MS);
   // On iOS the native dismissal ends after the library's own animation does.
   const whenGone = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
   return (
     <Modal
+      key={attempt}
       isVisible={!chosen}
+      onShow={onShow}
       aria-label={question.title}
       animationIn="fadeIn"
       animationOut="fadeOut"
@@ -48,7 +48,7 @@ function Dialog({ question, answer }: DialogProps) {
       backdropTransitionOutTiming={FADE_MS}
       backdropOpacity={0.5}
       statusBarTranslucent
-      onBackdropPress={() => choose(null)}
+      onBackdropPress={pressBackdrop}
       onBackButtonPress={() => choose(null)}
       {...{ [whenGone]: () => answer(chosen?.id ?? null) }}>
       <View testID="dialog" style={styles.panel}>

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openSystemSettings } from '@/device/system/systemSettings';
+import { openSystemSettings } from '@/device/system/otherApps';
 
 import { Button } from './Button';
 

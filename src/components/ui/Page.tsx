@@ -1,10 +1,11 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import {
   KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette } from '@/style/palette';
@@ -14,8 +15,11 @@ import { TightButtons } from './Button';
 import { Header } from './Header';
 
 export type PageProps = ComponentProps<typeof Header> & {
-  /** Puts the children in a padded scroll view. Leave it off for a list. */
+  /** Puts the children in a padded scroll view that follows the caret. Leave it off for a list. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Stays in view, above the footer. */
+  notice?: ReactNode;
   /** Stays in view, above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -24,53 +28,67 @@ export type PageProps = ComponentProps<typeof Header> & {
 
 /** The frame of a screen or sheet: header, body and footer, clear of the system bars and the keyboard. */
 export function Page({
-  scroll,
+  scroll = false,
+  scrollRef,
+  notice,
   footer,
   children,
   testID,
   ...header
 }: PageProps) {
   const insets = useSafeAreaInsets();
+  const [footHeight, setFootHeight] = useState(0);
   // Under a tab, the bar itself clears the home indicator.
   const paddingBottom = header.onBack ? insets.bottom : 0;
   return (
-    // Android 15 no longer resizes the window for the keyboard, so both platforms pad.
+    // For the keyboard, a list shrinks. A form keeps its size and scrolls, and its footer rides up.
     <KeyboardAvoidingView
+      enabled={!scroll}
       behavior="padding"
       keyboardVerticalOffset={-paddingBottom}
-      style={styles.page}>
+      style={[styles.fill, styles.paper]}>
       <View
         testID={testID}
         style={[styles.fill, { paddingTop: insets.top, paddingBottom }]}>
         <Header {...header} />
         {scroll ? (
-          <ScrollView
+          <KeyboardAwareScrollView
+            ref={scrollRef as Ref<KeyboardAwareScrollViewRef>}
+            bottomOffset={footHeight + space.xl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrolled}>
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? (
-          <View style={styles.footer}>
-            <TightButtons>{footer}</TightButtons>
-          </View>
-        ) : null}
+        <KeyboardStickyView
+          enabled={scroll}
+          offset={{ opened: paddingBottom }}
+          onLayout={event => setFootHeight(event.nativeEvent.layout.height)}
+          style={styles.paper}>
+          {notice ? <View style={styles.notice}>{notice}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <TightButtons>{footer}</TightButtons>
+            </View>
+          ) : null}
+        </KeyboardStickyView>
       </View>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: palette.white },
   fill: { flex: 1 },
+  paper: { backgroundColor: palette.white },
   scrolled: {
     flexGrow: 1,
     gap: space.lg,
     padding: space.lg,
     paddingBottom: space.lg + TAB_BAR_OVERLAP,
   },
+  notice: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   footer: {
     flexDirection: 'row',
     gap: space.sm,

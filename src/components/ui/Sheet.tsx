@@ -3,15 +3,23 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Column } from './Column';
 import { ConfirmDialog } from './ConfirmDialog';
+import { useOpenSheet, usePresentation } from './modals';
 import { Page, type PageProps } from './Page';
 import { ToastHost } from './ToastHost';
 
 type Props = Omit<PageProps, 'onBack'> & { onClose: () => void };
 
+/** Well over the half second that the slide takes. */
+const RETRY_MS = 1500;
+
 /** A full-screen page over the current one, open while it is mounted. */
 export function Sheet({ onClose, ...page }: Props) {
+  const sheetId = useOpenSheet();
+  const { attempt, onShow } = usePresentation(RETRY_MS);
   return (
     <Modal
+      key={attempt}
+      onShow={onShow}
       aria-label={page.title}
       animationType={Platform.OS === 'web' ? 'none' : 'slide'}
       statusBarTranslucent
@@ -21,8 +29,8 @@ export function Sheet({ onClose, ...page }: Props) {
       <GestureHandlerRootView style={styles.window}>
         <Column>
           <Page {...page} onBack={onClose} />
-          <ToastHost />
-          <ConfirmDialog />
+          <ToastHost sheetId={sheetId} />
+          <ConfirmDialog sheetId={sheetId} />
         </Column>
       </GestureHandlerRootView>
     </Modal>

@@ -8,15 +8,21 @@ import {
 
 import { TOUCH_TARGET } from '@/style/tokens';
 
-export type TapProps = Omit<PressableProps, 'style'> & {
+import { useTapGuard, type PressHandler } from './useTapGuard';
+
+export type TapProps = Omit<PressableProps, 'style' | 'onPress'> & {
+  /** Return the promise of slow work, and further taps are ignored until it settles. */
+  onPress?: PressHandler;
   style?: StyleProp<ViewStyle>;
 };
 
-/** Anything that can be tapped: big enough for a thumb, and dimmed while pressed. */
-export function Tap({ style, ...rest }: TapProps) {
+/** Anything that can be tapped: big enough for a thumb, dimmed while pressed, and safe from a double tap. */
+export function Tap({ style, onPress, ...rest }: TapProps) {
+  const press = useTapGuard(onPress, `${rest.testID} ${rest['aria-label']}`);
   return (
     <Pressable
       role="button"
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,4 +1,9 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps,
+} from 'react-native';
 
 import { palette } from '@/style/palette';
 import { font } from '@/style/tokens';
@@ -11,6 +16,13 @@ type Props = TextProps & {
 
 export const MAX_TEXT_SCALE = 1.6;
 
+const BROWSER_LINE_BREAKS: object = {
+  lineBreak: 'strict',
+  wordBreak: 'auto-phrase',
+  textWrapStyle: 'pretty',
+};
+
+/** Each platform is asked for line breaks that leave no single character on the last line. */
 export function Text({
   variant = 'body',
   colour,
@@ -21,8 +33,11 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy="balanced"
       style={[
         variants[variant],
+        Platform.OS === 'web' && BROWSER_LINE_BREAKS,
         colour !== undefined && { color: colour },
         centred && styles.centred,
         style,

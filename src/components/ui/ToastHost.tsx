@@ -1,18 +1,26 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import type { ToastAction } from '@/stores/toast';
+import { resumeToast, type ToastAction } from '@/stores/toast';
 import { palette } from '@/style/palette';
 import { radius, shadow, space } from '@/style/tokens';
 
 import { Button } from './Button';
+import { useIsOnTop } from './modals';
 import { Text } from './Text';
 
 /** Toasts sit under the header, so that they never cover its buttons. */
 const HEADER_HEIGHT = 56;
 
-export function ToastHost() {
+/** The toast moves to whichever window is on top, so that its Undo stays in reach. */
+export function ToastHost({ sheetId }: { sheetId?: string }) {
+  return useIsOnTop(sheetId) && <TopToast />;
+}
+
+function TopToast() {
+  useEffect(resumeToast, []);
   const { top } = useSafeAreaInsets();
   return <Toast config={LOOKS} topOffset={top + HEADER_HEIGHT} />;
 }
@@ -40,7 +48,7 @@ const look =
             label={action.label}
             onPress={() => {
               hide();
-              action.onPress();
+              return action.onPress();
             }}
           />
         )}

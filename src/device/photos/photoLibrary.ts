@@ -1,9 +1,4 @@
-import {
-  CachesDirectoryPath,
-  copyAssetsFileIOS,
-  copyFile,
-  exists,
-} from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, copyFile } from '@dr.pogodin/react-native-fs';
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { Platform } from 'react-native';
 import {
@@ -14,12 +9,12 @@ import {
   type Permission,
 } from 'react-native-permissions';
 
-import { uriOfPath } from '@/device/files/nativePaths';
-import { discardTempFile } from '@/device/files/tempFiles';
+import { discardTempFile, uriOfPath } from '@/device/files/tempFiles';
 import { newId } from '@/device/system/ids';
 import { photoLocation } from '@/rules/records/photoFacts';
 import type { LibraryAccess, ReadPhotos } from '@/type/photoLibrary';
 
+import { decodeImage } from './bitmap';
 import type { PickedFile } from './photoPicker';
 
 const ANDROID_10 = 29;
@@ -106,24 +101,33 @@ export const readPhotos: ReadPhotos = async ({ from, to }, cursor) => {
 export const libraryPreview = async (libraryUri: string): Promise<string> =>
   libraryUri;
 
-/** A temporary copy for `keepPhoto`. On iOS it may come from iCloud, and has no metadata. A full disk is `ENOSPC`. */
+/** Not react-native-fs's `copyAssetsFileIOS`, which can crash when a fetch from iCloud fails. */
+async function copyOnIos(libraryUri: string, longSide: number) {
+  const whole = await decodeImage(libraryUri);
+  const scale = Math.min(1, longSide / Math.max(whole.width, whole.height));
+  const copy = await whole
+    .resize({
+      width: Math.ceil(whole.width * scale),
+      height: Math.ceil(whole.height * scale),
+    })
+    .finally(whole.release);
+  return copy.saveJpeg(1).finally(copy.release);
+}
+
+async function copyOnAndroid(libraryUri: string) {
+  const path = `${CachesDirectoryPath}/${newId()}.jpg`;
+  await copyFile(libraryUri, path).catch(async error => {
+    await discardTempFile(uriOfPath(path));
+    throw error;
+  });
+  return uriOfPath(path);
+}
+
+/** A temporary copy for `keepPhoto`. On iOS it may come from iCloud, and has no metadata. */
 export async function copyLibraryPhoto(
   libraryUri: string,
   longSide: number,
 ): Promise<PickedFile> {
-  const path = `${CachesDirectoryPath}/${newId()}.jpg`;
-  const uri = uriOfPath(path);
-  if (Platform.OS === 'ios') {
-    await copyAssetsFileIOS(libraryUri, path, longSide, longSide);
-    // It resolves even when the write failed.
-    if (!(await exists(path))) {
-      throw new Error('ENOSPC: the copy of the photo was not written');
-    }
-  } else {
-    await copyFile(libraryUri, path).catch(async error => {
-      await discardTempFile(uri);
-      throw error;
-    });
-  }
-  return { uri, libraryUri };
+  const copy = Platform.OS === 'ios' ? copyOnIos : copyOnAndroid;
+  return { uri: await copy(libraryUri, longSide), libraryUri };
 }

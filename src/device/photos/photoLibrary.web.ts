@@ -7,6 +7,7 @@ import {
 } from '@/device/files/tempFiles.web';
 import { chooseFiles } from '@/device/web/fileInput';
 import { groupBy } from '@/utils/collections';
+import { logged } from '@/utils/logger';
 
 import { decodeImage } from './bitmap.web';
 import { readFileFacts } from './fileFacts';
@@ -27,7 +28,7 @@ async function indexByDay(uris: string[]) {
   const photos = [];
   for (const uri of uris) {
     // One unreadable file must not end the search.
-    const facts = await readFileFacts(uri).catch(() => null);
+    const facts = await readFileFacts(uri).catch(logged('library.readFacts'));
     if (facts?.takenAt) {
       photos.push({ ...facts, uri, takenAt: facts.takenAt });
     }

@@ -2,8 +2,8 @@ import { CachesDirectoryPath, readdir } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
-import { uriOfPath } from '@/device/files/nativePaths';
-import { discardTempFile } from '@/device/files/tempFiles';
+import { discardTempFile, uriOfPath } from '@/device/files/tempFiles';
+import { logged } from '@/utils/logger';
 
 export type PickedFile = {
   /** A temporary copy of the original, with its metadata. `keepPhoto` consumes it. */
@@ -15,19 +15,37 @@ export type PickedFile = {
 export type PickResult =
   | { status: 'picked'; files: PickedFile[] }
   | { status: 'cancelled' }
-  | { status: 'denied' };
+  | { status: 'denied' }
+  /** The photos of an earlier launch have not arrived yet. */
+  | { status: 'busy' };
+
+let launched = false;
 
 async function androidPickerCopies(): Promise<string[]> {
   const names =
     Platform.OS === 'android'
-      ? await readdir(CachesDirectoryPath).catch(() => [])
+      ? await readdir(CachesDirectoryPath).catch(logged('picker.list', []))
       : [];
   return names
     .filter(name => name.startsWith('rn_image_picker_lib_temp_'))
     .map(name => uriOfPath(`${CachesDirectoryPath}/${name}`));
 }
 
+/** On iOS the picker closes first, and this settles only after any download from iCloud. */
 export async function pickPhotos(limit: number): Promise<PickResult> {
+  // The library keeps one callback. A second launch would have it called twice, which aborts the app.
+  if (launched) {
+    return { status: 'busy' };
+  }
+  launched = true;
+  try {
+    return await launchPicker(limit);
+  } finally {
+    launched = false;
+  }
+}
+
+async function launchPicker(limit: number): Promise<PickResult> {
   const earlierCopies = await androidPickerCopies();
   // Resizing, a lower quality or Android's HEIC conversion would drop the capture time.
   // `includeExtra` is left off: its timestamp can be the edit time or a year of the
@@ -38,6 +56,8 @@ export async function pickPhotos(limit: number): Promise<PickResult> {
       // 0 would mean no limit.
       selectionLimit: Math.max(1, limit),
       quality: 1,
+      // Swiping the default sheet down can also call the callback twice.
+      presentationStyle: 'fullScreen',
       assetRepresentationMode: Platform.OS === 'ios' ? 'compatible' : 'current',
     });
   const uris = (assets ?? []).flatMap(asset => asset.uri ?? []);

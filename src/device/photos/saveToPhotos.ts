@@ -2,7 +2,7 @@ import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { Platform } from 'react-native';
 import { PERMISSIONS, request } from 'react-native-permissions';
 
-import type { TempFile } from '@/device/files/tempFiles';
+import { rethrowWriteFailure, type TempFile } from '@/device/files/tempFiles';
 
 /** `denied` is put right in the system settings. The browser answers `downloaded`. */
 export type SaveOutcome = 'saved' | 'denied' | 'downloaded';
@@ -21,11 +21,16 @@ async function maySave(): Promise<boolean> {
   return status === 'granted' || status === 'limited';
 }
 
-/** Never retry after an error without asking: the image may have been saved. */
+/**
+ * The file is saved as it is, so a PNG keeps its transparency; its type is taken from the
+ * URI's extension. Never retry after an error without asking: the image may have been saved.
+ */
 export async function saveToPhotos(image: TempFile): Promise<SaveOutcome> {
   if (!(await maySave())) {
     return 'denied';
   }
-  await CameraRoll.saveAsset(image.uri, { type: 'photo' });
+  await CameraRoll.saveAsset(image.uri, { type: 'photo' }).catch(
+    rethrowWriteFailure,
+  );
   return 'saved';
 }

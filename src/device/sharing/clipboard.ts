@@ -1,5 +1,1 @@
-import Clipboard from '@react-native-clipboard/clipboard';
-
-export async function copyText(text: string): Promise<void> {
-  Clipboard.setString(text);
-}
+export { copyText } from './share';

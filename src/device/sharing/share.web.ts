@@ -1,6 +1,6 @@
 import { browserFile, download } from '@/device/files/tempFiles.web';
+import { logError } from '@/utils/logger';
 
-import { copyText } from './clipboard';
 import type * as Phone from './share';
 
 /** Null where the browser has no share sheet, or refuses it because the tap was too long ago. */
@@ -12,9 +12,11 @@ async function openSheet(data: ShareData): Promise<Phone.ShareOutcome | null> {
     await navigator.share(data);
     return 'shared';
   } catch (error) {
-    return error instanceof DOMException && error.name === 'AbortError'
-      ? 'cancelled'
-      : null;
+    if (error instanceof DOMException && error.name === 'AbortError') {
+      return 'cancelled';
+    }
+    logError('share.open', error);
+    return null;
   }
 }
 
@@ -25,6 +27,13 @@ export const shareFile: typeof Phone.shareFile = async file => {
   }
   return outcome ?? 'downloaded';
 };
+
+/** A browser shares the file itself. */
+export const clearSharedCopies: typeof Phone.clearSharedCopies = async () => {};
+
+/** Rejects when the browser refuses, which the library's web version would hide. */
+export const copyText: typeof Phone.copyText = async text =>
+  navigator.clipboard.writeText(text);
 
 export const shareLink: typeof Phone.shareLink = async url => {
   const outcome = await openSheet({ url });

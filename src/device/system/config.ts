@@ -1,5 +1,8 @@
 import { Platform } from 'react-native';
 
+/** A test keeps it equal to package.json's and the native projects'. */
+export const APP_VERSION = '1.0.0';
+
 // The bundler replaces each `process.env.EXPO_PUBLIC_…` with its value at build time.
 
 /** Debug builds only: metro.config.js refuses a release without an HTTPS address. */

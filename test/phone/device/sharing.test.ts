@@ -1,9 +1,13 @@
 import { Platform } from 'react-native';
 
 import { captureView } from '@/device/sharing/capture';
-import { copyText } from '@/device/sharing/clipboard';
 import { saveToPhotos } from '@/device/photos/saveToPhotos';
-import { shareFile, shareLink } from '@/device/sharing/share';
+import {
+  clearSharedCopies,
+  copyText,
+  shareFile,
+  shareLink,
+} from '@/device/sharing/share';
 import { appendToForm, discardTempFile } from '@/device/files/tempFiles';
 
 import { uprightSize } from '../../fakes/images';

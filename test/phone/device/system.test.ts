@@ -14,7 +14,7 @@ import { newId, newSecret } from '@/device/system/ids';
 import { keyValue } from '@/device/files/keyValue';
 import { phoneLanguage } from '@/device/system/locale';
 import { currentPosition } from '@/device/map/position';
-import { openSystemSettings } from '@/device/system/systemSettings';
+import { openSystemSettings } from '@/device/system/otherApps';
 import { readTempFile } from '@/device/files/tempFiles';
 
 import { phone } from '../../fakes/phone';
