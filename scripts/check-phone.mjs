@@ -7,6 +7,8 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { linkedPackages } from './linked-packages.js';
+
 const PLATFORMS = ['ios', 'android'];
 const OUTPUT = path.resolve('.cache/phone');
 
@@ -42,29 +44,6 @@ function requireNone(what, names) {
   if (names.length > 0) {
     throw new Error(`${what}:\n  ${names.join('\n  ')}`);
   }
-}
-
-/** The packages that the Podfile or Gradle would link, asked as they ask. */
-async function linkedPackages(platform) {
-  const ask = async (command, target) =>
-    JSON.parse(
-      await tool(
-        'expo-modules-autolinking',
-        command,
-        '--json',
-        '--platform',
-        target,
-      ),
-    );
-  const { dependencies } = await ask('react-native-config', platform);
-  const { modules } = await ask(
-    'resolve',
-    platform === 'ios' ? 'apple' : platform,
-  );
-  return new Set([
-    ...Object.keys(dependencies),
-    ...modules.map(module => module.packageName),
-  ]);
 }
 
 async function generateCode(platform, folder) {

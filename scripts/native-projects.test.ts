@@ -1,8 +1,11 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { pascalCase } from 'es-toolkit';
 import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 import plist from 'plist';
+
+import { linkedPackages } from './linked-packages';
 
 // The native projects are edited by hand, so these tests keep them in step with the code.
 
@@ -21,6 +24,48 @@ const deviceCode = readdirSync('src/device', { recursive: true })
   .map(name => read(`src/device/${name}`))
   .join('\n');
 
+const PERMISSION_HANDLERS = captured(
+  /setup_permissions\(\[([^\]]*)/.exec(read('ios/Podfile'))[1],
+  /'(\w+)'/g,
+);
+
+const PERMISSION_APIS = {
+  AppleMusic: /MPMediaLibrary/,
+  BluetoothAlways: /CB(Central|Peripheral)Manager/,
+  CalendarsFullAccess: /EKEventStore/,
+  Camera: /AVCaptureDevice|SourceTypeCamera/,
+  Contacts: /CNContactStore/,
+  FaceID: /LAContext/,
+  LocationAlwaysAndWhenInUse: /requestAlwaysAuthorization/,
+  LocationWhenInUse: /requestWhenInUseAuthorization/,
+  Microphone: /requestRecordPermission|AVMediaTypeAudio|AVAudioRecorder/,
+  Motion: /CM(Motion(Activity)?Manager|Pedometer)/,
+  PhotoLibrary: /PHPhotoLibrary/,
+  PhotoLibraryAdd: /PHAsset(Change|Creation)Request|WriteToSavedPhotosAlbum/,
+  SpeechRecognition: /SFSpeechRecognizer/,
+  UserTracking: /ATTrackingManager/,
+};
+
+function podSource(name: string): string {
+  const folders =
+    name === 'react-native-permissions'
+      ? PERMISSION_HANDLERS.map(handler => `ios/${handler}`)
+      : ['ios', 'apple'];
+  return folders
+    .map(folder => `node_modules/${name}/${folder}`)
+    .filter(folder => existsSync(folder))
+    .flatMap(folder =>
+      readdirSync(folder, { recursive: true })
+        .filter(file => /\.(mm?|swift)$/.test(file))
+        .map(file => read(`${folder}/${file}`)),
+    )
+    .join('\n');
+}
+
+test('the app reports the version of package.json', () => {
+  expect(deviceCode).toMatch(`APP_VERSION = '${version}'`);
+});
+
 describe('iOS', () => {
   const APP = 'ios/ArenaLogbook';
   const info = plist.parse(read(`${APP}/Info.plist`));
@@ -35,40 +80,48 @@ describe('iOS', () => {
       ),
     );
 
-  const NEEDS = {
-    LOCATION_WHEN_IN_USE: {
-      handler: 'LocationWhenInUse',
-      texts: ['NSLocationWhenInUseUsageDescription'],
-    },
-    PHOTO_LIBRARY: {
-      handler: 'PhotoLibrary',
-      texts: [
-        'NSPhotoLibraryAddUsageDescription',
-        'NSPhotoLibraryUsageDescription',
-      ],
-    },
-  };
-
-  test('declares exactly the permissions that the code requests, in both languages', () => {
-    const requested = captured(deviceCode, /\bIOS\.([A-Z_]+)/g);
-    expect(requested).toEqual(Object.keys(NEEDS));
-    const handlers = /setup_permissions\(\[([^\]]*)/.exec(
-      read('ios/Podfile'),
-    )[1];
-    expect(captured(handlers, /'(\w+)'/g)).toEqual(
-      requested.map(name => NEEDS[name].handler),
+  test('compiles a handler for exactly the permissions that the code requests', () => {
+    expect(captured(deviceCode, /\bIOS\.([A-Z_]+)/g).map(pascalCase)).toEqual(
+      PERMISSION_HANDLERS,
     );
+  });
 
-    const keys = requested.flatMap(name => NEEDS[name].texts);
+  // App Store Connect refuses a binary that contains one of these APIs without its text, called or not.
+  test('has a purpose text, in both languages, for exactly the permission APIs in the linked pods', async () => {
+    const pods = [...(await linkedPackages('ios'))].map(podSource).join('\n');
+    const keys = Object.entries(PERMISSION_APIS)
+      .filter(([, api]) => api.test(pods))
+      .map(([name]) => `NS${name}UsageDescription`);
     expect(
       Object.keys(info)
         .filter(key => key.endsWith('UsageDescription'))
         .sort(),
-    ).toEqual(keys);
+    ).toEqual(keys.sort());
     for (const key of [...keys, 'CFBundleDisplayName']) {
       expect(textsIn('en')[key]).toBe(info[key]);
       expect(textsIn('ja')[key]).toMatch(JAPANESE);
     }
+  });
+
+  test("leaves the window to Expo's scene delegate, as iOS 27 requires", () => {
+    const expoDelegate = read(
+      'node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift',
+    );
+    const [className] = captured(expoDelegate, /@objc\((\w+)\)/g);
+    const [protocol] = captured(expoDelegate, /appDelegate as\? (\w+)/g);
+    expect(info.UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: className },
+        ],
+      },
+    });
+    const appDelegate = read(`${APP}/AppDelegate.swift`);
+    expect(appDelegate).toMatch(`AppDelegate: ExpoAppDelegate, ${protocol} {`);
+    expect(appDelegate).toMatch('var window: UIWindow?');
+    expect(appDelegate).toMatch('reactNativeFactory = factory');
+    expect(appDelegate).not.toMatch(/UIWindow\(|startReactNative/);
   });
 
   test('backs up settings along with records and photos, and refuses plain HTTP', () => {
@@ -142,6 +195,17 @@ describe('Android', () => {
       [...requested, ...GRANTED_AT_INSTALL].sort(),
     );
     expect(permissionsOf(manifest, 'remove')).toEqual(['ACCESS_FINE_LOCATION']);
+  });
+
+  test("registers the app's own native module, with the method that the code calls", () => {
+    const KOTLIN = `${MAIN}/java/app/arenalogbook`;
+    const [, name, method] = /NativeModules\.(\w+)\.(\w+)/.exec(deviceCode);
+    const source = read(`${KOTLIN}/${name}.kt`);
+    expect(source).toMatch(`MODULE_NAME = "${name}"`);
+    expect(source).toMatch(new RegExp(`@ReactMethod\\s+fun ${method}\\(`));
+    expect(read(`${KOTLIN}/MainApplication.kt`)).toMatch(
+      `add(${name}Package())`,
+    );
   });
 
   test('without discovery, keeps no permission to read photos', async () => {

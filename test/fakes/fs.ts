@@ -2,7 +2,7 @@ import { posix } from 'node:path';
 
 import { disk, folders } from './disk';
 import { libraryBytes } from './cameraRoll';
-import { isIos, nativeError } from './state';
+import { crash, isIos, nativeError } from './state';
 
 // @dr.pogodin/react-native-fs
 
@@ -139,5 +139,15 @@ export const library = {
       throw missing(path, isIos ? 'ENOENT' : 'RNFS');
     }
     disk.remove(plain(path));
+  },
+
+  /** A failed fetch from iCloud rejects with an `NSError` where a message belongs. */
+  async copyAssetsFileIOS(uri, to) {
+    const bytes = libraryBytes(uri);
+    if (!bytes) {
+      return crash('react-native-fs could not fetch a photo from iCloud.');
+    }
+    disk.write(to, bytes);
+    return to;
   },
 };

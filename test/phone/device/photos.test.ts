@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { load } from 'exifreader';
+import { decode } from 'jpeg-js';
 
 import { fileUri } from '@/device/files/files';
 import { pickPhotos } from '@/device/photos/photoPicker';
@@ -13,7 +14,7 @@ import {
 } from '@/storage/photoFiles';
 import { photoSchema } from '@/type/logbook';
 
-import { uprightSize } from '../../fakes/images';
+import { transparentPng, uprightSize } from '../../fakes/images';
 import { phone } from '../../fakes/phone';
 import { jpegPhoto, pngPhoto } from '../../photos';
 
@@ -47,6 +48,21 @@ describe('the photo picker', () => {
     const { files } = await pickPhotos(1);
     await pickPhotos(1);
     expect(phone.files.read(files[0].uri)).toBeDefined();
+  });
+
+  test('is not launched again while a photo is still coming from the cloud', async () => {
+    const arrive = phone.picker.willPickSlowly(jpegPhoto());
+    const first = pickPhotos(1);
+    expect(await pickPhotos(1)).toEqual({ status: 'busy' });
+    await arrive();
+    expect((await first).files).toHaveLength(1);
+    expect(await pickPhotos(1)).toEqual({ status: 'cancelled' });
+    expect(phone.picker.requests).toHaveLength(2);
+  });
+
+  test('survives a swipe down', async () => {
+    phone.picker.willSwipeDown();
+    expect(await pickPhotos(1)).toEqual({ status: 'cancelled' });
   });
 
   test('never turns a limit of 0 into no limit', async () => {
@@ -130,6 +146,16 @@ describe('keeping a photo', () => {
     expect(await pickAndKeep(pngPhoto(options))).toMatchObject({ takenAt });
   });
 
+  test('stores what was transparent as white', async () => {
+    const photo = await pickAndKeep(transparentPng({ width: 64, height: 48 }));
+    for (const bytes of photoPaths(photo).map(phone.files.read)) {
+      expect(Math.min(...decode(bytes).data.subarray(0, 3))).toBeGreaterThan(
+        250,
+      );
+    }
+    expect(phone.files.temporary()).toEqual([]);
+  });
+
   test('takes 0/0 as no location', async () => {
     const photo = await pickAndKeep(
       jpegPhoto({ location: { lat: 0, lon: 0 } }),
@@ -195,6 +221,16 @@ test('copying from the library tells a full disk from a deleted photo', async ()
   await expect(keepLibraryPhoto(uri)).rejects.toMatchObject({
     reason: 'unreadable',
   });
+  expectNothingLeft();
+});
+
+test('a library photo whose fetch from the cloud fails is unreadable', async () => {
+  phone.permissions.set('photos', 'granted');
+  const uri = phone.library.add({ takenAt: 0, fetchFails: true });
+  await expect(keepLibraryPhoto(uri)).rejects.toMatchObject({
+    reason: 'unreadable',
+  });
+  expect(phone.system.crashes).toEqual([]);
   expectNothingLeft();
 });
 

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { captureView } from '@/device/sharing/capture';
+import { requireWholeImage } from '@/device/photos/bitmap';
 import { saveToPhotos } from '@/device/photos/saveToPhotos';
 import {
   clearSharedCopies,
@@ -10,7 +11,7 @@ import {
 } from '@/device/sharing/share';
 import { appendToForm, discardTempFile } from '@/device/files/tempFiles';
 
-import { uprightSize } from '../../fakes/images';
+import { transparentPng, uprightSize } from '../../fakes/images';
 import { phone } from '../../fakes/phone';
 
 const view = { current: {} };
@@ -72,6 +73,51 @@ describe('the share sheet', () => {
   });
 });
 
+describe('the copy of a shared file', () => {
+  const copies = () =>
+    phone.files.temporary().filter(path => path.includes('/shared/'));
+  const share = () =>
+    shareFile({
+      uri: phone.files.writeTemporary('export', 'revoke keys'),
+      name: 'backup.zip',
+      type: 'application/zip',
+    });
+  afterEach(() => jest.useRealTimers());
+
+  test('goes at once after a cancel or a failure', async () => {
+    phone.share.willCancel();
+    await share();
+    expect(copies()).toEqual([]);
+    phone.share.willFail();
+    await expect(share()).rejects.toThrow();
+    expect(copies()).toEqual([]);
+  });
+
+  test('stays half an hour for the app that was chosen', async () => {
+    jest.useFakeTimers();
+    await share();
+    jest.advanceTimersByTime(29 * 60_000);
+    await clearSharedCopies();
+    expect(copies()).toHaveLength(1);
+    jest.advanceTimersByTime(60_000);
+    await clearSharedCopies();
+    expect(copies()).toEqual([]);
+  });
+});
+
+test('a transparent PNG is shared and saved byte for byte, and refused when cut short', async () => {
+  const bytes = transparentPng({ width: 20, height: 20 });
+  const uri = phone.files.writeTemporary('sticker.png', bytes);
+  const image = { uri, name: 'sticker.png', type: 'image/png' };
+  await requireWholeImage(uri);
+  await shareFile(image);
+  await saveToPhotos(image);
+  expect(phone.share.sent).toMatchObject([{ type: 'image/png', bytes }]);
+  expect(phone.library.saved).toEqual([bytes]);
+  phone.files.write(uri, bytes.subarray(0, -1));
+  await expect(requireWholeImage(uri)).rejects.toThrow('not written in full');
+});
+
 test('a link can be copied', async () => {
   await copyText('https://cards.example/c/abc');
   expect(phone.clipboard).toBe('https://cards.example/c/abc');
@@ -104,6 +150,6 @@ describe('saving to the photo library', () => {
   test('reports a full disk', async () => {
     const image = await capture();
     phone.files.fillDisk();
-    await expect(saveToPhotos(image)).rejects.toThrow();
+    await expect(saveToPhotos(image)).rejects.toThrow('ENOSPC');
   });
 });
