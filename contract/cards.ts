@@ -24,6 +24,9 @@ export const SHARE_ID_HEADER = 'x-share-id';
  */
 export const MUST_EXIST_HEADER = 'x-must-exist';
 
+/** What the server puts under a transparent card, whose type is white. */
+export const STICKER_GROUND = '#1c1b22';
+
 /** A card's public page is at this path, followed by its slug. */
 export const PAGE_PREFIX = '/c/';
 

@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
+import { STICKER_GROUND } from '../../contract/cards';
 import { busy, Refusal } from '../errors';
 
 export const MAX_MEGAPIXELS = 25;
@@ -10,8 +11,6 @@ export const PREVIEW = { width: 1200, height: 630 };
 
 /** The tallest size, 9:16. */
 const CARD = { width: 1080, height: 1920 };
-/** Under a transparent sticker, whose type is white. */
-const GROUND = '#1c1b22';
 /** The preview's backdrop is blurred at this fraction of its size, which costs far less. */
 const BACKDROP_SCALE = 1 / 10;
 /** Optimised coding would more than double the encoding time, to save a few bytes in a hundred. */
@@ -71,7 +70,7 @@ async function draw(image: Sharp): Promise<CardImages> {
   const { data, info } = await pixelsOf(
     image
       .resize({ ...CARD, fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: GROUND }),
+      .flatten({ background: STICKER_GROUND }),
   ).catch(damaged);
   const pixels = () => sharp(data, { raw: info });
   const card = await pixels().jpeg(JPEG).toBuffer();

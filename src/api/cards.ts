@@ -1,6 +1,7 @@
 import {
   cardFieldsSchema,
   cardReplySchema,
+  MUST_EXIST_HEADER,
   PAGE_PREFIX,
   SHARE_ID_HEADER,
   type CardFields,
@@ -12,8 +13,14 @@ import { appendToForm, type TempFile } from '@/device/files/tempFiles';
 import { request, statusOf } from './client';
 
 const REVOKED = 204;
+const MISSING = 404;
 const REMOVED = 410;
+/** The fan is waiting to share a link that is almost always good. */
+const CHECK_MS = 3_000;
 const PAGE_PATH = new RegExp(`${PAGE_PREFIX}\\w+$`);
+
+/** `missing`: the server's store has never held the card, so it may be the wrong store. */
+export type CardStatus = 'public' | 'removed' | 'missing';
 
 export async function uploadCard(
   shareId: string,
@@ -23,7 +30,9 @@ export async function uploadCard(
   const data = new FormData();
   // Parsing drops whatever else the object holds, so that only these fields leave the phone.
   for (const [name, text] of Object.entries(cardFieldsSchema.parse(fields))) {
-    data.append(name, text);
+    if (text !== undefined) {
+      data.append(name, text);
+    }
   }
   await appendToForm(data, 'image', image);
   const headers = { [SHARE_ID_HEADER]: shareId };
@@ -33,16 +42,33 @@ export async function uploadCard(
   );
 }
 
-export async function deleteCard(shareId: string): Promise<void> {
+/** `arrived` says that the server confirmed the upload, so only the store that took it can confirm this. */
+export async function deleteCard(
+  shareId: string,
+  arrived: boolean,
+): Promise<CardStatus> {
+  const headers = arrived ? { [MUST_EXIST_HEADER]: 'true' } : {};
   // A Wi-Fi sign-in page answers 200, and has revoked nothing.
-  await statusOf({ method: 'delete', url: `/cards/${shareId}` }, [REVOKED]);
+  const status = await statusOf(
+    { method: 'delete', url: `/cards/${shareId}`, headers },
+    [REVOKED, MISSING],
+  );
+  return status === REVOKED ? 'removed' : 'missing';
 }
 
 /** Asks our own server, whatever host the address names: it may come from any file. */
-export async function isCardRemoved(address: string): Promise<boolean> {
+export async function cardStatus(address: string): Promise<CardStatus> {
   const [url] = PAGE_PATH.exec(address) ?? [];
-  return (
-    url !== undefined &&
-    (await statusOf({ method: 'head', url }, [200, 404, REMOVED])) === REMOVED
-  );
+  const status = url
+    ? await statusOf({ method: 'head', url, timeout: CHECK_MS }, [
+        200,
+        MISSING,
+        REMOVED,
+      ])
+    : MISSING;
+  return status === REMOVED
+    ? 'removed'
+    : status === MISSING
+      ? 'missing'
+      : 'public';
 }

@@ -17,11 +17,16 @@ export const en = {
   title: 'Link to this card',
   created: 'Link created',
   createdMeanwhile: 'Link created. You can find it in Settings.',
+  oldStillPublic:
+    "The old card couldn't be removed, so it is still public. The app will keep trying whenever it is open and online.",
   copied: 'Link copied',
   confirm: {
     title: 'This card becomes public to anyone with the link',
     picture: 'The card that will be public',
-    sent: 'Only this picture, the team names and the date are sent. You can revoke the link in Settings, but chat apps may keep a preview.',
+    sent: 'The page shows only this picture, the team names and the date. You can revoke the link in Settings, but chat apps may keep a preview.',
+    sentUndated:
+      'The page shows only this picture and the team names. You can revoke the link in Settings, but chat apps may keep a preview.',
+    gone: 'The earlier link no longer works, so this makes a new one.',
     replaces: 'The current link will stop working.',
     keep: 'Use the current link',
   },
@@ -36,8 +41,12 @@ export const en = {
     title: 'Shared links',
     empty: 'No cards are public. Links that you create are listed here.',
     stillPublic: 'Still public: the server has not confirmed the revocation.',
-    unfinished:
-      'The upload did not finish. Any copy is deleted once the server can be reached.',
+    missing: "The server can't find this card at the moment.",
+    missingRevoking:
+      "The server can't find this card at the moment. The app will revoke it if it comes back.",
+    gone: 'This link no longer works: its card is not on the server.',
+    otherLanguage:
+      'This card was made in Japanese. Update the link to share it in English.',
     showAll: 'Show all {{total}}',
   },
   revoke: {
@@ -45,9 +54,17 @@ export const en = {
     title: 'Revoke this link?',
     message:
       'The card is deleted from the server and the link stops working. Chat apps may keep a preview.',
-    done: 'Link revoked',
+    removed: 'Link revoked',
+    missing:
+      "Couldn't revoke the link: the server can't find its card. The app will keep trying.",
     unconfirmed:
-      "Couldn't revoke the link, so the card is still public. It will be retried when you next open the app.",
+      "Couldn't revoke the link, so the card is still public. The app will keep trying whenever it is open and online.",
+  },
+  forget: {
+    action: 'Forget this link',
+    title: 'Forget this link?',
+    message:
+      'If the card comes back on the server, you will not be able to revoke it.',
   },
   deletion: {
     message: 'Its card has a public link.',
@@ -73,11 +90,16 @@ export const ja: Translation<typeof en> = {
   title: 'このカードのリンク',
   created: 'リンクを作成しました',
   createdMeanwhile: 'リンクを作成しました。設定から確認できます。',
+  oldStillPublic:
+    '前のカードを削除できず、まだ公開されています。アプリを開いている間に、接続でき次第削除します。',
   copied: 'リンクをコピーしました',
   confirm: {
     title: 'リンクを知っている全員に\nこのカードが公開されます',
     picture: '公開されるカード',
-    sent: '送信するのは、この画像とチーム名、日付だけです。公開は設定から停止できますが、チャットアプリにプレビューが残ることがあります。',
+    sent: 'ページに載るのは、この画像とチーム名、日付だけです。公開は設定から停止できますが、チャットアプリにプレビューが残ることがあります。',
+    sentUndated:
+      'ページに載るのは、この画像とチーム名だけです。公開は設定から停止できますが、チャットアプリにプレビューが残ることがあります。',
+    gone: '前のリンクは使えなくなったため、新しく作成します。',
     replaces: '今のリンクは使えなくなります。',
     keep: '今のリンクを使う',
   },
@@ -92,8 +114,12 @@ export const ja: Translation<typeof en> = {
     title: '共有リンク',
     empty: '公開中のカードはありません。作成したリンクはここに表示されます。',
     stillPublic: 'まだ公開中です。公開停止をサーバーで確認できていません。',
-    unfinished:
-      'アップロードが完了しませんでした。サーバーに残ったデータは、接続でき次第削除します。',
+    missing: '現在、サーバーにこのカードが見つかりません。',
+    missingRevoking:
+      '現在、サーバーにこのカードが見つかりません。見つかり次第、公開を停止します。',
+    gone: 'カードがサーバーにないため、このリンクは使えません。',
+    otherLanguage:
+      'このカードは英語で作成されています。リンクを更新すると、日本語で共有できます。',
     showAll: 'すべて表示（{{total}}件）',
   },
   revoke: {
@@ -101,9 +127,16 @@ export const ja: Translation<typeof en> = {
     title: '公開を停止しますか？',
     message:
       'カードをサーバーから削除し、リンクを無効にします。チャットアプリにはプレビューが残ることがあります。',
-    done: '公開を停止しました',
+    removed: '公開を停止しました',
+    missing:
+      'サーバーにカードが見つからず、公開を停止できませんでした。あとで自動的に再試行します。',
     unconfirmed:
-      '公開を停止できませんでした。カードはまだ公開中です。次にアプリを開いたときに再試行します。',
+      '公開を停止できませんでした。カードはまだ公開中です。アプリを開いている間に、接続でき次第再試行します。',
+  },
+  forget: {
+    action: '一覧から削除',
+    title: 'このリンクを一覧から削除しますか？',
+    message: 'カードがサーバーに戻っても、公開を停止できなくなります。',
   },
   deletion: {
     message: 'この記録のカードは、リンクで公開されています。',

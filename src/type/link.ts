@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { shareIdSchema } from '@contract/cards';
 
-/** Kept until the server confirms a revocation, so it may outlive its record. */
+/** Kept until the store that holds its card confirms a revocation, so it may outlive its record. */
 export const linkSchema = z.object({
   /** The secret `shareId`. */
   id: shareIdSchema,
@@ -15,6 +15,8 @@ export const linkSchema = z.object({
   sharedAt: z.iso.datetime(),
   /** What the card showed when it was uploaded, to tell whether it has been edited since. */
   snapshot: z.string().optional(),
+  /** The language in which the card was drawn. */
+  language: z.string().optional(),
   /** It is to be revoked, and the server has not confirmed that yet. */
   revoking: z.boolean(),
 });

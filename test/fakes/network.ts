@@ -1,9 +1,9 @@
-import { SHARE_ID_HEADER } from '../../contract/cards';
+import { MUST_EXIST_HEADER, SHARE_ID_HEADER } from '../../contract/cards';
 import { slugOf } from '../../server/cards/cardRepository';
 import { nextSnapshot, replySince } from '../../server/content/snapshot';
 import { phonePart } from './state';
 
-type Reply = { status: number; data?: unknown };
+type Reply = { status: number; data?: unknown; headers?: object };
 
 const state = phonePart('network', () => ({
   online: true,
@@ -18,7 +18,11 @@ const urlOf = (shareId: string) => `https://cards.test/c/${slugOf(shareId)}`;
 
 function serve({ method, url, params, headers, data }): Reply {
   if (method === 'delete') {
-    state.cards.set(urlOf(url.replace('/cards/', '')), 'removed');
+    const address = urlOf(url.replace('/cards/', ''));
+    if (headers[MUST_EXIST_HEADER] && !state.cards.has(address)) {
+      return { status: 404 };
+    }
+    state.cards.set(address, 'removed');
     return { status: 204 };
   }
   if (method === 'head') {
@@ -58,7 +62,7 @@ export async function transport(config) {
     await new Promise(resolve => (config.signal.onabort = resolve));
     throw new CanceledError();
   }
-  const response = { ...reply, headers: {}, config };
+  const response = { headers: {}, ...reply, config };
   if (!config.validateStatus(response.status)) {
     throw new AxiosError('Refused', 'ERR_BAD_RESPONSE', config, {}, response);
   }
@@ -76,6 +80,14 @@ export const network = {
   willReply: (reply: Reply | 'never') => state.nextReplies.push(reply),
   /** The server acts on the next request, and its reply does not arrive. */
   willLoseReply: (how: 'error' | 'silence') => state.lostReplies.push(how),
+  /** As the operator's `card:remove` does. */
+  removeCard: (url: string) => state.cards.set(url, 'removed'),
+  /** Restarts the server on an empty store. The result brings the usual one back. */
+  swapStore() {
+    const usual = state.cards;
+    state.cards = new Map();
+    return () => (state.cards = usual);
+  },
   /** The upload behind each address that shows a card. */
   get publicCards() {
     return new Map(

@@ -33,6 +33,13 @@ async function openSettings(app: App) {
   await app.tap(/Settings/, 'tab');
 }
 
+const changeLink = (app: App, change) =>
+  app.act(() =>
+    require('@/stores/logbook').changeLogbook(({ links }) => ({
+      put: { links: [...links.values()].map(link => ({ ...link, ...change })) },
+    })),
+  );
+
 const allRevoked = (app: App) =>
   app.waitFor(() => {
     expect(publicUrls()).toEqual([]);
@@ -221,4 +228,87 @@ test('deleting a record offers to revoke its link, and a link that is kept can b
   await app.tap(/^Revoke: /);
   await answer(app, 'Revoke');
   await app.waitFor(() => expect(publicUrls()).toEqual([]));
+});
+
+test('an upload that failed offline is not listed, and is settled when the network returns', async () => {
+  const app = await openRecord();
+  network.setOnline(false);
+  await app.tap('Share link');
+  await confirmLink(app);
+  await app.screen.findByText(FAILED);
+  await openSettings(app);
+  await app.screen.findByText(/^No cards are public/);
+  expect(app.logbook().links.size).toBe(1);
+
+  network.setOnline(true);
+  await app.comeBack();
+  await allRevoked(app);
+});
+
+test('an update that cannot remove the old card says so, and removes it without being asked again', async () => {
+  const app = await openRecord();
+  await createLink(app);
+  await changeLink(app, { snapshot: 'as it was before an edit' });
+  await app.tap('Update link');
+  await app.screen.findByTestId('link-preview');
+  network.willReply(undefined);
+  network.willReply({ status: 503 });
+  await confirmLink(app, 'Update link');
+  await app.screen.findByText(/^The old card couldn't be removed/);
+  const second = await linkShown(app);
+  await app.waitFor(() => expect(publicUrls()).toEqual([second]));
+});
+
+test('a link that the server has removed is not handed out, from the record or from Settings', async () => {
+  const app = await openRecord();
+  network.removeCard(await createLink(app));
+  await app.tap('Share link');
+  await app.screen.findByText(/^The earlier link no longer works/);
+  expect(app.screen.queryByText('Use the current link')).toBeNull();
+  await confirmLink(app);
+  const second = await linkShown(app);
+  expect(publicUrls()).toEqual([second]);
+  await answer(app, 'Close');
+
+  network.removeCard(second);
+  await openSettings(app);
+  await app.tap(/^Akita/);
+  await app.screen.findByText(/^This link no longer works/);
+  expect(app.screen.queryByTestId('link-url')).toBeNull();
+  await allRevoked(app);
+});
+
+test('a link that was made in the other language offers Update', async () => {
+  const app = await openRecord();
+  await createLink(app);
+  await changeLink(app, { language: undefined });
+  expect(app.screen.queryByText('Update link')).toBeNull();
+  await changeLink(app, { homeTeam: '秋田ノーザンハピネッツ' });
+  await app.screen.findByText('Update link');
+
+  await changeLink(app, {
+    homeTeam: 'Akita Northern Happinets',
+    language: 'ja',
+  });
+  await app.screen.findByText('Update link');
+  await openSettings(app);
+  await app.tap(/^Akita/);
+  await app.screen.findByText(/^This card was made in Japanese/);
+  await answer(app, 'Update link');
+  await app.screen.findByTestId('card-editor');
+});
+
+test('a handle is kept while the server runs on another store, until the fan forgets it', async () => {
+  const app = await openRecord();
+  await createLink(app);
+  await openSettings(app);
+  network.swapStore();
+  await app.tap(/^Revoke: /);
+  await answer(app, 'Revoke');
+  await app.screen.findByText(/will revoke it if it comes back/);
+  expect(app.screen.queryByText(/still public/i)).toBeNull();
+
+  await app.tap('Forget this link');
+  await answer(app, 'Forget this link');
+  await app.screen.findByText(/^No cards are public/);
 });

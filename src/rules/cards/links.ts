@@ -13,13 +13,15 @@ export type LiveLink = Link & { url: string };
 export const isLive = (link: Link): link is LiveLink =>
   link.url !== null && !link.revoking;
 
-/** Those that wait for a revocation come first, then the newest. */
+/** Those that wait for a revocation come first, then the newest. An upload that gave no address is settled unseen. */
 export const listedLinks = memoized((links: Links): Link[] =>
-  [...links.values()].sort(
-    (first, second) =>
-      Number(second.revoking) - Number(first.revoking) ||
-      compareText(second.sharedAt, first.sharedAt),
-  ),
+  [...links.values()]
+    .filter(({ url }) => url !== null)
+    .sort(
+      (first, second) =>
+        Number(second.revoking) - Number(first.revoking) ||
+        compareText(second.sharedAt, first.sharedAt),
+    ),
 );
 
 const liveLinksByRecord = memoized((links: Links) =>

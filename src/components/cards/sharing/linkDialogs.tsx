@@ -2,22 +2,35 @@ import { Image } from 'expo-image';
 import { t } from 'i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { STICKER_GROUND } from '@contract/cards';
+
 import { Text } from '@/components/ui/Text';
 import { copyText } from '@/device/sharing/clipboard';
 import { shareLink } from '@/device/sharing/share';
 import type { LiveLink } from '@/rules/cards/links';
 import { ask } from '@/stores/dialog';
+import { reportFailure } from '@/stores/reportFailure';
 import { showToast } from '@/stores/toast';
 import { palette } from '@/style/palette';
 import { radius, shadow, space } from '@/style/tokens';
-import { CARD_ASPECT } from '@/type/card';
+import type { Size } from '@/utils/geometry';
 
-/** Shows the very picture that would be sent. `current` is the wish to go on using the earlier link. */
-export const confirmPublishing = (imageUri: string, replaces: boolean) =>
+/** All that the public page will show, and a `note` about the earlier link. */
+type PageContent = {
+  uri: string;
+  size: Size;
+  teams: string;
+  date?: string;
+  note?: string;
+  replaces: boolean;
+};
+
+/** Shows what would be sent. The answer `current` keeps the earlier link instead. */
+export const confirmPublishing = (content: PageContent) =>
   ask<'publish' | 'current'>({
     title: t('links.confirm.title'),
-    detail: <Preview uri={imageUri} replaces={replaces} />,
-    choices: replaces
+    detail: <Preview {...content} />,
+    choices: content.replaces
       ? [
           { id: 'publish', label: t('links.update') },
           { id: 'current', label: t('links.confirm.keep'), kind: 'outline' },
@@ -25,9 +38,20 @@ export const confirmPublishing = (imageUri: string, replaces: boolean) =>
       : [{ id: 'publish', label: t('links.create') }],
   });
 
-export async function offerLink({ url }: LiveLink, title: string) {
-  const answer = await ask({
+type Offer = { title?: string; message?: string; onUpdate?: () => void };
+
+export async function offerLink(
+  { url }: LiveLink,
+  { title = t('links.title'), message, onUpdate }: Offer = {},
+) {
+  const update = {
+    id: 'update',
+    label: t('links.update'),
+    kind: 'outline',
+  } as const;
+  const answer = await ask<'share' | 'copy' | 'update'>({
     title,
+    message,
     detail: (
       <Text selectable testID="link-url" variant="secondary" style={styles.url}>
         {url}
@@ -36,10 +60,13 @@ export async function offerLink({ url }: LiveLink, title: string) {
     choices: [
       { id: 'share', label: t('links.share') },
       { id: 'copy', label: t('links.copy'), kind: 'outline' },
+      ...(onUpdate ? [update] : []),
     ],
     dismissLabel: t('links.close'),
   });
-  if (answer) {
+  if (answer === 'update') {
+    onUpdate?.();
+  } else if (answer) {
     await passOn(url, answer);
   }
 }
@@ -53,21 +80,25 @@ async function passOn(url: string, how: 'share' | 'copy') {
     if (outcome === 'copied') {
       showToast('success', t('links.copied'));
     }
-  } catch {
-    showToast('error', t(`links.failed.${how}`));
+  } catch (error) {
+    reportFailure('links.pass', error, t(`links.failed.${how}`));
   }
 }
 
-function Preview({ uri, replaces }: { uri: string; replaces: boolean }) {
+function Preview({ uri, size, teams, date, note, replaces }: PageContent) {
   // The buttons must stay in view on a small phone.
-  const roomForText = replaces ? 500 : 410;
+  const roomForText = 470 + (note ? 40 : 0) + (replaces ? 50 : 0);
   const height = Math.min(
     300,
     Math.max(90, useWindowDimensions().height - roomForText),
   );
   return (
     <>
-      <View style={[styles.preview, { height }]}>
+      <View
+        style={[
+          styles.preview,
+          { height, width: (height * size.width) / size.height },
+        ]}>
         <Image
           testID="link-preview"
           source={{ uri }}
@@ -76,9 +107,12 @@ function Preview({ uri, replaces }: { uri: string; replaces: boolean }) {
           style={StyleSheet.absoluteFill}
         />
       </View>
+      <Text variant="label" testID="link-page-text" style={styles.pageText}>
+        {date ? `${teams}\n${date}` : teams}
+      </Text>
       <Text variant="secondary">
-        {replaces && `${t('links.confirm.replaces')}\n`}
-        {t('links.confirm.sent')}
+        {note && `${note}\n`}
+        {t(date ? 'links.confirm.sent' : 'links.confirm.sentUndated')}
       </Text>
     </>
   );
@@ -87,9 +121,10 @@ function Preview({ uri, replaces }: { uri: string; replaces: boolean }) {
 const styles = StyleSheet.create({
   preview: {
     alignSelf: 'center',
-    aspectRatio: 1 / CARD_ASPECT,
+    backgroundColor: STICKER_GROUND,
     boxShadow: shadow.paper,
   },
+  pageText: { textAlign: 'center' },
   url: {
     padding: space.md,
     borderRadius: radius.button,
