@@ -6,7 +6,14 @@ import sharp from 'sharp';
 import { aPhoto, aRecord } from '../test/builders';
 import { jpegPhoto } from '../test/photos';
 import { exportedCard, fingersOn, shifted, spotIn } from './support/cardEditor';
-import { addPhotos, button, goOffline, goOnline, save } from './support/fan';
+import {
+  addPhotos,
+  button,
+  goOffline,
+  goOnline,
+  logGame,
+  save,
+} from './support/fan';
 import { seedLogbook } from './support/seed';
 import { expect, test } from './support/test';
 
@@ -116,6 +123,27 @@ test('check 8 and check 9: a link shows the card to anyone until it is revoked',
   await viewer.reload();
   await expect(viewer.getByText('card removed')).toBeVisible();
   expect((await viewer.request.get(`${url}/card.jpg`)).status()).toBe(410);
+});
+
+test('with Date hidden, neither the confirmation nor the page has it', async ({
+  page,
+}) => {
+  await page.goto(`/records/${await logGame(page, 't-sunday')}/card`);
+  const dialog = page.getByTestId('dialog');
+  const pageText = dialog.getByTestId('link-page-text');
+  await button(page, 'Create link').click();
+  await expect(pageText).toContainText('3 Nov 2024');
+  await button(dialog, 'Cancel').click();
+
+  await page.getByRole('switch', { name: 'Date' }).click();
+  await button(page, 'Create link').click();
+  await expect(pageText).toHaveText('Akita Northern Happinets vs Chiba Jets');
+  await expect(dialog).toContainText('this picture and the team names.');
+  await button(dialog, 'Create link').click();
+  const url = await page.getByTestId('link-url').innerText();
+  const html = await (await page.request.get(url)).text();
+  expect(html).toContain('Chiba Jets');
+  expect(html).not.toMatch(/2024-11|November|11月/);
 });
 
 test('card review shares the card that was swiped to, and jumps by season', async ({

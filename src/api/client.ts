@@ -3,7 +3,7 @@ import axios, {
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import type { z } from 'zod';
 
 import { serverUrl } from '@/device/system/config';

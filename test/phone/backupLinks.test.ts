@@ -78,9 +78,17 @@ test('a database of version 1 opens whole, and can note a revocation', async () 
   await first.saveRecord('a', aRecord());
   const link = await shareCard(first, 'a');
   const before = everythingIn(first);
-  phone.database.sqlite.exec(
-    'DROP TABLE revokedLinks; DROP TABLE uncheckedLinks; PRAGMA user_version = 1',
-  );
+  const { sqlite } = phone.database;
+  const tables = sqlite
+    .prepare(
+      "SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY rowid",
+    )
+    .pluck()
+    .all();
+  for (const later of tables.slice(tables.indexOf('revokedLinks'))) {
+    sqlite.exec(`DROP TABLE ${later}`);
+  }
+  sqlite.exec('PRAGMA user_version = 1');
 
   const stores = await launchStores();
   expect(everythingIn(stores)).toEqual(before);

@@ -187,8 +187,9 @@ test('an edit that shows on the card offers to update the link, which revokes th
   expect(app.screen.queryByText('Update link')).toBeNull();
   await amend({ homeScore: 99, scoreTyped: true });
 
-  network.willReply({ status: 500 });
   await app.tap('Update link');
+  await app.screen.findByTestId('link-preview');
+  network.willReply({ status: 500 });
   await confirmLink(app, 'Update link');
   await app.screen.findByText(FAILED);
   await app.tap('Update link');

@@ -36,6 +36,19 @@ test.each([busyFor('15'), busyFor(undefined), { status: 413 }])(
   },
 );
 
+test('the date of a card that hides it stays on the phone', async () => {
+  const undated = {
+    createLink: (card, image) => stores.createLink(card, image, false),
+  };
+  const { url, date } = await shareCard(undated, 'a');
+  expect(date).toBe('2024-11-03');
+  expect([...network.publicCards.get(url).keys()]).toEqual([
+    'homeTeam',
+    'awayTeam',
+    'image',
+  ]);
+});
+
 test('only the store that holds a card can confirm its revocation', async () => {
   const link = await shareCard(stores, 'a');
   const restoreStore = network.swapStore();
