@@ -68,6 +68,7 @@ export const arenaSchema = z.object({
   region: z.enum(REGIONS).nullable(),
   prefecture: z.string().nullable(),
   city: z.string(),
+  cityEn: z.string().optional(),
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
   utcOffset: z.string().regex(/^[+-]\d{2}:\d{2}$/),

@@ -1,84 +1,94 @@
 import path from 'node:path';
-import { parseArgs } from 'node:util';
 
-import { openStore } from './blobs/open';
+import { program } from 'commander';
+
+import { checkStore } from './blobs/check';
+import { describeStore, openStore } from './blobs/open';
 import { StoreError } from './blobs/store';
 import { removeCardAt } from './cards/remove';
-import { countContent, describeLoaded, loadContent } from './content/load';
-import { publishFolders } from './content/publish';
+import { MAX_REMOVALS } from './content/guards';
+import { countContent } from './content/load';
+import { checkFolders, describeSlips, publishFolders } from './content/publish';
 import { checkEncoding } from './content/text';
-import { codeOf, InputError, messageOf } from './errors';
+import { InputError } from './errors';
 import { describeImport, importGames } from './import/run';
-import { LOCAL_CONTENT, readSettings, type Settings } from './settings';
+import { LOCAL_CONTENT, readSettings } from './settings';
 
-const USAGE = `Usage: arena-logbook [COMMAND]
+const FORCE_HELP = `publish even if that removes over ${MAX_REMOVALS} rows or drops a folder`;
 
-  serve [--no-publish]     Publish the content, then serve the API and the
-                           browser app. This is the default command.
-  content:check [DIR...]   Validate content folders together, in order.
-  content:import SOURCE [--into DIR] [--dry-run]
-                           Merge games from a file or URL into DIR/games
-                           (by default ${LOCAL_CONTENT}/games).
-  content:publish          Publish the content to the running servers.
-  card:remove URL          Take down the card at this public address.
+const settings = () => readSettings(process.env);
+const encoding = () => program.opts<{ encoding?: string }>().encoding;
 
-  --encoding NAME          Read files that are not UTF-8 as NAME, such as
-                           shift_jis. For serve and the content commands.
+program
+  .name('arena-logbook')
+  .description('Serves schedules and hosts shared cards for Arena Logbook.')
+  .option(
+    '--encoding <name>',
+    'read files that are not UTF-8 as this, such as shift_jis, instead of detecting it',
+    checkEncoding,
+  )
+  .configureHelp({ showGlobalOptions: true })
+  .showHelpAfterError(
+    'Run arena-logbook --help for the commands and their options.',
+  )
+  .addHelpText(
+    'afterAll',
+    '\nSettings come from the environment, such as PORT, DATA_DIR, CONTENT_DIRS and\nRESULTS_URL. See docs/server.md.',
+  )
+  .hook('preAction', () => console.log(describeStore(settings())));
 
-Settings come from the environment: PORT, HOST, PUBLIC_URL, DATA_DIR,
-CONTENT_DIRS, UPLOADS_PER_MINUTE, TRUST_PROXY and S3_*. See docs/server.md.`;
-
-const readArguments = () =>
-  parseArgs({
-    allowPositionals: true,
-    options: {
-      encoding: { type: 'string' },
-      into: { type: 'string' },
-      'dry-run': { type: 'boolean' },
-      'no-publish': { type: 'boolean' },
-      help: { type: 'boolean', short: 'h' },
-    },
-  });
-
-type Options = ReturnType<typeof readArguments>['values'];
-
-type Command = {
-  /** The name of its one operand, if it needs one, or `many`. */
-  operand?: 'SOURCE' | 'URL' | 'many';
-  options: (keyof Options)[];
-  run(settings: Settings, options: Options, operands: string[]): Promise<void>;
-};
-
-const COMMANDS: Record<string, Command> = {
-  serve: {
-    options: ['encoding', 'no-publish'],
-    async run(settings, { encoding, 'no-publish': noPublish }) {
+program
+  .command('serve', { isDefault: true })
+  .description(
+    'publish the content, then serve the API and the browser app (the default)',
+  )
+  .option(
+    '--results',
+    "load the league's schedule and results, and keep following them",
+  )
+  .option('--no-publish', 'serve what the store holds, and read no folder')
+  .option('--force', FORCE_HELP)
+  // As the default command, it is also handed any mistyped one.
+  .allowExcessArguments()
+  .action(
+    async (
+      options: { publish: boolean; results?: boolean; force?: boolean },
+      { args },
+    ) => {
+      if (args.length > 0) program.error(`error: unknown command '${args[0]}'`);
       // Fastify and sharp take longer to load than the other commands take to run.
       const { serve } = require('./serve') as typeof import('./serve');
-      await serve(settings, { encoding, publish: !noPublish });
+      await serve(settings(), { ...options, encoding: encoding() });
     },
-  },
+  );
 
-  'content:check': {
-    operand: 'many',
-    options: ['encoding'],
-    async run({ contentDirs }, { encoding }, folders) {
-      const paths = folders.length > 0 ? folders : contentDirs;
-      const loaded = await loadContent(paths, encoding);
-      console.log(describeLoaded(loaded).join('\n'));
-      console.log(`No faults: ${countContent(loaded.content)}`);
-    },
-  },
+program
+  .command('content:check')
+  .description('validate content folders together, in order')
+  .argument('[dirs...]', 'by default, CONTENT_DIRS')
+  .action(async (dirs: string[]) => {
+    const paths = dirs.length > 0 ? dirs : settings().contentDirs;
+    const loaded = await checkFolders(paths, console.log, encoding());
+    describeSlips(loaded.content, loaded).forEach(line => console.log(line));
+    console.log(`No faults: ${countContent(loaded.content)}`);
+  });
 
-  'content:import': {
-    operand: 'SOURCE',
-    options: ['encoding', 'into', 'dry-run'],
-    async run({ contentDirs }, options, [source = '']) {
-      const { encoding, into = LOCAL_CONTENT, 'dry-run': dryRun } = options;
+program
+  .command('content:import')
+  .description('merge games into a content folder')
+  .argument('<source>', 'a file or URL: CSV, .xlsx or a results feed')
+  .option('--into <dir>', 'the folder whose games/ is written', LOCAL_CONTENT)
+  .option('--dry-run', 'only show what would change')
+  .action(
+    async (
+      source: string,
+      { into, dryRun }: { into: string; dryRun?: boolean },
+    ) => {
+      const { contentDirs } = settings();
       const report = await importGames(source, {
         into,
         contentDirs,
-        encoding,
+        encoding: encoding(),
         dryRun,
       });
       console.log(describeImport(report, dryRun));
@@ -86,60 +96,36 @@ const COMMANDS: Record<string, Command> = {
       if (dryRun || report.files.length === 0) return;
       // Read again: the default list holds local-content once that exists.
       console.log(
-        readSettings(process.env).contentDirs.includes(path.resolve(into))
+        settings().contentDirs.includes(path.resolve(into))
           ? 'Run content:publish to serve it.'
           : `Add ${into} to CONTENT_DIRS, then run content:publish to serve it.`,
       );
     },
-  },
-
-  'content:publish': {
-    options: ['encoding'],
-    run: (settings, { encoding }) =>
-      publishFolders(
-        openStore(settings),
-        settings.contentDirs,
-        console.log,
-        encoding,
-      ),
-  },
-
-  'card:remove': {
-    operand: 'URL',
-    options: [],
-    async run(settings, _options, [url = '']) {
-      console.log(await removeCardAt(openStore(settings), url));
-    },
-  },
-};
-
-function misuse(problem: string): never {
-  throw new InputError(`${problem}\n\n${USAGE}`);
-}
-
-async function main(): Promise<void> {
-  const { values: options, positionals } = readArguments();
-  if (options.help) return console.log(USAGE);
-  const [name = 'serve', ...operands] = positionals;
-  const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
-  if (!command) misuse(`Unknown command "${name}".`);
-  const { operand } = command;
-  if (operand !== 'many' && operands.length !== (operand ? 1 : 0)) {
-    misuse(`${name} takes ${operand ? `one ${operand}` : 'no operand'}.`);
-  }
-  const stray = Object.keys(options).find(
-    given => !command.options.some(option => option === given),
   );
-  if (stray) misuse(`${name} does not take --${stray}.`);
-  checkEncoding(options.encoding);
-  await command.run(readSettings(process.env), options, operands);
-}
 
-main().catch(error => {
-  const expected =
-    error instanceof InputError ||
-    error instanceof StoreError ||
-    codeOf(error).startsWith('ERR_PARSE_ARGS');
-  console.error(expected ? messageOf(error) : error);
+program
+  .command('content:publish')
+  .description('publish the content to the running servers')
+  .option('--force', FORCE_HELP)
+  .action(async ({ force }: { force?: boolean }) => {
+    const store = openStore(settings());
+    await checkStore(store);
+    await publishFolders(store, settings().contentDirs, console.log, {
+      encoding: encoding(),
+      force,
+    });
+  });
+
+program
+  .command('card:remove')
+  .description('take down a shared card')
+  .argument('<url>', "the card's public address")
+  .action(async (url: string) => {
+    console.log(await removeCardAt(openStore(settings()), url));
+  });
+
+program.parseAsync().catch(error => {
+  const expected = error instanceof InputError || error instanceof StoreError;
+  console.error(expected ? error.message : error);
   process.exitCode = 1;
 });

@@ -10,7 +10,7 @@ export type TestServer = RunningServer & {
   store: BlobStore;
   /** Every line that the server has logged. */
   logs: string[];
-  /** Publishes these folders, and resolves once they are being served. */
+  /** Publishes these folders in place of the last ones, and resolves once they are being served. */
   publish(contentDirs: string[]): Promise<void>;
 };
 
@@ -43,7 +43,7 @@ export async function startTestServer({
     store,
     logs,
     async publish(contentDirs) {
-      await publishFolders(store, contentDirs, log);
+      await publishFolders(store, contentDirs, log, { force: true });
       await server.refreshContent();
     },
   };

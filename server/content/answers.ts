@@ -10,7 +10,7 @@ const brotli = promisify(zlib.brotliCompress);
 /** One reply, ready to send. */
 export type Answer = { etag: string; gzip: Buffer; br: Buffer };
 
-type Answers = {
+export type Answers = {
   cursor: string;
   /** A time that is not one of this store's cursors gets all of the content. */
   since(cursor: string | null): Promise<Answer>;

@@ -1,7 +1,6 @@
 import { type Arena, JAPAN_OFFSET, REGIONS } from '../../contract/content';
 import {
   asCountry,
-  asDate,
   asDegrees,
   asId,
   asList,
@@ -11,7 +10,10 @@ import {
   asWebsite,
   asWholeNumber,
   type CellParser,
+  withWords,
 } from './cells';
+import { asDate } from './dates';
+import { ARENA_HEADERS, REGION_WORDS } from './japanese';
 import type { Row } from './row';
 
 /** `updatedAt` is stamped when the arena is published. */
@@ -28,6 +30,7 @@ export const ARENAS = {
     'region',
     'prefecture',
     'city',
+    'cityEn',
     'lat',
     'lon',
     'utcOffset',
@@ -44,10 +47,13 @@ export const ARENAS = {
     'reading',
   ],
   required: ['id', 'name', 'lat', 'lon'],
+  headers: ARENA_HEADERS,
   unpublished: ['coordBasis', 'factsBasis'],
 } as const;
 
 type ArenaColumn = (typeof ARENAS.columns)[number];
+
+const asRegion = withWords(REGION_WORDS, asOneOf(REGIONS));
 
 export function readArena(
   row: Row<ArenaColumn>,
@@ -71,9 +77,10 @@ export function readArena(
     aliases: listOf('aliases'),
     ...(readings.length > 0 && { readings }),
     country,
-    region: inJapan ? row.required('region', asOneOf(REGIONS)) : null,
+    region: inJapan ? row.required('region', asRegion) : null,
     prefecture: row.optional('prefecture', asText),
     city: row.text('city'),
+    ...(row.text('cityEn') && { cityEn: row.text('cityEn') }),
     lat: row.required('lat', asDegrees(90)) ?? 0,
     lon: row.required('lon', asDegrees(180)) ?? 0,
     utcOffset: utcOffset ?? JAPAN_OFFSET,
@@ -93,6 +100,7 @@ export function readArena(
 export const ARENA_NAMES = {
   columns: ['arenaId', 'name', 'nameEn', 'until'],
   required: ['arenaId', 'name', 'until'],
+  headers: ARENA_HEADERS,
 } as const;
 
 export function readArenaName(

@@ -6,18 +6,18 @@ import { quote } from './findings';
 /** Turns the text of a filled cell into its value, or throws an `InputError` that names the cause. */
 export type CellParser<T> = (text: string) => T;
 
-/** The form in which names and headers are compared. */
+/** The form in which names and headers are compared. Shift_JIS has one code for both wave dashes. */
 export const fold = (text: string): string =>
-  text.normalize('NFKC').toLowerCase().replace(/[\s\u200b]/g, '');
+  text.normalize('NFKC').toLowerCase().replace(/[\s\u200b]/g, '').replaceAll('〜', '~');
 
 /** NFKC leaves the dashes that a Japanese keyboard gives in place of a hyphen. */
-const foldFigures = (text: string) => fold(text).replace(/[‐-―−ー]/g, '-');
+export const foldFigures = (text: string) => fold(text).replace(/[‐-―−ー]/g, '-');
 
-function refuse(text: string, reason: string): never {
+export function refuse(text: string, reason: string): never {
   throw new InputError(`${quote(text)} ${reason}`);
 }
 
-const twoDigits = (figure: string | number) => String(figure).padStart(2, '0');
+export const twoDigits = (figure: string | number) => String(figure).padStart(2, '0');
 
 export const asText: CellParser<string> = text => text;
 
@@ -35,36 +35,6 @@ export const asId: CellParser<string> = text => {
   return /^[a-z0-9][\w.-]{0,99}$/i.test(id)
     ? id
     : refuse(text, 'is not an id: use up to 100 of a-z, 0-9, "-", "_" and "."');
-};
-
-const DATE =
-  /^(\d{4})[-/.年](\d{1,2})[-/.月](\d{1,2})日?(?:\([^)]+\))?(?:t?0?0:00(?::00)?)?$/;
-const realDay = z.iso.date();
-
-export const asDate: CellParser<string> = text => {
-  // The space before a spreadsheet's "0:00" would be folded into the day.
-  const dayPart = text.replace(/\s+(?=0?0:00)/, 'T');
-  const [, year, month, day] = DATE.exec(foldFigures(dayPart)) ?? [];
-  if (!year || !month || !day) {
-    refuse(text, 'is not a date: write the year first, as in 2024-11-03');
-  }
-  const date = `${year}-${twoDigits(month)}-${twoDigits(day)}`;
-  if (!realDay.safeParse(date).success) refuse(text, 'is not a real day');
-  if (date < '1900' || date > '2200') refuse(text, 'has an impossible year');
-  return date;
-};
-
-const TIME = /^(\d{1,2})[:時](\d{2})(?:分|:00)?(am|pm)?$/;
-
-export const asTime: CellParser<string> = text => {
-  const [, hours, minutes, half] = TIME.exec(fold(text)) ?? [];
-  if (!minutes || Number(minutes) > 59 || Number(hours) > (half ? 12 : 23)) {
-    refuse(text, 'is not a time of day such as 19:05');
-  }
-  const hour = half
-    ? (Number(hours) % 12) + (half === 'pm' ? 12 : 0)
-    : Number(hours);
-  return `${twoDigits(hour)}:${minutes}`;
 };
 
 export const asSeason: CellParser<string> = text => {
@@ -127,3 +97,24 @@ export const asOneOf =
   text =>
     choices.find(choice => choice === fold(text)) ??
     refuse(text, `is not one of ${choices.join(', ')}`);
+
+/** Also takes the words that stand for a value, such as 終了 for `final`. */
+export function withWords<T>(
+  words: Record<string, string[]>,
+  parse: CellParser<T>,
+): CellParser<T> {
+  const values = new Map(
+    Object.entries(words).flatMap(([value, list]) => list.map(word => [word, value])),
+  );
+  return text => parse(values.get(fold(text)) ?? text);
+}
+
+/** Empty, or a stand-in for what is not known yet. */
+export const isUndecided = (text: string): boolean =>
+  /未定|調整中|^(tb[ad]|vs\.?|-*)$/.test(foldFigures(text));
+
+/** Reads 未定, and the like, as an empty cell. */
+export const orUndecided =
+  <T>(parse: CellParser<T>): CellParser<T | null> =>
+  text =>
+    isUndecided(text) ? null : parse(text);

@@ -26,6 +26,11 @@ export function describePlace({ file, row, column }: Place): string {
 export const describeFinding = (finding: Finding): string =>
   `${describePlace(finding)}: ${finding.cause}`;
 
+export const describeNote = (note: Finding): string => `Note: ${describeFinding(note)}`;
+
 /** A cell's text for a message: short, on one line and with no terminal codes. */
 export const quote = (text: string): string =>
   JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);
+
+export const counted = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;

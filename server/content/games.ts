@@ -2,55 +2,68 @@ import { type Game, MAX_SCORE } from '../../contract/content';
 import { seasonOf } from '../../contract/season';
 import {
   asCode,
-  asDate,
   asId,
   asOneOf,
   asSeason,
-  asTime,
   asWholeNumber,
   type CellParser,
+  foldFigures,
+  isUndecided,
+  orUndecided,
+  refuse,
+  withWords,
 } from './cells';
+import { asDateAndTime, asTime } from './dates';
+import { COMPETITION_WORDS, DIVISION_WORDS, GAME_HEADERS, STAGE_WORDS, STATUS_WORDS } from './japanese';
 import type { Row } from './row';
+import type { Layout } from './table';
 
-export const GAMES = {
-  columns: [
-    'id',
-    'season',
-    'date',
-    'time',
-    'arena',
-    'home',
-    'away',
-    'status',
-    'homeScore',
-    'awayScore',
-    'competition',
-    'division',
-    'stage',
-    'event',
-    'eventEn',
-    'gameNumber',
-  ],
+export const GAME_FIELDS = [
+  'id', 'season', 'date', 'time', 'arena', 'home', 'away', 'status', 'homeScore', 'awayScore', 'competition', 'division', 'stage', 'event', 'eventEn', 'gameNumber',
+] as const;
+
+export type GameField = (typeof GAME_FIELDS)[number];
+
+/** `score` holds both scores, as in 72-65. */
+export type GameColumn = GameField | 'score';
+
+export const GAMES: Layout<GameColumn> = {
+  columns: [...GAME_FIELDS, 'score'],
   required: ['id', 'date', 'home', 'away'],
-} as const;
-
-export type GameColumn = (typeof GAMES.columns)[number];
+  headers: GAME_HEADERS,
+  refuseUnknown: (header, found) =>
+    /得点|点数|スコア|結果|score/.test(header) &&
+    !found.some(column => /score/i.test(column))
+      ? 'seems to hold scores, but does not say whose: use ホーム得点 (homeScore) and アウェイ得点 (awayScore), or スコア (score) for "72-65" with the home side first'
+      : undefined,
+};
 
 const STATUSES = ['scheduled', 'final', 'postponed', 'cancelled'] as const;
 
 /** A checked row in the spelling that we write. Empty means that the source did not say. */
-export type GameCells = Record<GameColumn, string> & {
+export type GameCells = Record<GameField, string> & {
   status: (typeof STATUSES)[number] | '';
 };
 
 export type Finders = Record<'team' | 'arena', CellParser<string>>;
 
 const asScore = asWholeNumber(0, MAX_SCORE);
-const asStatus = asOneOf(STATUSES);
+const asStatus = withWords(STATUS_WORDS, asOneOf(STATUSES));
+const asCompetition = withWords(COMPETITION_WORDS, asCode);
+const asDivision = withWords(DIVISION_WORDS, asCode);
+const asStage = withWords(STAGE_WORDS, asCode);
+
+const asBothScores: CellParser<number[]> = text =>
+  /^(\d+)[-対](\d+)$/.exec(foldFigures(text))?.slice(1).map(asScore) ??
+  refuse(text, 'is not a score such as 72-65, with the home side first');
 
 export function readGame(row: Row<GameColumn>, find: Finders): GameCells {
   const id = row.required('id', asId) ?? '';
-  const date = row.required('date', asDate) ?? '';
+  const { date = '', time: timeInDate = '' } = row.required('date', asDateAndTime) ?? {};
+  const time = row.optional('time', orUndecided(asTime)) ?? timeInDate;
+  if (timeInDate && timeInDate !== time) {
+    row.fault('time', `is ${time}, but the date's cell says ${timeInDate}`);
+  }
   const season = date && seasonOf(date);
   const statedSeason = row.optional('season', asSeason);
   if (season && statedSeason && statedSeason !== season) {
@@ -63,14 +76,14 @@ export function readGame(row: Row<GameColumn>, find: Finders): GameCells {
     id,
     season,
     date,
-    time: row.optional('time', asTime) ?? '',
-    arena: row.optional('arena', find.arena) ?? '',
+    time,
+    arena: row.optional('arena', orUndecided(find.arena)) ?? '',
     home,
     away,
     ...readResult(row),
-    competition: row.optional('competition', asCode) ?? '',
-    division: row.optional('division', asCode) ?? '',
-    stage: row.optional('stage', asCode) ?? '',
+    competition: row.optional('competition', asCompetition) ?? '',
+    division: row.optional('division', asDivision) ?? '',
+    stage: row.optional('stage', asStage) ?? '',
     event: row.text('event'),
     eventEn: row.text('eventEn'),
     gameNumber: String(row.optional('gameNumber', asWholeNumber(1, 9)) ?? ''),
@@ -81,8 +94,13 @@ function readResult(
   row: Row<GameColumn>,
 ): Pick<GameCells, 'status' | 'homeScore' | 'awayScore'> {
   const status = row.optional('status', asStatus);
-  const hasHome = row.text('homeScore') !== '';
-  const hasAway = row.text('awayScore') !== '';
+  const isFilled = (column: GameColumn) => !isUndecided(row.text(column));
+  const inOneCell = isFilled('score') && !isFilled('homeScore') && !isFilled('awayScore');
+  const [homeScore, awayScore] = inOneCell
+    ? row.optional('score', asBothScores) ?? []
+    : [row.optional('homeScore', orUndecided(asScore)), row.optional('awayScore', orUndecided(asScore))];
+  const hasHome = inOneCell || isFilled('homeScore');
+  const hasAway = inOneCell || isFilled('awayScore');
   if (hasHome !== hasAway) {
     row.fault(
       hasHome ? 'awayScore' : 'homeScore',
@@ -95,8 +113,8 @@ function readResult(
   }
   return {
     status: status ?? (hasHome ? 'final' : ''),
-    homeScore: String(row.optional('homeScore', asScore) ?? ''),
-    awayScore: String(row.optional('awayScore', asScore) ?? ''),
+    homeScore: String(homeScore ?? ''),
+    awayScore: String(awayScore ?? ''),
   };
 }
 
@@ -116,7 +134,6 @@ export function toGame(
     competition: cells.competition || usualCompetition,
     ...(division && { division }),
     ...(stage && { stage }),
-    ...(cells.gameNumber && { gameNumber: Number(cells.gameNumber) }),
     ...(event && { event }),
     ...(eventEn && { eventEn }),
     arenaId: cells.arena || null,
@@ -127,5 +144,25 @@ export function toGame(
       : { status: status || 'scheduled' }),
     homeScore: cells.homeScore ? Number(cells.homeScore) : null,
     awayScore: cells.awayScore ? Number(cells.awayScore) : null,
+    ...(cells.gameNumber && { gameNumber: Number(cells.gameNumber) }),
   };
 }
+
+export const toCells = (game: Game): GameCells => ({
+  id: game.id,
+  season: game.season,
+  date: game.date,
+  time: game.timeKnown ? game.tipoff.slice(11, 16) : '',
+  arena: game.arenaId ?? '',
+  home: game.homeTeamId,
+  away: game.awayTeamId,
+  status: game.cancelled ? 'cancelled' : game.status,
+  homeScore: String(game.homeScore ?? ''),
+  awayScore: String(game.awayScore ?? ''),
+  competition: game.competition,
+  division: game.division ?? '',
+  stage: game.stage ?? '',
+  event: game.event ?? '',
+  eventEn: game.eventEn ?? '',
+  gameNumber: String(game.gameNumber ?? ''),
+});

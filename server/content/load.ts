@@ -1,8 +1,10 @@
-import { type Game, JAPAN_OFFSET, KNOWN_COMPETITIONS, type Team } from '../../contract/content';
+import { type Game, JAPAN_OFFSET, type Team } from '../../contract/content';
 import { InputError } from '../errors';
 import { type ArenaFacts, readArena, readArenaName, withArenaNames } from './arenas';
 import {
+  counted,
   describeFinding,
+  describeNote,
   describePlace,
   type Finding,
   noFindings,
@@ -87,13 +89,8 @@ export async function loadContent(
     row => readGame(row, find),
   );
   refuseFaults(faults);
-  notes.push(...hiddenCompetitions(games));
 
-  const content = {
-    teams,
-    arenas,
-    games: withGameNumbers(toGames(valuesOf(games), teams, arenas)),
-  };
+  const content = withGames({ teams, arenas }, valuesOf(games));
   return { content, folders, games, find, notes };
 }
 
@@ -119,34 +116,24 @@ export function readById<Column extends string, T extends { id: string }>(
 
 export function refuseFaults(faults: Finding[]): void {
   if (faults.length === 0) return;
-  const total = faults.length === 1 ? '1 fault' : `${faults.length} faults`;
+  const total = counted(faults.length, 'fault');
   throw new InputError([...faults.map(describeFinding), total].join('\n'));
-}
-
-/** Such games are valid, for a later app, but the name is more often a slip. */
-function hiddenCompetitions(games: Loaded['games']): Finding[] {
-  const firstUses = new Map<string, Finding>();
-  for (const { value: { competition }, place } of games.values()) {
-    if (!competition || KNOWN_COMPETITIONS.has(competition) || firstUses.has(competition)) continue;
-    const cause = `the app shows no "${competition}" games, only ${[...KNOWN_COMPETITIONS].join(', ')}`;
-    firstUses.set(competition, { ...place, column: 'competition', cause });
-  }
-  return [...firstUses.values()];
 }
 
 const valuesOf = <T>(byId: Map<string, Sourced<T>>): T[] =>
   [...byId.values()].map(({ value }) => value);
 
-function toGames(cells: GameCells[], teams: Team[], arenas: ArenaFacts[]) {
+export function withGames({ teams, arenas }: Omit<Content, 'games'>, cells: GameCells[]): Content {
   const offsets = new Map(arenas.map(arena => [arena.id, arena.utcOffset]));
   const leagues = new Map(teams.map(team => [team.id, team.league]));
-  return cells.map(game =>
+  const games = cells.map(game =>
     toGame(
       game,
       offsets.get(game.arena) ?? JAPAN_OFFSET,
       leagues.get(game.home) === 'national' ? 'national' : 'league',
     ),
   );
+  return { teams, arenas, games: withGameNumbers(games) };
 }
 
 export const countContent = (content: Record<keyof Content, unknown[]>) =>
@@ -164,6 +151,6 @@ export function describeLoaded({ folders, notes }: Loaded): string[] {
       });
       return `Loaded ${shortPath(folder.path)}: ${counts}`;
     }),
-    ...notes.map(note => `Note: ${describeFinding(note)}`),
+    ...notes.map(describeNote),
   ];
 }

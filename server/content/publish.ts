@@ -1,65 +1,87 @@
-import { promisify } from 'node:util';
-import zlib from 'node:zlib';
+import { isEqual } from 'es-toolkit';
 
 import type { BlobStore } from '../blobs/store';
-import { type Content, countContent, describeLoaded, loadContent } from './load';
-import { nextSnapshot, type Snapshot } from './snapshot';
+import { withKeptResults } from '../results/merge';
+import { type Changes, describeChanges, findChanges } from './changes';
+import { futureResults, likelySlips } from './checks';
+import { readLatest, writeEdition } from './editions';
+import { describeNote } from './findings';
+import { refuseLosses, refuseOlderFolders } from './guards';
+import { type Content, countContent, describeLoaded, type Loaded, loadContent, refuseFaults } from './load';
+import { contentIn, nextSnapshot, type Snapshot } from './snapshot';
+import { folderHistory, NO_SOURCES, rowDigests, type Sources } from './sources';
 
-const gzip = promisify(zlib.gzip);
-const gunzip = promisify(zlib.gunzip);
+export type Log = (line: string) => void;
 
-const FOLDER = 'snapshots';
-const SNAPSHOTS_KEPT = 5;
+export type Publication = { content: Content; sources: Sources };
 
-const keyOf = (edition: number) =>
-  `${FOLDER}/${String(edition).padStart(10, '0')}.json.gz`;
-
-/** Oldest first. */
-async function listEditions(store: BlobStore): Promise<number[]> {
-  const keys = await store.list(FOLDER);
-  return keys.flatMap(key => /\/(\d+)\.json\.gz$/.exec(key)?.[1] ?? []).map(Number);
-}
-
-type Edition = { number: number; snapshot: Snapshot };
-
-/** The newest snapshot, if there is one after the edition numbered `after`. */
-export async function readLatest(
-  store: BlobStore,
-  after = 0,
-): Promise<Edition | null> {
-  const number = (await listEditions(store)).at(-1) ?? 0;
-  const bytes = number > after ? await store.get(keyOf(number)) : null;
-  if (!bytes) return null;
-  return { number, snapshot: JSON.parse(String(await gunzip(bytes))) };
-}
+/** Makes the next publication from the last. Its `check` throws to refuse the changes. */
+type Revise = (last: Publication) => Publication & { check?(changes: Changes): void };
 
 /**
  * Editions are numbered, and only one publisher can create a number. The other
  * starts again from the winner's snapshot, so replicas agree on every cursor.
  */
-export async function publish(store: BlobStore, content: Content) {
+export async function publish(store: BlobStore, revise: Revise) {
   for (;;) {
-    const last = await readLatest(store);
-    const snapshot = nextSnapshot(last?.snapshot ?? null, content, Date.now());
-    if (snapshot === last?.snapshot) return { snapshot, changed: false };
-    const bytes = await gzip(JSON.stringify(snapshot));
-    if (await store.create(keyOf((last?.number ?? 0) + 1), bytes)) {
-      const old = (await listEditions(store)).slice(0, -SNAPSHOTS_KEPT);
-      await Promise.all(old.map(edition => store.remove(keyOf(edition))));
-      return { snapshot, changed: true };
+    const { edition, snapshot: last, damage } = await readLatest(store);
+    const before = { content: contentIn(last), sources: last?.sources ?? NO_SOURCES };
+    const { content, sources, check } = revise(before);
+    const next = nextSnapshot(last, content, Date.now());
+    const changes = findChanges(before.content, contentIn(next));
+    check?.(changes);
+
+    const changed = next !== last;
+    const snapshot = { ...next, sources };
+    const isStored = !changed && damage.length === 0 && isEqual(sources, before.sources);
+    if (isStored || (await writeEdition(store, edition + 1, snapshot))) {
+      const outcome = `${changed ? 'Published at' : 'Unchanged since'} ${snapshot.cursor}`;
+      const report = [...damage, `${outcome}: ${countContent(content)}`, ...describeChanges(changes)];
+      return { snapshot, content, changed, report };
     }
   }
 }
 
+/** Loads the folders, prints what they hold, and throws an `InputError` for their faults. */
+export async function checkFolders(folders: string[], log: Log, encoding?: string) {
+  const loaded = await loadContent(folders, encoding);
+  refuseFaults(futureResults(loaded.games.values()));
+  describeLoaded(loaded).forEach(line => log(line));
+  return loaded;
+}
+
+export const describeSlips = ({ games }: Content, loaded: Loaded): string[] =>
+  likelySlips(games, id => loaded.games.get(id)?.place).map(describeNote);
+
+export type PublishOptions = {
+  encoding?: string;
+  /** Publish whatever is lost by it. */
+  force?: boolean;
+  /** Nobody asked for this publication, so it must not undo a later one. */
+  atStart?: boolean;
+};
+
+/** Publishes the folders, together with what the results feed has brought so far. */
 export async function publishFolders(
   store: BlobStore,
-  folders: string[],
-  log: (line: string) => void,
-  encoding?: string,
+  paths: string[],
+  log: Log,
+  { encoding, force, atStart }: PublishOptions = {},
 ): Promise<void> {
-  const loaded = await loadContent(folders, encoding);
-  describeLoaded(loaded).forEach(line => log(line));
-  const { snapshot, changed } = await publish(store, loaded.content);
-  const outcome = changed ? 'Published at' : 'Unchanged since';
-  log(`${outcome} ${snapshot.cursor}: ${countContent(loaded.content)}`);
+  const loaded = await checkFolders(paths, log, encoding);
+  const rows = rowDigests(loaded);
+  const { content, report } = await publish(store, last => {
+    const before = last.sources.folders;
+    const folders = folderHistory(loaded, before);
+    return {
+      content: withKeptResults(loaded, rows, last),
+      sources: { folders, rows, feed: last.sources.feed },
+      check(changes) {
+        if (force) return;
+        refuseLosses(changes, before, folders);
+        if (atStart) refuseOlderFolders(changes, before, folders);
+      },
+    };
+  });
+  [...describeSlips(content, loaded), ...report].forEach(line => log(line));
 }

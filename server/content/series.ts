@@ -1,8 +1,10 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { countBy, groupBy, sortBy } from 'es-toolkit';
 
 import type { Game } from '../../contract/content';
+import type { GameCells } from './games';
 
-const PLAYOFF_STAGES = new Set(['playoff', 'quarterfinal', 'semifinal', 'final']);
+const ROUNDS = ['quarterfinal', 'semifinal', 'final'];
+const PLAYOFF_STAGES = new Set(['playoff', ...ROUNDS]);
 
 /** The league's play-offs are series. Cup ties and national games are single games. */
 const isInSeries = (game: Game) =>
@@ -25,5 +27,29 @@ export function withGameNumbers(games: Game[]): Game[] {
     numbers.has(game)
       ? { ...game, gameNumber: game.gameNumber ?? numbers.get(game) }
       : game,
+  );
+}
+
+/**
+ * Names the rounds of one division's play-offs, which a feed calls all `playoff`.
+ * They stay so unless they form a bracket of eight, as does the series for third place.
+ */
+export function withRounds(games: GameCells[]): GameCells[] {
+  const playoffs = sortBy(games.filter(game => game.stage === 'playoff'), ['date']);
+  const pairOf = (game: GameCells) => String([game.home, game.away].sort());
+  /** How many series each club has won, or NaN once it has lost one. */
+  const won = new Map<string, number>();
+  const rounds = new Map<string, string | undefined>();
+  for (const [pair, series] of Object.entries(groupBy(playoffs, pairOf))) {
+    const [decider] = series.slice(-1) as [GameCells];
+    const { home, away } = decider;
+    const round = Math.min(won.get(home) ?? 0, won.get(away) ?? 0);
+    rounds.set(pair, ROUNDS[round]);
+    const homeWon = Number(decider.homeScore) > Number(decider.awayScore);
+    won.set(home, homeWon ? round + 1 : NaN).set(away, homeWon ? NaN : round + 1);
+  }
+  if (won.size !== 8 || countBy([...rounds.values()], String).quarterfinal !== 4) return games;
+  return games.map(game =>
+    game.stage === 'playoff' ? { ...game, stage: rounds.get(pairOf(game)) ?? 'playoff' } : game,
   );
 }

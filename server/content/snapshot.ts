@@ -1,5 +1,6 @@
 import type { ContentReply } from '../../contract/content';
 import type { Content } from './load';
+import type { Sources } from './sources';
 
 /** Each row and removal carries the cursor of the publication that last touched it. */
 type Stamped<T> = {
@@ -11,10 +12,19 @@ export type Snapshot = {
   cursor: string;
   /** The older cursors that can still be answered with a delta, oldest first. */
   earlier: string[];
+  sources?: Sources;
 } & { [Kind in keyof Content]: Stamped<Content[Kind][number]> };
 
 /** A phone that has missed more publications than this downloads everything. */
 export const MAX_EARLIER = 200;
+
+const rowsOf = <T>(stamped?: Stamped<T>) => stamped?.rows.map(({ row }) => row) ?? [];
+
+export const contentIn = (snapshot: Snapshot | null): Content => ({
+  teams: rowsOf(snapshot?.teams),
+  arenas: rowsOf(snapshot?.arenas),
+  games: rowsOf(snapshot?.games),
+});
 
 /** The snapshot that follows `last`, or `last` itself if nothing differs. */
 export function nextSnapshot(

@@ -1,6 +1,7 @@
 import type { Team } from '../../contract/content';
 import { asCode, asColour, asId, asList, asSeason, asText } from './cells';
 import type { CellParser } from './cells';
+import { TEAM_HEADERS } from './japanese';
 import type { Row } from './row';
 
 export const TEAMS = {
@@ -17,6 +18,7 @@ export const TEAMS = {
     'reading',
   ],
   required: ['id', 'name', 'colour'],
+  headers: TEAM_HEADERS,
 } as const;
 
 const HIRAGANA = /^[\p{Script=Hiragana}ー]+$/u;
@@ -46,6 +48,7 @@ export function readTeam(row: Row<(typeof TEAMS.columns)[number]>): Team {
 export const FORMER_NAMES = {
   columns: ['teamId', 'name', 'shortName', 'nameEn', 'untilSeason'],
   required: ['teamId', 'name', 'untilSeason'],
+  headers: TEAM_HEADERS,
 } as const;
 
 export function readFormerName(

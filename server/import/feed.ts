@@ -1,8 +1,19 @@
+import { countBy, partition } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Findings } from '../content/findings';
-import type { GameColumn } from '../content/games';
+import { futureResults } from '../content/checks';
+import type { Finding } from '../content/findings';
+import {
+  type Finders,
+  type GameCells,
+  type GameColumn,
+  readGame,
+} from '../content/games';
+import { readById } from '../content/load';
 import { Row } from '../content/row';
+import { withRounds } from '../content/series';
+import { decode, unzipped } from '../content/text';
+import { isWorkbook } from '../content/workbook';
 import { InputError, messageOf } from '../errors';
 
 const scalar = z
@@ -14,6 +25,7 @@ const entrySchema = z.object(
   {
     scheduleKey: scalar,
     date: scalar,
+    tipoffTime: scalar,
     homeTeamName: scalar,
     awayTeamName: scalar,
     venue: scalar,
@@ -25,25 +37,74 @@ const entrySchema = z.object(
   'is not a game',
 );
 
-/** Results are a bare list. Fixtures stand under `upcomingGames`. */
+const entries = z.array(z.unknown());
+
+/** Results are a bare list. Fixtures are an object, which lacks a list that would be empty. */
 const feedSchema = z.union([
-  z.array(z.unknown()),
+  entries.transform(games => ({ games, cancelled: [] })),
   z
-    .object({ upcomingGames: z.array(z.unknown()) })
-    .transform(feed => feed.upcomingGames),
+    .object({
+      scheduleKeys: entries,
+      upcomingGames: entries,
+      cancelledGames: entries,
+    })
+    .partial()
+    .refine(feed => feed.upcomingGames ?? feed.scheduleKeys)
+    .transform(feed => ({
+      games: feed.upcomingGames ?? [],
+      cancelled: feed.cancelledGames ?? [],
+    })),
 ]);
 
-/** 会場調整中 and 未定: the league has not chosen the venue yet. */
-const UNDECIDED = /調整中|未定/;
+export const looksLikeFeed = (bytes: Buffer, encoding?: string): boolean =>
+  !isWorkbook(bytes) &&
+  /^\s*(\[\s*[{\]]|\{\s*["}])/.test(decode(bytes, encoding));
 
-export const looksLikeFeed = (text: string): boolean =>
-  /^\s*(\[\s*[{\]]|\{\s*["}])/.test(text);
+type Feed = {
+  /** The entries that can be used. */
+  games: GameCells[];
+  skipped: number;
+  /** Names that are not known, which an operator cannot correct in a feed. Such a venue is left blank. */
+  unmatched: Finding[];
+  faults: Finding[];
+};
 
-/** The feed's entries as rows of a games file, numbered from 1. */
+/** Throws an `InputError` only if the file as a whole is no feed. */
 export function readFeed(
   file: string,
+  bytes: Buffer,
+  find: Finders,
+  encoding?: string,
+): Feed {
+  const findings: Finding[] = [];
+  const rows = feedRows(file, decode(unzipped(bytes), encoding), findings);
+  const read = [
+    ...readById(rows, row => readGame(row, find), findings).values(),
+  ];
+  findings.push(...futureResults(read));
+  const badRows = new Set(
+    findings.filter(({ column }) => column !== 'arena').map(({ row }) => row),
+  );
+  const [unmatched, faults] = partition(findings, ({ column = '' }) =>
+    ['arena', 'home', 'away'].includes(column),
+  );
+  const games = read
+    .filter(({ place }) => !badRows.has(place.row))
+    .map(({ value }) => value);
+  return { games: withRounds(games), skipped: badRows.size, unmatched, faults };
+}
+
+/** A feed repeats one unknown name for a whole season. */
+export const groupByCause = (findings: Finding[]): string[] =>
+  Object.entries(countBy(findings, ({ cause }) => cause)).map(
+    ([cause, count]) => `${cause} (×${count})`,
+  );
+
+/** The feed's entries as rows of a games file, numbered from 1. */
+function feedRows(
+  file: string,
   text: string,
-  { faults }: Findings,
+  faults: Finding[],
 ): Row<GameColumn>[] {
   const feed = feedSchema.safeParse(parseJson(text));
   if (!feed.success) {
@@ -51,7 +112,8 @@ export function readFeed(
       'is JSON, but neither a list of results nor an object with upcomingGames',
     );
   }
-  return feed.data.flatMap((item, index) => {
+  const { games, cancelled } = feed.data;
+  return [...games, ...cancelled].flatMap((item, index) => {
     const place = { file, row: index + 1 };
     const entry = entrySchema.safeParse(item);
     if (!entry.success) {
@@ -68,11 +130,13 @@ export function readFeed(
     const cells: Partial<Record<GameColumn, string>> = {
       id: game.scheduleKey && `bl-${game.scheduleKey}`,
       date: game.date,
-      arena: UNDECIDED.test(game.venue) ? '' : game.venue,
+      time: game.tipoffTime,
+      arena: game.venue,
       home: game.homeTeamName,
       away: game.awayTeamName,
       competition: 'league',
       stage: game.gameType,
+      status: index < games.length ? '' : 'cancelled',
       // A game in progress has a score too.
       ...(game.gameEndedFlg && {
         status: 'final',

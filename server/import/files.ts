@@ -1,14 +1,52 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
-import { formatCsv, type Table } from '../content/csv';
+import { union } from 'es-toolkit';
+import { lock } from 'proper-lockfile';
+
+import { formatCsv } from '../content/csv';
 import { shortPath } from '../content/findings';
-import { type GameCells, type GameColumn, GAMES } from '../content/games';
+import {
+  GAME_FIELDS,
+  type GameCells,
+  type GameColumn,
+  type GameField,
+} from '../content/games';
 import type { Sourced } from '../content/load';
+import type { Table } from '../content/table';
 import { codeOf, InputError } from '../errors';
 import { differences } from './merge';
 
 type Sheet = Omit<Table<GameColumn>, 'rows'>;
+
+const LOCK_WAIT_SECONDS = 120;
+
+/** Each is written whole: a time may stand in the date's cell, and both scores in one. */
+const PAIRS: GameField[][] = [
+  ['date', 'time'],
+  ['homeScore', 'awayScore'],
+];
+
+const cannotWrite = (folder: string, error: unknown) =>
+  new InputError(
+    codeOf(error) === 'ELOCKED'
+      ? `Another import has held ${shortPath(folder)} for ${LOCK_WAIT_SECONDS} seconds. Try again when it has ended.`
+      : `Cannot write to ${shortPath(folder)} (${codeOf(error)}). Is it writable, with no file open in Excel?`,
+  );
+
+/** Waits for any other import into the folder, and resolves to the function that lets the next one in. */
+export async function lockFolder(folder: string): Promise<() => Promise<void>> {
+  try {
+    await fs.mkdir(folder, { recursive: true });
+    return await lock(folder, {
+      lockfilePath: path.join(folder, '.import.lock'),
+      stale: 30_000,
+      retries: { retries: LOCK_WAIT_SECONDS * 10, factor: 1, minTimeout: 100 },
+    });
+  } catch (error) {
+    throw cannotWrite(folder, error);
+  }
+}
 
 /**
  * Edits the games files of one folder. Only the cells that change are touched,
@@ -30,13 +68,25 @@ export class GameFiles {
     const own = known && this.sheets.get(known.place.file);
     const ownCells = known && own?.grid[known.place.row - 1];
     if (known && own && ownCells) {
-      this.write(own, ownCells, game, differences(known.value, game));
+      const changed = differences(known.value, game);
+      const paired = PAIRS.filter(pair =>
+        pair.some(field => changed.includes(field)),
+      ).flat();
+      this.write(
+        own,
+        ownCells,
+        game,
+        union(
+          changed,
+          paired.filter(field => game[field] !== ''),
+        ),
+      );
       return;
     }
     const sheet = this.sheetOf(game.season);
     const cells: string[] = [];
     sheet.grid.push(cells);
-    const filled = GAMES.columns.filter(column => game[column] !== '');
+    const filled = GAME_FIELDS.filter(column => game[column] !== '');
     this.write(sheet, cells, game, filled);
   }
 
@@ -56,19 +106,25 @@ export class GameFiles {
       for (const file of this.editedFiles) await fs.rename(draftOf(file), file);
     } catch (error) {
       await Promise.allSettled(this.editedFiles.map(f => fs.rm(draftOf(f))));
-      throw new InputError(
-        `Cannot write to ${shortPath(this.folder)} (${codeOf(error)}). Is it writable, with no file open in Excel?`,
-      );
+      throw cannotWrite(this.folder, error);
     }
   }
 
   private sheetOf(season: string): Sheet {
-    const file = path.join(this.folder, 'games', `${season}.csv`);
+    const stem = path.join(this.folder, 'games', season);
+    // 2024-25.csv would be read in place of a 2024-25.xlsx.
+    const isTaken = [...this.sheets.keys()].some(
+      other => other.startsWith(`${stem}.`) && other !== `${stem}.csv`,
+    );
+    const file = isTaken ? `${stem}-imported.csv` : `${stem}.csv`;
     const sheet = this.sheets.get(file) ?? {
       file,
-      grid: [[...GAMES.columns]],
+      inWorkbook: false,
+      grid: [[...GAME_FIELDS]],
       headerIndex: 0,
-      positions: new Map(GAMES.columns.map((column, at) => [column, at])),
+      positions: new Map<GameColumn, number>(
+        GAME_FIELDS.map((column, at) => [column, at]),
+      ),
     };
     this.sheets.set(file, sheet);
     return sheet;
@@ -78,7 +134,7 @@ export class GameFiles {
     sheet: Sheet,
     cells: string[],
     game: GameCells,
-    columns: GameColumn[],
+    columns: GameField[],
   ) {
     const header = sheet.grid[sheet.headerIndex] ?? [];
     for (const column of columns) {
@@ -86,6 +142,11 @@ export class GameFiles {
       sheet.positions.set(column, position);
       cells[position] = game[column];
       this.edited.add(sheet);
+    }
+    const bothScores = sheet.positions.get('score');
+    if (bothScores !== undefined && columns.includes('homeScore')) {
+      cells[bothScores] =
+        game.homeScore && `${game.homeScore}-${game.awayScore}`;
     }
   }
 }

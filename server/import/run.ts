@@ -1,18 +1,19 @@
 import { existsSync, realpathSync } from 'node:fs';
 import path from 'node:path';
 
+import { likelySlips } from '../content/checks';
 import {
   describeFinding,
   describePlace,
-  type Finding,
   quote,
   shortPath,
 } from '../content/findings';
 import type { GameCells } from '../content/games';
-import { loadContent } from '../content/load';
-import { GameFiles } from './files';
+import { loadContent, withGames } from '../content/load';
+import { groupByCause } from './feed';
+import { GameFiles, lockFolder } from './files';
 import { differences, mergeGame } from './merge';
-import { readSource } from './source';
+import { openSource, readSource, type Source } from './source';
 
 type Options = {
   into: string;
@@ -38,9 +39,28 @@ const realPath = (folder: string) =>
 
 /** Merges the source's games with all loaded content, and leaves each of them in `into`. */
 export async function importGames(
-  source: string,
-  { into, contentDirs, encoding, dryRun }: Options,
+  address: string,
+  options: Options,
 ): Promise<ImportReport> {
+  const source = await openSource(address);
+  const { report } = await planImport(source, options);
+  if (options.dryRun || report.files.length === 0) return report;
+
+  const unlock = await lockFolder(options.into);
+  try {
+    // Again, since another import may have written in the meantime.
+    const plan = await planImport(source, options);
+    await plan.files.save();
+    return plan.report;
+  } finally {
+    await unlock();
+  }
+}
+
+async function planImport(
+  source: Source,
+  { into, contentDirs, encoding }: Options,
+) {
   const target = realPath(into);
   const order = [...new Set([...contentDirs.map(realPath), target])];
   const loaded = await loadContent(
@@ -52,6 +72,11 @@ export async function importGames(
   const files = new GameFiles(target, gamesIn([target]));
   const laterTables = gamesIn(order.slice(order.indexOf(target) + 1));
   const laterFiles = new Set(laterTables.map(table => table.file));
+  const workbooks = new Set(
+    gamesIn([target])
+      .filter(table => table.inWorkbook)
+      .map(table => table.file),
+  );
 
   const { games, unmatched, skipped, notes } = await readSource(
     source,
@@ -69,23 +94,30 @@ export async function importGames(
     files: [],
   };
 
+  const merged = new Map(
+    [...loaded.games].map(([id, { value }]) => [id, value]),
+  );
   for (const incoming of games) {
     const known = loaded.games.get(incoming.id);
     const game = mergeGame(known?.value, incoming);
+    merged.set(game.id, game);
     if (!known) {
       report.added.push(describeGame(game));
       files.put(game);
       continue;
     }
     const changes = describeChanges(known.value, game);
-    const overridden = laterFiles.has(known.place.file);
-    if (!overridden) files.put(game, known);
+    const obstacle = laterFiles.has(known.place.file)
+      ? `loads after ${shortPath(target)} and would override it`
+      : workbooks.has(known.place.file) &&
+        'is in a workbook, which an import cannot edit: change it there, or save it as CSV';
+    if (!obstacle) files.put(game, known);
     if (!changes) {
       report.unchanged += 1;
-    } else if (overridden) {
+    } else if (obstacle) {
       report.skipped += 1;
       report.notes.push(
-        `${game.id} was skipped, because ${describePlace(known.place)} loads after ${shortPath(target)} and would override it`,
+        `${game.id} was skipped, because ${describePlace(known.place)} ${obstacle}`,
       );
     } else {
       report.changed.push(`${game.id}: ${changes}`);
@@ -96,8 +128,13 @@ export async function importGames(
     }
   }
 
-  if (!dryRun) await files.save();
-  return { ...report, files: files.editedFiles };
+  const imported = new Set(games.map(game => game.id));
+  const slips = likelySlips(
+    withGames(loaded.content, [...merged.values()]).games,
+    id => (imported.has(id) ? { file: source.file } : undefined),
+  );
+  report.notes.push(...slips.map(slip => slip.cause));
+  return { files, report: { ...report, files: files.editedFiles } };
 }
 
 function describeGame(game: GameCells): string {
@@ -112,15 +149,6 @@ const describeChanges = (before: GameCells, after: GameCells) =>
       column => `${column} ${quote(before[column])} → ${quote(after[column])}`,
     )
     .join(', ');
-
-/** A feed repeats one unknown name for a whole season. */
-function groupByCause(findings: Finding[]): string[] {
-  const counts = new Map<string, number>();
-  for (const { cause } of findings) {
-    counts.set(cause, (counts.get(cause) ?? 0) + 1);
-  }
-  return [...counts].map(([cause, count]) => `${cause} (×${count})`);
-}
 
 export function describeImport(report: ImportReport, dryRun = false): string {
   const { added, changed, kept, unchanged, unmatched, skipped } = report;

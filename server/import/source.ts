@@ -1,24 +1,16 @@
-import { gunzipSync } from 'node:zlib';
-
-import { readTable } from '../content/csv';
+import { futureResults } from '../content/checks';
 import { type Finding, noFindings } from '../content/findings';
-import { orFault } from '../content/folder';
 import { type GameCells, GAMES, readGame } from '../content/games';
 import { type Loaded, readById, refuseFaults } from '../content/load';
-import {
-  decode,
-  MAX_FILE_BYTES,
-  readBytes,
-  readLimited,
-  tooLarge,
-} from '../content/text';
-import { codeOf, InputError } from '../errors';
+import { readTables } from '../content/table';
+import { readBytes, unzipped } from '../content/text';
+import { InputError } from '../errors';
+import { download } from './download';
 import { looksLikeFeed, readFeed } from './feed';
 
-const DOWNLOAD_SECONDS = 60;
-const GZIP_SIGNATURE = '1f8b';
+export type Source = { file: string; bytes: Buffer };
 
-type Source = {
+type SourceGames = {
   games: GameCells[];
   /** Venues that were left blank, and teams whose games were skipped. */
   unmatched: Finding[];
@@ -26,74 +18,69 @@ type Source = {
   notes: Finding[];
 };
 
-/** Reads a games file or a results feed. Throws an `InputError` that lists every fault. */
-export async function readSource(
-  source: string,
-  loaded: Loaded,
-  encoding?: string,
-): Promise<Source> {
+/** Puts the file's name before a refusal of the whole file. */
+async function named<T>(file: string, read: () => Promise<T>): Promise<T> {
+  try {
+    return await read();
+  } catch (error) {
+    throw error instanceof InputError
+      ? new InputError(`${file}: ${error.message}`)
+      : error;
+  }
+}
+
+export function openSource(source: string): Promise<Source> {
   const isUrl = /^https?:\/\//i.test(source);
   // A query may hold a token, and messages end up in logs.
   const file = isUrl ? source.replace(/(?<=\/\/)[^/]*@|[?#].*/g, '') : source;
-  const findings = noFindings();
-  let isFeed = false;
-  const rows = await orFault(file, findings, async () => {
-    const bytes = await (isUrl ? download(source) : readBytes(source));
-    const text = decode(unzipped(bytes), encoding);
-    isFeed = looksLikeFeed(text);
-    return isFeed
-      ? readFeed(file, text, findings)
-      : readTable(file, text, GAMES, findings).rows;
-  });
-  const { faults, notes } = findings;
-  const read = readById(rows, row => readGame(row, loaded.find), faults);
-  const games = [...read.values()].map(({ value }) => value);
-  if (!isFeed) {
-    refuseFaults(faults);
-    return { games, unmatched: [], skipped: 0, notes };
-  }
-
-  // An operator can correct a name in their own file, but not in a feed.
-  const isName = ({ column = '' }: Finding) =>
-    ['arena', 'home', 'away'].includes(column);
-  refuseFaults(faults.filter(fault => !isName(fault)));
-  const playable = games.filter(
-    ({ home, away }) => home && away && home !== away,
-  );
-  return {
-    // The feed calls a final a playoff game, so a known stage is the better one.
-    games: playable.map(game =>
-      loaded.games.get(game.id)?.value.stage ? { ...game, stage: '' } : game,
+  return named(file, async () => ({
+    file,
+    bytes: unzipped(
+      isUrl ? (await download(source)).bytes : await readBytes(source),
     ),
-    unmatched: faults,
-    skipped: games.length - playable.length,
-    notes,
-  };
+  }));
 }
 
-async function download(url: string): Promise<Buffer> {
-  try {
-    const signal = AbortSignal.timeout(DOWNLOAD_SECONDS * 1_000);
-    const { ok, status, body } = await fetch(url, { signal });
-    if (!ok || !body) throw new InputError(`answered with status ${status}`);
-    return await readLimited(body);
-  } catch (error) {
-    if (error instanceof InputError) throw error;
-    const { name, cause } = error as Error;
-    throw new InputError(
-      name === 'TimeoutError'
-        ? `did not arrive within ${DOWNLOAD_SECONDS} seconds`
-        : `cannot be downloaded (${codeOf(cause ?? error)})`,
+/** Reads a games file or a results feed. Throws an `InputError` that lists every fault. */
+export async function readSource(
+  { file, bytes }: Source,
+  loaded: Loaded,
+  encoding?: string,
+): Promise<SourceGames> {
+  async function fromSpreadsheet() {
+    const findings = noFindings();
+    const tables = await readTables(file, bytes, GAMES, findings, encoding);
+    const rows = tables.flatMap(table => table.rows);
+    const read = [
+      ...readById(
+        rows,
+        row => readGame(row, loaded.find),
+        findings.faults,
+      ).values(),
+    ];
+    findings.faults.push(...futureResults(read));
+    return {
+      ...findings,
+      games: read.map(({ value }) => value),
+      unmatched: [],
+      skipped: 0,
+    };
+  }
+
+  function fromFeed() {
+    const feed = readFeed(file, bytes, loaded.find, encoding);
+    // The feed's rounds are only worked out, so a stated one is better.
+    const hasRound = (id: string) =>
+      !['', 'playoff'].includes(loaded.games.get(id)?.value.stage ?? '');
+    const games = feed.games.map(game =>
+      hasRound(game.id) ? { ...game, stage: '' } : game,
     );
+    return { ...feed, games, notes: [] };
   }
-}
 
-function unzipped(bytes: Buffer): Buffer {
-  if (bytes.toString('hex', 0, 2) !== GZIP_SIGNATURE) return bytes;
-  try {
-    return gunzipSync(bytes, { maxOutputLength: MAX_FILE_BYTES });
-  } catch (error) {
-    if (codeOf(error) === 'ERR_BUFFER_TOO_LARGE') throw tooLarge();
-    throw new InputError('is a damaged or incomplete gzip file');
-  }
+  const { faults, ...read } = await named(file, async () =>
+    looksLikeFeed(bytes, encoding) ? fromFeed() : fromSpreadsheet(),
+  );
+  refuseFaults(faults);
+  return read;
 }

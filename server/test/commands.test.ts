@@ -21,6 +21,9 @@ test('an operator imports, publishes and removes a card while the server runs', 
   const env = { DATA_DIR: folderOf(), CONTENT_DIRS: `${contentOf()},${local}` };
   const server = await serveCommand(env);
   expect(server.output()).toContain('4 teams, 3 arenas, 0 games');
+  expect(server.output()).toMatch(
+    /No league schedule.*arena-logbook serve --results/,
+  );
   const { cursor } = await getContent(server.url);
 
   const source = path.join(folderOf({ 'new.csv': gamesCsv(GAME) }), 'new.csv');
@@ -110,13 +113,9 @@ test.each([
     'row 3, column id: repeated id g1',
   ],
   [['content:check', '--encoding', 'klingon'], {}, 1, 'klingon'],
-  [
-    ['content:publish', '--dry-run'],
-    {},
-    1,
-    'content:publish does not take --dry-run',
-  ],
-  [['content:import'], {}, 1, 'takes one SOURCE'],
+  [['content:publish', '--dry-run'], {}, 1, "unknown option '--dry-run'"],
+  [['content:import'], {}, 1, "missing required argument 'source'"],
+  [['content:chek'], {}, 1, "unknown command 'content:chek'"],
   [['serve'], { PORT: 'http' }, 1, 'PORT must be a whole number'],
   [['serve', '--no-publish'], {}, 1, 'No content has been published yet'],
 ])(

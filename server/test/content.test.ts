@@ -127,9 +127,10 @@ test('a reply has an ETag, and is plain for a client that takes no compression',
 
 test('replicas follow a publication, and never answer a newer cursor with older content', async () => {
   const store = memoryStore();
+  const contentDirs = [contentOf()];
   const [publisher, polling, lagging] = await Promise.all(
     [60_000, 20, 60_000].map(pollMs =>
-      serverWith({ store, timings: { pollMs } }),
+      serverWith({ store, contentDirs, timings: { pollMs } }),
     ),
   );
   expect(await store.list('snapshots')).toHaveLength(1);
@@ -145,17 +146,15 @@ test('replicas follow a publication, and never answer a newer cursor with older 
 test('racing publishers each build on the other, and old snapshots are pruned', async () => {
   const store = memoryStore();
   const { content } = await loadContent([contentOf(FIRST)]);
-  const results = await Promise.all(
-    [1, 2, 3, 4, 5].map(homeScore =>
-      publish(store, {
-        ...content,
-        games: [{ ...content.games[0], homeScore }],
-      }),
-    ),
-  );
+  const publishScore = homeScore =>
+    publish(store, ({ sources }) => ({
+      sources,
+      content: { ...content, games: [{ ...content.games[0], homeScore }] },
+    }));
+  const results = await Promise.all([1, 2, 3, 4, 5].map(publishScore));
   const lengths = results.map(({ snapshot }) => snapshot.earlier.length);
   expect(lengths.sort()).toEqual([0, 1, 2, 3, 4]);
-  await publish(store, content);
+  await publishScore(6);
   expect(await store.list('snapshots')).toHaveLength(5);
 });
 

@@ -1,0 +1,54 @@
+import { groupBy, uniqBy } from 'es-toolkit';
+
+import { type Game, KNOWN_COMPETITIONS } from '../../contract/content';
+import { dayInJapan } from './dates';
+import type { Finding, Place } from './findings';
+import type { GameCells } from './games';
+import type { Sourced } from './load';
+
+export const isFutureResult = (game: GameCells): boolean =>
+  game.status === 'final' && game.date > dayInJapan(Date.now());
+
+export const futureResults = (games: Iterable<Sourced<GameCells>>): Finding[] =>
+  [...games]
+    .filter(({ value }) => isFutureResult(value))
+    .map(({ value, place }) => ({
+      ...place,
+      column: 'homeScore',
+      cause: `${value.date} is in the future, so ${value.homeScore}-${value.awayScore} cannot be its result: leave both scores empty, or correct the date`,
+    }));
+
+/** Two teams meet at most once a day. */
+export const meetingOf = (date: string, ...teams: string[]): string =>
+  `${date} ${teams.sort()}`;
+
+/** Notes on games that are valid, but more often a slip. */
+export function likelySlips(games: Game[], placeOf: (id: string) => Place | undefined): Finding[] {
+  const note = (game: Game, column: string, cause: string) => {
+    const place = placeOf(game.id);
+    return place ? [{ ...place, column, cause }] : [];
+  };
+  const ties = games.filter(
+    game => game.competition === 'league' && game.status === 'final' && game.homeScore === game.awayScore,
+  );
+  const meetings = groupBy(
+    games.filter(game => game.status !== 'postponed'),
+    game => meetingOf(game.date, game.homeTeamId, game.awayTeamId),
+  );
+  const hidden = games.filter(game => !KNOWN_COMPETITIONS.has(game.competition));
+  return [
+    ...ties.flatMap(game =>
+      note(game, 'homeScore', `${game.id} is tied at ${game.homeScore}, but a league game always has a winner`),
+    ),
+    ...Object.values(meetings)
+      .filter(same => same.length > 1)
+      .flatMap(same => {
+        const ids = same.map(game => game.id).join(' and ');
+        const cause = `${ids} have the same day and teams, so fans will see one game twice`;
+        return same.flatMap(game => note(game, 'id', cause)).slice(-1);
+      }),
+    ...uniqBy(hidden, game => game.competition).flatMap(game =>
+      note(game, 'competition', `the app shows no "${game.competition}" games, only ${[...KNOWN_COMPETITIONS].join(', ')}`),
+    ),
+  ];
+}
