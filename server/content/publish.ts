@@ -8,7 +8,7 @@ import { readLatest, writeEdition } from './editions';
 import { describeNote } from './findings';
 import { refuseLosses, refuseOlderFolders } from './guards';
 import { type Content, countContent, describeLoaded, type Loaded, loadContent, refuseFaults } from './load';
-import { contentIn, nextSnapshot, type Snapshot } from './snapshot';
+import { contentIn, nextSnapshot } from './snapshot';
 import { folderHistory, NO_SOURCES, rowDigests, type Sources } from './sources';
 
 export type Log = (line: string) => void;

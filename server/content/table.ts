@@ -39,6 +39,9 @@ const MAX_TITLE_ROWS = 20;
 const DAMAGE =
   /\ufffd|(?![\t\n])\p{Cc}|^#(N\/A|(NAME|REF|VALUE|NUM|DIV\/0|ERROR)[?!]|#{3,})$/u;
 
+/** Shift_JIS saves a character that it lacks as an ASCII question mark, which Japanese seldom has. */
+const LOST_CHARACTER = /\?[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}]/u;
+
 const headerKey = (cell: string) => fold(cell).replace(/[_\-・()]/g, '');
 
 const cleanCell = (cell: string) =>
@@ -125,6 +128,10 @@ function toTable<Column extends string>(
     for (const column of positions.keys()) {
       const [damage] = DAMAGE.exec(textOf(column)) ?? [];
       if (damage) row.fault(column, `holds ${quote(damage)}: type it again`);
+      if (LOST_CHARACTER.test(textOf(column))) {
+        const cause = 'a "?" may stand for a character that Shift_JIS lacks: type it again, and save as "CSV UTF-8"';
+        findings.notes.push({ ...row.place, column, cause });
+      }
     }
     return row;
   });

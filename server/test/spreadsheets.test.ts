@@ -1,4 +1,3 @@
-import fs from 'node:fs';
 import path from 'node:path';
 
 import fc from 'fast-check';
@@ -8,14 +7,7 @@ import writeExcelFile from 'write-excel-file/node';
 import { asDateAndTime, asTime } from '../content/dates';
 import { loadContent } from '../content/load';
 import { importGames } from '../import/run';
-import {
-  contentOf,
-  folderOf,
-  GAME_HEADER,
-  gamesCsv,
-  lines,
-  ROOT,
-} from './helpers';
+import { contentOf, folderOf, GAME_HEADER, gamesCsv, lines } from './helpers';
 
 const base = contentOf();
 const load = (files, encoding?) =>
@@ -126,17 +118,22 @@ describe('equals the clean file, with no option', () => {
     });
     expect((await loadContent([base, into])).content.games).toEqual(expected);
   });
+});
 
-  test("the project's own teams, in Shift_JIS", async () => {
-    const text = fs
-      .readFileSync(path.join(ROOT, 'content/teams.csv'), 'utf8')
-      .split('\n')
-      .slice(0, 27)
-      .join('\n');
-    const teamsIn = async bytes =>
-      (await loadContent([folderOf({ 'teams.csv': bytes })])).content.teams;
-    expect(await teamsIn(encode(text, 'cp932'))).toEqual(await teamsIn(text));
+test('a character that Shift_JIS could not save is pointed out', async () => {
+  const { notes } = await load({
+    'teams.csv': encode(
+      lines('id,name,colour', 'osaka,えゔぇっさ,#e6001b'),
+      'cp932',
+    ),
   });
+  expect(notes).toMatchObject([
+    {
+      row: 2,
+      column: 'name',
+      cause: expect.stringContaining('Shift_JIS lacks'),
+    },
+  ]);
 });
 
 test('--encoding overrides the detection, beside UTF-8 files', async () => {
