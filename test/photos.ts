@@ -11,6 +11,7 @@ type PhotoOptions = {
   colour?: [red: number, green: number, blue: number];
   /** As EXIF writes it (`2024:11:03 19:05:12`), or as `2024-11-03T19:05:12`. */
   takenAt?: string;
+  digitizedAt?: string;
   modifiedAt?: string;
   /** Such as `+09:00`. */
   offset?: string;
@@ -127,8 +128,9 @@ function directory(entries: Entry[], start: number): Buffer {
 }
 
 function exifBlock(options: PhotoOptions): Buffer | null {
-  const { takenAt, modifiedAt, offset, location, orientation } = options;
-  if (!(takenAt ?? modifiedAt ?? location ?? orientation)) {
+  const { takenAt, digitizedAt, modifiedAt, offset, location, orientation } =
+    options;
+  if (!(takenAt ?? digitizedAt ?? modifiedAt ?? location ?? orientation)) {
     return null;
   }
   const HEADER_BYTES = 8;
@@ -144,7 +146,11 @@ function exifBlock(options: PhotoOptions): Buffer | null {
     );
   const captureStart = HEADER_BYTES + main(0, 0).length;
   const capture = directory(
-    [...time(0x9003, takenAt), ...text(0x9011, offset)],
+    [
+      ...time(0x9003, takenAt),
+      ...time(0x9004, digitizedAt),
+      ...text(0x9011, offset),
+    ],
     captureStart,
   );
   const gpsStart = captureStart + capture.length;

@@ -20,21 +20,28 @@ export function useGameText() {
   const names = useNames();
   const catalog = useContent(state => state.catalog);
   return useMemo(() => {
-    const halvesOf = (record: Matchup) => {
-      const [home, away] = [record.homeTeamId, record.awayTeamId].map(
-        id => names.team(id, record.gameDate).short,
-      );
+    const partsOf = (record: Matchup) => {
+      const shortName = (id: string) => names.team(id, record.gameDate).short;
       // The score never breaks across lines, which a dash allows without a word joiner.
       const middle =
         record.homeScore === null
           ? 'vs'
           : `${record.homeScore}\u00a0–\u2060\u00a0${record.awayScore}`;
-      return [`${home} ${middle} `, away];
+      return {
+        home: shortName(record.homeTeamId),
+        middle,
+        away: shortName(record.awayTeamId),
+      };
     };
-    const ofRecord = (record: Matchup) => halvesOf(record).join('');
+    const ofRecord = (record: Matchup) =>
+      Object.values(partsOf(record)).join(' ');
     return {
-      /** The line, cut before the away team. Left whole, Japanese can wrap inside a name. */
-      halvesOf,
+      /** The line's three parts. Left whole, Japanese can wrap inside a name. */
+      partsOf,
+      halvesOf: (record: Matchup) => {
+        const { home, middle, away } = partsOf(record);
+        return [`${home} ${middle} `, away];
+      },
       /** `Akita 72 – 65 Chiba J`. */
       ofRecord,
       ofGame: (game: Game) =>
@@ -48,7 +55,9 @@ export function useGameText() {
         const off = calledOff(game);
         return [
           off ? t(`game.${off}`) : tipoffClock(game, catalog),
-          game.arenaId ? names.arena(game.arenaId) : t('game.noArena'),
+          game.arenaId
+            ? names.arena(game.arenaId, game.date)
+            : t('game.noArena'),
         ]
           .filter(Boolean)
           .join(' · ');

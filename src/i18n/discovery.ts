@@ -50,6 +50,12 @@ export const en = {
     attach: 'Add to record',
     recorded: 'Recorded',
   },
+  arenaFromPhoto:
+    'The schedule lists no arena; this is where the photo was taken.',
+  saveAll_one: 'Save {{count}} confirmed game',
+  saveAll_other: 'Save {{count}} confirmed games',
+  savedAll_one: '{{count}} game saved to your logbook.',
+  savedAll_other: '{{count}} games saved to your logbook.',
   drafted: 'Draft added to Records',
   attached: 'Photo added to the record',
   unreadable:
@@ -62,7 +68,7 @@ export const ja: Translation<typeof en> = {
   intro: {
     title: '写真から過去の観戦を探せます',
     message:
-      '試合の日に会場から2km以内で撮った写真を探します。\n写真や位置情報は端末の外に送りません。',
+      '試合の日にアリーナから2km以内で撮った写真を探します。\n写真や位置情報は端末の外に送りません。',
   },
   start: { library: '写真を検索する', folder: '写真のフォルダを選ぶ' },
   again: { library: '再検索', folder: 'フォルダを選ぶ' },
@@ -74,7 +80,7 @@ export const ja: Translation<typeof en> = {
   locationWithheld: {
     title: '写真の位置情報を読み取れません',
     message:
-      '撮影場所へのアクセスが許可されていないため、会場と照合できません。端末の設定で写真の権限を一度オフにして、許可し直してください。',
+      '撮影場所へのアクセスが許可されていないため、アリーナと照合できません。端末の設定で写真の権限を一度オフにして、許可し直してください。',
   },
   limited: {
     message: 'このアプリに許可した写真だけを検索しました。',
@@ -86,10 +92,10 @@ export const ja: Translation<typeof en> = {
   found_one: '{{count}}試合見つかりました',
   found_other: '{{count}}試合見つかりました',
   none: '試合は見つかりませんでした',
-  cannotMatch: '会場と照合できませんでした',
+  cannotMatch: 'アリーナと照合できませんでした',
   howToConfirm: '「観戦した」を押すと、記録タブに下書きができます。',
   howItMatches:
-    '試合の日に会場から2km以内で撮った写真が対象です。試合は日程からも記録できます。',
+    '試合の日にアリーナから2km以内で撮った写真が対象です。試合は日程からも記録できます。',
   unlocated_one:
     '試合日の写真{{count}}枚に位置情報がありません。撮影時に記録されていないか、端末が非表示にしています。',
   unlocated_other:
@@ -104,6 +110,11 @@ export const ja: Translation<typeof en> = {
     attach: '記録に写真を追加',
     recorded: '記録済み',
   },
+  arenaFromPhoto: 'アリーナは撮影場所からの推定です',
+  saveAll_one: '確認した{{count}}試合を保存',
+  saveAll_other: '確認した{{count}}試合を保存',
+  savedAll_one: '{{count}}試合を記録しました',
+  savedAll_other: '{{count}}試合を記録しました',
   drafted: '下書きを作成しました',
   attached: '記録に写真を追加しました',
   unreadable:

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import ImageIcon from 'lucide-react-native/icons/image';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -12,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { libraryPreview } from '@/device/photos/photoLibrary';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGameText } from '@/hooks/useGameText';
-import { useGate } from '@/hooks/useGate';
+import { useGate, useIsSubscriber } from '@/hooks/useGate';
 import { useNames } from '@/hooks/useNames';
 import type { Find } from '@/rules/discovery/discovery';
 import { offerFor } from '@/rules/discovery/discoveryOffer';
@@ -20,6 +21,7 @@ import { photoLimit } from '@/rules/subscription/entitlement';
 import { PhotoError } from '@/storage/photoFiles';
 import { attachFind, draftFind, useFindsBeingKept } from '@/stores/discovery';
 import { useLogbook } from '@/stores/logbook';
+import { reportFailure } from '@/stores/reportFailure';
 import { showToast } from '@/stores/toast';
 import { palette } from '@/style/palette';
 import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
@@ -28,7 +30,7 @@ export function FindRow({ find }: { find: Find }) {
   const { t } = useTranslation();
   const dates = useDateFormat();
   const words = useGameText();
-  const arena = useNames().arena(find.arena.id);
+  const arena = useNames().arena(find.arena.id, find.day);
   const { data: uri } = useQuery({
     queryKey: ['library-preview', find.photo.uri],
     queryFn: () => libraryPreview(find.photo.uri),
@@ -52,7 +54,7 @@ export function FindRow({ find }: { find: Find }) {
       </View>
       <View style={styles.words}>
         <Text variant="hand" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
-          {dates.dotted(find.day)}
+          {dates.short(find.day)}
         </Text>
         <Text variant="strong">
           {find.game ? words.ofGame(find.game) : arena}
@@ -60,6 +62,9 @@ export function FindRow({ find }: { find: Find }) {
         <Text variant="caption">
           {find.game ? arena : t('discovery.unknownGame')}
         </Text>
+        {find.game?.arenaId === null && (
+          <Text variant="caption">{t('discovery.arenaFromPhoto')}</Text>
+        )}
         <View style={styles.last}>
           <Text variant="caption">
             {t('discovery.photos', { count: find.photoCount })}
@@ -77,22 +82,27 @@ function FindAction({ find }: { find: Find }) {
   const gate = useGate();
   const offer = useLogbook(useShallow(logbook => offerFor(find, logbook)));
   const busy = useFindsBeingKept(({ ids }) => ids.includes(find.id));
+  const subscribed = useIsSubscriber();
+  const held = useLogbook(({ records }) =>
+    offer.kind === 'attach' ? records.get(offer.id)?.photos.length : 0,
+  );
+  const locked = (held ?? 0) >= photoLimit(subscribed);
 
   const report = (keeping: Promise<void>, done: string) =>
     keeping.then(
       () => showToast('success', done),
       error =>
-        showToast(
-          'error',
+        reportFailure(
+          'discovery.keep',
+          error,
           error instanceof PhotoError && error.reason === 'unreadable'
             ? t('discovery.unreadable')
-            : t('common.writeFailed'),
+            : t('about.errors.saveFailed'),
         ),
     );
 
   async function attach(id: string) {
-    const held = useLogbook.getState().records.get(id)?.photos.length ?? 0;
-    if (held < photoLimit(false) || (await gate('photos'))) {
+    if (!locked || (await gate('photos'))) {
       await report(attachFind(find, id), t('discovery.attached'));
     }
   }
@@ -114,9 +124,13 @@ function FindAction({ find }: { find: Find }) {
   return (
     <Button
       compact
-      kind={isDone ? 'text' : 'primary'}
+      kind={isDone ? 'text' : 'quiet'}
       icon={isDone ? Check : undefined}
       label={t(`discovery.offer.${offer.kind}`)}
+      {...(locked && {
+        icon: Lock,
+        accessibilityHint: t('editor.photo.lapsed'),
+      })}
       busy={busy}
       onPress={act}
       style={styles.action}

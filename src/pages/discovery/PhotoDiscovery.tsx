@@ -5,6 +5,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import {
+  SaveDraftsButton,
+  useCompleteDraftCount,
+} from '@/components/records/SaveDraftsButton';
 import { NeedsContent } from '@/components/schedule/NeedsContent';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -24,8 +28,15 @@ import { useDiscovery, type Discovery } from './useDiscovery';
 export function PhotoDiscovery() {
   const { t } = useTranslation();
   const discovery = useDiscovery();
+  const complete = useCompleteDraftCount();
   return (
-    <Screen testID="discovery" title={t('discovery.title')}>
+    <Screen
+      testID="discovery"
+      title={t('discovery.title')}
+      footer={
+        discovery.phase !== 'idle' &&
+        complete > 0 && <SaveDraftsButton kind="primary" count={complete} />
+      }>
       <NeedsContent>
         {discovery.phase === 'idle' ? (
           <Invitation {...discovery} />

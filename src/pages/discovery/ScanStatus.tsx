@@ -62,6 +62,7 @@ export function ScanStatus(discovery: Discovery) {
         <Notice message={t('discovery.limited.message')}>
           <Button
             compact
+            kind="quiet"
             label={t('discovery.limited.choose')}
             onPress={choosePhotos}
           />

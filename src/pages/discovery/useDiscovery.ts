@@ -10,6 +10,7 @@ import { useOnReturn } from '@/hooks/useOnReturn';
 import { NEW_SCAN, scanLibrary, type Scan } from '@/rules/discovery/discovery';
 import { useContent } from '@/stores/content';
 import type { LibraryAccess } from '@/type/photoLibrary';
+import { logError, logged } from '@/utils/logger';
 
 type Phase = 'idle' | 'searching' | 'finished' | 'stopped' | 'failed';
 
@@ -59,14 +60,17 @@ export function useDiscovery() {
         await search(signal);
         setPhase(now => (signal.aborted ? now : 'finished'));
       }
-    } catch {
+    } catch (error) {
+      logError('discovery.search', error);
       setPhase(now => (signal.aborted ? now : 'failed'));
     }
   }
 
   // The fan may have changed the permission in the system settings.
   useOnReturn(async () => {
-    const now = access && (await checkLibraryAccess().catch(() => access));
+    const now =
+      access &&
+      (await checkLibraryAccess().catch(logged('discovery.access', access)));
     if (now !== access) {
       await start(checkLibraryAccess);
     }

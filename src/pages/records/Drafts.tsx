@@ -1,19 +1,27 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import i18next from 'i18next';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import {
+  SaveDraftsButton,
+  useCompleteDraftCount,
+} from '@/components/records/SaveDraftsButton';
 import { StoredPhoto } from '@/components/records/StoredPhoto';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useNames } from '@/hooks/useNames';
+import { followForm } from '@/rules/records/followContent';
+import { useContent } from '@/stores/content';
 import { ask } from '@/stores/dialog';
-import { discardDraft } from '@/stores/drafts';
 import { useLogbook } from '@/stores/logbook';
-import { trySave } from '@/stores/reportFailure';
+import { deleteDraft } from '@/stores/records';
+import { trySaveWithUndo } from '@/stores/undoOffer';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 import type { Draft } from '@/type/logbook';
@@ -32,6 +40,7 @@ export function Drafts() {
     setDrafts(current);
   }
   const [shown, setShown] = useState(PAGE);
+  const complete = useCompleteDraftCount();
   if (drafts.size === 0) {
     return null;
   }
@@ -47,40 +56,51 @@ export function Drafts() {
         <Button
           compact
           kind="text"
-          label={t('records.drafts.more', { count: drafts.size - shown })}
+          label={t('editor.drafts.more', { count: drafts.size - shown })}
           onPress={() => setShown(shown + 10 * PAGE)}
         />
       )}
+      {complete > 0 && <SaveDraftsButton kind="quiet" count={complete} />}
     </View>
   );
 }
 
-function DraftRow({ id, form }: Draft) {
+export async function confirmDiscardDraft(id: string) {
+  const { t } = i18next;
+  const answer = await ask({
+    title: t('editor.drafts.discardTitle'),
+    message: t('editor.drafts.discardMessage'),
+    choices: [
+      { id: 'discard', label: t('editor.leave.discard'), kind: 'danger' },
+    ],
+  });
+  if (answer) {
+    const done = t('editor.drafts.discarded');
+    await trySaveWithUndo(deleteDraft(id), done, 'drafts.delete');
+  }
+}
+
+function DraftRow({ id, origin, form: typed }: Draft) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const names = useNames();
-  const isEdit = useLogbook(({ records }) => records.has(id));
+  const dates = useDateFormat();
+  const catalog = useContent(state => state.catalog);
+  const isEdit = useLogbook(
+    ({ records, plans }) => records.has(id) || plans.has(id),
+  );
+  const form = followForm(typed, catalog);
   const day = parseDay(form.gameDate);
   const teams = [form.homeTeamId, form.awayTeamId]
     .flatMap(teamId => (teamId ? names.team(teamId, day).short : []))
     .join(' vs ');
-  const summary = [day, teams || (form.arenaId && names.arena(form.arenaId))]
+  const summary = [
+    day && dates.short(day),
+    teams || (form.arenaId && names.arena(form.arenaId, day)),
+  ]
     .filter(Boolean)
     .join(' · ');
   const [photo] = form.photos;
-
-  async function discard() {
-    const answer = await ask({
-      title: t('records.drafts.discardTitle'),
-      message: t('records.drafts.discardMessage'),
-      choices: [
-        { id: 'discard', label: t('editor.leave.discard'), kind: 'danger' },
-      ],
-    });
-    if (answer) {
-      await trySave(discardDraft(id));
-    }
-  }
 
   return (
     <View style={styles.row}>
@@ -95,7 +115,7 @@ function DraftRow({ id, form }: Draft) {
         )}
         <View style={styles.words}>
           <Text variant="label" colour={palette.link}>
-            {t(isEdit ? 'records.drafts.edit' : 'records.drafts.new')}
+            {t(`editor.drafts.from.${isEdit ? 'edit' : origin}`)}
           </Text>
           <Text variant="secondary" numberOfLines={2}>
             {summary || form.memo || t('editor.newTitle')}
@@ -104,9 +124,9 @@ function DraftRow({ id, form }: Draft) {
       </Tap>
       <IconButton
         icon={Trash}
-        label={t('records.drafts.discard')}
+        label={t('editor.drafts.discard')}
         colour={palette.muted}
-        onPress={discard}
+        onPress={() => confirmDiscardDraft(id)}
       />
     </View>
   );

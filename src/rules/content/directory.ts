@@ -78,5 +78,13 @@ export function teamNames(
   };
 }
 
-export const arenaName = (arena: KnownArena, language: Language): string =>
-  inLanguage(language, arena.name, arena.nameEn);
+/** An arena's name on a day, or today's when no day is given. */
+export function arenaName(
+  arena: KnownArena,
+  language: Language,
+  day?: string | null,
+): string {
+  const former = day && arena.formerNames?.find(({ until }) => day <= until);
+  const { name, nameEn } = former || arena;
+  return inLanguage(language, name, nameEn);
+}

@@ -132,21 +132,58 @@ test('of two arenas, the nearer one with a game leads', async () => {
   ]);
 });
 
-test('when a game has no arena, any arena gives the date and arena, and no guessed game', async () => {
-  const { finds } = await scanOf([
-    photoAt('ariake-arena', '2024-11-03T15:00+09:00', 0.2),
-    photoAt('ariake-arena', '2024-11-02T15:00+09:00'),
-  ]);
-  expect(finds).toHaveLength(1);
-  const form = formFor(finds[0], aPhoto(), null);
-  const hints = { favouriteTeamId: 'chiba-jets', visitedArenas: new Set() };
-  expect(suggestGames(form, catalog, hints)[0].id).toBe('t-no-arena');
-  expect(form).toMatchObject({
-    gameDate: '2024-11-03',
-    arenaId: 'ariake-arena',
-    arenaChosen: true,
-    scheduleGameId: null,
-    homeTeamId: null,
+describe('a game with no arena listed', () => {
+  const sundayAt = (arenaId, km = 0) => [
+    photoAt(arenaId, '2024-11-03T15:00+09:00', km),
+  ];
+  const alsoWith = fields =>
+    buildCatalog({
+      ...content,
+      games: [
+        ...content.games,
+        { ...catalog.games.get('t-no-arena'), id: 'other', ...fields },
+      ],
+    });
+
+  test("is found at its home club's arena, and not at its guest's or any other", async () => {
+    const { finds } = await scanOf(sundayAt('konohana-arena', 1));
+    expect(finds.map(find => formFor(find, aPhoto(), null))).toMatchObject([
+      {
+        scheduleGameId: 't-no-arena',
+        arenaId: 'konohana-arena',
+        arenaChosen: true,
+      },
+    ]);
+    const elsewhere = content.arenas
+      .filter(arena => !arena.homeOf.includes('veltex-shizuoka'))
+      .flatMap(arena => sundayAt(arena.id));
+    expect((await idsFound(elsewhere)).sort()).toEqual([
+      't-okinawa',
+      't-sunday',
+    ]);
+  });
+
+  test('is found inside another arena that the club has used, but not from the street', async () => {
+    const used = alsoWith({ date: '2024-12-01', arenaId: 'hamamatsu-arena' });
+    expect(await idsFound(sundayAt('hamamatsu-arena'), used)).toEqual([
+      't-no-arena',
+    ]);
+    expect(await idsFound(sundayAt('hamamatsu-arena', 1), used)).toEqual([]);
+  });
+
+  test('is left for the fan to choose when another could have been there', async () => {
+    const two = alsoWith({ awayTeamId: 'alvark-tokyo' });
+    const [find] = (await scanOf(sundayAt('konohana-arena'), two)).finds;
+    const form = formFor(find, aPhoto(), null);
+    expect(form).toMatchObject({
+      gameDate: '2024-11-03',
+      arenaId: 'konohana-arena',
+      scheduleGameId: null,
+    });
+    const hints = { favouriteTeamId: 'chiba-jets', visitedArenas: new Set() };
+    expect(suggestGames(form, two, hints)[0].homeTeamId).toBe(
+      'veltex-shizuoka',
+    );
   });
 });
 
@@ -209,7 +246,7 @@ test('a find offers a draft, the waiting draft, or its photo for the record', as
   expect(offer([], [aDraft('other')])).toBe('new');
   expect(offer([aRecord({ scheduleGameId: 't-okinawa' })])).toBe('new');
   expect(offer([], [draft])).toBe('draft');
-  expect(offer(holding(), [aDraft('record')])).toBe('draft');
+  expect(offer(holding(), [aDraft('record')])).toBe('attach');
   expect(offer(holding({}))).toBe('attach');
   expect(offer([aRecord({ scheduleGameId: null })])).toBe('attach');
   expect(offer(holding({ libraryUri: photo.uri }))).toBe('recorded');

@@ -1,7 +1,7 @@
 import { type Arena, type Game, JAPAN_OFFSET } from '@contract/content';
 
 import type { Catalog } from '@/rules/content/catalog';
-import { calledOff } from '@/rules/schedule/games';
+import { calledOff, possibleArenas } from '@/rules/schedule/games';
 import type { DaySpan, LibraryPhoto, ReadPhotos } from '@/type/photoLibrary';
 import { groupBy } from '@/utils/collections';
 import {
@@ -17,9 +17,12 @@ const KM_PER_DEGREE_OF_LATITUDE = 111;
 const INSIDE_KM = 0.3;
 
 /** A day's games in one time zone. */
-type GameDay = DaySpan & { utcOffset: string; games: Game[] };
+type GameDay = DaySpan & { games: Game[] };
 
-/** The photos of one game, or of an arena on a day when a game's venue is not known. */
+/** An arena with the games that it held or may have held, and how far from it a photo counts. */
+type Venue = { arena: Arena; games: Game[]; reachKm: number };
+
+/** The photos of one game, or of an arena that may have held any of several games with no arena listed. */
 export type Find = {
   id: string;
   day: string;
@@ -43,7 +46,7 @@ function gameDays(catalog: Catalog, now: number): GameDay[] {
         ),
         ([utcOffset, games]) => {
           const from = Date.parse(`${day}T00:00:00${utcOffset}`);
-          return { day, from, to: from + 24 * HOUR_MS, utcOffset, games };
+          return { day, from, to: from + 24 * HOUR_MS, games };
         },
       ),
     )
@@ -51,14 +54,40 @@ function gameDays(catalog: Catalog, now: number): GameDay[] {
     .reverse();
 }
 
-function nearest(place: Position, arenas: Arena[]) {
-  let best: { arena: Arena; km: number } | undefined;
-  for (const arena of arenas) {
+function venuesOf(games: Game[], catalog: Catalog): Venue[] {
+  const gamesAt = new Map<Arena, Game[]>();
+  for (const game of games) {
+    for (const arena of possibleArenas(game, catalog)) {
+      gamesAt.set(arena, [...(gamesAt.get(arena) ?? []), game]);
+    }
+  }
+  return Array.from(gamesAt, ([arena, possible]) => {
+    const listed = possible.filter(game => game.arenaId === arena.id);
+    if (listed.length > 0) {
+      return { arena, games: listed, reachKm: AT_ARENA_KM };
+    }
+    const home = possible.filter(game =>
+      arena.homeOf.includes(game.homeTeamId),
+    );
+    const likeliest = home.length > 0 ? home : possible;
+    return {
+      arena,
+      games: likeliest.length === 1 ? likeliest : [],
+      // A club seldom uses its other arenas, so passing by one is no sign of a game.
+      reachKm: home.length > 0 ? AT_ARENA_KM : INSIDE_KM,
+    };
+  });
+}
+
+function nearest(place: Position, venues: Venue[]) {
+  let best: { venue: Venue; km: number } | undefined;
+  for (const venue of venues) {
+    const { arena, reachKm } = venue;
     // Latitude alone rules out nearly every arena, without trigonometry.
     const northKm = Math.abs(arena.lat - place.lat) * KM_PER_DEGREE_OF_LATITUDE;
-    const km = northKm > AT_ARENA_KM ? northKm : haversineKm(place, arena);
-    if (km <= AT_ARENA_KM && (!best || km < best.km)) {
-      best = { arena, km };
+    const km = northKm > reachKm ? northKm : haversineKm(place, arena);
+    if (km <= reachKm && (!best || km < best.km)) {
+      best = { venue, km };
     }
   }
   return best;
@@ -71,28 +100,23 @@ const fromHalfTime = ({ time }: LibraryPhoto, game: Game | null) =>
 
 /** A photo goes to the nearest arena with a game, and there to the game nearest in time. */
 function findsOn(
-  { day, utcOffset, games }: GameDay,
+  { day, games }: GameDay,
   photos: LibraryPhoto[],
   catalog: Catalog,
 ): Find[] {
-  const gamesAt = groupBy(games, game => game.arenaId);
-  const venues = [...gamesAt.keys()].flatMap(
-    id => catalog.arenas.get(id ?? '') ?? [],
-  );
-  const possibleVenues = gamesAt.has(null)
-    ? [...catalog.arenas.values()].filter(one => one.utcOffset === utcOffset)
-    : [];
-
+  const venues = photos.length > 0 ? venuesOf(games, catalog) : [];
   const matches = photos.filter(hasPosition).flatMap(photo => {
-    const near = nearest(photo, venues) ?? nearest(photo, possibleVenues);
+    const near = nearest(photo, venues);
     if (!near) {
       return [];
     }
-    const [game = null] = [...(gamesAt.get(near.arena.id) ?? [])].sort(
+    const { arena } = near.venue;
+    const [game = null] = [...near.venue.games].sort(
       (first, second) =>
         fromHalfTime(photo, first) - fromHalfTime(photo, second),
     );
-    return { ...near, photo, game, id: game?.id ?? `${day}@${near.arena.id}` };
+    const id = game?.id ?? `${day}@${arena.id}`;
+    return { id, arena, game, photo, km: near.km };
   });
   matches.sort(
     (first, second) =>

@@ -26,9 +26,10 @@ export function formFor(
   favouriteTeamId: string | null,
 ): RecordForm {
   const form = { ...BLANK_FORM, gameDate: day, photos: [photo] };
-  return game
-    ? withGame(form, game, favouriteTeamId)
-    : withArena(form, arena.id);
+  return withArena(
+    game ? withGame(form, game, favouriteTeamId) : form,
+    arena.id,
+  );
 }
 
 /** A record entered by hand counts too, by its day and its teams or arena. */
@@ -53,15 +54,9 @@ export function offerFor(
   { records, drafts }: Pick<Logbook, 'records' | 'drafts'>,
 ): Offer {
   const record = [...records.values()].find(one => isAbout(find, one));
-  // Saving a record's unfinished edit would drop a photo attached meanwhile.
-  const draft = record
-    ? drafts.get(record.id)
-    : [...drafts.values()].find(({ form }) => isAbout(find, form));
-  if (draft) {
-    return { kind: 'draft', id: draft.id };
-  }
   if (!record) {
-    return { kind: 'new' };
+    const draft = [...drafts.values()].find(({ form }) => isAbout(find, form));
+    return draft ? { kind: 'draft', id: draft.id } : { kind: 'new' };
   }
   // The editor's picker gives no library address, so the capture time identifies a photo too.
   const { takenAt } = factsOf(find);

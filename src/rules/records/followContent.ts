@@ -6,9 +6,16 @@ import type { Catalog } from '@/rules/content/catalog';
 import { isLocalId, localName } from '@/rules/content/directory';
 import { officialScore, samePairing, type Score } from '@/rules/schedule/games';
 import { onlyOneNamed, type Named } from '@/rules/search/search';
-import type { GameRecord, Logbook, LogbookChange } from '@/type/logbook';
+import type {
+  GameRecord,
+  Logbook,
+  LogbookChange,
+  RecordForm,
+} from '@/type/logbook';
 
 import { namesToKeep } from './logbookChange';
+import { dayTaken, isTurned, scoreOf, turned } from './recordForm';
+import { keyOfGame } from './records';
 import { sideOf, teamOn } from './result';
 
 const NO_SCORE = { homeScore: null, awayScore: null };
@@ -28,37 +35,33 @@ export function relinked(
   };
 }
 
-const withTypedNamesLinked = (record: GameRecord, catalog: Catalog) =>
-  relinked(record, (kind, id) => {
-    if (!isLocalId(id)) {
-      return id;
-    }
-    const published = kind === 'arena' ? catalog.arenas : catalog.teams;
-    return onlyOneNamed<Named>(published.values(), localName(id))?.id ?? id;
-  });
+/** The published arena or team that a typed name can only mean; otherwise the same id. */
+function publishedId(catalog: Catalog, kind: 'arena' | 'team', id: string) {
+  if (!isLocalId(id)) {
+    return id;
+  }
+  const published = kind === 'arena' ? catalog.arenas : catalog.teams;
+  return onlyOneNamed<Named>(published.values(), localName(id))?.id ?? id;
+}
 
-/** The record with the game's day and teams. The score and the fan's side stay with their teams. */
-function alignedWith(record: GameRecord, game: Game): GameRecord {
-  const { date: gameDate, homeTeamId, awayTeamId } = game;
-  const turned =
-    record.homeTeamId === awayTeamId || record.awayTeamId === homeTeamId;
+/** Takes the game's day and teams, and its arena unless the fan chose one. The score and the fan's side stay with their teams. */
+function alignedWith<Entry extends GameRecord | RecordForm>(
+  entry: Entry,
+  game: Game,
+): Entry {
   return {
-    ...record,
-    gameDate,
-    homeTeamId,
-    awayTeamId,
-    scheduleGameId: game.id,
-    favouriteSide: sideOf(game, teamOn(record, record.favouriteSide)),
-    ...(turned && { homeScore: record.awayScore, awayScore: record.homeScore }),
+    ...(isTurned(entry, game) ? turned(entry) : entry),
+    ...keyOfGame(game),
+    ...(!entry.arenaChosen && game.arenaId && { arenaId: game.arenaId }),
+    favouriteSide: sideOf(game, teamOn(entry, entry.favouriteSide)),
   };
 }
 
-/** Links a record to a game, keeping a score that the fan typed and an arena that the fan chose. */
+/** Links a record to a game, keeping a score that the fan typed. */
 function linkedTo(record: GameRecord, game: Game): GameRecord {
   const keepsScore = record.scoreTyped && record.homeScore !== null;
   return {
     ...alignedWith(record, game),
-    ...(!record.arenaChosen && game.arenaId && { arenaId: game.arenaId }),
     ...(!keepsScore && {
       ...(officialScore(game) ?? NO_SCORE),
       scoreTyped: false,
@@ -67,21 +70,36 @@ function linkedTo(record: GameRecord, game: Game): GameRecord {
 }
 
 /** A game with other teams, or moved from a day on which the fan took a photo, may not be the one attended. */
-function mayBeAnotherGame(record: GameRecord, game: Game): boolean {
+function mayBeAnotherGame(entry: GameRecord | RecordForm, game: Game): boolean {
   return (
-    !samePairing(record, game) ||
-    (game.date !== record.gameDate &&
-      record.photos.some(photo => photo.takenAt?.startsWith(record.gameDate)))
+    !samePairing(entry, game) ||
+    (game.date !== entry.gameDate &&
+      entry.photos.some(photo => dayTaken(photo) === entry.gameDate))
   );
 }
 
 /** The record as the content now has it: the same object when nothing changes. */
 export function followContent(record: GameRecord, catalog: Catalog) {
-  const named = withTypedNamesLinked(record, catalog);
+  const named = relinked(record, (kind, id) => publishedId(catalog, kind, id));
   const game = catalog.games.get(record.scheduleGameId ?? '');
   const current =
     game && !mayBeAnotherGame(named, game) ? linkedTo(named, game) : named;
   return dequal(current, record) ? record : current;
+}
+
+/** The same for a form. Two names of one club are both linked, so that Save refuses them. */
+export function followForm(form: RecordForm, catalog: Catalog): RecordForm {
+  const { arenaId, homeTeamId, awayTeamId } = form;
+  const named = {
+    ...form,
+    arenaId: arenaId && publishedId(catalog, 'arena', arenaId),
+    homeTeamId: homeTeamId && publishedId(catalog, 'team', homeTeamId),
+    awayTeamId: awayTeamId && publishedId(catalog, 'team', awayTeamId),
+  };
+  const game = catalog.games.get(form.scheduleGameId ?? '');
+  return game && !mayBeAnotherGame(named, game)
+    ? { ...alignedWith(named, game), ...(!form.scoreTyped && scoreOf(game)) }
+    : named;
 }
 
 /** What new content changes in a logbook. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { photoSchema } from '@/type/logbook';
 
-import { jpegPhoto, pngPhoto } from '../../../test/photos';
+import { jpegPhoto, pngPhoto, withJpegSegment } from '../../../test/photos';
 import { captureTime, photoLocation, readPhotoFacts } from './photoFacts';
 
 const SEEDED = { seed: 20241103, numRuns: 200 };
@@ -37,6 +37,37 @@ test.each([
   [35, 181],
 ])('%p/%p is no location', (lat, lon) => {
   expect(photoLocation(lat, lon)).toEqual({ lat: null, lon: null });
+});
+
+const EDITED =
+  'xmp:ModifyDate="2025-03-01T10:00:00" xmp:CreateDate="2025-03-01T10:00:00"';
+const CREATED = 'photoshop:DateCreated="2024-11-03T19:05:12.5+09:00"';
+
+test.each([
+  [{}, `<a ${EDITED} ${CREATED}/>`, '2024-11-03T19:05:12'],
+  [{}, "<a photoshop:DateCreated='2024-11-03'/>", '2024-11-03T12:00:00'],
+  [
+    {},
+    '<photoshop:DateCreated>\n 2024-11-03T19:05+09:00</photoshop:DateCreated>',
+    '2024-11-03T19:05:00',
+  ],
+  [
+    {},
+    `<a ${CREATED} exif:DateTimeOriginal="2024-11-02T15:00:00"/>`,
+    '2024-11-02T15:00:00',
+  ],
+  [{ digitizedAt: '2024:11:03 19:05:12' }, '', '2024-11-03T19:05:12'],
+  [
+    { takenAt: '2024:11:02 15:00:00', digitizedAt: '2024:11:04 09:00:00' },
+    `<a ${CREATED}/>`,
+    '2024-11-02T15:00:00',
+  ],
+  [{ modifiedAt: '2025:03:01 10:00:00' }, `<a ${EDITED}/>`, null],
+  [{}, '<a photoshop:DateCreated="2024-11"/>', null],
+])('EXIF %j with the XMP %j was taken at %p', (exif, xmp, takenAt) => {
+  const packet = `http://ns.adobe.com/xap/1.0/\0<x:xmpmeta>${xmp}</x:xmpmeta>`;
+  const bytes = withJpegSegment(jpegPhoto(exif), 0xe1, Buffer.from(packet));
+  expect(readPhotoFacts(bytes).takenAt).toBe(takenAt);
 });
 
 test('any time and place comes back as written, whatever the offset', () => {

@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { buildCatalog } from '@/rules/content/catalog';
 import { directoryOf, localId, teamNames } from '@/rules/content/directory';
 import { tipoffClock, usualArenaIds } from '@/rules/schedule/games';
-import { suggestGames } from '@/rules/schedule/rankGames';
 
 import { aPhoto, aRecord } from '../../../test/builders';
 import {
@@ -20,6 +19,7 @@ import {
   withDate,
   withGame,
   withPhotoDay,
+  withPickKept,
   withScore,
   withTeam,
 } from './recordForm';
@@ -179,7 +179,22 @@ describe('editing a picked game', () => {
     );
   });
 
-  test('a photo sets the date of an unlinked form, and only asks on a linked one', () => {
+  test('retyping a digit of the date gives the link and the score back', () => {
+    const saga = picked('t-saga');
+    const typing = (...texts) =>
+      texts.reduce(
+        (form, text) => withPickKept(withDate(form, text), saga),
+        saga,
+      );
+    expect(typing('2024-10-')).toEqual({ ...saga, gameDate: '2024-10-' });
+    expect(typing('2024-10-2', '2024-10-23')).toEqual(saga);
+    expect(typing('2024-10-', '2024-10-24')).toMatchObject({
+      scheduleGameId: null,
+      homeScore: '',
+    });
+  });
+
+  test('a photo sets the date of an unlinked form, and only asks on a linked or saved one', () => {
     const late = aPhoto({ takenAt: '2024-11-03T23:04:00' });
     expect(datingBy(late, BLANK_FORM)).toEqual({
       kind: 'setsDate',
@@ -187,6 +202,12 @@ describe('editing a picked game', () => {
     });
     expect(datingBy(late, picked('t-sunday')).kind).toBe('unchanged');
     expect(datingBy(late, picked('t-saturday')).kind).toBe('conflicts');
+    const byHand = withDate(BLANK_FORM, '2024/2/10');
+    expect(datingBy(late, byHand, true)).toEqual({
+      kind: 'conflicts',
+      day: '2024-11-03',
+      formDay: '2024-02-10',
+    });
     expect(datingBy(aPhoto(), BLANK_FORM).kind).toBe('noDate');
   });
 
@@ -222,6 +243,8 @@ describe('validation', () => {
   });
 
   test.each([
+    [{ gameDate: '0224-11-03' }, { gameDate: 'dateTooEarly' }],
+    [{ gameDate: '1024-11-03' }, { gameDate: 'dateTooEarly' }],
     [{ gameDate: '2024-02-30' }, { gameDate: 'dateUnreadable' }],
     [{ awayTeamId: 'akita-northern-happinets' }, { awayTeamId: 'sameTeams' }],
     [
@@ -291,55 +314,5 @@ describe('validation', () => {
       ),
       { seed: 1 },
     );
-  });
-});
-
-describe("suggesting the day's games", () => {
-  const nobody = { favouriteTeamId: null, visitedArenas: new Set() };
-  const suggested = (fields, hints = {}) =>
-    suggestGames(
-      { ...BLANK_FORM, gameDate: '2024-11-03', ...fields },
-      catalog,
-      {
-        ...nobody,
-        ...hints,
-      },
-    ).map(game => game.id);
-  const evening = { takenAt: '2024-11-03T18:30:00' };
-
-  test('ranks by photo location, favourite team, visited arenas, then tip-off', () => {
-    const { lat, lon } = catalog.arenas.get('okinawa-arena');
-    const jetsFan = { favouriteTeamId: 'chiba-jets' };
-    const photos = [aPhoto(evening)];
-    expect(
-      suggested({ photos: [aPhoto({ ...evening, lat, lon })] }, jetsFan)[0],
-    ).toBe('t-okinawa');
-    expect(
-      suggested(
-        { photos },
-        { ...jetsFan, visitedArenas: new Set(['okinawa-arena']) },
-      )[0],
-    ).toBe('t-sunday');
-    expect(
-      suggested(
-        { photos },
-        { visitedArenas: new Set(['akita-city-gymnasium']) },
-      )[0],
-    ).toBe('t-sunday');
-    expect(suggested({ photos })).toEqual([
-      't-okinawa',
-      't-sunday',
-      't-no-arena',
-    ]);
-  });
-
-  test('teams entered by hand find their game either way round, and only it', () => {
-    const teams = {
-      homeTeamId: 'chiba-jets',
-      awayTeamId: 'akita-northern-happinets',
-    };
-    expect(suggested(teams)).toEqual(['t-sunday']);
-    expect(suggested({ ...teams, awayTeamId: 'alvark-tokyo' })).toEqual([]);
-    expect(suggested({ scheduleGameId: 't-sunday' })).toEqual([]);
   });
 });

@@ -4,7 +4,7 @@ import { officialScore, samePairing } from '@/rules/schedule/games';
 import type { GameRecord, Photo, RecordForm } from '@/type/logbook';
 import { parseDay } from '@/utils/dates';
 
-import { sideOf, teamOn } from './result';
+import { sideOf, teamOn, type Pairing } from './result';
 
 export const BLANK_FORM: RecordForm = {
   gameDate: '',
@@ -24,7 +24,7 @@ export const BLANK_FORM: RecordForm = {
   photos: [],
 };
 
-const NO_SCORE = { homeScore: '', awayScore: '', scoreTyped: false };
+export const NO_SCORE = { homeScore: '', awayScore: '', scoreTyped: false };
 
 export function formOf(record: GameRecord): RecordForm {
   const { id, createdAt, updatedAt, homeScore, awayScore, ...fields } = record;
@@ -36,10 +36,37 @@ export function formOf(record: GameRecord): RecordForm {
   };
 }
 
-/** Whether the form holds anything that the schedule could not fill in again. */
-export const hasOwnContent = (form: RecordForm): boolean =>
-  form.photos.length + form.companions.length > 0 ||
-  `${form.memo}${form.companionText}`.trim() !== '';
+/** The part of a form that says which game it is about, and how that ended. */
+export type GameFields = Omit<
+  RecordForm,
+  'title' | 'companions' | 'companionText' | 'memo'
+>;
+
+export const gameFieldsOf = ({
+  title,
+  companions,
+  companionText,
+  memo,
+  ...fields
+}: RecordForm): GameFields => fields;
+
+/** Whether a team that is at home in one is away in the other. */
+export const isTurned = (first: Pairing, second: Pairing): boolean =>
+  sideOf(second, first.homeTeamId) === 'away' ||
+  sideOf(second, first.awayTeamId) === 'home';
+
+/** Exchanges home and away. */
+export const turned = <Entry extends GameRecord | RecordForm>(
+  entry: Entry,
+): Entry => ({
+  ...entry,
+  homeTeamId: entry.awayTeamId,
+  awayTeamId: entry.homeTeamId,
+  homeScore: entry.awayScore,
+  awayScore: entry.homeScore,
+  favouriteSide:
+    entry.favouriteSide && (entry.favouriteSide === 'home' ? 'away' : 'home'),
+});
 
 export const dayTaken = (photo: Photo): string | null =>
   photo.takenAt?.slice(0, 10) ?? null;
@@ -50,17 +77,19 @@ const describes = (form: RecordForm, game: Game) =>
     ? parseDay(form.gameDate) === game.date && samePairing(form, game)
     : form.scheduleGameId === game.id;
 
-function scoreAfterPick(form: RecordForm, game: Game) {
+/** The score fields as the schedule fills them: empty until there is a result. */
+export function scoreOf(game: Game) {
   const official = officialScore(game);
-  if (official) {
-    return {
-      homeScore: String(official.homeScore),
-      awayScore: String(official.awayScore),
-      scoreTyped: false,
-    };
-  }
-  if (!describes(form, game)) {
-    return NO_SCORE;
+  return {
+    homeScore: String(official?.homeScore ?? ''),
+    awayScore: String(official?.awayScore ?? ''),
+    scoreTyped: false,
+  };
+}
+
+function scoreAfterPick(form: RecordForm, game: Game) {
+  if (officialScore(game) || !describes(form, game)) {
+    return scoreOf(game);
   }
   return form.homeTeamId === game.homeTeamId
     ? {}
@@ -102,6 +131,27 @@ function unlinked(form: RecordForm): RecordForm {
 export function withDate(form: RecordForm, gameDate: string): RecordForm {
   const sameDay = parseDay(gameDate) === parseDay(form.gameDate);
   return { ...(sameDay ? form : unlinked(form)), gameDate };
+}
+
+/**
+ * Gives a form back the link and score that it had as `picked`, while its teams
+ * are the same and its date is the same or half typed.
+ */
+export function withPickKept(form: RecordForm, picked: RecordForm): RecordForm {
+  const day = parseDay(form.gameDate);
+  const isPicked =
+    form.scheduleGameId === null &&
+    form.homeTeamId === picked.homeTeamId &&
+    form.awayTeamId === picked.awayTeamId &&
+    (day === null || day === parseDay(picked.gameDate));
+  const { scheduleGameId, homeScore, awayScore } = picked;
+  return isPicked
+    ? {
+        ...form,
+        scheduleGameId,
+        ...(!form.scoreTyped && { homeScore, awayScore }),
+      }
+    : form;
 }
 
 /** Moves to a photo's day. A linked game's teams and arena come along only if those teams met on that day too. */
@@ -169,19 +219,25 @@ export function withCompanion(
 
 type PhotoDating =
   | { kind: 'unchanged' | 'noDate' }
-  | { kind: 'setsDate' | 'conflicts'; day: string };
+  | { kind: 'setsDate'; day: string }
+  | { kind: 'conflicts'; day: string; formDay: string };
 
-/** What a form's new first photo means for its date. */
-export function datingBy(photo: Photo, form: RecordForm): PhotoDating {
+/** What a form's new first photo means for its date. Only the fan moves a linked or a saved one. */
+export function datingBy(
+  photo: Photo,
+  form: RecordForm,
+  isSaved = false,
+): PhotoDating {
   const day = dayTaken(photo);
-  const linked = form.scheduleGameId !== null;
+  const isSettled = isSaved || form.scheduleGameId !== null;
   if (day === null) {
-    return { kind: linked ? 'unchanged' : 'noDate' };
+    return { kind: isSettled ? 'unchanged' : 'noDate' };
   }
-  if (linked) {
-    return day === form.gameDate
-      ? { kind: 'unchanged' }
-      : { kind: 'conflicts', day };
+  const formDay = parseDay(form.gameDate);
+  if (day === formDay) {
+    return { kind: 'unchanged' };
   }
-  return { kind: 'setsDate', day };
+  return isSettled && formDay
+    ? { kind: 'conflicts', day, formDay }
+    : { kind: 'setsDate', day };
 }

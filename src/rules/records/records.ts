@@ -1,8 +1,12 @@
 import type { Game } from '@contract/content';
 
+import { isLocalId, localName } from '@/rules/content/directory';
 import { involves, samePairing } from '@/rules/schedule/games';
+import { fold } from '@/rules/search/search';
 import type { GameRecord, Logbook } from '@/type/logbook';
 import { compareText, groupBy, memoized } from '@/utils/collections';
+
+import type { Pairing } from './result';
 
 type Records = Logbook['records'];
 
@@ -29,29 +33,44 @@ export const recordsByDay = memoized((records: Records) =>
   groupBy(newestFirst(records), record => record.gameDate),
 );
 
-/** The record of a game: one linked to it, or one entered by hand with its day and teams. */
-export const recordOfGame = (
-  records: Records,
-  game: Game,
-): GameRecord | undefined =>
-  recordsByGame(records).get(game.id)?.[0] ??
-  recordsByDay(records)
-    .get(game.date)
-    ?.find(
-      record => record.scheduleGameId === null && samePairing(record, game),
-    );
+/** The same for every spelling of a typed team. */
+export const teamIdentity = (teamId: string | null): string | null =>
+  teamId && isLocalId(teamId) ? fold(localName(teamId)) : teamId;
 
-/** Another record of the same schedule game. */
-export function findDuplicate(
+const identitiesOf = ({ homeTeamId, awayTeamId }: Pairing): Pairing => ({
+  homeTeamId: teamIdentity(homeTeamId),
+  awayTeamId: teamIdentity(awayTeamId),
+});
+
+/** What a record, a draft or a plan says of which game it is about. */
+export type GameKey = Pairing & Pick<GameRecord, 'gameDate' | 'scheduleGameId'>;
+
+export const keyOfGame = (game: Game): GameKey => ({
+  gameDate: game.date,
+  homeTeamId: game.homeTeamId,
+  awayTeamId: game.awayTeamId,
+  scheduleGameId: game.id,
+});
+
+/** By the link when both have one, otherwise by the day and the teams. */
+export const isSameGame = (first: GameKey, second: GameKey): boolean =>
+  first.scheduleGameId !== null && second.scheduleGameId !== null
+    ? first.scheduleGameId === second.scheduleGameId
+    : first.gameDate === second.gameDate &&
+      samePairing(identitiesOf(first), identitiesOf(second));
+
+/** Another record of the same game, a linked one before a typed one. */
+export const findDuplicate = (
   records: Records,
-  { id, scheduleGameId }: Pick<GameRecord, 'id' | 'scheduleGameId'>,
-): GameRecord | undefined {
-  return scheduleGameId === null
-    ? undefined
-    : recordsByGame(records)
-        .get(scheduleGameId)
-        ?.find(record => record.id !== id);
-}
+  entry: GameKey & { id?: string },
+): GameRecord | undefined =>
+  [
+    ...(recordsByGame(records).get(entry.scheduleGameId ?? '') ?? []),
+    ...(recordsByDay(records).get(entry.gameDate) ?? []),
+  ].find(record => record.id !== entry.id && isSameGame(record, entry));
+
+export const recordOfGame = (records: Records, game: Game) =>
+  findDuplicate(records, keyOfGame(game));
 
 /** Everyone the fan has gone with, most often first. */
 export const usualCompanions = memoized((records: Records): string[] =>

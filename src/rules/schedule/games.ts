@@ -1,4 +1,4 @@
-import { type Game, JAPAN_OFFSET } from '@contract/content';
+import { type Arena, type Game, JAPAN_OFFSET } from '@contract/content';
 
 import type { Catalog } from '@/rules/content/catalog';
 import { sideOf, type Pairing } from '@/rules/records/result';
@@ -64,4 +64,29 @@ export function usualArenaIds(
     })
     .sort((a, b) => b.inSeason - a.inSeason || b.ever - a.ever)
     .map(({ id }) => id);
+}
+
+/** Each club's home arenas, and the others in which it has hosted a regular league game. */
+const arenasByHost = memoized((catalog: Catalog) => {
+  const hosting = new Map<string, Set<Arena>>();
+  const add = (teamId: string, arena: Arena) =>
+    hosting.set(teamId, (hosting.get(teamId) ?? new Set<Arena>()).add(arena));
+  for (const arena of catalog.arenas.values()) {
+    arena.homeOf.forEach(teamId => add(teamId, arena));
+  }
+  for (const { stage, arenaId, homeTeamId } of catalog.games.values()) {
+    const arena = stage === 'regular' && catalog.arenas.get(arenaId ?? '');
+    if (arena) {
+      add(homeTeamId, arena);
+    }
+  }
+  return hosting;
+});
+
+/** Where a game may have been played: its arena or, when none is listed, one of its home club's. */
+export function possibleArenas(game: Game, catalog: Catalog): Arena[] {
+  const listed = catalog.arenas.get(game.arenaId ?? '');
+  return listed
+    ? [listed]
+    : [...(arenasByHost(catalog).get(game.homeTeamId) ?? [])];
 }

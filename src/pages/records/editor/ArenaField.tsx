@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ArenaPicker } from '@/components/pickers/ArenaPicker';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -11,61 +12,85 @@ import { usualArenaIds } from '@/rules/schedule/games';
 import { useContent } from '@/stores/content';
 import { parseDay } from '@/utils/dates';
 
-import { Field } from './Field';
-import type { FieldProps } from './fieldProps';
+import { Field, type GameFieldProps } from './Field';
 
 const SHOWN_ARENAS = 3;
 
-export function ArenaField({ form, change, errors, ref }: FieldProps) {
-  const { t } = useTranslation();
-  const names = useNames();
-  const catalog = useContent(state => state.catalog);
-  const [picking, setPicking] = useState(false);
-  const game = catalog.games.get(form.scheduleGameId ?? '');
-  const pick = (arenaId: string) => {
-    change(current => withArena(current, arenaId));
-    setPicking(false);
-  };
-
+export function ArenaField(props: GameFieldProps) {
+  const { form, errors } = props;
+  const { name, label, placeholder, open, picker } = useArenaChoice(props);
+  const listedId = useContent(
+    ({ catalog }) => catalog.games.get(form.scheduleGameId ?? '')?.arenaId,
+  );
   return (
     <Field
-      ref={ref}
-      label={t('editor.arena')}
-      source={!!form.arenaId && game?.arenaId === form.arenaId && 'schedule'}
+      name="arenaId"
+      label={label}
+      source={!!form.arenaId && listedId === form.arenaId && 'schedule'}
       error={errors.arenaId}>
       <Select
         testID="field-arena"
-        label={t('editor.arena')}
-        value={form.arenaId && names.arena(form.arenaId)}
-        placeholder={t('editor.chooseArena')}
+        label={label}
+        value={name}
+        placeholder={placeholder}
         invalid={!!errors.arenaId}
-        onPress={() => setPicking(true)}
+        onPress={open}
       />
-      {game && !form.arenaId && (
-        <>
-          <Text variant="secondary">{t('editor.whichArena')}</Text>
-          <ChipRow>
-            {usualArenaIds(catalog, game.homeTeamId, game.season)
-              .slice(0, SHOWN_ARENAS)
-              .map(id => (
-                <Chip
-                  key={id}
-                  label={names.arena(id)}
-                  onPress={() => pick(id)}
-                />
-              ))}
-          </ChipRow>
-        </>
-      )}
-      {picking && (
-        <ArenaPicker
-          title={t('editor.arena')}
-          homeTeamId={form.homeTeamId}
-          day={parseDay(form.gameDate)}
-          onPick={pick}
-          onClose={() => setPicking(false)}
-        />
-      )}
+      <UsualArenas {...props} />
+      {picker}
     </Field>
+  );
+}
+
+/** The form's arena, and the picker that `open` shows. */
+export function useArenaChoice({ form, change }: GameFieldProps) {
+  const { t } = useTranslation();
+  const names = useNames();
+  const [picking, setPicking] = useState(false);
+  const day = parseDay(form.gameDate);
+  return {
+    name: form.arenaId && names.arena(form.arenaId, day),
+    label: t('editor.arena'),
+    placeholder: t('editor.chooseArena'),
+    open: () => setPicking(true),
+    picker: picking && (
+      <ArenaPicker
+        title={t('editor.arena')}
+        homeTeamId={form.homeTeamId}
+        day={day}
+        onPick={id => {
+          change(current => withArena(current, id));
+          setPicking(false);
+        }}
+        onClose={() => setPicking(false)}
+      />
+    ),
+  };
+}
+
+/** Asks where a game with no listed arena was, offering its club's usual ones. */
+export function UsualArenas({ form, change }: GameFieldProps) {
+  const { t } = useTranslation();
+  const names = useNames();
+  const catalog = useContent(state => state.catalog);
+  const game = catalog.games.get(form.scheduleGameId ?? '');
+  if (!game || form.arenaId) {
+    return null;
+  }
+  return (
+    <View>
+      <Text variant="secondary">{t('editor.whichArena')}</Text>
+      <ChipRow>
+        {usualArenaIds(catalog, game.homeTeamId, game.season)
+          .slice(0, SHOWN_ARENAS)
+          .map(id => (
+            <Chip
+              key={id}
+              label={names.arena(id, game.date)}
+              onPress={() => change(current => withArena(current, id))}
+            />
+          ))}
+      </ChipRow>
+    </View>
   );
 }

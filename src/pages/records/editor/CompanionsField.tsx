@@ -15,20 +15,29 @@ import { useLogbook } from '@/stores/logbook';
 import { space } from '@/style/tokens';
 
 import { Field } from './Field';
-import type { FieldProps } from './fieldProps';
+import { useFormState, type FormHandle } from './useRecordForm';
 
 const SHOWN_SUGGESTIONS = 5;
 
-export function CompanionsField({ form, change, errors, ref }: FieldProps) {
+export function CompanionsField({ handle }: { handle: FormHandle }) {
+  const { change } = handle;
   const { t } = useTranslation();
+  const { companions, text, error } = useFormState(
+    handle,
+    ({ form, errors }) => ({
+      companions: form.companions,
+      text: form.companionText,
+      error: errors.companionText,
+    }),
+  );
   const input = useRef<TextInput>(null);
-  const [firstText] = useState(form.companionText);
+  const [firstText] = useState(text);
   const earlier = useLogbook(
     useShallow(logbook => usualCompanions(logbook.records)),
   );
-  const typed = fold(form.companionText);
+  const typed = fold(text);
   const suggestions = earlier
-    .filter(name => !form.companions.includes(name))
+    .filter(name => !companions.includes(name))
     .filter(name => typed === '' || fold(name).includes(typed))
     .slice(0, SHOWN_SUGGESTIONS);
 
@@ -45,10 +54,7 @@ export function CompanionsField({ form, change, errors, ref }: FieldProps) {
     }));
 
   return (
-    <Field
-      ref={ref}
-      label={t('editor.companions')}
-      error={errors.companionText}>
+    <Field name="companionText" label={t('editor.companions')} error={error}>
       <View style={styles.row}>
         <Input
           ref={input}
@@ -56,7 +62,7 @@ export function CompanionsField({ form, change, errors, ref }: FieldProps) {
           label={t('editor.companions')}
           placeholder={t('editor.companionPlaceholder')}
           defaultValue={firstText}
-          invalid={!!errors.companionText}
+          invalid={!!error}
           enterKeyHint="done"
           submitBehavior="submit"
           onChangeText={companionText =>
@@ -68,7 +74,7 @@ export function CompanionsField({ form, change, errors, ref }: FieldProps) {
         <Button kind="outline" label={t('editor.add')} onPress={() => add()} />
       </View>
       <ChipRow>
-        {form.companions.map(name => (
+        {companions.map(name => (
           <Chip
             key={name}
             selected

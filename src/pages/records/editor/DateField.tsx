@@ -1,21 +1,21 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { Sheet } from '@/components/ui/Sheet';
 import { dayTaken, withDate } from '@/rules/records/recordForm';
-import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { space } from '@/style/tokens';
 import { addDays, monthOf, parseDay, todayInJapan } from '@/utils/dates';
 
-import { Field } from './Field';
-import type { FieldProps } from './fieldProps';
+import { Field, type GameFieldProps } from './Field';
 
-export function DateField({ form, change, errors, ref }: FieldProps) {
+export function DateField(props: GameFieldProps) {
+  const { form, change, errors } = props;
   const { t } = useTranslation();
   const [shownMonth, setShownMonth] = useState<string | null>(null);
   const day = parseDay(form.gameDate);
@@ -26,46 +26,20 @@ export function DateField({ form, change, errors, ref }: FieldProps) {
 
   return (
     <Field
-      ref={ref}
+      name="gameDate"
       label={t('editor.date')}
       source={form.scheduleGameId !== null ? 'schedule' : fromPhoto && 'photo'}
       error={errors.gameDate}>
       <View>
-        <Input
-          testID="field-date"
-          label={t('editor.date')}
-          placeholder="YYYY-MM-DD"
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-          value={form.gameDate}
-          invalid={!!errors.gameDate}
-          onChangeText={setDate}
-          onBlur={() => day && day !== form.gameDate && setDate(day)}
-        />
+        <DateInput {...props} />
         <IconButton
           icon={CalendarDays}
           label={t('editor.calendar')}
-          aria-expanded={shownMonth !== null}
-          onPress={() =>
-            setShownMonth(shownMonth ? null : monthOf(day ?? today))
-          }
+          onPress={() => setShownMonth(monthOf(day ?? today))}
           style={styles.opener}
         />
       </View>
-      {shownMonth && (
-        <View style={styles.calendar}>
-          <MonthCalendar
-            month={shownMonth}
-            onMonthChange={setShownMonth}
-            selectedDay={day}
-            onDayPress={picked => {
-              setDate(picked);
-              setShownMonth(null);
-            }}
-          />
-        </View>
-      )}
-      {form.gameDate === '' && !shownMonth && (
+      {form.gameDate === '' && (
         <ChipRow>
           <Chip label={t('editor.today')} onPress={() => setDate(today)} />
           <Chip
@@ -74,17 +48,55 @@ export function DateField({ form, change, errors, ref }: FieldProps) {
           />
         </ChipRow>
       )}
+      {shownMonth && (
+        <Sheet
+          scroll
+          title={t('editor.date')}
+          onClose={() => setShownMonth(null)}>
+          <View style={styles.calendar}>
+            <MonthCalendar
+              month={shownMonth}
+              onMonthChange={setShownMonth}
+              selectedDay={day}
+              onDayPress={picked => {
+                setDate(picked);
+                setShownMonth(null);
+              }}
+            />
+          </View>
+        </Sheet>
+      )}
     </Field>
+  );
+}
+
+export function DateInput({
+  form,
+  change,
+  errors,
+  ...input
+}: GameFieldProps & TextInputProps) {
+  const { t } = useTranslation();
+  const day = parseDay(form.gameDate);
+  const setDate = (text: string) => change(current => withDate(current, text));
+  return (
+    <Input
+      testID="field-date"
+      label={t('editor.date')}
+      placeholder="YYYY-MM-DD"
+      keyboardType="numbers-and-punctuation"
+      autoCorrect={false}
+      value={form.gameDate}
+      invalid={!!errors.gameDate}
+      onChangeText={setDate}
+      onBlur={() => day && day !== form.gameDate && setDate(day)}
+      {...input}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   opener: { position: 'absolute', top: 0, right: space.xs, bottom: 0 },
   // Seven 44-point days need nearly all of a small phone's width.
-  calendar: {
-    marginHorizontal: -space.lg,
-    padding: 6,
-    borderRadius: radius.button,
-    backgroundColor: palette.softGreen,
-  },
+  calendar: { marginHorizontal: -10 },
 });

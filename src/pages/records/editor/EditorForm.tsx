@@ -1,135 +1,73 @@
-import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import type { FormErrors } from '@/rules/records/validateRecord';
+import type { OpenForm } from '@/rules/records/drafts';
+import { useLogbook } from '@/stores/logbook';
 import { space } from '@/style/tokens';
-import type { RecordForm } from '@/type/logbook';
 
-import { ArenaField } from './ArenaField';
 import { CompanionsField } from './CompanionsField';
-import { DateField } from './DateField';
-import { GameLink } from './GameLink';
-import { MemoField } from './MemoField';
-import { PhotoField } from './PhotoField';
-import { SideField } from './SideField';
-import { TeamFields } from './TeamFields';
-import { useDraftKeeping } from './useDraftKeeping';
+import { GameSection } from './GameSection';
+import { PhotoField, PhotoWait } from './PhotoField';
+import { SaveBar } from './SaveBar';
+import { MemoField } from './TextFields';
+import { LeaveGuard, useDraftKeeping } from './useDraftKeeping';
 import { useFormPhotos } from './useFormPhotos';
 import { useRecordForm } from './useRecordForm';
+import { FieldAnchor, useReveal } from './useReveal';
 import { useSaveRecord } from './useSaveRecord';
 
-const SECTIONS = [
-  { Fields: DateField, shows: ['gameDate'] },
-  { Fields: ArenaField, shows: ['arenaId'] },
-  {
-    Fields: TeamFields,
-    shows: ['homeTeamId', 'awayTeamId', 'homeScore', 'awayScore'],
-  },
-  { Fields: CompanionsField, shows: ['companionText'] },
-  { Fields: MemoField, shows: ['memo'] },
-] as const;
+type Props = OpenForm & { id: string; notice?: ReactNode };
 
-/** How many of the sections, from the first, describe the game. */
-const GAME_SECTIONS = 3;
-
-type Props = {
-  id: string;
-  title: string;
-  initial: RecordForm;
-  /** Shown on top until the first edit. */
-  opening?: ReactNode;
-  /** Puts a game that was just picked ahead of the photo, so that a small phone shows all of it above Save. */
-  gameLeads?: boolean;
-};
-
-export function EditorForm({ id, title, initial, opening, gameLeads }: Props) {
+export function EditorForm({ id, form, base, notice }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const scroller = useRef<ScrollView>(null);
-  const sections = useRef<(View | null)[]>([]);
-  const content = useRef<View>(null);
-
-  function revealFirst(found: FormErrors) {
-    const at = SECTIONS.findIndex(({ shows }) => shows.some(key => found[key]));
-    if (content.current) {
-      sections.current[at]?.measureLayout(content.current, (_x, y) =>
-        scroller.current?.scrollTo({ y: y - space.sm }),
-      );
-    }
-  }
-
-  const handle = useRecordForm(initial);
-  const photos = useFormPhotos(handle);
-  const draft = useDraftKeeping(id, initial, handle.form);
-  const { save, errors, writeFailed } = useSaveRecord(
+  const [isPlan] = useState(() => useLogbook.getState().plans.has(id));
+  const { anchor, reveal, scroller, content } = useReveal();
+  const handle = useRecordForm(form);
+  const photos = useFormPhotos(handle, base !== undefined);
+  const draft = useDraftKeeping(id, handle, base);
+  const { failure, ...actions } = useSaveRecord({
     id,
+    base,
     handle,
     draft,
-    revealFirst,
-  );
-
-  const fields = SECTIONS.map(({ Fields, shows }, at) => (
-    <Fields
-      key={shows[0]}
-      ref={view => {
-        sections.current[at] = view;
-      }}
-      {...handle}
-      errors={errors}
-    />
-  ));
-  const photoField = (
-    <PhotoField photos={handle.form.photos} actions={photos} />
-  );
+    photos,
+    reveal,
+  });
+  const storedTitle = isPlan ? 'editor.plan.title' : 'editor.editTitle';
 
   return (
     <Screen
+      scroll
       testID="record-editor"
-      title={title}
-      footer={
-        <>
-          <Button
-            kind="outline"
-            label={t('common.cancel')}
-            onPress={navigation.goBack}
-            style={styles.action}
-          />
-          <Button
-            label={t('common.save')}
-            disabled={photos.busy}
-            onPress={save}
-            style={styles.action}
-          />
-        </>
-      }>
-      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+      title={t(base ? storedTitle : 'editor.newTitle')}
+      footer={<SaveBar handle={handle} isPlan={isPlan} {...actions} />}>
+      <FieldAnchor value={anchor}>
         <View ref={content} collapsable={false} style={styles.form}>
-          {handle.form === initial && opening}
-          {draft.restored && <Notice message={t('editor.draftRestored')} />}
-          {!gameLeads && photoField}
-          {!gameLeads && <GameLink {...handle} />}
-          {fields.slice(0, GAME_SECTIONS)}
-          {gameLeads && <GameLink {...handle}>{photoField}</GameLink>}
-          <SideField {...handle} errors={errors} />
-          {fields.slice(GAME_SECTIONS)}
+          {draft.opened ? (
+            <Notice message={t(`editor.unsaved.${draft.opened.origin}`)} />
+          ) : (
+            notice
+          )}
+          <GameSection
+            handle={handle}
+            photoField={<PhotoField handle={handle} actions={photos} />}
+            onPicked={() => scroller.current?.scrollTo({ y: 0 })}
+          />
+          <CompanionsField handle={handle} />
+          <MemoField handle={handle} />
         </View>
-      </ScrollView>
-      {writeFailed && (
-        <View style={styles.failure}>
-          <Notice isError message={t('common.writeFailed')} />
-        </View>
+      </FieldAnchor>
+      {photos.isSlow ? (
+        <PhotoWait onSkip={photos.skip} />
+      ) : (
+        failure && <Notice isError message={failure} />
       )}
+      <LeaveGuard handle={handle} draft={draft} awaitsPhoto={photos.busy} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  form: { gap: space.md, padding: space.lg },
-  action: { flex: 1 },
-  failure: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-});
+const styles = StyleSheet.create({ form: { gap: space.md } });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Game } from '@contract/content';
 
@@ -11,29 +11,34 @@ import { StickyNote } from '@/components/ui/StickyNote';
 import { Text } from '@/components/ui/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGameText } from '@/hooks/useGameText';
-import { dayTaken } from '@/rules/records/recordForm';
+import { useToday } from '@/hooks/useToday';
+import { dayTaken, type GameFields } from '@/rules/records/recordForm';
 import { recordsByArena } from '@/rules/records/records';
 import { suggestGames } from '@/rules/schedule/rankGames';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { useSettings } from '@/stores/settings';
-import { space } from '@/style/tokens';
-import type { RecordForm } from '@/type/logbook';
-import { dottedDay } from '@/utils/dates';
+import { space, TOUCH_TARGET } from '@/style/tokens';
 
-type Props = { form: RecordForm; onPick: (game: Game) => void };
+type Props = { form: GameFields; onPick: (game: Game) => void };
 
-/** Offers the likeliest game of the form's day. It never picks for the fan. */
+/** Offers the likeliest game of the form's day, or of today while it has none. It never picks for the fan. */
 export function GameSuggestion({ form, onPick }: Props) {
   const { t } = useTranslation();
   const words = useGameText();
   const dates = useDateFormat();
+  const today = useToday();
   const catalog = useContent(state => state.catalog);
   const visitedArenas = useLogbook(logbook => recordsByArena(logbook.records));
   const favouriteTeamId = useSettings(settings => settings.favouriteTeamId);
   const [listing, setListing] = useState(false);
 
-  const games = suggestGames(form, catalog, { favouriteTeamId, visitedArenas });
+  const isUndated = form.gameDate === '';
+  const dated = isUndated ? { ...form, gameDate: today } : form;
+  const games = suggestGames(dated, catalog, {
+    favouriteTeamId,
+    visitedArenas,
+  });
   const [likeliest] = games;
   if (!likeliest) {
     return null;
@@ -42,51 +47,65 @@ export function GameSuggestion({ form, onPick }: Props) {
     photo => dayTaken(photo) === likeliest.date,
   );
 
+  const rowOf = (game: Game, style?: ViewStyle) => (
+    <View key={game.id} testID={`game-row-${game.id}`}>
+      <ListRow
+        testID={`suggested-${game.id}`}
+        label={words.ofGame(game)}
+        detail={words.whenAndWhere(game)}
+        onPress={() => {
+          setListing(false);
+          onPick(game);
+        }}
+        style={style}
+      />
+    </View>
+  );
+
   return (
-    <StickyNote testID="game-suggestion" tilt={-0.6} style={styles.note}>
+    <StickyNote
+      testID={isUndated ? 'todays-games' : 'game-suggestion'}
+      tilt={-0.6}
+      style={styles.note}>
       <Text variant="hand">
-        {t(fromPhoto ? 'editor.suggest.taken' : 'editor.suggest.on', {
-          day: dottedDay(likeliest.date),
-        })}
+        {isUndated
+          ? t('editor.suggest.today')
+          : t(fromPhoto ? 'editor.suggest.taken' : 'editor.suggest.on', {
+              day: dates.short(likeliest.date),
+            })}
       </Text>
-      <View style={styles.row}>
-        <View style={styles.game}>
-          <Text variant="strong">{words.ofGame(likeliest)}</Text>
-          <Text variant="secondary">{words.whenAndWhere(likeliest)}</Text>
+      {isUndated ? (
+        rowOf(likeliest, styles.onNote)
+      ) : (
+        <View style={styles.row}>
+          <View style={styles.game}>
+            <Text variant="strong">{words.ofGame(likeliest)}</Text>
+            <Text variant="secondary">{words.whenAndWhere(likeliest)}</Text>
+          </View>
+          <Button
+            kind="outline"
+            label={t('editor.suggest.yes')}
+            onPress={() => onPick(likeliest)}
+            style={styles.yes}
+          />
         </View>
-        <Button
-          label={t('editor.suggest.yes')}
-          onPress={() => onPick(likeliest)}
-          style={styles.yes}
-        />
-      </View>
+      )}
       {games.length > 1 && (
         <Button
           compact
           kind="text"
-          label={t('editor.suggest.others', { count: games.length - 1 })}
+          label={t(`editor.suggest.${isUndated ? 'othersToday' : 'others'}`, {
+            count: games.length - 1,
+          })}
           onPress={() => setListing(true)}
           style={styles.others}
         />
       )}
       {listing && (
         <Sheet
-          title={dates.day(likeliest.date)}
+          title={dates.long(likeliest.date)}
           onClose={() => setListing(false)}>
-          <ScrollView>
-            {games.map(game => (
-              <ListRow
-                key={game.id}
-                testID={`suggested-${game.id}`}
-                label={words.ofGame(game)}
-                detail={words.whenAndWhere(game)}
-                onPress={() => {
-                  setListing(false);
-                  onPick(game);
-                }}
-              />
-            ))}
-          </ScrollView>
+          <ScrollView>{games.map(game => rowOf(game))}</ScrollView>
         </Sheet>
       )}
     </StickyNote>
@@ -96,6 +115,12 @@ export function GameSuggestion({ form, onPick }: Props) {
 const styles = StyleSheet.create({
   note: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  onNote: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    borderBottomWidth: 0,
+  },
   game: { flex: 1 },
   yes: { minWidth: 64 },
   others: {

@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Star from 'lucide-react-native/icons/star';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,20 +10,29 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { space, TOUCH_TARGET } from '@/style/tokens';
-import type { Photo } from '@/type/logbook';
+import { MAX_PHOTOS, type Photo } from '@/type/logbook';
 
 import { PhotoProblems } from './PhotoProblems';
 import { PhotoTile } from './PhotoTile';
 import { PhotoWell } from './PhotoWell';
 import type { FormPhotos } from './useFormPhotos';
+import { useFormState, type FormHandle } from './useRecordForm';
+import { FieldAnchor } from './useReveal';
 
 const WIDEST_ROW = 3;
 
-type Props = { photos: Photo[]; actions: FormPhotos };
+type Props = { handle: FormHandle; actions: FormPhotos };
 
-export function PhotoField({ photos, actions }: Props) {
+export function PhotoField({ handle, actions }: Props) {
   const { t } = useTranslation();
-  const { add, replace, remove, move, busy, problems, undated } = actions;
+  const { add, replace, remove, move, busy, problems, undatedId } = actions;
+  const anchor = use(FieldAnchor);
+  const photos = useFormState(handle, ({ form }) => form.photos);
+  const linked = useFormState(
+    handle,
+    ({ form }) => form.scheduleGameId !== null,
+  );
+  const undated = !linked && photos.some(({ id }) => id === undatedId);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const several = photos.length > 1;
   const columns = Math.min(WIDEST_ROW, photos.length + 1);
@@ -35,7 +44,7 @@ export function PhotoField({ photos, actions }: Props) {
 
   return (
     <>
-      <View>
+      <View ref={anchor('photos')} collapsable={false}>
         <View style={styles.grid}>
           {photos.map((photo, at) => (
             <View key={photo.id} style={cell}>
@@ -60,8 +69,31 @@ export function PhotoField({ photos, actions }: Props) {
         )}
       </View>
       {undated && <Notice message={t('editor.photo.undated')} />}
+      {photos.length > MAX_PHOTOS && (
+        <Notice
+          isError
+          message={t('editor.photo.tooMany', {
+            limit: MAX_PHOTOS,
+            extra: photos.length - MAX_PHOTOS,
+          })}
+        />
+      )}
       <PhotoProblems problems={problems} />
     </>
+  );
+}
+
+export function PhotoWait({ onSkip }: { onSkip: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Notice message={t('editor.photo.slow')}>
+      <Button
+        compact
+        kind="outline"
+        label={t('editor.photo.skip')}
+        onPress={onSkip}
+      />
+    </Notice>
   );
 }
 

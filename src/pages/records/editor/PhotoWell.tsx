@@ -22,6 +22,7 @@ export function PhotoWell({ count, busy, onPress }: Props) {
   );
   const limit = { limit: MAX_PHOTOS };
   const tally = count === 0 ? invitation : `${count} / ${MAX_PHOTOS}`;
+  const caption = locked ? t('editor.photo.upTo', limit) : tally;
   return (
     <Tap
       testID="add-photo"
@@ -36,9 +37,9 @@ export function PhotoWell({ count, busy, onPress }: Props) {
         <CirclePlus size={28} color={palette.muted} strokeWidth={1.6} />
       )}
       <View style={styles.caption}>
-        {locked && <Lock size={14} color={palette.muted} />}
+        {locked && !busy && <Lock size={14} color={palette.muted} />}
         <Text centred variant="secondary" style={styles.words}>
-          {locked ? t('editor.photo.upTo', limit) : tally}
+          {busy ? t('editor.photo.loading') : caption}
         </Text>
       </View>
     </Tap>

@@ -9,7 +9,9 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { newId } from '@/device/system/ids';
-import { BLANK_FORM, formOf, withGame } from '@/rules/records/recordForm';
+import { openForm } from '@/rules/records/drafts';
+import { planOfGame } from '@/rules/records/plans';
+import { BLANK_FORM, withGame } from '@/rules/records/recordForm';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { useSettings } from '@/stores/settings';
@@ -33,48 +35,56 @@ export function NewRecord({
   return <NewRecordForm key={game} gameId={game} />;
 }
 
+/** A planned game opens as its plan, with whatever was typed in it. */
 function NewRecordForm({ gameId }: { gameId?: string }) {
   const { t } = useTranslation();
-  const [start] = useState(() => {
+  const [{ id, form, plan }] = useState(() => {
     const game = useContent.getState().catalog.games.get(gameId ?? '');
     const { favouriteTeamId } = useSettings.getState();
     return {
       id: newId(),
-      initial: game ? withGame(BLANK_FORM, game, favouriteTeamId) : BLANK_FORM,
+      form: game ? withGame(BLANK_FORM, game, favouriteTeamId) : BLANK_FORM,
+      plan: game && planOfGame(useLogbook.getState().plans, game),
     };
   });
-  const isFilled = start.initial !== BLANK_FORM;
+  if (plan) {
+    return <StoredForm id={plan.id} />;
+  }
   return (
     <EditorForm
-      {...start}
-      title={t('editor.newTitle')}
-      gameLeads={isFilled}
-      opening={
-        gameId && !isFilled ? (
+      id={id}
+      form={form}
+      notice={
+        gameId && form === BLANK_FORM ? (
           <Notice message={t('editor.gameGone')} />
         ) : (
-          <DraftOffer gameId={gameId} />
+          <DraftOffer ownId={id} gameId={gameId} />
         )
       }
     />
   );
 }
 
-/** Offers a new record that was left unsaved: any one, or the one for this game. */
-function DraftOffer({ gameId }: { gameId?: string }) {
+/** Offers a new record that was left unsaved (any one, or the one for this game) until this form is a draft too. */
+function DraftOffer({ ownId, gameId }: { ownId: string; gameId?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const draft = useLogbook(({ drafts, records }) =>
-    [...drafts.values()].findLast(
-      ({ id, origin, form }) =>
-        !records.has(id) &&
-        (gameId ? form.scheduleGameId === gameId : origin === 'editor'),
-    ),
+  const draft = useLogbook(
+    ({ drafts, records, plans }) =>
+      !drafts.has(ownId) &&
+      !records.has(ownId) &&
+      [...drafts.values()].findLast(
+        ({ id, origin, form }) =>
+          !records.has(id) &&
+          !plans.has(id) &&
+          (gameId ? form.scheduleGameId === gameId : origin === 'editor'),
+      ),
   );
   return draft ? (
     <Notice message={t('editor.draftWaiting')}>
       <Button
         compact
+        kind="quiet"
         label={t('editor.continueDraft')}
         onPress={() =>
           navigation.dispatch(
@@ -86,27 +96,16 @@ function DraftOffer({ gameId }: { gameId?: string }) {
   ) : null;
 }
 
-/** Opens a record or a draft. A record that has a draft opens as it was left. */
 export function EditRecord({
   route,
 }: NativeStackScreenProps<RootRoutes, 'EditRecord'>) {
-  const { t } = useTranslation();
-  const { id } = route.params;
-  const [{ initial, isSaved }] = useState(() => {
-    const { records, drafts } = useLogbook.getState();
-    const record = records.get(id);
-    return {
-      initial: drafts.get(id)?.form ?? (record && formOf(record)),
-      isSaved: record !== undefined,
-    };
-  });
-  return initial ? (
-    <EditorForm
-      id={id}
-      initial={initial}
-      title={t(isSaved ? 'editor.editTitle' : 'editor.newTitle')}
-    />
-  ) : (
-    <MissingRecord />
+  return <StoredForm key={route.params.id} id={route.params.id} />;
+}
+
+/** Opens a record, a plan or a draft. */
+function StoredForm({ id }: { id: string }) {
+  const [opened] = useState(() =>
+    openForm(id, useLogbook.getState(), useContent.getState().catalog),
   );
+  return opened ? <EditorForm id={id} {...opened} /> : <MissingRecord />;
 }

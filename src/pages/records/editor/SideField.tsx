@@ -1,37 +1,45 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Segmented } from '@/components/ui/Segmented';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useNames } from '@/hooks/useNames';
-import type { Side } from '@/type/logbook';
+import { teamOn } from '@/rules/records/result';
 import { parseDay } from '@/utils/dates';
 
-import { Field } from './Field';
-import type { FieldProps } from './fieldProps';
+import { Field, type GameFieldProps } from './Field';
 
 /** The team that the fan cheered for, once both are known. */
-export function SideField({ form, change }: FieldProps) {
+export function SideField({ form, change }: GameFieldProps) {
   const { t } = useTranslation();
   const names = useNames();
-  const { homeTeamId, awayTeamId } = form;
-  if (!homeTeamId || !awayTeamId) {
+  if (!form.homeTeamId || !form.awayTeamId) {
     return null;
   }
-  const shortName = (id: string) =>
-    names.team(id, parseDay(form.gameDate)).short;
+  const day = parseDay(form.gameDate);
   return (
-    <Field label={t('editor.side')}>
-      <Segmented<Side | null>
-        label={t('editor.side')}
-        value={form.favouriteSide}
-        options={[
-          { value: 'home', label: shortName(homeTeamId) },
-          { value: 'away', label: shortName(awayTeamId) },
-          { value: null, label: t('editor.neither') },
-        ]}
-        onChange={favouriteSide =>
-          change(current => ({ ...current, favouriteSide }))
-        }
-      />
+    <Field name="favouriteSide" label={t('editor.side')}>
+      <View role="radiogroup" aria-label={t('editor.side')}>
+        <ChipRow>
+          {(['home', 'away', null] as const).map(favouriteSide => {
+            const teamId = teamOn(form, favouriteSide);
+            const chosen = favouriteSide === form.favouriteSide;
+            return (
+              <Chip
+                key={String(favouriteSide)}
+                role="radio"
+                aria-checked={chosen}
+                selected={chosen}
+                label={
+                  teamId ? names.team(teamId, day).short : t('editor.neither')
+                }
+                onPress={() =>
+                  change(current => ({ ...current, favouriteSide }))
+                }
+              />
+            );
+          })}
+        </ChipRow>
+      </View>
     </Field>
   );
 }

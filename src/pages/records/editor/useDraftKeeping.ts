@@ -1,98 +1,132 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { dequal } from 'dequal/lite';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { debounce } from 'es-toolkit/function/debounce';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { hasOwnContent } from '@/rules/records/recordForm';
 import { ask } from '@/stores/dialog';
-import { discardDraft, saveDraft } from '@/stores/drafts';
+import { revertDraft, reviseDraft, saveDraft } from '@/stores/drafts';
 import { releasePhotos, useLogbook } from '@/stores/logbook';
 import { trySave } from '@/stores/reportFailure';
+import { trySaveWithUndo } from '@/stores/undoOffer';
 import type { RecordForm } from '@/type/logbook';
+import { logged } from '@/utils/logger';
+
+import { useFormState, type FormHandle } from './useRecordForm';
 
 const AUTOSAVE_AFTER_MS = 300;
 
-/**
- * Keeps an edited form as a draft, in case the app is killed, and asks before it is left.
- * Returns `finishWith`, which runs the write that ends the edit and lets the screen go if it succeeds.
- */
-export function useDraftKeeping(
-  id: string,
-  initial: RecordForm,
-  form: RecordForm,
-) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [opened] = useState(() => useLogbook.getState().drafts.get(id));
-  const finished = useRef(false);
-  const edited = !dequal(form, initial);
+function createKeeping(id: string, handle: FormHandle, base?: RecordForm) {
+  /** The draft that was waiting when the editor opened. */
+  const opened = useLogbook.getState().drafts.get(id);
+  let finished = false;
 
-  const keep = () =>
-    saveDraft({ id, origin: opened?.origin ?? 'editor', form });
+  const isEdited = () =>
+    !dequal(handle.latest(), handle.store.getState().initial);
 
-  const autosave = useEffectEvent(() => {
-    if (!finished.current) {
+  const keep = (): Promise<unknown> =>
+    opened
+      ? reviseDraft(opened, { form: handle.latest(), base })
+      : saveDraft({ id, origin: 'editor', form: handle.latest(), base });
+
+  function autosave() {
+    if (!finished) {
       // The form is still on screen, and Save reports a failing disk.
-      (edited || opened ? keep() : discardDraft(id)).catch(() => {});
+      (isEdited() ? keep() : revertDraft(id, opened)).catch(
+        logged('drafts.autosave'),
+      );
     }
-  });
-  useEffect(() => {
-    if (form === initial) {
-      return;
-    }
-    const timer = setTimeout(() => autosave(), AUTOSAVE_AFTER_MS);
-    const subscription = AppState.addEventListener('change', () => autosave());
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, [form, initial]);
-  // An edit undone just before leaving must not leave its draft behind.
-  useEffect(() => () => autosave(), []);
+  }
 
-  async function finishWith(write: () => Promise<void>): Promise<void> {
-    finished.current = true;
+  /** Takes back this visit's edits, and leaves a draft that was waiting as it was. */
+  async function discard() {
+    // Undo returns what was stored last.
+    await keep().catch(logged('drafts.keepForUndo'));
+    const undo = await revertDraft(id, opened);
+    await releasePhotos(handle.latest().photos);
+    return undo;
+  }
+
+  /** Runs the write that ends the edit, and lets the screen go if it succeeds. */
+  async function finishWith<Result>(write: () => Promise<Result>) {
+    finished = true;
     try {
-      await write();
+      return await write();
     } catch (error) {
-      finished.current = false;
+      finished = false;
       throw error;
     }
   }
 
-  async function discard() {
-    await discardDraft(id);
-    await releasePhotos(form.photos);
-  }
+  const isFinished = () => finished;
+  return { opened, isEdited, isFinished, keep, autosave, discard, finishWith };
+}
+
+export type DraftKeeping = ReturnType<typeof createKeeping>;
+
+/** Keeps an edited form as a draft, in case the app is killed. */
+export function useDraftKeeping(
+  id: string,
+  handle: FormHandle,
+  base?: RecordForm,
+): DraftKeeping {
+  const [draft] = useState(() => createKeeping(id, handle, base));
+  useEffect(() => {
+    const autosaveSoon = debounce(draft.autosave, AUTOSAVE_AFTER_MS);
+    const unsubscribe = handle.store.subscribe(autosaveSoon);
+    const appState = AppState.addEventListener('change', draft.autosave);
+    return () => {
+      unsubscribe();
+      appState.remove();
+      // An edit undone just before leaving must not leave its draft behind.
+      autosaveSoon.flush();
+    };
+  }, [draft, handle]);
+  return draft;
+}
+
+type GuardProps = {
+  handle: FormHandle;
+  draft: DraftKeeping;
+  awaitsPhoto: boolean;
+};
+
+/** Asks before an edited form is left. It is a component so that the first keystroke does not render the editor. */
+export function LeaveGuard({ handle, draft, awaitsPhoto }: GuardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const edited = useFormState(handle, draft.isEdited);
 
   async function mayLeave(): Promise<boolean> {
     const answer = await ask({
       title: t('editor.leave.title'),
-      message: t('editor.leave.message'),
+      message: [
+        t(draft.opened ? 'editor.leave.reopened' : 'editor.leave.message'),
+        ...(awaitsPhoto ? [t('editor.leave.photo')] : []),
+      ].join('\n'),
       choices: [
         { id: 'keep', label: t('editor.leave.keep') },
         { id: 'discard', label: t('editor.leave.discard'), kind: 'danger' },
       ],
       dismissLabel: t('editor.leave.stay'),
     });
+    if (answer === 'discard') {
+      return trySaveWithUndo(
+        draft.finishWith(draft.discard),
+        t(draft.opened ? 'editor.leave.reverted' : 'editor.drafts.discarded'),
+        'drafts.discard',
+      );
+    }
     return (
-      answer !== null && trySave(finishWith(answer === 'keep' ? keep : discard))
+      answer === 'keep' && trySave(draft.finishWith(draft.keep), 'drafts.keep')
     );
   }
 
-  usePreventRemove(edited, async ({ data }) => {
-    if (finished.current || (await mayLeave())) {
+  usePreventRemove(edited || awaitsPhoto, async ({ data }) => {
+    if (draft.isFinished() || (await mayLeave())) {
       navigation.dispatch(data.action);
     }
   });
-
-  return {
-    finishWith,
-    /** Ends the edit without saving. What the fan added by hand waits as a draft. */
-    setAside: () => finishWith(hasOwnContent(form) ? keep : discard),
-    restored: opened?.origin === 'editor',
-  };
+  return null;
 }
-
-export type DraftKeeping = ReturnType<typeof useDraftKeeping>;

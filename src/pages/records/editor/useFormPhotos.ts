@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { discardTempFile } from '@/device/files/tempFiles';
 import { pickPhotos, type PickedFile } from '@/device/photos/photoPicker';
@@ -9,20 +9,35 @@ import { releasePhotos } from '@/stores/logbook';
 import { keepFormPhoto } from '@/stores/photoLimit';
 import { isSubscriber } from '@/stores/subscription';
 import { MAX_PHOTOS, type Photo } from '@/type/logbook';
+import { logError, logged } from '@/utils/logger';
+import { isStorageFull } from '@/utils/storageFull';
 
 import { usePhotoDating } from './usePhotoDating';
 import type { FormHandle } from './useRecordForm';
 
 export type PhotoProblem = {
-  reason: 'denied' | 'unreadable' | 'storage' | 'full' | 'lapsed';
+  reason:
+    | 'denied'
+    | 'unreadable'
+    | 'storage'
+    | 'uncopied'
+    | 'busy'
+    | 'full'
+    | 'lapsed';
   /** Which of several picked photos it is about, counted from 1. */
   about?: { place: number; picked: number };
 };
 
-export function useFormPhotos(handle: FormHandle) {
-  const { dateBy, undated } = usePhotoDating(handle);
+/** A photo that is on the phone is taken in sooner than this. */
+const SLOW_AFTER_MS = 1500;
+
+export function useFormPhotos(handle: FormHandle, isSaved: boolean) {
+  const { dateBy, undatedId } = usePhotoDating(handle, isSaved);
   const gate = useGate();
-  const [busy, setBusy] = useState(false);
+  const [phase, setPhase] = useState<'idle' | 'loading' | 'slow'>('idle');
+  const loading = useRef<{ done: Promise<boolean>; skip: () => void }>(null);
+  const skip = () => loading.current?.skip();
+  useEffect(() => () => loading.current?.skip(), []);
   const [problems, setProblems] = useState<PhotoProblem[]>([]);
 
   const photos = () => handle.latest().photos;
@@ -37,50 +52,91 @@ export function useFormPhotos(handle: FormHandle) {
   }
 
   /** Gives the reason if the photo is not taken in. */
-  async function takeIn(file: PickedFile, replacing?: Photo) {
-    if (room(replacing) <= 0) {
+  async function takeIn(
+    file: PickedFile,
+    skipped: AbortSignal,
+    replacing?: Photo,
+  ) {
+    if (skipped.aborted || room(replacing) <= 0) {
       await discardTempFile(file.uri);
       return isSubscriber() ? 'full' : 'lapsed';
     }
     try {
       const photo = await keepFormPhoto(file, others(replacing));
-      setPhotos([...others(replacing), photo]);
+      if (skipped.aborted) {
+        await releasePhotos([photo]);
+      } else {
+        setPhotos([...others(replacing), photo]);
+      }
       return null;
     } catch (error) {
-      return error instanceof PhotoError ? error.reason : 'unreadable';
+      logError('editor.photo', error);
+      if (isStorageFull(error)) {
+        return 'storage';
+      }
+      const wasRead = error instanceof PhotoError && error.reason === 'storage';
+      return wasRead ? 'uncopied' : 'unreadable';
     }
   }
 
-  async function takeInAll(files: PickedFile[], replacing?: Photo) {
-    const hadNone = others(replacing).length === 0;
+  async function load(
+    skipped: AbortSignal,
+    replacing?: Photo,
+  ): Promise<PhotoProblem[]> {
+    // iOS closes the picker at once, and answers only when iCloud has sent the photos.
+    const picked = await pickPhotos(replacing ? 1 : room()).catch(
+      logged('editor.picker', { status: 'unreadable' } as const),
+    );
+    if (picked.status !== 'picked') {
+      return picked.status === 'cancelled' ? [] : [{ reason: picked.status }];
+    }
     const found: PhotoProblem[] = [];
-    setBusy(true);
     // One at a time: a decoded photo can take 200 MB.
-    for (const [at, file] of files.entries()) {
-      const reason = await takeIn(file, replacing);
+    for (const [at, file] of picked.files.entries()) {
+      const reason = await takeIn(file, skipped, replacing);
       if (reason) {
-        const about = { place: at + 1, picked: files.length };
-        found.push(files.length > 1 ? { reason, about } : { reason });
+        const about = { place: at + 1, picked: picked.files.length };
+        found.push(about.picked > 1 ? { reason, about } : { reason });
       }
     }
-    setBusy(false);
+    return found;
+  }
+
+  /** False if there is something for the fan to see: a photo that failed, or a date that it changed. */
+  async function loadAndDate(skipped: AbortSignal, replacing?: Photo) {
+    const hadNone = others(replacing).length === 0;
+    setProblems([]);
+    setPhase('loading');
+    const timer = setTimeout(() => setPhase('slow'), SLOW_AFTER_MS);
+    const found = await Promise.race([
+      load(skipped, replacing),
+      new Promise<PhotoProblem[]>(resolve =>
+        skipped.addEventListener('abort', () => resolve([])),
+      ),
+    ]);
+    clearTimeout(timer);
+    setPhase('idle');
     setProblems(found);
+
+    const { gameDate } = handle.latest();
     const [first] = photos();
-    if (hadNone && first && first !== replacing) {
+    if (hadNone && first && first !== replacing && !skipped.aborted) {
       await dateBy(first);
     }
+    return found.length === 0 && handle.latest().gameDate === gameDate;
   }
 
   async function pick(replacing?: Photo) {
-    setProblems([]);
-    const limit = replacing ? 1 : room();
-    const picked = await pickPhotos(limit).catch(() => null);
-    if (picked?.status === 'picked') {
-      await takeInAll(picked.files, replacing);
-    } else if (picked?.status !== 'cancelled') {
-      setProblems([{ reason: picked ? 'denied' : 'unreadable' }]);
-    }
+    const skipping = new AbortController();
+    const done = loadAndDate(skipping.signal, replacing);
+    loading.current = { done, skip: () => skipping.abort() };
+    await done;
+    loading.current = null;
   }
+
+  /** Waits for any photo that is on its way, and tells whether the form may be saved. */
+  const ready = async () =>
+    ((await loading.current?.done) ?? true) && photos().length <= MAX_PHOTOS;
 
   async function add() {
     if (photos().length >= MAX_PHOTOS) {
@@ -100,7 +156,18 @@ export function useFormPhotos(handle: FormHandle) {
     setPhotos([...rest.slice(0, to), photo, ...rest.slice(to)]);
   }
 
-  return { add, replace: pick, remove, move, busy, problems, undated };
+  return {
+    add,
+    replace: pick,
+    remove,
+    move,
+    skip,
+    ready,
+    busy: phase !== 'idle',
+    isSlow: phase === 'slow',
+    problems,
+    undatedId,
+  };
 }
 
 export type FormPhotos = ReturnType<typeof useFormPhotos>;

@@ -9,18 +9,24 @@ import type { Photo } from '@/type/logbook';
 
 import type { FormHandle } from './useRecordForm';
 
-/** Lets a form's first photo set its date, asking first when a game is already linked. */
-export function usePhotoDating({ form, latest, change }: FormHandle) {
+/** Lets a form's first photo set its date, asking first when the game is linked or saved. */
+export function usePhotoDating(
+  { latest, change }: FormHandle,
+  isSaved: boolean,
+) {
   const { t } = useTranslation();
-  const words = useDateFormat();
+  const dates = useDateFormat();
   const [undatedId, setUndatedId] = useState<string | null>(null);
 
-  const confirmSwitch = async (day: string) =>
+  const confirmSwitch = async ({
+    day,
+    formDay,
+  }: Record<'day' | 'formDay', string>) =>
     (await ask({
       title: t('editor.otherDay.title'),
       message: t('editor.otherDay.message', {
-        photoDay: words.day(day),
-        gameDay: words.day(latest().gameDate),
+        photoDay: dates.long(day),
+        gameDay: dates.long(formDay),
       }),
       choices: [
         { id: 'switch', label: t('editor.otherDay.switch'), kind: 'outline' },
@@ -29,19 +35,16 @@ export function usePhotoDating({ form, latest, change }: FormHandle) {
     })) === 'switch';
 
   async function dateBy(photo: Photo): Promise<void> {
-    const dating = datingBy(photo, latest());
+    const dating = datingBy(photo, latest(), isSaved);
     setUndatedId(dating.kind === 'noDate' ? photo.id : null);
     if (
       dating.kind === 'setsDate' ||
-      (dating.kind === 'conflicts' && (await confirmSwitch(dating.day)))
+      (dating.kind === 'conflicts' && (await confirmSwitch(dating)))
     ) {
       const games = useContent.getState().catalog.gamesByDay.get(dating.day);
       change(current => withPhotoDay(current, dating.day, games ?? []));
     }
   }
 
-  const undated =
-    form.scheduleGameId === null &&
-    form.photos.some(photo => photo.id === undatedId);
-  return { dateBy, undated };
+  return { dateBy, undatedId };
 }

@@ -1,11 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { playSuccessHaptic } from '@/device/system/haptics';
 import { useGate } from '@/hooks/useGate';
-import { findDuplicate } from '@/rules/records/records';
+import { applyEdit, openForm } from '@/rules/records/drafts';
+import { followForm } from '@/rules/records/followContent';
+import { findDuplicate, isSameGame } from '@/rules/records/records';
 import {
   validateForm,
   type FormErrors,
@@ -13,75 +15,129 @@ import {
 } from '@/rules/records/validateRecord';
 import { useContent } from '@/stores/content';
 import { ask } from '@/stores/dialog';
+import { moveEntries } from '@/stores/drafts';
 import { useLogbook } from '@/stores/logbook';
+import { savePlan } from '@/stores/plans';
 import { saveRecord } from '@/stores/records';
-import { trySave } from '@/stores/reportFailure';
+import { explainFailure } from '@/stores/reportFailure';
 import { NotEntitledError } from '@/stores/subscription';
 import { showToast } from '@/stores/toast';
 import type { RecordForm } from '@/type/logbook';
 import { todayInJapan } from '@/utils/dates';
 
 import type { DraftKeeping } from './useDraftKeeping';
+import type { FormPhotos } from './useFormPhotos';
 import type { FormHandle } from './useRecordForm';
 
-export function useSaveRecord(
-  id: string,
-  { form, latest }: FormHandle,
-  draft: DraftKeeping,
-  onInvalid: (errors: FormErrors) => void,
-) {
+type Editor = {
+  id: string;
+  /** The record or plan as it was when the editor opened. */
+  base?: RecordForm;
+  handle: FormHandle;
+  draft: DraftKeeping;
+  photos: FormPhotos;
+  reveal: (fields: string[]) => void;
+};
+
+/** A plan needs no arena yet, and no game in the schedule. */
+const forPlan = ({ arenaId, gameDate, ...others }: FormErrors): FormErrors =>
+  gameDate && gameDate !== 'dateInFuture' ? { gameDate, ...others } : others;
+
+export function useSaveRecord(editor: Editor) {
+  const { id, base, handle, draft, photos, reveal } = editor;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const gate = useGate();
-  const [saved] = useState(() => useLogbook.getState().records.get(id));
-  const [attempted, setAttempted] = useState(false);
-  const [writeFailed, setWriteFailed] = useState(false);
-  const saving = useRef(false);
+  const [failure, setFailure] = useState<string | null>(null);
+  const saved = () => useLogbook.getState().records.get(id);
 
-  const check = (current: RecordForm) =>
-    validateForm(current, {
+  /** The form, with whatever has happened to its record since the editor opened. */
+  function upToDate(form: RecordForm): RecordForm {
+    const { catalog } = useContent.getState();
+    const stored = openForm(id, useLogbook.getState(), catalog)?.base;
+    return base && stored
+      ? applyEdit(followForm(base, catalog), form, stored)
+      : form;
+  }
+
+  const check = (form: RecordForm) =>
+    validateForm(upToDate(form), {
       today: todayInJapan(),
       catalog: useContent.getState().catalog,
-      saved,
+      saved: saved(),
     });
 
-  function showRecord(recordId: string): true {
-    // An edit goes back to its record; anything else takes the editor's place.
-    const action =
-      saved?.id === recordId ? StackActions.popTo : StackActions.replace;
-    navigation.dispatch(action('RecordDetail', { id: recordId }));
-    return true;
+  async function isReady(errorsOf: (form: RecordForm) => FormErrors) {
+    Keyboard.dismiss();
+    setFailure(null);
+    if (!(await photos.ready())) {
+      reveal(['photos']);
+      return false;
+    }
+    handle.showErrors(errorsOf);
+    const wrong = Object.keys(handle.store.getState().errors);
+    reveal(wrong);
+    return wrong.length === 0;
   }
 
-  async function write(fields: RecordFields): Promise<boolean> {
+  async function finish(write: () => Promise<unknown>): Promise<boolean> {
     try {
-      await draft.finishWith(() => saveRecord(id, fields));
+      await draft.finishWith(write);
+      return true;
     } catch (error) {
-      if (error instanceof NotEntitledError) {
-        return (await gate(error.benefit)) && write(fields);
+      if (!(error instanceof NotEntitledError)) {
+        const otherwise = t('about.errors.saveFailed');
+        setFailure(explainFailure('editor.save', error, otherwise));
+      } else if (await gate(error.benefit)) {
+        return finish(write);
+      } else {
+        setFailure(t('editor.photo.lapsed'));
       }
-      setWriteFailed(true);
       return false;
     }
-    playSuccessHaptic();
-    showToast('success', t('editor.saved'));
-    return showRecord(id);
   }
 
-  /** True once the editor is on its way out. */
-  async function attempt(): Promise<boolean> {
-    const { fields, errors } = check(latest());
-    if (!fields) {
-      setAttempted(true);
-      onInvalid(errors);
-      return false;
+  async function record(fields: RecordFields) {
+    if (await finish(() => saveRecord(id, fields))) {
+      playSuccessHaptic();
+      showToast('success', t('editor.saved'));
+      // An edit goes back to its page; anything else takes the editor's place.
+      const action = base ? StackActions.popTo : StackActions.replace;
+      navigation.dispatch(action('RecordDetail', { id }));
     }
-    const { scheduleGameId } = fields;
-    const duplicate =
-      saved?.scheduleGameId !== scheduleGameId &&
-      findDuplicate(useLogbook.getState().records, { id, scheduleGameId });
-    if (!duplicate) {
-      return write(fields);
+  }
+
+  /** What was typed goes along to the earlier record. An edit of another record or a plan waits as its draft. */
+  async function openExisting(recordId: string) {
+    const setAside = async () =>
+      base
+        ? draft.isEdited() && draft.keep()
+        : moveEntries(id, handle.latest(), recordId);
+    if (await finish(setAside)) {
+      const { drafts } = useLogbook.getState();
+      if (drafts.has(id)) {
+        showToast(
+          'info',
+          t(`editor.duplicate.${base ? 'kept' : 'photosKept'}`),
+        );
+      }
+      const screen = drafts.has(recordId) ? 'EditRecord' : 'RecordDetail';
+      navigation.dispatch(StackActions.replace(screen, { id: recordId }));
+    }
+  }
+
+  async function save() {
+    const fields =
+      (await isReady(form => check(form).errors)) &&
+      check(handle.latest()).fields;
+    if (!fields) {
+      return;
+    }
+    const before = saved();
+    const { records } = useLogbook.getState();
+    const duplicate = findDuplicate(records, { ...fields, id });
+    if (!duplicate || (before && isSameGame(before, duplicate))) {
+      return record(fields);
     }
     const answer = await ask({
       title: t('editor.duplicate.title'),
@@ -91,21 +147,21 @@ export function useSaveRecord(
         { id: 'save', label: t('editor.duplicate.save'), kind: 'outline' },
       ],
     });
-    if (answer === 'open') {
-      return (await trySave(draft.setAside())) && showRecord(duplicate.id);
-    }
-    return answer === 'save' && write(fields);
-  }
-
-  async function save() {
-    if (!saving.current) {
-      saving.current = true;
-      Keyboard.dismiss();
-      setWriteFailed(false);
-      saving.current = await attempt();
+    if (answer) {
+      await (answer === 'open' ? openExisting(duplicate.id) : record(fields));
     }
   }
 
-  const errors: FormErrors = attempted ? check(form).errors : {};
-  return { save, errors, writeFailed };
+  async function plan() {
+    if (
+      (await isReady(form => forPlan(check(form).errors))) &&
+      (await finish(() => savePlan(id, upToDate(handle.latest()))))
+    ) {
+      playSuccessHaptic();
+      showToast('success', t('editor.plan.saved'));
+      navigation.goBack();
+    }
+  }
+
+  return { save, plan, failure };
 }
