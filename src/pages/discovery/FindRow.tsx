@@ -97,7 +97,7 @@ function FindAction({ find }: { find: Find }) {
           error,
           error instanceof PhotoError && error.reason === 'unreadable'
             ? t('discovery.unreadable')
-            : t('about.errors.saveFailed'),
+            : t('errors.saveFailed'),
         ),
     );
 

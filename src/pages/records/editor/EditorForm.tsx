@@ -41,8 +41,16 @@ export function EditorForm({ id, form, base, notice }: Props) {
   return (
     <Screen
       scroll
+      scrollRef={scroller}
       testID="record-editor"
       title={t(base ? storedTitle : 'editor.newTitle')}
+      notice={
+        photos.isSlow ? (
+          <PhotoWait onSkip={photos.skip} />
+        ) : (
+          failure && <Notice isError message={failure} />
+        )
+      }
       footer={<SaveBar handle={handle} isPlan={isPlan} {...actions} />}>
       <FieldAnchor value={anchor}>
         <View ref={content} collapsable={false} style={styles.form}>
@@ -60,11 +68,6 @@ export function EditorForm({ id, form, base, notice }: Props) {
           <MemoField handle={handle} />
         </View>
       </FieldAnchor>
-      {photos.isSlow ? (
-        <PhotoWait onSkip={photos.skip} />
-      ) : (
-        failure && <Notice isError message={failure} />
-      )}
       <LeaveGuard handle={handle} draft={draft} awaitsPhoto={photos.busy} />
     </Screen>
   );

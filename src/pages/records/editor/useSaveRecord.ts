@@ -86,7 +86,7 @@ export function useSaveRecord(editor: Editor) {
       return true;
     } catch (error) {
       if (!(error instanceof NotEntitledError)) {
-        const otherwise = t('about.errors.saveFailed');
+        const otherwise = t('errors.saveFailed');
         setFailure(explainFailure('editor.save', error, otherwise));
       } else if (await gate(error.benefit)) {
         return finish(write);
