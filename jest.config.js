@@ -18,7 +18,7 @@ const onNode = (displayName, folders) => ({
   displayName,
   testEnvironment: 'node',
   transformIgnorePatterns: [
-    '/node_modules/(?!content-disposition/|@svg-maps/)',
+    '/node_modules/(?!content-disposition/|iconv-lite/|@svg-maps/)',
   ],
   testMatch: folders.map(folder => `<rootDir>/${folder}/**/*.test.ts`),
 });

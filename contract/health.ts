@@ -11,7 +11,7 @@ export const healthReplySchema = z.object({
   storeReachable: z.boolean(),
   /** Why the store would not take a card, such as a full disk. */
   storeProblem: z.string().optional(),
-  /** Why the served content may be out of date: a refused publication or a damaged snapshot. */
+  /** Why the served content may be out of date: a damaged or missing snapshot. */
   contentProblem: z.string().optional(),
   /** Present while the server follows a results feed. */
   results: z

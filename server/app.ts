@@ -7,7 +7,7 @@ import { checkStore, createWriteProbe } from './blobs/check';
 import { type BlobStore, StoreError } from './blobs/store';
 import { sweepCancellations } from './cards/cardRepository';
 import { cardRoutes } from './cards/routes';
-import { followContent } from './content/live';
+import { watchSnapshots } from './content/live';
 import { serveContent } from './content/routes';
 import { codeOf, InputError, Refusal } from './errors';
 import type { Settings } from './settings';
@@ -50,7 +50,7 @@ export async function startServer(
     ...timings,
   };
   await checkStore(store);
-  const content = await followContent(store, pollMs, log);
+  const content = await watchSnapshots(store, pollMs, log);
   const app = Fastify({
     trustProxy: (_address, hop) => hop < settings.proxyHops,
     requestTimeout: requestMs,
