@@ -22,3 +22,6 @@ export const acquireTabLock: typeof Phone.acquireTabLock = () =>
       })
       .catch(reject);
   });
+
+export const isOpenElsewhere: typeof Phone.isOpenElsewhere = error =>
+  error instanceof DOMException && error.name === 'TimeoutError';
