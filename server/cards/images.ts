@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 
+import { once } from 'es-toolkit';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
@@ -66,35 +67,66 @@ function damaged(): never {
   throw new Refusal(400, 'image is damaged or incomplete');
 }
 
-async function draw(image: Sharp): Promise<CardImages> {
-  const { data, info } = await pixelsOf(
-    image
-      .resize({ ...CARD, fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: STICKER_GROUND }),
-  ).catch(damaged);
-  const pixels = () => sharp(data, { raw: info });
-  const card = await pixels().jpeg(JPEG).toBuffer();
-  const preview = await drawPreview(pixels());
-  return { width: info.width, height: info.height, card, preview };
+async function pixelsOf(image: Sharp) {
+  const { data, info } = await image
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  return { input: data, raw: { width, height, channels } };
 }
 
-/** The whole card at full height, in the middle since some chat apps crop to a square, over a blurred enlargement of itself. */
-async function drawPreview(card: Sharp): Promise<Buffer> {
-  const front = await pixelsOf(
-    card.resize({ ...PREVIEW, fit: 'inside', kernel: 'cubic' }),
-  );
-  const backdrop = await pixelsOf(
-    sharp(front.data, { raw: front.info })
-      .resize(PREVIEW.width * BACKDROP_SCALE, PREVIEW.height * BACKDROP_SCALE)
-      .blur(1.5)
-      .linear(0.6),
-  );
-  return sharp(backdrop.data, { raw: backdrop.info })
-    .resize({ ...PREVIEW, kernel: 'linear' })
-    .composite([{ input: front.data, raw: front.info }])
+type Pixels = Awaited<ReturnType<typeof pixelsOf>>;
+
+const imageOf = ({ input, raw }: Pixels) => sharp(input, { raw });
+
+/** The preview has the whole card at full height, in the middle since some chat apps crop to a square. */
+async function draw(image: Sharp): Promise<CardImages> {
+  const pixels = await pixelsOf(
+    image.resize({ ...CARD, fit: 'inside', withoutEnlargement: true }),
+  ).catch(damaged);
+  const { width, height, channels } = pixels.raw;
+  const card = await imageOf(pixels)
+    .flatten({ background: STICKER_GROUND })
     .jpeg(JPEG)
     .toBuffer();
+  const front = await pixelsOf(
+    imageOf(pixels).resize({ ...PREVIEW, fit: 'inside', kernel: 'cubic' }),
+  );
+  const backdrop = await (channels === 4 ? court() : blurred(front));
+  const preview = await imageOf(backdrop)
+    .resize({ ...PREVIEW, kernel: 'linear' })
+    .composite([front])
+    .jpeg(JPEG)
+    .toBuffer();
+  return { width, height, card, preview };
 }
 
-const pixelsOf = (image: Sharp) =>
-  image.raw().toBuffer({ resolveWithObject: true });
+/** Blurred until its figures cannot be misread as part of the score. */
+const blurred = (card: Pixels) =>
+  pixelsOf(
+    imageOf(card)
+      .resize(PREVIEW.width * BACKDROP_SCALE, PREVIEW.height * BACKDROP_SCALE)
+      .blur(5)
+      .linear(0.7),
+  );
+
+/** A sticker has no colours of its own to fill the frame with, so it lies on a court with the lights down. */
+const court = once(() =>
+  pixelsOf(
+    sharp(
+      Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="630">
+<linearGradient id="shade" x2=".5" spreadMethod="reflect">
+<stop offset="0" stop-color="${STICKER_GROUND}" stop-opacity=".1"/>
+<stop offset=".7" stop-color="${STICKER_GROUND}"/>
+</linearGradient>
+<rect width="1200" height="630" fill="#c98f4e"/>
+<g id="end" fill="none" stroke="#fff" stroke-width="5">
+<path d="M24 218H248V412H24Z" fill="#8a4f22"/>
+<path d="M600 24H24V606H600M24 60H140A261 261 0 0 1 140 570H24M248 245a70 70 0 0 1 0 140"/>
+</g>
+<use href="#end" transform="matrix(-1 0 0 1 1200 0)"/>
+<rect width="1200" height="630" fill="url(#shade)"/>
+</svg>`),
+    ),
+  ),
+);

@@ -11,7 +11,7 @@ const STYLE = `
 body{margin:0;background:#f6f1e7;color:#26221c;text-align:center;line-height:1.6;overflow-wrap:anywhere;
 font-family:"Hiragino Maru Gothic ProN","Zen Maru Gothic",ui-rounded,system-ui,sans-serif}
 main,footer{box-sizing:border-box;max-width:480px;margin:auto;padding:24px 20px 0}
-img{display:block;margin:auto;width:auto;height:auto;max-width:100%;max-height:max(76vh,420px);border-radius:6px;background:#fff;box-shadow:0 6px 24px #4a3a1a38}
+img{display:block;width:100%;height:auto;border-radius:6px;background:#fff;box-shadow:0 6px 24px #4a3a1a38}
 h1{margin:24px 0 4px;font-size:min(1.25rem,5.4vw);line-height:1.4;text-wrap:balance}
 h1 bdi{display:block}
 p{margin:4px 0;text-wrap:balance}

@@ -51,6 +51,7 @@ export const en = {
   },
   revoke: {
     action: 'Revoke',
+    retry: 'Try again',
     title: 'Revoke this link?',
     message:
       'The card is deleted from the server and the link stops working. Chat apps may keep a preview.',
@@ -91,7 +92,7 @@ export const ja: Translation<typeof en> = {
   created: 'リンクを作成しました',
   createdMeanwhile: 'リンクを作成しました。設定から確認できます。',
   oldStillPublic:
-    '前のカードを削除できず、まだ公開されています。アプリを開いている間に、接続でき次第削除します。',
+    '前のカードを削除できず、まだ公開されています。接続でき次第、自動で削除します。',
   copied: 'リンクをコピーしました',
   confirm: {
     title: 'リンクを知っている全員に\nこのカードが公開されます',
@@ -124,6 +125,7 @@ export const ja: Translation<typeof en> = {
   },
   revoke: {
     action: '公開停止',
+    retry: '再試行',
     title: '公開を停止しますか？',
     message:
       'カードをサーバーから削除し、リンクを無効にします。チャットアプリにはプレビューが残ることがあります。',
@@ -131,7 +133,7 @@ export const ja: Translation<typeof en> = {
     missing:
       'サーバーにカードが見つからず、公開を停止できませんでした。あとで自動的に再試行します。',
     unconfirmed:
-      '公開を停止できませんでした。カードはまだ公開中です。アプリを開いている間に、接続でき次第再試行します。',
+      '公開を停止できませんでした。カードはまだ公開中です。接続でき次第、自動で再試行します。',
   },
   forget: {
     action: '一覧から削除',

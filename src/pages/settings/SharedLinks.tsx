@@ -66,7 +66,7 @@ function LinkRow({ link }: { link: Link }) {
   const missing = useCardStatuses(statuses => statuses[link.id] === 'missing');
   const busy = useLinksInFlight(({ ids }) => ids.includes(link.id));
   const teams = `${link.homeTeam} vs ${link.awayTeam}`;
-  const action = t(link.revoking ? 'common.retry' : 'links.revoke.action');
+  const action = t(`links.revoke.${link.revoking ? 'retry' : 'action'}`);
 
   const confirm = () =>
     ask({

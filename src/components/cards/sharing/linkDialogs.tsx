@@ -85,31 +85,37 @@ async function passOn(url: string, how: 'share' | 'copy') {
   }
 }
 
+const SMALLEST_PICTURE = 100;
+
 function Preview({ uri, size, teams, date, note, replaces }: PageContent) {
-  // The buttons must stay in view on a small phone.
   const roomForText = 470 + (note ? 40 : 0) + (replaces ? 50 : 0);
-  const height = Math.min(
-    300,
-    Math.max(90, useWindowDimensions().height - roomForText),
-  );
+  const room = useWindowDimensions().height - roomForText;
+  const height = Math.min(300, Math.max(SMALLEST_PICTURE, room));
+  // The buttons must stay in view on a small phone.
+  const beside = room < SMALLEST_PICTURE;
   return (
     <>
-      <View
-        style={[
-          styles.preview,
-          { height, width: (height * size.width) / size.height },
-        ]}>
-        <Image
-          testID="link-preview"
-          source={{ uri }}
-          cachePolicy="none"
-          accessibilityLabel={t('links.confirm.picture')}
-          style={StyleSheet.absoluteFill}
-        />
+      <View style={[styles.page, beside && styles.pageBeside]}>
+        <View
+          style={[
+            styles.preview,
+            { height, width: (height * size.width) / size.height },
+          ]}>
+          <Image
+            testID="link-preview"
+            source={{ uri }}
+            cachePolicy="none"
+            accessibilityLabel={t('links.confirm.picture')}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+        <Text
+          variant="label"
+          testID="link-page-text"
+          style={beside ? styles.textBeside : styles.textBelow}>
+          {date ? `${teams}\n${date}` : teams}
+        </Text>
       </View>
-      <Text variant="label" testID="link-page-text" style={styles.pageText}>
-        {date ? `${teams}\n${date}` : teams}
-      </Text>
       <Text variant="secondary">
         {note && `${note}\n`}
         {t(date ? 'links.confirm.sent' : 'links.confirm.sentUndated')}
@@ -120,11 +126,13 @@ function Preview({ uri, size, teams, date, note, replaces }: PageContent) {
 
 const styles = StyleSheet.create({
   preview: {
-    alignSelf: 'center',
     backgroundColor: STICKER_GROUND,
     boxShadow: shadow.paper,
   },
-  pageText: { textAlign: 'center' },
+  page: { alignItems: 'center', gap: space.md },
+  pageBeside: { flexDirection: 'row' },
+  textBelow: { textAlign: 'center' },
+  textBeside: { flex: 1 },
   url: {
     padding: space.md,
     borderRadius: radius.button,
