@@ -2,7 +2,15 @@ import fc from 'fast-check';
 
 import { seasonOf } from '@contract/season';
 
-import { addDays, addMonths, parseDay, todayInJapan, weekdayOf } from './dates';
+import { DATE_FORMATS } from './dateFormats';
+import {
+  addDays,
+  addMonths,
+  isHoliday,
+  parseDay,
+  todayInJapan,
+  weekdayOf,
+} from './dates';
 
 test.each([
   '2024-11-03',
@@ -53,4 +61,30 @@ test('a season runs from 1 July to 30 June', () => {
   expect(
     ['2024-06-30', '2024-07-01', '2025-01-01', '1999-10-01'].map(seasonOf),
   ).toEqual(['2023-24', '2024-25', '2024-25', '1999-00']);
+});
+
+test('holidays include substitute days and a day between two', () => {
+  const days = [
+    '2024-11-02',
+    '2024-11-03',
+    '2024-11-04',
+    '2024-11-05',
+    '2026-09-22',
+  ];
+  expect(days.filter(isHoliday)).toEqual([
+    '2024-11-03',
+    '2024-11-04',
+    '2026-09-22',
+  ]);
+});
+
+test.each([
+  ['ja', '2024年11月4日', '2024.11.04 (月)'],
+  ['en', '4 Nov 2024', '2024.11.04 (Mon)'],
+])('in %s a day is %s or %s', (language, long, short) => {
+  const dates = DATE_FORMATS[language];
+  expect([dates.long('2024-11-04'), dates.short('2024-11-04')]).toEqual([
+    long,
+    short,
+  ]);
 });

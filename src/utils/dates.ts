@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { isHolidayAt } from 'japanese-holidays';
 
 import { JAPAN_OFFSET } from '@contract/content';
 
@@ -29,7 +30,7 @@ export const addDays = (day: string, days: number): string =>
   dayjs.utc(day).add(days, 'day').format('YYYY-MM-DD');
 
 export const daysBetween = (from: string, to: string): number =>
-  dayjs.utc(to).diff(dayjs.utc(from), 'day');
+  (Date.parse(to) - Date.parse(from)) / 86_400_000;
 
 export const addMonths = (month: string, months: number): string =>
   dayjs.utc(month).add(months, 'month').format('YYYY-MM');
@@ -38,6 +39,10 @@ export const monthOf = (day: string): string => day.slice(0, 7);
 
 /** 0 is Sunday. */
 export const weekdayOf = (day: string): number => dayjs.utc(day).day();
+
+/** A public holiday in Japan, substitute days included. */
+export const isHoliday = (day: string): boolean =>
+  isHolidayAt(new Date(day)) !== undefined;
 
 export const dottedDay = (day: string): string => day.replace(/-/g, '.');
 

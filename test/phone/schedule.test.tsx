@@ -131,6 +131,73 @@ test('several games are recorded whole or not at all, with one haptic, and undon
   await app.tap('Undo');
   await app.screen.findByText(/except the 1 record that you have edited/);
   expect(stored()).toEqual([{ id: edited.id }]);
+
+  // The other two are selected again, and the arena that was given is remembered.
+  await app.tap('Record 2 games');
+  expect(
+    await app.screen.findByTestId('arena-for-t-no-arena'),
+  ).toHaveTextContent(/町の体育館/);
+});
+
+test("rows and days mark plans, unvisited arenas and unplayed records, and Select takes today's game", async () => {
+  const app = await openSchedule();
+  await app.tapId('filter-side');
+  await app.tap('Away', 'radio');
+  await app.tapId('team-option-chiba-jets');
+  expect(await row(app, 't-upcoming')).toHaveTextContent(/AWAY.*Not visited/);
+  expect(app.screen.queryByTestId('game-row-t-today')).toBeNull();
+
+  const { BLANK_FORM, withGame } = require('@/rules/records/recordForm');
+  const game = (await fixtureContent).games.find(
+    ({ id }) => id === 't-upcoming',
+  );
+  await app.act(() =>
+    require('@/stores/plans').savePlan(
+      'plan',
+      withGame(BLANK_FORM, game, null),
+    ),
+  );
+  expect(await row(app, 't-upcoming')).toHaveTextContent(
+    /Plan to go · 38 days to go/,
+  );
+  await app.tap('Show the calendar');
+  expect(await app.screen.findByTestId('day-2027-02-13')).toHaveAccessibleName(
+    '13 Feb 2027, 1 game, Away vs Ryukyu, Plan to go',
+  );
+  await app.tap('Show the list');
+
+  await tapIn(app, 't-upcoming', 'Record this game');
+  await saveAndShow(app);
+  await app.tap('Back');
+  expect(await row(app, 't-upcoming')).toHaveTextContent(
+    /ArenaNot played yetRecorded/,
+  );
+  await app.tapId('filter-unvisited');
+  await app.tap('Show home and away');
+  expect(app.screen.queryByTestId('game-row-t-upcoming')).toBeNull();
+
+  await app.tap('Select');
+  await tick(app, 't-today');
+  await app.tap('Record 1 game');
+  expect(await app.screen.findByTestId('batch-summary')).toHaveTextContent(
+    /Recorded 1 game/,
+  );
+});
+
+test('a club whose schedule the server lacks says so, and offers Add manually', async () => {
+  const content = await fixtureContent;
+  network.publish({
+    ...content,
+    games: content.games.filter(({ id }) => !id.startsWith('t-')),
+  });
+  const app = await openSchedule();
+  await app.tap('Choose team');
+  await app.tapId('team-option-chiba-jets');
+  await app.screen.findByText(
+    "The league schedule of Chiba Jets isn't on the server.",
+  );
+  await app.tap('Add manually');
+  expect(await app.screen.findByTestId('record-editor')).toBeVisible();
 });
 
 test('a photo, memo and companions survive "Pick from schedule"', async () => {

@@ -10,11 +10,13 @@ import { useNames } from '@/hooks/useNames';
 import { placeOf } from '@/rules/content/prefectures';
 import { recordsByArena } from '@/rules/records/records';
 import { usualArenaIds } from '@/rules/schedule/games';
-import { searchByName, type Named } from '@/rules/search/search';
+import type { Named } from '@/rules/search/search';
+import { searchArenas } from '@/rules/search/searchByName';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { todayInJapan } from '@/utils/dates';
 
+import { NearestNote } from './NearestNote';
 import { PickerHeading, PickerSheet } from './PickerSheet';
 import { TypedNameRow } from './TypedNameRow';
 
@@ -23,6 +25,8 @@ type Props = {
   /** That club's usual arenas around that day come first. */
   homeTeamId: string | null;
   day: string | null;
+  /** For a filter: a first row that chooses no arena. Only published arenas are then offered. */
+  none?: { label: string; onPick: () => void };
   onPick: (arenaId: string) => void;
   onClose: () => void;
 };
@@ -31,6 +35,7 @@ export function ArenaPicker({
   title,
   homeTeamId,
   day,
+  none,
   onPick,
   onClose,
 }: Props) {
@@ -41,6 +46,7 @@ export function ArenaPicker({
   const records = useLogbook(logbook => logbook.records);
   const [query, setQuery] = useState('');
 
+  const acceptsTyped = !none;
   const groups = useMemo(() => {
     const usual = homeTeamId
       ? usualArenaIds(catalog, homeTeamId, seasonOf(day ?? todayInJapan()))
@@ -49,6 +55,7 @@ export function ArenaPicker({
     const group = (heading: string, ids: Iterable<string>) => ({
       heading,
       arenas: [...ids]
+        .filter(id => acceptsTyped || catalog.arenas.has(id))
         .filter(id => !listed.has(id) && listed.add(id))
         .map(names.directory.arena),
     });
@@ -58,15 +65,20 @@ export function ArenaPicker({
       group(t('pickers.visitedArenas'), recordsByArena(records).keys()),
       group(t('pickers.allArenas'), catalog.arenas.keys()),
     ].filter(({ arenas }) => arenas.length > 0);
-  }, [catalog, records, homeTeamId, day, names, t]);
+  }, [catalog, records, homeTeamId, day, acceptsTyped, names, t]);
 
-  const found = searchByName(
+  const { items: found, nearest } = searchArenas(
     groups.flatMap(group => group.arenas),
     query,
+    catalog,
   );
   const rows: (string | Named)[] = query.trim()
     ? found
     : groups.flatMap(({ heading, arenas }) => [heading, ...arenas]);
+
+  const typedName = acceptsTyped ? (
+    <TypedNameRow query={query} found={found} onPick={onPick} />
+  ) : null;
 
   return (
     <PickerSheet
@@ -82,9 +94,20 @@ export function ArenaPicker({
         ListEmptyComponent={
           query ? null : <PickerHeading>{t('pickers.typeAName')}</PickerHeading>
         }
-        ListFooterComponent={
-          <TypedNameRow query={query} found={found} onPick={onPick} />
+        ListHeaderComponent={
+          <>
+            {none && !query && (
+              <ListRow
+                label={none.label}
+                trailing={null}
+                onPress={none.onPick}
+              />
+            )}
+            {nearest.length > 0 && typedName}
+            <NearestNote names={nearest} />
+          </>
         }
+        ListFooterComponent={nearest.length === 0 ? typedName : null}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <PickerHeading>{item}</PickerHeading>

@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
-import { searchByName } from '@/rules/search/search';
+import { searchTeams } from '@/rules/search/searchByName';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { useSettings } from '@/stores/settings';
@@ -20,6 +20,7 @@ import { palette } from '@/style/palette';
 import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import { groupBy } from '@/utils/collections';
 
+import { NearestNote } from './NearestNote';
 import { PickerHeading, PickerSheet } from './PickerSheet';
 import { TypedNameRow } from './TypedNameRow';
 
@@ -66,11 +67,15 @@ export function TeamPicker(props: Props) {
     return [...new Set([...published.keys(), ...recorded])].map(directory.team);
   }, [published, records, acceptsTyped, directory]);
 
-  const found = searchByName(teams, query);
+  const { items: found, nearest } = searchTeams(teams, query);
   const groups = groupBy(found, ({ id }) =>
     id === favouriteId
       ? 'favourite'
       : (GROUPS.find(group => group === published.get(id)?.league) ?? 'other'),
+  );
+
+  const typedName = acceptsTyped && (
+    <TypedNameRow query={query} found={found} onPick={onPick} />
   );
 
   return (
@@ -86,6 +91,8 @@ export function TeamPicker(props: Props) {
         {none && !query && (
           <ListRow label={none.label} trailing={null} onPress={none.onPick} />
         )}
+        {nearest.length > 0 && typedName}
+        <NearestNote names={nearest} />
         {GROUPS.filter(group => groups.has(group)).map(group => (
           <View key={group}>
             <PickerHeading>{t(`pickers.league.${group}`)}</PickerHeading>
@@ -96,9 +103,7 @@ export function TeamPicker(props: Props) {
             </View>
           </View>
         ))}
-        {acceptsTyped && (
-          <TypedNameRow query={query} found={found} onPick={onPick} />
-        )}
+        {nearest.length === 0 && typedName}
         {found.length === 0 && !(acceptsTyped && query) && (
           <PickerHeading>
             {t(acceptsTyped ? 'pickers.typeAName' : 'pickers.noTeams')}

@@ -1,29 +1,55 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { Segmented } from '@/components/ui/Segmented';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useNames } from '@/hooks/useNames';
-import { VIEWS } from '@/rules/schedule/scheduleFilters';
+import { UNVISITED } from '@/rules/schedule/findGames';
+import type { ScheduleFilters } from '@/rules/schedule/scheduleFilters';
 import { space } from '@/style/tokens';
+import type { Side } from '@/type/logbook';
 
 import { FilterSheet, type FilterName } from './FilterSheet';
 import { TeamDot } from './TeamDot';
 import type { Browsing } from './useGameBrowsing';
+import { ViewSwitch } from './ViewButtons';
 
-export function FilterBar({ browsing }: { browsing: Browsing }) {
+type Props = { browsing: Browsing; viewInHeader?: boolean };
+
+export function FilterBar({ browsing, viewInHeader }: Props) {
   const { t } = useTranslation();
   const names = useNames();
   const dates = useDateFormat();
   const [open, setOpen] = useState<FilterName | null>(null);
-  const { filters, choose, search, setSearch, inCalendar } = browsing;
-  const { season, month, competition } = filters;
+  // Home and away need a team. Without one, the side waits while the fan picks it.
+  const [waitingSide, setWaitingSide] = useState<Side | null>(null);
+  const { filters, choose, search, setSearch, viewer } = browsing;
+  const { season, month, side, arena, competition } = filters;
   const dayInSeason = season && `${season.slice(0, 4)}-12-31`;
   const team = filters.team ? names.team(filters.team, dayInSeason) : null;
+
+  const unvisited = arena === UNVISITED;
+
+  function close() {
+    setOpen(null);
+    setWaitingSide(null);
+  }
+
+  function apply(choice: Partial<ScheduleFilters>) {
+    if (choice.side && !viewer) {
+      setWaitingSide(choice.side);
+      setOpen('team');
+      return;
+    }
+    close();
+    choose({
+      ...(choice.side && { team: viewer }),
+      ...(waitingSide && { side: waitingSide }),
+      ...choice,
+    });
+  }
 
   const chip = (name: FilterName, value?: string | null, colour?: string) => (
     <Chip
@@ -32,7 +58,6 @@ export function FilterBar({ browsing }: { browsing: Browsing }) {
       aria-label={`${t(`schedule.filter.${name}`)}: ${value ?? t(`schedule.all.${name}`)}`}
       selected={Boolean(value)}
       leading={colour ? <TeamDot colour={colour} /> : null}
-      icon={ChevronDown}
       onPress={() => setOpen(name)}
     />
   );
@@ -48,17 +73,7 @@ export function FilterBar({ browsing }: { browsing: Browsing }) {
             onChange={setSearch}
           />
         )}
-        {!inCalendar && (
-          <Segmented
-            label={t('schedule.filter.view')}
-            options={VIEWS.map(value => ({
-              value,
-              label: t(`schedule.view.${value}`),
-            }))}
-            value={filters.view}
-            onChange={view => choose({ view })}
-          />
-        )}
+        {!viewInHeader && <ViewSwitch browsing={browsing} />}
       </View>
       <ScrollView
         horizontal
@@ -66,8 +81,18 @@ export function FilterBar({ browsing }: { browsing: Browsing }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}>
         {chip('team', team?.short, team?.colour)}
+        {chip('side', side && t(`schedule.side.${side}`))}
         {chip('season', season)}
         {chip('month', month && dates.shortMonth(month))}
+        {chip('arena', arena && !unvisited ? names.arena(arena) : null)}
+        <Chip
+          testID="filter-unvisited"
+          role="checkbox"
+          aria-checked={unvisited}
+          label={t('schedule.unvisited')}
+          selected={unvisited}
+          onPress={() => choose({ arena: unvisited ? null : UNVISITED })}
+        />
         {chip(
           'competition',
           competition && t(`schedule.competition.${competition}`),
@@ -78,11 +103,8 @@ export function FilterBar({ browsing }: { browsing: Browsing }) {
           name={open}
           filters={filters}
           dayInSeason={dayInSeason}
-          onChoose={choice => {
-            setOpen(null);
-            choose(choice);
-          }}
-          onClose={() => setOpen(null)}
+          onChoose={apply}
+          onClose={close}
         />
       )}
     </View>

@@ -2,15 +2,17 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ArenaPicker } from '@/components/pickers/ArenaPicker';
 import { PickerHeading } from '@/components/pickers/PickerSheet';
 import { TeamPicker } from '@/components/pickers/TeamPicker';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { COMPETITIONS } from '@/rules/schedule/findGames';
 import {
-  COMPETITIONS,
   monthsOf,
+  SIDES,
   type ScheduleFilters,
 } from '@/rules/schedule/scheduleFilters';
 import { useContent } from '@/stores/content';
@@ -51,6 +53,19 @@ export function FilterSheet(props: Props) {
     );
   }
 
+  if (name === 'arena') {
+    return (
+      <ArenaPicker
+        title={title}
+        homeTeamId={filters.team}
+        day={dayInSeason}
+        none={{ label: all, onPick: () => onChoose({ arena: null }) }}
+        onPick={arena => onChoose({ arena })}
+        onClose={onClose}
+      />
+    );
+  }
+
   const radio = (value: string | null) =>
     ({
       role: 'radio',
@@ -71,6 +86,8 @@ export function FilterSheet(props: Props) {
       <ScrollView role="radiogroup" aria-label={title}>
         {row(null, all)}
         {name === 'season' && seasons.map(([season]) => row(season, season))}
+        {name === 'side' &&
+          SIDES.map(side => row(side, t(`schedule.side.${side}`)))}
         {name === 'competition' &&
           COMPETITIONS.map(kind =>
             row(kind, t(`schedule.competition.${kind}`)),

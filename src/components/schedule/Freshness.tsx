@@ -3,50 +3,61 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useContent } from '@/stores/content';
 import { palette } from '@/style/palette';
-import { space, TOUCH_TARGET } from '@/style/tokens';
+import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
-/** How far the list can be trusted: when it was fetched, why not since, and that it is unofficial. */
-export function Freshness() {
+/** When the schedule was fetched, and the button that fetches it again. */
+export function LastUpdated() {
   const { t } = useTranslation();
-  const syncedAt = useContent(state => state.cached?.syncedAt);
-  const { refresh, refreshing, failure } = useContentRefresh();
+  const dates = useDateFormat();
+  const { refresh, refreshing } = useContentRefresh();
   // A moment in the fan's own day, so this one time is on the phone's clock.
-  const time = dayjs(syncedAt).format(`${t('dates.dayPattern')} HH:mm`);
+  const synced = dayjs(useContent(state => state.cached?.syncedAt));
+  const time = `${dates.long(synced.format('YYYY-MM-DD'))} ${synced.format('HH:mm')}`;
   return (
     <View style={styles.row}>
-      <View style={styles.words}>
-        <Text variant="caption" colour={palette.ink}>
-          {t('schedule.lastUpdated', { time })}
-        </Text>
-        {failure && !refreshing && (
-          <Text role="alert" variant="caption" colour={palette.danger}>
-            {t('schedule.refreshFailed', {
-              cause: t(`content.failure.${failure}`),
-            })}
-          </Text>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={styles.time}>
+        {t('schedule.lastUpdated', { time })}
+      </Text>
+      <Tap
+        aria-label={t('schedule.refresh')}
+        aria-busy={refreshing}
+        onPress={() => refresh()}
+        style={styles.refresh}>
+        {refreshing ? (
+          <ActivityIndicator aria-hidden color={palette.link} />
+        ) : (
+          <RefreshCw size={18} color={palette.link} />
         )}
-        <Text variant="caption">{t('schedule.unofficial')}</Text>
-      </View>
-      {refreshing ? (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={palette.link}
-          style={styles.spinner}
-        />
-      ) : (
-        <IconButton
-          icon={RefreshCw}
-          label={t('schedule.refresh')}
-          colour={palette.link}
-          onPress={() => refresh()}
-        />
-      )}
+      </Tap>
     </View>
+  );
+}
+
+export function RefreshFailure() {
+  const { t } = useTranslation();
+  const { refreshing, failure } = useContentRefresh();
+  return (
+    failure &&
+    !refreshing && (
+      <Text
+        role="alert"
+        variant="caption"
+        colour={palette.danger}
+        style={styles.failure}>
+        {t('schedule.refreshFailed', {
+          cause: t(`content.failure.${failure}`),
+        })}
+      </Text>
+    )
   );
 }
 
@@ -54,9 +65,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.lg,
-    paddingRight: space.sm,
+    flexShrink: 1,
+    marginRight: -space.sm,
   },
-  words: { flex: 1, paddingVertical: space.xs },
-  spinner: { width: TOUCH_TARGET, height: TOUCH_TARGET },
+  time: { flexShrink: 1, textAlign: 'right' },
+  refresh: { alignItems: 'center', justifyContent: 'center' },
+  failure: { paddingHorizontal: space.md, paddingTop: space.sm },
 });

@@ -8,21 +8,25 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Game } from '@contract/content';
 
+import { NearestNote } from '@/components/pickers/NearestNote';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useContentRefresh } from '@/hooks/useContentRefresh';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { rowNearest, withMonthHeadings } from '@/rules/schedule/scheduleRows';
 import { palette } from '@/style/palette';
-import { space, TAB_BAR_OVERLAP } from '@/style/tokens';
+import { space, TAB_BAR_OVERLAP, TOUCH_TARGET } from '@/style/tokens';
 
 import { FilterBar } from './FilterBar';
-import { Freshness } from './Freshness';
+import { LastUpdated, RefreshFailure } from './Freshness';
 import { GameCalendar } from './GameCalendar';
+import { ViewerTeam } from './GameFacts';
+import { MissingSchedule } from './MissingSchedule';
 import { NoGames } from './NoGames';
 import type { Browsing } from './useGameBrowsing';
 
@@ -35,15 +39,22 @@ type Props = {
   /** Scrolls away with the list. */
   banner?: ReactNode;
   openAtDay?: string | null;
+  /** Set where the screen's header has the switch between upcoming and finished. */
+  viewInHeader?: boolean;
+  /** Offered when the server lacks the schedule. */
+  onAddManually?: () => void;
 };
 
 const HEADING_HEIGHT = 28;
+/** The first heading is taller, for its refresh button. */
+const PIN_AFTER = TOUCH_TARGET - HEADING_HEIGHT;
 const BELOW_HEADING = { viewOffset: -HEADING_HEIGHT };
 
 /** The filters and the games that they leave, as a list or under a calendar. */
 export function GameList(props: Props) {
   const { browsing, list, renderGame, banner, openAtDay } = props;
   const { games, query, listKey, inCalendar, day } = browsing;
+  const { t } = useTranslation();
   const dates = useDateFormat();
   const { refresh } = useContentRefresh();
   // The system's spinner pushes the list down, so only a pull shows it.
@@ -83,14 +94,26 @@ export function GameList(props: Props) {
 
   const notes = (
     <>
-      <Freshness />
+      <RefreshFailure />
       {banner}
+      <MissingSchedule filters={query} onAddManually={props.onAddManually} />
     </>
   );
 
+  const heading = (month: string | null, withTime: boolean) => (
+    <View style={styles.heading}>
+      {month && (
+        <Text role="heading" variant="label" style={styles.month}>
+          {day ? dates.long(day) : dates.month(month)}
+        </Text>
+      )}
+      {withTime && <LastUpdated />}
+    </View>
+  );
+
   return (
-    <>
-      <FilterBar browsing={browsing} />
+    <ViewerTeam value={browsing.viewer}>
+      <FilterBar browsing={browsing} viewInHeader={props.viewInHeader} />
       <View style={styles.court}>
         <List
           ref={list}
@@ -102,23 +125,23 @@ export function GameList(props: Props) {
           keyExtractor={row => (typeof row === 'string' ? row : row.id)}
           getItemType={row => typeof row}
           onScroll={({ nativeEvent: { contentOffset } }) =>
-            setTopInView(contentOffset.y < topHeight.current)
+            setTopInView(contentOffset.y < topHeight.current + PIN_AFTER)
           }
-          renderItem={({ item, target }) =>
-            target === 'StickyHeader' && topInView ? null : typeof item ===
-              'string' ? (
-              <Text role="heading" variant="label" style={styles.heading}>
-                {day ? dates.day(day) : dates.month(item)}
-              </Text>
-            ) : (
-              renderGame(item)
-            )
-          }
+          renderItem={({ item, index, target }) => {
+            if (typeof item !== 'string') {
+              return renderGame(item);
+            }
+            const pinned = target === 'StickyHeader';
+            return pinned && topInView
+              ? null
+              : heading(item, index === 0 && !pinned);
+          }}
           ListHeaderComponent={
             <View
               onLayout={({ nativeEvent: { layout } }) => {
                 topHeight.current = layout.height;
               }}>
+              <NearestNote names={browsing.nearest} />
               {inCalendar && query.month ? (
                 <GameCalendar browsing={browsing} month={query.month} />
               ) : (
@@ -126,8 +149,20 @@ export function GameList(props: Props) {
               )}
             </View>
           }
-          ListFooterComponent={inCalendar ? notes : null}
-          ListEmptyComponent={<NoGames browsing={browsing} />}
+          ListFooterComponent={
+            <>
+              {inCalendar && notes}
+              <Text centred variant="caption" style={styles.unofficial}>
+                {t('schedule.unofficial')}
+              </Text>
+            </>
+          }
+          ListEmptyComponent={
+            <>
+              {heading(null, true)}
+              <NoGames browsing={browsing} />
+            </>
+          }
           onEndReached={browsing.showMore}
           onEndReachedThreshold={0.5}
           refreshing={pulled}
@@ -140,7 +175,7 @@ export function GameList(props: Props) {
           contentContainerStyle={styles.rows}
         />
       </View>
-    </>
+    </ViewerTeam>
   );
 }
 
@@ -148,8 +183,13 @@ const styles = StyleSheet.create({
   court: { flex: 1, backgroundColor: palette.mint },
   rows: { paddingBottom: TAB_BAR_OVERLAP },
   heading: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingHorizontal: space.md,
     backgroundColor: palette.mint,
   },
+  month: { flexGrow: 1, flexShrink: 0, paddingVertical: space.xs },
+  unofficial: { padding: space.sm },
 });

@@ -10,10 +10,12 @@ import { Tap, type TapProps } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGameText } from '@/hooks/useGameText';
-import { recordOfGame } from '@/rules/records/records';
+import { useNames } from '@/hooks/useNames';
+import { planOfGame } from '@/rules/records/plans';
+import { recordOfGame, recordsByArena } from '@/rules/records/records';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
-import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
+import { space, TIGHT_TEXT_SCALE, TOUCH_TARGET } from '@/style/tokens';
 
 import { GameFacts } from './GameFacts';
 
@@ -30,24 +32,42 @@ type Props = TapProps & {
 export const useRecordIdOf = (game: Game): string | undefined =>
   useLogbook(logbook => recordOfGame(logbook.records, game)?.id);
 
+export const usePlanIdOf = (game: Game): string | undefined =>
+  useLogbook(logbook => planOfGame(logbook.plans, game)?.id);
+
 export function GameRow(props: Props) {
   const { game, today, mark, buttons, highlighted, ...tap } = props;
   const { t } = useTranslation();
   const dates = useDateFormat();
+  const names = useNames();
   const words = useGameText();
   const recorded = useRecordIdOf(game) !== undefined;
+  const planned = usePlanIdOf(game) !== undefined;
+  const unvisited = useLogbook(
+    ({ records }) =>
+      game.arenaId !== null && !recordsByArena(records).has(game.arenaId),
+  );
   const spoken = [
-    dates.day(game.date),
+    dates.long(game.date),
+    names.gameTitle(game),
     words.ofGame(game),
     words.whenAndWhere(game),
-    ...(recorded ? [t('game.recorded')] : []),
-  ];
+    unvisited && t('schedule.unvisited'),
+    recorded && t('game.recorded'),
+    planned && t('schedule.planned'),
+  ].filter(Boolean);
   return (
     <View
       testID={`game-row-${game.id}`}
       style={[styles.card, highlighted && styles.highlighted]}>
       <Tap aria-label={spoken.join(', ')} style={styles.body} {...tap}>
-        <GameFacts game={game} today={today} />
+        <GameFacts
+          game={game}
+          today={today}
+          recorded={recorded}
+          planned={planned}
+          unvisited={unvisited}
+        />
         {mark ? <View style={styles.end}>{mark}</View> : null}
       </Tap>
       {buttons ? (
@@ -63,12 +83,12 @@ export function RecordedMark() {
   const { t } = useTranslation();
   return (
     <View style={styles.recorded}>
-      <CircleCheck size={20} color={palette.ball} />
+      <CircleCheck size={20} color={palette.link} />
       <Text
         centred
         variant="caption"
         maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-        colour={palette.ball}>
+        colour={palette.link}>
         {t('game.recorded')}
       </Text>
     </View>
@@ -79,15 +99,22 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     marginHorizontal: space.sm,
-    marginBottom: space.sm,
-    paddingHorizontal: 6,
-    borderRadius: radius.panel,
+    marginBottom: 5,
+    paddingLeft: space.xs,
+    paddingRight: 6,
+    borderRadius: 12,
     borderWidth: 2,
     borderColor: palette.white,
     backgroundColor: palette.white,
   },
   highlighted: { borderColor: palette.link },
   body: { flex: 1, flexDirection: 'row' },
-  end: { justifyContent: 'center', width: 84, marginLeft: space.sm },
+  end: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: TOUCH_TARGET,
+    marginLeft: space.xs,
+  },
   recorded: { alignItems: 'center' },
 });

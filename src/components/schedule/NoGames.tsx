@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { suggestWiderFilters } from '@/rules/schedule/scheduleFilters';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { suggestWiderFilters } from '@/rules/schedule/widerFilters';
 import { useContent } from '@/stores/content';
 import { space } from '@/style/tokens';
 
@@ -13,10 +14,10 @@ import type { Browsing } from './useGameBrowsing';
 export function NoGames({ browsing }: { browsing: Browsing }) {
   const { t } = useTranslation();
   const catalog = useContent(state => state.catalog);
-  const { query, day, found } = browsing;
+  const dates = useDateFormat();
+  const { query, search, day, found } = browsing;
   const ways = found.length > 0 ? [] : suggestWiderFilters(catalog, query);
-  const hint =
-    ways.length > 0 ? 'loosen' : query.text && !day ? 'spelling' : null;
+  const hint = ways.length > 0 ? 'loosen' : search && !day ? 'spelling' : null;
   return (
     <View testID="no-games" style={styles.area}>
       <Text centred variant="heading">
@@ -31,7 +32,9 @@ export function NoGames({ browsing }: { browsing: Browsing }) {
         <Button
           key={name}
           kind="outline"
-          label={t(`schedule.loosen.${name}`)}
+          label={t(`schedule.loosen.${name}`, {
+            month: choice.month && dates.month(choice.month),
+          })}
           onPress={() => browsing.choose(choice)}
         />
       ))}
@@ -42,7 +45,7 @@ export function NoGames({ browsing }: { browsing: Browsing }) {
           onPress={() => browsing.toggleDay(day)}
         />
       )}
-      {query.text !== '' && (
+      {Boolean(search) && (
         <Button
           kind="text"
           label={t('schedule.loosen.text')}

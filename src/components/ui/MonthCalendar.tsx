@@ -11,7 +11,7 @@ import Calendar from 'react-native-calendars/src/calendar';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { palette } from '@/style/palette';
 import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
-import { addMonths, weekdayOf } from '@/utils/dates';
+import { addMonths, isHoliday, todayInJapan, weekdayOf } from '@/utils/dates';
 
 import { IconButton } from './IconButton';
 import { Tap } from './Tap';
@@ -27,8 +27,12 @@ type Props = {
   markOf?: (day: string) => { mark: ReactNode; label: string } | null;
 };
 
-export const weekdayColour = (weekday: number): string =>
+const weekdayColour = (weekday: number): string =>
   ({ 0: palette.sunday, 6: palette.saturday })[weekday] ?? palette.ink;
+
+/** As on a Japanese calendar: Saturdays blue, Sundays and holidays red. */
+export const dayColour = (day: string): string =>
+  isHoliday(day) ? palette.sunday : weekdayColour(weekdayOf(day));
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
@@ -61,7 +65,7 @@ const NoHeader = () => null;
 
 function MonthHeader({ month, onMonthChange }: Props) {
   const { t } = useTranslation();
-  const words = useDateFormat();
+  const dates = useDateFormat();
   const step = (months: number) => ({
     colour: palette.link,
     onPress: () => onMonthChange(addMonths(month, months)),
@@ -80,7 +84,7 @@ function MonthHeader({ month, onMonthChange }: Props) {
           {...step(-1)}
         />
         <Text centred variant="strong" aria-live="polite" style={styles.cell}>
-          {words.month(month)}
+          {dates.month(month)}
         </Text>
         <IconButton
           icon={ChevronRight}
@@ -102,7 +106,7 @@ function MonthHeader({ month, onMonthChange }: Props) {
             maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             colour={weekdayColour(weekday)}
             style={styles.cell}>
-            {words.weekdays[weekday]}
+            {dates.weekdays[weekday]}
           </Text>
         ))}
       </View>
@@ -111,29 +115,45 @@ function MonthHeader({ month, onMonthChange }: Props) {
 }
 
 function Day({ date }: { date?: DateData }) {
+  const { t } = useTranslation();
   const calendar = use(CalendarProps);
-  const words = useDateFormat();
+  const dates = useDateFormat();
   if (!date || !calendar) {
     return null;
   }
   const day = date.dateString;
   const marked = calendar.markOf?.(day);
   const selected = day === calendar.selectedDay;
+  const isToday = day === todayInJapan();
+  const spoken = [
+    dates.long(day),
+    isToday && t('schedule.today'),
+    isHoliday(day) && t('schedule.holiday'),
+    marked?.label,
+  ];
   return (
     <Tap
       testID={`day-${day}`}
       role="radio"
       aria-checked={selected}
-      aria-label={[words.day(day), marked?.label].filter(Boolean).join(', ')}
+      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => calendar.onDayPress(day)}
-      style={[styles.day, selected && styles.selected]}>
-      <Text
-        variant="strong"
-        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-        colour={weekdayColour(weekdayOf(day))}>
-        {date.day}
-      </Text>
-      {calendar.markOf && <View style={styles.mark}>{marked?.mark}</View>}
+      style={[
+        styles.day,
+        calendar.markOf && styles.markable,
+        selected && styles.selected,
+      ]}>
+      <View style={[styles.number, isToday && styles.today]}>
+        <Text
+          centred
+          variant="figure"
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          colour={isToday ? palette.white : dayColour(day)}
+          style={styles.figure}>
+          {date.day}
+        </Text>
+      </View>
+      {marked?.mark}
     </Tap>
   );
 }
@@ -149,10 +169,15 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1 },
   day: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.button,
   },
   selected: { backgroundColor: palette.mint },
-  mark: { height: 16, justifyContent: 'center' },
+  markable: { justifyContent: 'flex-start', paddingVertical: 2 },
+  number: { minWidth: 26, borderRadius: radius.pill },
+  today: { backgroundColor: palette.ink },
+  figure: { fontSize: 18, lineHeight: 24 },
 });

@@ -8,9 +8,12 @@ import { Text } from './Text';
 
 type Props<Value> = {
   label: string;
-  options: { value: Value; label: string }[];
+  /** A short label is shown, and the full one spoken. */
+  options: { value: Value; label: string; shortLabel?: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** As wide as its labels, for a header. */
+  compact?: boolean;
 };
 
 export function Segmented<Value>({
@@ -18,6 +21,7 @@ export function Segmented<Value>({
   options,
   value,
   onChange,
+  compact,
 }: Props<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -28,15 +32,20 @@ export function Segmented<Value>({
             key={String(option.value)}
             role="radio"
             aria-checked={chosen}
+            aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}>
+            style={[
+              styles.segment,
+              compact ? styles.compact : styles.wide,
+              chosen && styles.chosen,
+            ]}>
             <Text
               centred
               variant="label"
               numberOfLines={2}
               maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
               colour={chosen ? palette.ink : palette.muted}>
-              {option.label}
+              {option.shortLabel ?? option.label}
             </Text>
           </Tap>
         );
@@ -52,12 +61,12 @@ const styles = StyleSheet.create({
     backgroundColor: palette.mist,
   },
   segment: {
-    flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
     borderRadius: radius.button,
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  wide: { flex: 1, paddingHorizontal: space.xs },
+  compact: { paddingHorizontal: 10 },
   chosen: { backgroundColor: palette.white, borderColor: palette.border },
 });

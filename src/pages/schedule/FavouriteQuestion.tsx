@@ -33,6 +33,7 @@ export function FavouriteQuestion() {
       <TightButtons>
         <Button
           compact
+          kind="outline"
           label={t('schedule.favourite.choose')}
           onPress={() => setPicking(true)}
         />
@@ -52,8 +53,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: space.md,
-    marginVertical: space.xs,
-    paddingVertical: 6,
+    marginTop: space.sm,
+    paddingVertical: space.xs,
     paddingRight: 0,
   },
   question: { flex: 1, marginRight: space.xs },

@@ -89,7 +89,7 @@ export function MissingArenas({ plan, selection }: Props) {
               label={
                 arenaId ? names.arena(arenaId) : t('schedule.arenas.choose')
               }
-              detail={`${dates.day(game.date)}\n${words.ofGame(game)}`}
+              detail={`${dates.short(game.date)}\n${words.ofGame(game)}`}
               onPress={() => setChoosingFor([game])}
             />
           );

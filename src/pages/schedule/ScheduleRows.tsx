@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import { memo } from 'react';
@@ -10,52 +11,53 @@ import type { Game } from '@contract/content';
 import {
   GameRow,
   RecordedMark,
+  usePlanIdOf,
   useRecordIdOf,
 } from '@/components/schedule/GameRow';
 import { Button } from '@/components/ui/Button';
 import { Tap } from '@/components/ui/Tap';
-import { Text } from '@/components/ui/Text';
 import { wasPlayed } from '@/rules/records/recordMany';
 import { setTicked, useTickedGames } from '@/stores/tickedGames';
 import { palette } from '@/style/palette';
-import { TIGHT_TEXT_SCALE } from '@/style/tokens';
+import { space } from '@/style/tokens';
 
 type Props = { game: Game; today: string };
 
 export const RecordableRow = memo(function Recordable({ game, today }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const id = useRecordIdOf(game);
+  const recordId = useRecordIdOf(game);
+  const planId = usePlanIdOf(game);
+  const id = recordId ?? planId;
   const record = () => navigation.navigate('NewRecord', { game: game.id });
-  const open = id && (() => navigation.navigate('RecordDetail', { id }));
+  const open = id ? () => navigation.navigate('RecordDetail', { id }) : record;
   return (
     <GameRow
       game={game}
       today={today}
-      onPress={open || record}
+      onPress={open}
       buttons={
-        open ? (
+        recordId ? (
           <>
             <Tap
               aria-label={t('schedule.openRecord')}
               onPress={open}
-              style={styles.open}>
+              style={styles.centred}>
               <RecordedMark />
             </Tap>
-            <Tap onPress={record} style={styles.centred}>
-              <Text
-                centred
-                variant="caption"
-                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-                colour={palette.link}>
-                {t('schedule.recordAgain')}
-              </Text>
+            <Tap
+              aria-label={t('schedule.recordAgain')}
+              onPress={record}
+              style={styles.again}>
+              <CopyPlus size={18} color={palette.muted} />
             </Tap>
           </>
         ) : (
           <Button
             compact
-            label={t('schedule.record')}
+            kind="quiet"
+            aria-label={t('schedule.record')}
+            label={t('schedule.recordInTwoLines')}
             onPress={record}
             style={styles.record}
           />
@@ -94,7 +96,12 @@ export const SelectableRow = memo(function Selectable({ game, today }: Props) {
 });
 
 const styles = StyleSheet.create({
-  record: { paddingHorizontal: 2 },
-  open: { justifyContent: 'flex-end' },
+  record: { paddingHorizontal: 6, paddingVertical: 2 },
+  // Its target takes in the row's padding.
+  again: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -space.sm,
+  },
   centred: { alignItems: 'center', justifyContent: 'center' },
 });

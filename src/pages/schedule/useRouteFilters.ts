@@ -13,12 +13,12 @@ import { useContent } from '@/stores/content';
 import { useSettings } from '@/stores/settings';
 import type { TabRoutes } from '@/type/navigation';
 
-type Tab = BottomTabScreenProps<TabRoutes, 'Schedule'>;
+export type ScheduleTab = BottomTabScreenProps<TabRoutes, 'Schedule'>;
 
 /** The filters live in the route, so that a browser's address always names the list. */
 export function useRouteFilters() {
-  const navigation = useNavigation<Tab['navigation']>();
-  const { params } = useRoute<Tab['route']>();
+  const navigation = useNavigation<ScheduleTab['navigation']>();
+  const { params } = useRoute<ScheduleTab['route']>();
   const today = useToday();
   const catalog = useContent(state => state.catalog);
   const favouriteId = useSettings(settings => settings.favouriteTeamId);

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -20,6 +20,7 @@ import { trySave } from '@/stores/reportFailure';
 import { useSettings } from '@/stores/settings';
 import { setTicked, useTickedGames } from '@/stores/tickedGames';
 import { showToast } from '@/stores/toast';
+import { todayInJapan } from '@/utils/dates';
 
 /** Fewer than this are quicker to select again than to confirm. */
 const WORTH_CONFIRMING = 5;
@@ -27,19 +28,20 @@ const WORTH_CONFIRMING = 5;
 const ticked = () => useTickedGames.getState().ids;
 
 /** Selecting several games, recording them at once, and taking that back. */
-export function useSelection(today: string) {
+export function useSelection() {
   const { t } = useTranslation();
   const [selecting, setSelecting] = useState(false);
   const [arenas, setArenas] = useState<Batch['arenas']>(new Map());
   const [asking, setAsking] = useState<BatchPlan | null>(null);
-  const [result, setResult] = useState<BatchResult | null>(null);
-  const writing = useRef(false);
+  const [result, setResult] = useState<(BatchResult & { batch: Batch }) | null>(
+    null,
+  );
 
-  const batch = (): Batch => ({
+  const selected = (): Batch => ({
     gameIds: ticked(),
     arenas,
     favouriteTeamId: useSettings.getState().favouriteTeamId,
-    today,
+    today: todayInJapan(),
   });
 
   function finish() {
@@ -49,49 +51,52 @@ export function useSelection(today: string) {
     setArenas(new Map());
   }
 
-  /** A second tap during a write does nothing. A failed write keeps everything for another try. */
-  async function once(write: () => Promise<void>) {
-    if (!writing.current) {
-      writing.current = true;
-      await trySave(write());
-      writing.current = false;
+  async function save() {
+    const batch = selected();
+    const done = await recordGames(batch);
+    const count = done.created.length;
+    if (count > 0) {
+      playSuccessHaptic();
     }
+    finish();
+    setResult({ ...done, batch });
+    AccessibilityInfo.announceForAccessibility(
+      t('schedule.summary.recorded', { count }),
+    );
   }
 
-  const write = () =>
-    once(async () => {
-      const done = await recordGames(batch());
-      const count = done.created.length;
-      if (count > 0) {
-        playSuccessHaptic();
-      }
-      finish();
-      setResult(done);
-      AccessibilityInfo.announceForAccessibility(
-        t('schedule.summary.recorded', { count }),
-      );
-    });
+  /** A failed write keeps the selection for another try. */
+  const write = () => trySave(save(), 'schedule.record');
 
   function record() {
     const plan = planBatch(
-      { ...batch(), arenas: new Map() },
+      { ...selected(), arenas: new Map() },
       useContent.getState().catalog,
       useLogbook.getState().records,
     );
     return plan.needArena.length > 0 ? setAsking(plan) : write();
   }
 
-  const undo = () =>
-    once(async () => {
-      const count = await undoRecordGames(result?.created ?? []);
-      setResult(null);
-      showToast(
-        'info',
-        count > 0
-          ? t('schedule.summary.undoneBut', { count })
-          : t('schedule.summary.undone'),
-      );
-    });
+  /** Removes the batch's records and selects their games again, with the arenas that the fan gave. */
+  async function takeBack({ created, batch }: NonNullable<typeof result>) {
+    const count = await undoRecordGames(created);
+    const { records } = useLogbook.getState();
+    const kept = created.filter(({ id }) => records.has(id));
+    setTicked(batch.gameIds, true);
+    setTicked(
+      kept.flatMap(({ scheduleGameId }) => scheduleGameId ?? []),
+      false,
+    );
+    setArenas(batch.arenas);
+    setSelecting(true);
+    setResult(null);
+    showToast(
+      'info',
+      count > 0
+        ? t('schedule.summary.undoneBut', { count })
+        : t('schedule.summary.undone'),
+    );
+  }
 
   async function cancel() {
     const count = ticked().size;
@@ -129,7 +134,7 @@ export function useSelection(today: string) {
     write,
     result,
     closeResult: () => setResult(null),
-    undo,
+    undo: () => result && trySave(takeBack(result), 'schedule.undo'),
   };
 }
 

@@ -53,16 +53,16 @@ export const PREFECTURES = [
   { name: '沖縄県', nameEn: 'Okinawa', reading: 'おきなわ' },
 ];
 
-export type Located = { prefecture?: string | null; city?: string };
+export type Located = { prefecture?: string | null; city?: string; cityEn?: string };
 
 export const prefectureOf = ({ prefecture }: Located) =>
   PREFECTURES.find(({ name }) => name === prefecture);
 
-/** Where an arena is, in a few words. The content has no English names for Japanese cities. */
+/** Where an arena is, in a few words. */
 export function placeOf(place: Located, language: Language): string {
   return inLanguage(
     language,
     `${place.prefecture ?? ''}${place.city ?? ''}`,
-    prefectureOf(place)?.nameEn,
+    [...new Set([place.cityEn, prefectureOf(place)?.nameEn])].filter(Boolean).join(', '),
   );
 }

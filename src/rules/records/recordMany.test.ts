@@ -70,11 +70,11 @@ test('"Select all" takes only what can be recorded, and only from a narrowed lis
   const all = filters =>
     selectableAtOnce(
       catalog,
-      { ...NO_FILTERS, text: '', today, season: '2024-25', ...filters },
+      { ...NO_FILTERS, today, season: '2024-25', ...filters },
       byId([aRecord()]),
     );
   expect(all({})).toEqual([]);
-  expect(all({ team: 'chiba-jets' })).toEqual([
+  expect(all({ team: 'chiba-jets', competition: 'league' })).toEqual([
     't-saga',
     't-saturday',
     't-home',

@@ -62,14 +62,15 @@ export function planBatch(
 /** A club's games over a few seasons. A longer list is not one that a fan has been to. */
 const MOST_AT_ONCE = 300;
 
-/** What "Select all" takes: the unrecorded games of a list that a team or a search has narrowed. */
+/** What "Select all" takes: the unrecorded games of a list that a team, an arena or a search has narrowed. */
 export function selectableAtOnce(
   catalog: Catalog,
   query: GameQuery,
   records: Logbook['records'],
 ): string[] {
   const { games } = findGames(catalog, query, MOST_AT_ONCE + 1);
-  return (query.team || query.text) && games.length <= MOST_AT_ONCE
+  const narrowed = query.team || query.arena || query.terms?.length;
+  return narrowed && games.length <= MOST_AT_ONCE
     ? games
         .filter(game => isRecordable(game, query.today, records))
         .map(game => game.id)

@@ -1,14 +1,21 @@
+import { compact } from 'es-toolkit/array/compact';
+
 import type { Game } from '@contract/content';
-import { seasonOf } from '@contract/season';
 
 import type { Catalog } from '@/rules/content/catalog';
-import { fold, searchTextOf, wordsOf } from '@/rules/search/search';
-import { parseDay } from '@/utils/dates';
+import { gameTest, meaningsOf, type GameTerm } from '@/rules/search/gameSearch';
+import type { Side } from '@/type/logbook';
+import { memoized } from '@/utils/collections';
 
-import { involves, officialScore } from './games';
+import { officialScore } from './games';
 
-export type ScheduleView = 'upcoming' | 'finished';
-type Competition = 'league' | 'national';
+export const VIEWS = ['upcoming', 'finished'] as const;
+export const COMPETITIONS = ['league', 'cup', 'national'] as const;
+
+/** In place of an arena's id: every arena that the fan has no record at. */
+export const UNVISITED = 'unvisited';
+
+export type ScheduleView = (typeof VIEWS)[number];
 
 /** Null leaves a filter open. */
 export type GameFilters = {
@@ -17,59 +24,66 @@ export type GameFilters = {
   /** `YYYY-MM`. */
   month: string | null;
   team: string | null;
-  competition: Competition | null;
+  /** Of `team`. */
+  side: Side | null;
+  arena: string | null;
+  competition: (typeof COMPETITIONS)[number] | null;
 };
 
-export type GameQuery = GameFilters & { text: string; today: string };
+export type GameQuery = GameFilters & {
+  today: string;
+  /** The search, as `readGameSearch` reads it. */
+  terms?: GameTerm[];
+  /** Whose home and away a search means, when no team is chosen or named. */
+  favouriteTeamId?: string | null;
+  visitedArenas?: { has: (arenaId: string) => boolean } | null;
+  /** While the fan selects games, today's count as finished before they have a result. */
+  selecting?: boolean;
+};
 
-const VERSUS = /\s(?:vs?\.?|対|×)(?=\s|$)/gi;
-const YEAR_AND_MONTH = /^(\d{4})[-/.年](\d{1,2})月?$/;
-const MONTH_AND_DAY = /^(\d{1,2})[-/.月](\d{1,2})日?$/;
-const MONTH = /^(\d{1,2})月$/;
+const daysOf = memoized((catalog: Catalog) => {
+  const forwards = [...catalog.gamesByDay].map(([day, games]) => ({
+    day,
+    games,
+  }));
+  return { forwards, backwards: [...forwards].reverse() };
+});
 
-/** A typed day or month as `2024-11-03` or `2024-11`, or with no year as `-11-03` or `-11`. */
-function periodIn(part: string): string | undefined {
-  const completed = (pattern: RegExp, day: string) =>
-    pattern.test(part) ? parseDay(part.replace(pattern, day)) : null;
-  // Any leap year serves to read a day that has no year.
-  return (
-    parseDay(part) ??
-    completed(YEAR_AND_MONTH, '$1/$2/1')?.slice(0, 7) ??
-    completed(MONTH_AND_DAY, '2000/$1/$2')?.slice(4) ??
-    completed(MONTH, '2000/$1/1')?.slice(4, 7)
-  );
+function dayTest({ view, month, today, terms = [] }: GameQuery) {
+  const periods = meaningsOf(terms, 'period');
+  return (day: string) =>
+    (view !== 'upcoming' || day >= today) &&
+    (view !== 'finished' || day <= today) &&
+    (!month || day.startsWith(month)) &&
+    (periods.length === 0 || periods.every(includes => includes(day)));
 }
 
-function readText(text: string) {
-  const parts = text
-    .normalize('NFKC')
-    .replace(VERSUS, ' ')
-    .split(/[\s、]+/);
-  const names = parts.filter(part => !periodIn(part)).join(' ');
-  return {
-    periods: parts.flatMap(part => periodIn(part) ?? []),
-    words: [...new Set(wordsOf(names))],
-  };
-}
-
-function mentions(word: string, catalog: Catalog) {
-  const named = (items: Catalog['teams' | 'arenas']) =>
-    new Set<string | null>(
-      [...items.values()]
-        .filter(item => searchTextOf(item).includes(word))
-        .map(item => item.id),
-    );
-  const [teams, arenas] = [named(catalog.teams), named(catalog.arenas)];
-  return (game: Game) =>
-    teams.has(game.homeTeamId) ||
-    teams.has(game.awayTeamId) ||
-    arenas.has(game.arenaId) ||
-    game.date.slice(0, 4) === word ||
-    (game.event && fold(`${game.event} ${game.eventEn ?? ''}`).includes(word));
+/** One test for each filter that is set, and each term but the dates. */
+function gameTests(query: GameQuery): ((game: Game) => unknown)[] {
+  const { season, team, side, arena, competition, terms = [] } = query;
+  const viewers = [[team], meaningsOf(terms, 'team'), [query.favouriteTeamId]]
+    .map(ids => compact(ids))
+    .find(ids => ids.length > 0);
+  return compact([
+    season && ((game: Game) => game.season === season),
+    team &&
+      ((game: Game) =>
+        (game.homeTeamId === team && side !== 'away') ||
+        (game.awayTeamId === team && side !== 'home')),
+    arena &&
+      (({ arenaId }: Game) =>
+        arena === UNVISITED
+          ? arenaId && !query.visitedArenas?.has(arenaId)
+          : arenaId === arena),
+    competition && ((game: Game) => game.competition === competition),
+    ...terms
+      .filter(term => meaningsOf([term], 'period').length === 0)
+      .map(term => gameTest(term, viewers ?? [])),
+  ]);
 }
 
 /**
- * The games that pass every filter and match every word, nearest to today
+ * The games that pass every filter and meet every term, nearest to today
  * first; without a view, in playing order. It stops after the day on which it
  * has `enough`, and `more` says whether it left any unread.
  */
@@ -78,31 +92,29 @@ export function findGames(
   query: GameQuery,
   enough = Infinity,
 ): { games: Game[]; more: boolean } {
-  const { view, season, month, team, competition, today } = query;
-  const { words, periods } = readText(query.text);
-  const tests = words.map(word => mentions(word, catalog));
-  const days = [...catalog.gamesByDay].filter(
-    ([day]) =>
-      (view !== 'upcoming' || day >= today) &&
-      (view !== 'finished' || day <= today) &&
-      (!season || seasonOf(day) === season) &&
-      (!month || day.startsWith(month)) &&
-      periods.every(period =>
-        day.startsWith(period, period[0] === '-' ? 4 : 0),
-      ),
-  );
-  const wanted = (game: Game) =>
-    (!team || involves(game, team)) &&
-    (!competition || game.competition === competition) &&
-    (view !== 'finished' || game.date < today || officialScore(game)) &&
-    tests.every(test => test(game));
-
-  const games: Game[] = [];
-  for (const [, sameDay] of view === 'finished' ? days.reverse() : days) {
-    if (games.length >= enough) {
-      return { games, more: true };
-    }
-    games.push(...sameDay.filter(wanted));
+  const found: Game[] = [];
+  if (query.terms?.some(({ subjects }) => subjects.length === 0)) {
+    return { games: found, more: false };
   }
-  return { games, more: false };
+  const finished = query.view === 'finished';
+  const wantsDay = dayTest(query);
+  const tests = gameTests(query);
+  for (const { day, games } of daysOf(catalog)[
+    finished ? 'backwards' : 'forwards'
+  ]) {
+    if (!wantsDay(day)) {
+      continue;
+    }
+    if (found.length >= enough) {
+      return { games: found, more: true };
+    }
+    const unfinished = finished && day === query.today && !query.selecting;
+    found.push(
+      ...tests.reduce(
+        (left: Game[], test) => left.filter(test),
+        unfinished ? games.filter(officialScore) : games,
+      ),
+    );
+  }
+  return { games: found, more: false };
 }

@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit/array/minBy';
+
 import { seasonSchema, type Game } from '@contract/content';
 import { seasonOf } from '@contract/season';
 
@@ -5,10 +7,12 @@ import type { Catalog } from '@/rules/content/catalog';
 import type { RecordForm } from '@/type/logbook';
 import type { ScheduleParams } from '@/type/navigation';
 import { memoized } from '@/utils/collections';
-import { monthOf, parseDay } from '@/utils/dates';
+import { daysBetween, monthOf, parseDay } from '@/utils/dates';
 
 import {
+  COMPETITIONS,
   findGames,
+  VIEWS,
   type GameFilters,
   type GameQuery,
   type ScheduleView,
@@ -17,36 +21,35 @@ import { involves } from './games';
 
 export type ScheduleFilters = GameFilters & { view: ScheduleView };
 
-export const VIEWS = ['upcoming', 'finished'] as const;
-export const COMPETITIONS = ['league', 'national'] as const;
+export const SIDES = ['home', 'away'] as const;
 
 export const NO_FILTERS: GameFilters = {
   view: null,
   season: null,
   month: null,
   team: null,
+  side: null,
+  arena: null,
   competition: null,
 };
 
-const firstGame = (catalog: Catalog, query: GameQuery): Game | undefined =>
-  findGames(catalog, query, 1).games[0];
-
-/** The filters, on the side of today that has the nearest game. */
-function nearestToToday(
-  filters: GameFilters,
+export const firstGame = (
   catalog: Catalog,
-  today: string,
-): ScheduleFilters {
-  const [ahead = 0, behind = 0] = VIEWS.map(view => {
-    const game = firstGame(catalog, { ...filters, view, text: '', today });
-    return game
-      ? Math.abs(Date.parse(game.date) - Date.parse(today))
-      : Infinity;
+  query: GameQuery,
+): Game | undefined => findGames(catalog, query, 1).games[0];
+
+/** The query's game that is nearest to its `today`, and the view that lists it. A tie goes to the past. */
+export function nearestGame(catalog: Catalog, query: GameQuery) {
+  const sides = VIEWS.flatMap(view => {
+    const game = firstGame(catalog, { ...query, view });
+    return game ? { game, view } : [];
   });
-  return { ...filters, view: ahead < behind ? 'upcoming' : 'finished' };
+  return minBy(sides.reverse(), ({ game }) =>
+    Math.abs(daysBetween(query.today, game.date)),
+  );
 }
 
-/** A link shows all that it names and no less. One that names nothing opens on the favourite team. */
+/** A link shows all that it names and no less. One that names nothing, or a side but no team, opens on the favourite team. */
 export function filtersFromParams(
   params: ScheduleParams,
   favouriteTeamId: string | null,
@@ -54,26 +57,28 @@ export function filtersFromParams(
   today: string,
 ): ScheduleFilters {
   const firstDay = parseDay(`${params.month}-01`);
+  const favourite = catalog.teams.get(favouriteTeamId ?? '')?.id ?? null;
+  const side = SIDES.find(one => one === params.side) ?? null;
+  const team = params.team || (side && favourite);
   const named: GameFilters = {
     view: VIEWS.find(view => view === params.view) ?? null,
     season: firstDay
       ? seasonOf(firstDay)
       : (seasonSchema.safeParse(params.season).data ?? null),
     month: firstDay && monthOf(firstDay),
-    team: params.team || null,
+    team,
+    side: team ? side : null,
+    arena: params.arena || null,
     competition: COMPETITIONS.find(kind => kind === params.competition) ?? null,
   };
   if (named.view) {
     return { ...named, view: named.view };
   }
-  const opensOnFavourite =
-    !Object.values(named).some(Boolean) &&
-    catalog.teams.has(favouriteTeamId ?? '');
-  return nearestToToday(
-    opensOnFavourite ? { ...named, team: favouriteTeamId } : named,
-    catalog,
-    today,
-  );
+  const filters = Object.values(named).some(Boolean)
+    ? named
+    : { ...named, team: favourite };
+  const nearest = nearestGame(catalog, { ...filters, today });
+  return { ...filters, view: nearest?.view ?? 'finished' };
 }
 
 export const paramsOf = (filters: ScheduleFilters): ScheduleParams => ({
@@ -81,6 +86,8 @@ export const paramsOf = (filters: ScheduleFilters): ScheduleParams => ({
   team: filters.team ?? undefined,
   month: filters.month ?? undefined,
   view: filters.view,
+  side: filters.side ?? undefined,
+  arena: filters.arena ?? undefined,
   competition: filters.competition ?? undefined,
 });
 
@@ -98,18 +105,24 @@ export function withFilter(
     next.month = null;
   }
   const team = catalog.teams.get(next.team ?? '');
-  const playsIn = team?.league === 'national' ? 'national' : 'league';
-  if (team && next.competition && next.competition !== playsIn) {
+  if (
+    team &&
+    next.competition &&
+    (next.competition === 'national') !== (team.league === 'national')
+  ) {
     next[choice.competition ? 'team' : 'competition'] = null;
   }
-  if (choice.view || firstGame(catalog, { ...next, text: '', today })) {
+  if (!next.team) {
+    next.side = null;
+  }
+  if (choice.view || firstGame(catalog, { ...next, today })) {
     return next;
   }
   const turned = { ...next, view: otherView(next.view) };
-  return firstGame(catalog, { ...turned, text: '', today }) ? turned : next;
+  return firstGame(catalog, { ...turned, today }) ? turned : next;
 }
 
-const otherView = (view: ScheduleView): ScheduleView =>
+export const otherView = (view: ScheduleView): ScheduleView =>
   view === 'upcoming' ? 'finished' : 'upcoming';
 
 /** The month of the form's date, for a team of the form's or the fan's that plays that day. */
@@ -141,44 +154,6 @@ export function filtersForForm(
     catalog,
     today,
   );
-}
-
-const LOOSENED = {
-  month: { month: null },
-  season: { season: null, month: null },
-  team: { team: null },
-  competition: { competition: null },
-} as const;
-
-type Loosening = {
-  name: keyof typeof LOOSENED | ScheduleView | 'all';
-  choice: Partial<ScheduleFilters>;
-};
-
-/** The choices that would give an empty list games: each filter that would do alone, or else all at once. */
-export function suggestWiderFilters(
-  catalog: Catalog,
-  query: GameQuery,
-): Loosening[] {
-  const helps = ({ choice }: Loosening) =>
-    firstGame(catalog, { ...query, ...choice }) !== undefined;
-  // A calendar has no view, and has arrows for its month.
-  const inList = query.view !== null;
-  const views = inList ? VIEWS : [];
-  const filters = inList
-    ? (['month', 'season', 'team', 'competition'] as const)
-    : (['team', 'competition'] as const);
-  const alone = [
-    ...views.map(view => ({ name: view, choice: { view } })),
-    ...filters
-      .filter(name => query[name])
-      .map(name => ({ name, choice: LOOSENED[name] })),
-  ].filter(helps);
-  const together = views.map((view): Loosening => ({
-    name: 'all',
-    choice: { ...NO_FILTERS, view },
-  }));
-  return alone.length > 0 ? alone : together.filter(helps).slice(-1);
 }
 
 /** The months in which a season has games. */

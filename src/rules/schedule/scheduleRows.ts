@@ -1,7 +1,7 @@
 import type { Game } from '@contract/content';
 
 import { groupBy } from '@/utils/collections';
-import { monthOf } from '@/utils/dates';
+import { daysBetween, monthOf } from '@/utils/dates';
 
 /** How many games a list starts with: more than a tall phone shows at once. */
 export const FIRST_PAGE = 20;
@@ -21,9 +21,7 @@ export function rowNearest(
     return undefined;
   }
   const gaps = rows.map(row =>
-    typeof row === 'string'
-      ? Infinity
-      : Math.abs(Date.parse(row.date) - Date.parse(day)),
+    typeof row === 'string' ? Infinity : Math.abs(daysBetween(day, row.date)),
   );
   const at = gaps.indexOf(Math.min(...gaps));
   return at > 1 ? at : undefined;

@@ -4,7 +4,8 @@ import type { Catalog } from '@/rules/content/catalog';
 import { PREFECTURES } from '@/rules/content/prefectures';
 import { groupBy, memoized } from '@/utils/collections';
 
-import { searchByName, wordsOf } from './search';
+import { containing, fold, spellingOf } from './search';
+import { searchArenas, type Found } from './searchByName';
 
 export type Area = Region | 'abroad';
 
@@ -25,8 +26,27 @@ const northToSouth = memoized((catalog: Catalog) => {
   return { rows, arenas: rows.filter(row => typeof row !== 'string') };
 });
 
-/** Every arena under its region's heading or, for a search, the best matches first. */
-export function arenaRows(catalog: Catalog, query: string): (Area | Arena)[] {
+const accessOf = memoized((arena: Arena) =>
+  [arena.access, arena.accessEn].map(spellingOf),
+);
+
+/** Every arena under its region's heading or, for a search, the best matches first. A word that names none may be a station. */
+export function findArenaRows(
+  catalog: Catalog,
+  query: string,
+): Found<Area | Arena> {
   const { rows, arenas } = northToSouth(catalog);
-  return wordsOf(query).length > 0 ? searchByName(arenas, query) : rows;
+  if (fold(query) === '') {
+    return { items: rows, nearest: [] };
+  }
+  const found = searchArenas(arenas, query, catalog);
+  if (found.items.length > 0 && found.nearest.length === 0) {
+    return found;
+  }
+  const hasQuery = containing(fold(query));
+  const items = arenas.filter(arena => accessOf(arena).some(hasQuery));
+  return items.length > 0 ? { items, nearest: [] } : found;
 }
+
+export const arenaRows = (catalog: Catalog, query: string) =>
+  findArenaRows(catalog, query).items;

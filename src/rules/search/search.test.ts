@@ -1,10 +1,16 @@
 import fc from 'fast-check';
 
+import { buildCatalog } from '@/rules/content/catalog';
+
 import { contentOf } from '../../../test/content';
-import { fold, onlyOneNamed, searchByName, wordsOf } from './search';
+import { findArenaRows } from './arenaList';
+import { fold, onlyOneNamed } from './search';
+import { searchTeams } from './searchByName';
 
 const content = contentOf();
-const ids = items => items.map(item => item.id);
+const catalog = content.then(buildCatalog);
+const ids = ({ items }) => items.map(item => item.id);
+const findArenas = async query => findArenaRows(await catalog, query);
 
 test.each([
   ['じぇっつ', 'chiba-jets'],
@@ -19,8 +25,16 @@ test.each([
   ['shibuya', 'tokyo-sunrockers'],
   ['Ryūkyū', 'ryukyu-golden-kings'],
   ['京都', 'kyoto-hannaryz'],
+  ['キングス', 'ryukyu-golden-kings'],
+  ['琉球キングス', 'ryukyu-golden-kings'],
+  ['Shiga', 'shiga-lakes'],
+  ['shig', 'shiga-lakes'],
+  ['phoenix', 'san-en-neophoenix'],
+  ['長﨑', 'nagasaki-velca'],
+  ['シ－ホ－ス', 'seahorses-mikawa'],
+  ['ブレイブサンダーズ', 'kawasaki-brave-thunders'],
 ])('the team search "%s" finds only %s', async (query, id) => {
-  expect(ids(searchByName((await content).teams, query))).toEqual([id]);
+  expect(ids(searchTeams((await content).teams, query))).toEqual([id]);
 });
 
 test.each([
@@ -29,26 +43,59 @@ test.each([
   ['ららありーな', 'lala-arena-tokyo-bay'],
   ['tokyo bay', 'lala-arena-tokyo-bay'],
 ])('the arena search "%s" finds %s first', async (query, id) => {
-  expect(searchByName((await content).arenas, query)[0].id).toBe(id);
+  expect(ids(await findArenas(query))[0]).toBe(id);
 });
 
-test('Kyoto is not found inside Tokyo, and Tokyo still is', async () => {
-  const { arenas } = await content;
-  const prefectures = query => [
-    ...new Set(searchByName(arenas, query).map(arena => arena.prefecture)),
-  ];
-  expect(prefectures('京都')).toEqual(['京都府']);
-  expect(prefectures('東京都')).toContain('東京都');
-});
-
-test('every name and alias finds its own team or arena', async () => {
-  const { teams, arenas } = await content;
-  const lost = [...teams, ...arenas].flatMap(item =>
-    [item.name, item.nameEn, ...item.aliases].filter(
-      name => searchByName([item], name).length === 0,
-    ),
+test.each([
+  ['IG Arena', ['IGアリーナ']],
+  ['Yokohama Arena', ['横浜アリーナ']],
+  ['よよぎ', ['国立代々木競技場 第一体育館', '国立代々木競技場 第二体育館']],
+  ['代々木第2体育館', ['国立代々木競技場 第二体育館']],
+  ['千葉ジェッツ', ['LaLa arena TOKYO-BAY']],
+  ['キングス', ['沖縄サントリーアリーナ']],
+  ['秋田', ['CNAアリーナ★あきた', 'ナイスアリーナ']],
+  ['Toyota', ['TOYOTA ARENA TOKYO', 'スカイホール豊田']],
+  ['南船橋', ['LaLa arena TOKYO-BAY']],
+])('the arena search "%s" finds just %j', async (query, names) => {
+  expect((await findArenas(query)).items.map(arena => arena.name)).toEqual(
+    names,
   );
-  expect(lost).toEqual([]);
+});
+
+test.each([
+  ['関東', arena => arena.region === 'kanto'],
+  ['Kanto', arena => arena.region === 'kanto'],
+  ['関西', arena => arena.region === 'kinki'],
+  ['京都', arena => arena.prefecture === '京都府'],
+  ['Shiga', arena => arena.prefecture === '滋賀県'],
+  ['Sapporo', arena => arena.city === '札幌市'],
+  ['さっぽろ', arena => arena.city === '札幌市'],
+])('the place "%s" finds its arenas', async (query, isThere) => {
+  const items = (await content).arenas.filter(isThere);
+  expect(ids(await findArenas(query)).sort()).toEqual(ids({ items }).sort());
+});
+
+test('a slip finds the nearest name, and says so', async () => {
+  const { teams } = await content;
+  expect(searchTeams(teams, 'Hanaryz').nearest).toEqual(['Kyoto Hannaryz']);
+  expect(searchTeams(teams, 'Hannaryz').nearest).toEqual([]);
+  expect(searchTeams(teams, 'qwxzy')).toEqual({ items: [], nearest: [] });
+});
+
+test('every name, alias and reading finds its own team or arena', async () => {
+  const { teams, arenas } = await content;
+  const found = await catalog;
+  const lost = (items, search) =>
+    items.flatMap(item =>
+      [
+        item.name,
+        item.nameEn,
+        ...item.aliases,
+        ...(item.readings ?? []),
+      ].filter(name => !search(name).items.includes(item)),
+    );
+  expect(lost(teams, name => searchTeams(teams, name))).toEqual([]);
+  expect(lost(arenas, name => findArenaRows(found, name))).toEqual([]);
 });
 
 test('a name that two teams share names neither', async () => {
@@ -65,7 +112,7 @@ test('folding forgets width, case, the kind of kana and separators', () => {
     ['ー', 'ｰ'],
     ['o', 'O', 'Ｏ', 'ō'],
     ['8', '８'],
-    ['', ' ', '　', '・', '-'],
+    ['', ' ', '　', '・', '/'],
   ];
   const letter = fc
     .constantFrom(...spellings)
@@ -80,10 +127,11 @@ test('folding forgets width, case, the kind of kana and separators', () => {
   );
 });
 
-test('a query splits at spaces of either width, and reads dates', () => {
-  expect(wordsOf(' ジェッツ　琉球、２０２４/11/3 ')).toEqual([
-    'じぇっつ',
-    '琉球',
-    '20241103',
-  ]);
+test.each([
+  ['長﨑', '長崎'],
+  ['茅ケ崎', '茅ヶ崎'],
+  ['シ－ホ－ス', 'シーホース'],
+  ['ｼ-ﾎ-ｽ', 'シーホース'],
+])('%s is a spelling of %s', (variant, usual) => {
+  expect(fold(variant)).toBe(fold(usual));
 });

@@ -1,3 +1,5 @@
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
+
 import {
   placeOf,
   prefectureOf,
@@ -5,88 +7,114 @@ import {
 } from '@/rules/content/prefectures';
 import type { KnownArena, KnownTeam } from '@/type/logbook';
 import { memoized } from '@/utils/collections';
-import { parseDay } from '@/utils/dates';
 
 const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA = 0x60;
-const SEPARATORS = /[\s・·\-‐–_.,'’()|/]/g;
+const DASH_AFTER_KANA = /([ぁ-ゖ])[-‐–—―−~〜]/g;
+const SEPARATORS = /[\s・·\-‐–—―−_.,、'’()|/=★☆]+/g;
 
-/** One spelling for kana of either kind, any width, any case, with or without accents and separators. */
-export const fold = (text: string): string =>
+/** Each pair is a variant spelling, then the one that it folds to. */
+const VARIANTS = new Map(
+  '﨑崎 嵜崎 髙高 濱浜 濵浜 澤沢 嶋島 廣広 國国 舘館 德徳 繩縄 邊辺 邉辺 ゖけ ゕけ'
+    .split(' ')
+    .map(pair => [pair.charAt(0), pair.charAt(1)]),
+);
+const VARIANT = new RegExp(`[${[...VARIANTS.keys()].join('')}]`, 'g');
+
+/** As `fold`, but with one space between words. */
+const foldWords = (text: string): string =>
   text
     .normalize('NFKD')
     .replace(LATIN_ACCENTS, '')
     .normalize('NFC')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(KATAKANA, kana =>
       String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA),
     )
-    .replace(SEPARATORS, '')
+    .replace(VARIANT, variant => VARIANTS.get(variant) ?? variant)
+    .replace(DASH_AFTER_KANA, '$1ー')
+    .replace(SEPARATORS, ' ')
     // Or a search for Kyoto, 京都, would find all of Tokyo.
     .replace(/東京都/g, '東京');
 
-/** The folded words of a query. A date in any spelling becomes `YYYYMMDD`, as a folded day is. */
+/** One spelling for kana of either kind, any width, any case, variant kanji, and with or without accents and separators. */
+export const fold = (text: string): string => spellingOf(text).folded;
+
+export type Spelling = { written: string; words: string; folded: string };
+
+export function spellingOf(written: string): Spelling {
+  const words = foldWords(written);
+  return { written, words, folded: words.replace(/ /g, '') };
+}
+
+/** Tests for a folded word: Japanese anywhere, Latin letters and digits only from the start of a word. */
+export function containing(word: string): (text: Spelling) => boolean {
+  if (!/^[a-z\d]/.test(word)) {
+    return text => text.folded.includes(word);
+  }
+  const boundary = /^\d/.test(word) ? '\\D' : '[^a-z]';
+  const letters = [...word].map(escapeRegExp).join(' ?');
+  const pattern = new RegExp(`(?:^|${boundary})${letters}`);
+  return text => text.folded.includes(word) && pattern.test(text.words);
+}
+
+/** The folded words of a query. */
 export const wordsOf = (query: string): string[] =>
   query
     .split(/[\s、]+/)
-    .map(word => fold(parseDay(word) ?? word))
-    .filter(Boolean);
-
-export type Named = (KnownTeam | KnownArena) & Located & { aliases?: string[] };
-
-/** Every folded name of a team or arena: both languages, nicknames and former names. */
-const namesOf = memoized((item: Named): string[] => {
-  const teamNames =
-    'shortName' in item
-      ? [
-          item.shortName,
-          item.shortNameEn,
-          ...item.formerNames.flatMap(former => [
-            former.name,
-            former.shortName,
-            former.nameEn,
-          ]),
-        ]
-      : [];
-  return [item.name, item.nameEn, ...teamNames, ...(item.aliases ?? [])]
     .map(fold)
     .filter(Boolean);
-});
 
-/** All that a search looks in: the names and the place, a line each. */
-export const searchTextOf = memoized((item: Named): string => {
-  const reading = prefectureOf(item)?.reading ?? '';
-  const place = [placeOf(item, 'ja'), placeOf(item, 'en'), reading];
-  return [...namesOf(item), ...place.map(fold)].join('\n');
-});
+export type Named = (KnownTeam | KnownArena) &
+  Located & {
+    aliases?: string[];
+    readings?: string[];
+    formerNames?: { name: string; nameEn: string }[];
+  };
 
-/** The items that match every word of the query: whole names first, then beginnings. */
-export function searchByName<Item extends Named>(
-  items: Iterable<Item>,
-  query: string,
-): Item[] {
-  const words = wordsOf(query);
-  if (words.length === 0) {
-    return [...items];
-  }
-  const whole = words.join('');
-  const closeness = (item: Item) =>
-    Number(namesOf(item).includes(whole)) +
-    Number(namesOf(item).some(name => name.startsWith(whole)));
-  return [...items]
-    .filter(item => words.every(word => searchTextOf(item).includes(word)))
-    .map(item => ({ item, rank: closeness(item) }))
-    .sort((first, second) => second.rank - first.rank)
-    .map(({ item }) => item);
-}
+type Names = { name: string; nameEn: string } & Partial<
+  Pick<KnownTeam, 'shortName' | 'shortNameEn'>
+>;
+
+/** Every name of a team or arena, today's first: both languages, earlier names and nicknames. */
+export const namesOf = memoized((item: Named): Spelling[] =>
+  [
+    ...new Set([
+      ...[item, ...(item.formerNames ?? [])].flatMap((names: Names) => [
+        names.name,
+        names.nameEn,
+        names.shortName ?? '',
+        names.shortNameEn ?? '',
+      ]),
+      ...(item.aliases ?? []),
+    ]),
+  ]
+    .map(spellingOf)
+    .filter(({ folded }) => folded !== ''),
+);
+
+export const placeNamesOf = memoized((item: Located): Spelling[] =>
+  [placeOf(item, 'ja'), placeOf(item, 'en'), prefectureOf(item)?.reading ?? '']
+    .filter(Boolean)
+    .map(spellingOf),
+);
+
+/** The folded names and place of a team or arena, a line each. */
+export const searchTextOf = (item: Named): string =>
+  [...namesOf(item), ...placeNamesOf(item)]
+    .map(({ folded }) => folded)
+    .join('\n');
 
 /** The one item with exactly this name or alias; undefined when there is none or several. */
 export function onlyOneNamed<Item extends Named>(
   items: Iterable<Item>,
   name: string,
 ): Item | undefined {
-  const folded = fold(name);
-  const matches = [...items].filter(item => namesOf(item).includes(folded));
+  const typed = fold(name);
+  const matches = [...items].filter(item =>
+    namesOf(item).some(({ folded }) => folded === typed),
+  );
   return matches.length === 1 ? matches[0] : undefined;
 }
