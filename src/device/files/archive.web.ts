@@ -1,6 +1,5 @@
 import {
   BlobReader,
-  ERR_UNSUPPORTED_COMPRESSION,
   ZipReader,
   ZipWriter,
   type FileEntry,
@@ -21,6 +20,8 @@ import { storeBlob, storedBlob } from './files.web';
 import { discardTempFile, tempBlob, tempUriOf } from './tempFiles.web';
 
 const FOLDER = 'archives';
+const STORED = 0;
+const DEFLATED = 8;
 
 const exportUris: string[] = [];
 
@@ -81,8 +82,7 @@ export const createArchive: typeof Phone.createArchive = async (
 };
 
 function unzipFailure(error: unknown): never {
-  const unsupported = String(error).includes(ERR_UNSUPPORTED_COMPRESSION);
-  throw asBackupError(error, unsupported ? 'compression' : 'damaged');
+  throw asBackupError(error, 'damaged');
 }
 
 export const openArchive: typeof Phone.openArchive = async uri => {
@@ -104,6 +104,9 @@ export const openArchive: typeof Phone.openArchive = async uri => {
     const file = entries.get(entry);
     if (!file || file.directory) {
       throw new BackupError('damaged');
+    }
+    if (![STORED, DEFLATED].includes(file.compressionMethod)) {
+      throw new BackupError('compression');
     }
     return file;
   }
