@@ -4,8 +4,8 @@ const { publicSettings, releaseProblem } = require('./scripts/build-settings');
 
 const config = getDefaultConfig(__dirname);
 
-// The browser's SQLite and fonts.
-config.resolver.assetExts.push('wasm', 'woff2');
+// The browser's SQLite.
+config.resolver.assetExts.push('wasm');
 
 // Settings are written into the code, so cached code must not outlive them.
 config.cacheVersion = publicSettings();

@@ -3,62 +3,33 @@ import yomogiRanges from '@fontsource/yomogi/unicode.json';
 import zenRanges from '@fontsource/zen-maru-gothic/unicode.json';
 import { fromByteArray } from 'base64-js';
 
+import { font } from '@/style/tokens';
 import { groupBy, memoized } from '@/utils/collections';
 
 /** One small WOFF2 file with the characters of `range`. Browser only. */
 export type FontSlice = { family: string; range: string; url: string };
 
-type Files = (name: string) => string;
-
-/** Metro's way to bundle every matching file of a folder. */
-declare const require: {
-  context: (folder: string, deep: boolean, filter: RegExp) => Files;
-};
-
-const zenFiles = require.context(
-  '../../../node_modules/@fontsource/zen-maru-gothic/files',
-  false,
-  /-(\d+|latin|latin-ext)-[57]00-normal\.woff2$/,
-);
-const yomogiFiles = require.context(
-  '../../../node_modules/@fontsource/yomogi/files',
-  false,
-  /-(\d+|latin|latin-ext)-400-normal\.woff2$/,
-);
-const barlowFiles = require.context(
-  '../../../node_modules/@fontsource/barlow-condensed/files',
-  false,
-  /-(latin|latin-ext)-(700-normal|800-italic)\.woff2$/,
-);
-
+/** The files are put in place by scripts/copy-web-fonts.mjs. */
 function slicesOf(
   family: string,
   ranges: Record<string, string>,
-  urlOf: (subset: string) => string,
+  name: string,
+  style: string,
 ): FontSlice[] {
   return Object.entries(ranges).flatMap(([key, range]) => {
     const subset = /^\[?(\d+|latin|latin-ext)\]?$/.exec(key)?.[1];
-    return subset ? [{ family, range, url: urlOf(subset) }] : [];
+    const url = `/fonts/${name}-${subset}-${style}.woff2`;
+    return subset ? [{ family, range, url }] : [];
   });
 }
 
 /** Under the same family names as on a phone. */
 export const FONT_SLICES: FontSlice[] = [
-  ...slicesOf('ZenMaruGothic-Medium', zenRanges, subset =>
-    zenFiles(`./zen-maru-gothic-${subset}-500-normal.woff2`),
-  ),
-  ...slicesOf('ZenMaruGothic-Bold', zenRanges, subset =>
-    zenFiles(`./zen-maru-gothic-${subset}-700-normal.woff2`),
-  ),
-  ...slicesOf('Yomogi-Regular', yomogiRanges, subset =>
-    yomogiFiles(`./yomogi-${subset}-400-normal.woff2`),
-  ),
-  ...slicesOf('BarlowCondensed-Bold', barlowRanges, subset =>
-    barlowFiles(`./barlow-condensed-${subset}-700-normal.woff2`),
-  ),
-  ...slicesOf('BarlowCondensed-ExtraBoldItalic', barlowRanges, subset =>
-    barlowFiles(`./barlow-condensed-${subset}-800-italic.woff2`),
-  ),
+  ...slicesOf(font.regular, zenRanges, 'zen-maru-gothic', '500-normal'),
+  ...slicesOf(font.bold, zenRanges, 'zen-maru-gothic', '700-normal'),
+  ...slicesOf(font.hand, yomogiRanges, 'yomogi', '400-normal'),
+  ...slicesOf(font.figure, barlowRanges, 'barlow-condensed', '700-normal'),
+  ...slicesOf(font.score, barlowRanges, 'barlow-condensed', '800-italic'),
 ];
 
 export function fontFaceRule({ family, range, url }: FontSlice): string {
