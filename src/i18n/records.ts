@@ -1,14 +1,38 @@
+import * as gameDay from './gameDay';
 import type { Translation } from './translation';
+import * as welcome from './welcome';
 
 export const en = {
+  gameDay: gameDay.en,
+  welcome: welcome.en,
+  header: { discovery: 'Photos', stats: 'Stats', review: 'Review' },
   add: 'Add a record',
   undo: 'Undo',
   search: 'Search your records',
-  nothingFound: 'No record matches. Try fewer words.',
+  nothingFound: 'No record matches. Try fewer words or filters.',
+  ownWords: 'In your own words',
+  reason: { companion: 'With', memo: 'Memo', title: 'Title', name: 'Matches' },
+  filter: {
+    season: 'Season',
+    result: 'Result',
+    side: 'Home/away',
+    all: 'All',
+    home: 'Home',
+    away: 'Away',
+    clear: 'Clear the filters',
+    noSide:
+      'Result and home/away follow the team that you cheered for in each record.',
+  },
   games_one: 'game',
   games_other: 'games',
   arenas_one: 'arena',
   arenas_other: 'arenas',
+  prefectures_one: 'prefecture',
+  prefectures_other: 'prefectures',
+  firstVisit: 'First visit',
+  upcoming: 'Not played yet',
+  addPhoto: 'Add a photo',
+  photoAdded: 'Photo added.',
   season_one: '{{season}} · {{count}} game',
   season_other: '{{season}} · {{count}} games',
   empty: {
@@ -16,15 +40,6 @@ export const en = {
     message: 'Find a game you went to and it is in your logbook in two taps.',
     fromSchedule: 'Add from schedule',
     manually: 'Add manually',
-  },
-  drafts: {
-    new: 'Draft: tap to finish',
-    edit: 'Unsaved edit: tap to finish',
-    more_one: 'Show {{count}} more draft',
-    more_other: 'Show {{count}} more drafts',
-    discard: 'Discard the draft',
-    discardTitle: 'Discard this draft?',
-    discardMessage: 'What you entered and have not saved will be lost.',
   },
   detailTitle: 'Record',
   missing: 'This record is not on this phone',
@@ -34,6 +49,7 @@ export const en = {
   previousPhoto: 'Previous photo',
   nextPhoto: 'Next photo',
   with: 'With {{names}}',
+  withShort: ' · with {{names}}',
   nameSeparator: ', ',
   deletion: {
     title: 'Delete this record?',
@@ -68,14 +84,37 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
+  gameDay: gameDay.ja,
+  welcome: welcome.ja,
+  header: { discovery: '写真から', stats: 'データ', review: '振り返る' },
   add: '記録を追加',
   undo: '元に戻す',
   search: '記録を検索',
-  nothingFound: '該当する記録がありません。キーワードを減らしてみてください。',
+  nothingFound:
+    '記録が見つかりません。\nキーワードや条件を減らしてみてください。',
+  ownWords: 'メモ・一緒に行った人から',
+  reason: { companion: '一緒に', memo: 'メモ', title: '大会', name: '一致' },
+  filter: {
+    season: 'シーズン',
+    result: '勝敗',
+    side: 'ホーム／アウェー',
+    all: 'すべて',
+    home: 'ホーム',
+    away: 'アウェー',
+    clear: '絞り込みを解除',
+    noSide:
+      '勝敗とホーム／アウェーは、記録ごとの「応援したチーム」で決まります。',
+  },
   games_one: '試合',
   games_other: '試合',
-  arenas_one: '会場',
-  arenas_other: '会場',
+  arenas_one: 'アリーナ',
+  arenas_other: 'アリーナ',
+  prefectures_one: '都道府県',
+  prefectures_other: '都道府県',
+  firstVisit: '初上陸',
+  upcoming: '試合前',
+  addPhoto: '写真を追加',
+  photoAdded: '写真を追加しました',
   season_one: '{{season}}シーズン・{{count}}試合',
   season_other: '{{season}}シーズン・{{count}}試合',
   empty: {
@@ -83,15 +122,6 @@ export const ja: Translation<typeof en> = {
     message: '観に行った試合を日程から選ぶだけ。\n2タップで記録できます。',
     fromSchedule: '日程から追加',
     manually: '手入力で追加',
-  },
-  drafts: {
-    new: '下書き：タップして続ける',
-    edit: '編集の途中：タップして続ける',
-    more_one: 'ほか{{count}}件の下書きを表示',
-    more_other: 'ほか{{count}}件の下書きを表示',
-    discard: '下書きを破棄',
-    discardTitle: 'この下書きを破棄しますか？',
-    discardMessage: '保存していない入力内容は失われます。',
   },
   detailTitle: '観戦記録',
   missing: 'この記録は端末にありません',
@@ -101,6 +131,7 @@ export const ja: Translation<typeof en> = {
   previousPhoto: '前の写真',
   nextPhoto: '次の写真',
   with: '{{names}}と観戦',
+  withShort: '・{{names}}と',
   nameSeparator: '、',
   deletion: {
     title: 'この記録を削除しますか？',
@@ -114,8 +145,8 @@ export const ja: Translation<typeof en> = {
       accept: '公式スコアを使う',
     },
     arena: {
-      message: '日程では、この試合の会場は「{{subject}}」です。',
-      accept: 'この会場にする',
+      message: '日程では、この試合のアリーナは「{{subject}}」です。',
+      accept: 'このアリーナにする',
     },
     changedGame: {
       message: '日程では、この試合は「{{subject}}」に変更されています。',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Tap } from '@/components/ui/Tap';
@@ -8,48 +9,82 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGameText } from '@/hooks/useGameText';
 import { useNames } from '@/hooks/useNames';
 import { resultFor } from '@/rules/records/result';
-import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
+import type { Match } from '@/rules/search/searchRecords';
+import { palette } from '@/style/palette';
+import { font, space } from '@/style/tokens';
 import type { GameRecord } from '@/type/logbook';
 
+import { Matchup } from './Matchup';
 import { Polaroid } from './Polaroid';
+import { RecordStatus } from './RecordStatus';
 import { Stamp } from './Stamp';
+
+type Props = {
+  record: GameRecord;
+  /** Why a search found it. */
+  reason?: Match['reason'];
+};
 
 const TILTS = [-2, 1.5, -1, 2];
 
-export const RecordRow = memo(function Row({ record }: { record: GameRecord }) {
+export const RecordRow = memo(function Row({ record, reason }: Props) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const names = useNames();
   const dates = useDateFormat();
-  const [homeAndScore, away] = useGameText().halvesOf(record);
+  const words = useGameText();
+  const { id, gameDate, arenaId, companions } = record;
   const result = resultFor(record, record.favouriteSide);
-  const dayOfMonth = Number(record.gameDate.slice(8));
+  const title = names.recordTitle(record);
   return (
     <Tap
-      testID={`record-row-${record.id}`}
-      onPress={() => navigation.navigate('RecordDetail', { id: record.id })}
+      testID={`record-row-${id}`}
+      onPress={() => navigation.navigate('RecordDetail', { id })}
       style={styles.row}>
-      <Polaroid
-        photo={record.photos[0]}
-        colour={names.team(record.homeTeamId).colour}
-        tilt={TILTS[dayOfMonth % TILTS.length] ?? 0}
-      />
-      <View style={styles.words}>
-        <Text variant="hand" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
-          {dates.dotted(record.gameDate)}
-        </Text>
-        <View style={styles.matchup}>
-          <Text variant="strong" style={styles.half}>
-            {homeAndScore}
-          </Text>
-          <Text variant="strong" style={styles.half}>
-            {away}
-          </Text>
-        </View>
-        <Text variant="caption" numberOfLines={2}>
-          {names.arena(record.arenaId)}
-        </Text>
+      <View>
+        <Polaroid
+          photo={record.photos[0]}
+          colour={names.team(record.homeTeamId).colour}
+          tilt={TILTS[Number(gameDate.slice(8)) % TILTS.length] ?? 0}
+        />
+        {/* At the row's end, the floating + would cover it. */}
+        {result && (
+          <View style={styles.stamp}>
+            <Stamp result={result} size={48} />
+          </View>
+        )}
       </View>
-      {result && <Stamp result={result} size={48} />}
+      <View style={styles.words}>
+        <Text variant="caption" numberOfLines={1}>
+          {dates.short(gameDate)}
+          {companions.length > 0 &&
+            t('records.withShort', {
+              names: companions.join(t('records.nameSeparator')),
+            })}
+        </Text>
+        {title !== '' && (
+          <Text variant="caption" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+        )}
+        <Matchup {...words.partsOf(record)} />
+        <View style={styles.line}>
+          <Text variant="caption" numberOfLines={2} style={styles.arena}>
+            {names.arena(arenaId, gameDate)}
+          </Text>
+          <RecordStatus record={record} />
+        </View>
+        {reason && (
+          <Text
+            testID="match-reason"
+            variant="caption"
+            colour={palette.ink}
+            numberOfLines={2}
+            style={styles.reason}>
+            {t(`records.reason.${reason.kind}`)}: {reason.text}
+          </Text>
+        )}
+      </View>
     </Tap>
   );
 });
@@ -58,12 +93,24 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    paddingLeft: space.lg,
-    paddingRight: space.md,
-    paddingVertical: space.sm,
+    gap: 20,
+    paddingHorizontal: space.lg,
+    paddingVertical: 6,
   },
-  matchup: { flexDirection: 'row', flexWrap: 'wrap' },
-  half: { flexShrink: 1 },
-  words: { flex: 1, marginLeft: space.sm },
+  stamp: { position: 'absolute', right: -space.md, bottom: -space.xs },
+  words: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  arena: { flexShrink: 1 },
+  title: { fontFamily: font.bold, color: palette.ball },
+  reason: {
+    alignSelf: 'flex-start',
+    marginTop: 2,
+    paddingHorizontal: space.xs,
+    backgroundColor: palette.note,
+  },
 });

@@ -6,16 +6,20 @@ import { Notice } from '@/components/ui/Notice';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGameText } from '@/hooks/useGameText';
 import { useNames } from '@/hooks/useNames';
+import { useToday } from '@/hooks/useToday';
 import {
   acceptOffer,
   offersFor,
   type Offer,
 } from '@/rules/records/followContent';
+import { notPlayed } from '@/rules/records/plans';
 import { findDuplicate } from '@/rules/records/records';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
+import { turnIntoPlan } from '@/stores/plans';
 import { amendRecord } from '@/stores/records';
 import { trySave } from '@/stores/reportFailure';
+import { trySaveWithUndo } from '@/stores/undoOffer';
 import type { GameRecord } from '@/type/logbook';
 
 import { TypedNameOffers } from './TypedNameOffers';
@@ -35,22 +39,20 @@ export function RecordOffers({ record }: { record: GameRecord }) {
       case 'score':
         return words.ofRecord({ ...record, ...offer.score });
       case 'arena':
-        return names.arena(offer.arenaId);
+        return names.arena(offer.arenaId, record.gameDate);
       default:
-        return `${dates.day(offer.game.date)} ${words.ofGame(offer.game)}`;
+        return `${dates.long(offer.game.date)} ${words.ofGame(offer.game)}`;
     }
   }
 
   return (
     <>
+      <PlanOffer record={record} />
       {offersFor(record, catalog).map(offer => {
         const subject = subjectOf(offer);
         const duplicate =
           offer.kind === 'matchingGame' &&
-          findDuplicate(records, {
-            id: record.id,
-            scheduleGameId: offer.game.id,
-          });
+          findDuplicate(records, { ...record, scheduleGameId: offer.game.id });
         return duplicate ? (
           <Notice key={subject} message={t('editor.duplicate.title')}>
             <Button
@@ -71,7 +73,10 @@ export function RecordOffers({ record }: { record: GameRecord }) {
               kind="outline"
               label={t(`records.offers.${offer.kind}.accept`)}
               onPress={() =>
-                trySave(amendRecord(record.id, now => acceptOffer(now, offer)))
+                trySave(
+                  amendRecord(record.id, now => acceptOffer(now, offer)),
+                  'records.acceptOffer',
+                )
               }
             />
           </Notice>
@@ -79,5 +84,31 @@ export function RecordOffers({ record }: { record: GameRecord }) {
       })}
       {catalog.arenas.size > 0 && <TypedNameOffers record={record} />}
     </>
+  );
+}
+
+function PlanOffer({ record }: { record: GameRecord }) {
+  const { t } = useTranslation(undefined, {
+    keyPrefix: 'records.gameDay.notPlayed',
+  });
+  const catalog = useContent(state => state.catalog);
+  const reason = notPlayed(record, catalog, useToday());
+  return (
+    reason && (
+      <Notice message={`${t(reason)}\n${t('offer')}`}>
+        <Button
+          compact
+          kind="outline"
+          label={t('accept')}
+          onPress={() =>
+            trySaveWithUndo(
+              turnIntoPlan(record.id),
+              t('done'),
+              'plans.fromRecord',
+            )
+          }
+        />
+      </Notice>
+    )
   );
 }

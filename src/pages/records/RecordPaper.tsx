@@ -1,33 +1,26 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RecordStatus } from '@/components/records/RecordStatus';
 import { Stamp } from '@/components/records/Stamp';
 import { TeamDot } from '@/components/schedule/TeamDot';
 import { Text } from '@/components/ui/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useNames } from '@/hooks/useNames';
 import { resultFor } from '@/rules/records/result';
-import { calledOff } from '@/rules/schedule/games';
-import { useContent } from '@/stores/content';
 import { palette } from '@/style/palette';
-import { shadow, space } from '@/style/tokens';
+import { shadow, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { GameRecord, Side } from '@/type/logbook';
 
 import { RecordPhotos } from './RecordPhotos';
 
-/** The record as a large polaroid: photos, stamp, date and score. */
+/** The record as a large polaroid: photos, stamp, date, title and score. */
 export function RecordPaper({ record }: { record: GameRecord }) {
-  const { t } = useTranslation();
   const dates = useDateFormat();
-  const game = useContent(state =>
-    state.catalog.games.get(record.scheduleGameId ?? ''),
-  );
+  const title = useNames().recordTitle(record);
   const result = resultFor(record, record.favouriteSide);
-  const pending = record.homeScore === null ? 'noResult' : null;
-  const status = game && (calledOff(game) ?? pending);
   return (
     <View style={styles.paper}>
-      <View>
+      <View style={styles.picture}>
         <RecordPhotos record={record} />
         {result && (
           <View style={styles.stamp}>
@@ -35,16 +28,15 @@ export function RecordPaper({ record }: { record: GameRecord }) {
           </View>
         )}
       </View>
-      <View style={styles.line}>
-        <Text variant="hand" style={styles.grow}>
-          {dates.dotted(record.gameDate)}
-        </Text>
-        {status && (
-          <Text variant="label" colour={palette.muted}>
-            {t(`game.${status}`)}
-          </Text>
-        )}
+      <View style={[styles.line, styles.wrapping]}>
+        <Text variant="hand">{dates.short(record.gameDate)}</Text>
+        <RecordStatus record={record} />
       </View>
+      {title !== '' && (
+        <Text testID="detail-title" variant="label" colour={palette.ball}>
+          {title}
+        </Text>
+      )}
       <TeamLine record={record} side="home" />
       <TeamLine record={record} side="away" />
     </View>
@@ -57,10 +49,14 @@ function TeamLine({ record, side }: { record: GameRecord; side: Side }) {
   return (
     <View testID={`detail-${side}`} style={styles.line}>
       <TeamDot colour={team.colour} />
-      <Text variant="strong" style={styles.grow}>
+      <Text variant="heading" style={styles.team}>
         {team.full}
       </Text>
-      <Text variant="title" colour={lost ? palette.muted : undefined}>
+      <Text
+        variant="count"
+        colour={lost ? palette.muted : undefined}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={styles.score}>
         {record[`${side}Score`]}
       </Text>
     </View>
@@ -69,11 +65,11 @@ function TeamLine({ record, side }: { record: GameRecord; side: Side }) {
 
 const styles = StyleSheet.create({
   paper: {
-    gap: space.xs,
     padding: space.md,
     backgroundColor: palette.paper,
     boxShadow: shadow.paper,
   },
+  picture: { marginBottom: space.sm },
   stamp: {
     position: 'absolute',
     right: 0,
@@ -83,8 +79,11 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     minHeight: 32,
   },
-  grow: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
+  team: { flex: 1 },
+  // A phone clips an italic digit that leans out of its box.
+  score: { fontSize: 40, lineHeight: 46, paddingRight: space.xs },
 });

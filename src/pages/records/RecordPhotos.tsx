@@ -1,32 +1,53 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Court } from '@/components/cards/Court';
 import { StoredPhoto } from '@/components/records/StoredPhoto';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tap } from '@/components/ui/Tap';
 import { useNames } from '@/hooks/useNames';
 import { palette } from '@/style/palette';
+import { radius, space } from '@/style/tokens';
 import type { GameRecord, Photo } from '@/type/logbook';
 
 import { PhotoPager } from './PhotoPager';
+import { useAddPhoto } from './useAddPhoto';
 
 export function RecordPhotos({ record }: { record: GameRecord }) {
+  const { t } = useTranslation();
   const names = useNames();
-  const { photos, homeTeamId } = record;
-  return photos.length > 0 ? (
-    // An edit of the photos starts again at the cover.
-    <Gallery key={photos.map(({ id }) => id).join()} photos={photos} />
+  const { addPhoto, busy } = useAddPhoto(record.id);
+  return record.photos.length > 0 ? (
+    <PhotoGallery photos={record.photos} />
   ) : (
     <View style={styles.court}>
-      <Court colour={names.team(homeTeamId).colour} />
+      <View style={StyleSheet.absoluteFill}>
+        <Court colour={names.team(record.homeTeamId).colour} />
+      </View>
+      <Button
+        compact
+        testID="record-add-photo"
+        kind="outline"
+        icon={ImagePlus}
+        label={t('records.addPhoto')}
+        busy={busy}
+        onPress={addPhoto}
+        style={styles.addPhoto}
+      />
     </View>
   );
 }
+
+/** An edit of the photos starts again at the cover. */
+export const PhotoGallery = ({ photos }: { photos: Photo[] }) => (
+  <Gallery key={photos.map(({ id }) => id).join()} photos={photos} />
+);
 
 function Gallery({ photos }: { photos: Photo[] }) {
   const { t } = useTranslation();
@@ -98,6 +119,15 @@ function Gallery({ photos }: { photos: Photo[] }) {
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 4 / 3 },
-  court: { aspectRatio: 8 / 5 },
+  court: {
+    aspectRatio: 8 / 5,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+  },
+  addPhoto: {
+    margin: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+  },
   viewer: { flex: 1, backgroundColor: palette.ink },
 });

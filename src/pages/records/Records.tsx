@@ -1,105 +1,92 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal';
 import Images from 'lucide-react-native/icons/images';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderAction } from '@/components/ui/HeaderAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { discoveryEnabled } from '@/device/system/config';
 import { useGate } from '@/hooks/useGate';
+import { ImportSheet } from '@/pages/backup/ImportSheet';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { radius, shadow, space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
-import { RecordList } from './RecordList';
-import { StatsButton } from './StatsButton';
+import { AllRecords } from './AllRecords';
+import { NoRecords } from './NoRecords';
 
 export function Records() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isEmpty = useLogbook(
-    ({ records, drafts }) => records.size + drafts.size === 0,
-  );
-  const addManually = () => navigation.navigate('NewRecord');
-  const discover = () => navigation.navigate('PhotoDiscovery');
   const gate = useGate();
-  async function review() {
-    if (await gate('review')) {
-      navigation.navigate('CardReview');
-    }
-  }
+  const hasRecords = useLogbook(({ records }) => records.size > 0);
+  // Kept here, because the welcome that opens the sheet is gone once records arrive.
+  const [restoring, setRestoring] = useState(false);
 
   return (
-    <Page
-      testID="records"
-      title={t('tabs.Records')}
-      actions={
-        <>
-          {discoveryEnabled && (
-            <IconButton
-              icon={Images}
-              label={t('discovery.title')}
-              onPress={discover}
-            />
-          )}
-          <StatsButton />
-          <IconButton
-            icon={GalleryHorizontal}
-            label={t('review.title')}
-            onPress={review}
-          />
-        </>
-      }>
-      {isEmpty ? (
-        <EmptyState
-          icon={NotebookPen}
-          title={t('records.empty.title')}
-          message={t('records.empty.message')}>
-          <Button
-            label={t('records.empty.fromSchedule')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Schedule' })}
-          />
-          <Button
-            kind="outline"
-            label={t('records.empty.manually')}
-            onPress={addManually}
-          />
-          {discoveryEnabled && (
-            <Button
-              kind="text"
-              icon={Images}
-              label={t('discovery.invitation')}
-              onPress={discover}
-            />
-          )}
-          <View style={styles.clearOfAdd} />
-        </EmptyState>
+    <Page testID="records" title={t('tabs.Records')} actions={<Actions />}>
+      {hasRecords ? (
+        <AllRecords />
       ) : (
-        <RecordList />
+        <NoRecords onRestore={async () => setRestoring(await gate('backup'))} />
       )}
       <IconButton
         icon={Plus}
         label={t('records.add')}
-        onPress={addManually}
+        onPress={() => navigation.navigate('NewRecord')}
         style={styles.add}
       />
+      {restoring && <ImportSheet onClose={() => setRestoring(false)} />}
     </Page>
   );
 }
 
+function Actions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const gate = useGate();
+  return (
+    <>
+      {discoveryEnabled && (
+        <HeaderAction
+          icon={Images}
+          label={t('records.header.discovery')}
+          aria-label={t('discovery.title')}
+          onPress={() => navigation.navigate('PhotoDiscovery')}
+        />
+      )}
+      <HeaderAction
+        icon={ChartLine}
+        label={t('records.header.stats')}
+        aria-label={t('stats.title')}
+        onPress={async () =>
+          (await gate('stats')) && navigation.navigate('Stats')
+        }
+      />
+      <HeaderAction
+        icon={GalleryHorizontal}
+        label={t('records.header.review')}
+        aria-label={t('review.title')}
+        onPress={async () =>
+          (await gate('review')) && navigation.navigate('CardReview')
+        }
+      />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  clearOfAdd: { height: 40 },
   add: {
     position: 'absolute',
-    right: space.lg,
-    bottom: TAB_BAR_OVERLAP + space.md,
-    width: 60,
-    height: 60,
+    right: space.md,
+    bottom: TAB_BAR_OVERLAP + space.sm,
+    width: 56,
+    height: 56,
     borderRadius: radius.pill,
     backgroundColor: palette.green,
     boxShadow: shadow.paper,

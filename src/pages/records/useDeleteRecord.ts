@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { dequal } from 'dequal/lite';
 import { useTranslation } from 'react-i18next';
 
 import { liveLinksOf } from '@/rules/cards/links';
@@ -6,8 +7,8 @@ import { ask } from '@/stores/dialog';
 import { revokeLinks } from '@/stores/links';
 import { useLogbook } from '@/stores/logbook';
 import { deleteRecords } from '@/stores/records';
-import { trySave } from '@/stores/reportFailure';
 import { showToast } from '@/stores/toast';
+import { trySaveWithUndo } from '@/stores/undoOffer';
 
 export function useDeleteRecord(id: string) {
   const { t } = useTranslation();
@@ -39,6 +40,20 @@ export function useDeleteRecord(id: string) {
         });
   }
 
+  /** The record's page is in the stack twice if the fan came back to it through its arena. */
+  const leave = () =>
+    navigation.dispatch(state => {
+      const routes = state.routes.filter(
+        ({ name, params }) =>
+          name !== 'RecordDetail' || !dequal(params, { id }),
+      );
+      return CommonActions.reset({
+        ...state,
+        routes,
+        index: routes.length - 1,
+      });
+    });
+
   return async () => {
     const answer = await confirm();
     if (!answer) {
@@ -46,10 +61,9 @@ export function useDeleteRecord(id: string) {
     }
     // The deletion does not wait for the server.
     const revoked = revokeLinks(answer === 'keepLink' ? [] : publicLinks());
-    if (await trySave(deleteRecords([id]))) {
-      showToast('info', t('records.deletion.done'));
-      navigation.goBack();
-    }
+    leave();
+    const done = t('records.deletion.done');
+    await trySaveWithUndo(deleteRecords([id]), done, 'records.delete');
     if (!(await revoked)) {
       showToast('error', t('links.revoke.unconfirmed'));
     }

@@ -2,7 +2,7 @@ import type { Game } from '@contract/content';
 
 import type { Catalog } from '@/rules/content/catalog';
 import { calledOff, involves } from '@/rules/schedule/games';
-import type { GameRecord, Logbook, RecordForm } from '@/type/logbook';
+import type { GameRecord, Logbook, Plan, RecordForm } from '@/type/logbook';
 import { compareText } from '@/utils/collections';
 import { addDays } from '@/utils/dates';
 
@@ -23,6 +23,12 @@ export type GameDay = {
   /** Any more that wait to be recorded, then those to come, soonest first. */
   others: Outing[];
 };
+
+export const outingOfPlan = (plan: Plan, catalog: Catalog): Outing => ({
+  kind: 'plan',
+  id: plan.id,
+  form: plannedForm(plan, catalog),
+});
 
 function nextGameOf(catalog: Catalog, teamId: string, today: string) {
   for (const [day, games] of catalog.gamesByDay) {
@@ -64,11 +70,7 @@ export function gameDayOf(
   ];
 
   const planned = [...plans.values()]
-    .map((plan): Outing => ({
-      kind: 'plan',
-      id: plan.id,
-      form: plannedForm(plan, catalog),
-    }))
+    .map(plan => outingOfPlan(plan, catalog))
     .sort(soonestFirst);
   const due = planned.filter(({ form }) => !notPlayed(form, catalog, today));
   const waiting = planned.filter(outing => !due.includes(outing));

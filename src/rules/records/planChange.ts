@@ -1,7 +1,6 @@
 import { dequal } from 'dequal/lite';
 
 import type { Catalog } from '@/rules/content/catalog';
-import { samePairing } from '@/rules/schedule/games';
 import type {
   GameRecord,
   Logbook,
@@ -14,7 +13,7 @@ import { byId } from '@/utils/collections';
 import { combineNotes, notesBeyond, type Notes } from './combineNotes';
 import { applyChange } from './logbookChange';
 import { plannedForm } from './plans';
-import { findDuplicate } from './records';
+import { findDuplicate, isSameGame } from './records';
 import { sideOf, teamOn } from './result';
 
 const withPlanTakenIn = (record: GameRecord, form: RecordForm): GameRecord => ({
@@ -88,10 +87,7 @@ export function withPlansRecorded(
     const record =
       after.records.get(plan.id) ??
       findDuplicate(after.records, { ...form, id: plan.id });
-    const earlier = standing.find(
-      other =>
-        other.form.gameDate === form.gameDate && samePairing(other.form, form),
-    );
+    const earlier = standing.find(other => isSameGame(other.form, form));
     if (record) {
       end(plan, form, record.id, intoRecord(record, form));
     } else if (earlier) {

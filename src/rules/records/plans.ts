@@ -1,11 +1,12 @@
 import type { Game } from '@contract/content';
 
 import type { Catalog } from '@/rules/content/catalog';
-import { calledOff, samePairing } from '@/rules/schedule/games';
+import { calledOff } from '@/rules/schedule/games';
 import type { Logbook, Plan, RecordForm } from '@/type/logbook';
 import { groupBy, memoized } from '@/utils/collections';
 
-import { withGame } from './recordForm';
+import { followForm } from './followContent';
+import { isSameGame, keyOfGame } from './records';
 
 type Plans = Logbook['plans'];
 
@@ -18,15 +19,11 @@ export const planOfGame = (plans: Plans, game: Game): Plan | undefined =>
   plansByGame(plans).get(game.id)?.[0] ??
   plansByGame(plans)
     .get(null)
-    ?.find(
-      ({ form }) => form.gameDate === game.date && samePairing(form, game),
-    );
+    ?.find(({ form }) => isSameGame(form, keyOfGame(game)));
 
 /** A plan as the schedule has it now. It is worked out on reading, so a sync never rewrites a plan. */
-export function plannedForm({ form }: Plan, catalog: Catalog): RecordForm {
-  const game = catalog.games.get(form.scheduleGameId ?? '');
-  return game && samePairing(form, game) ? withGame(form, game, null) : form;
-}
+export const plannedForm = (plan: Plan, catalog: Catalog): RecordForm =>
+  followForm(plan.form, catalog);
 
 /** Why the game of a record or plan has not been played, or null if it has or is today's. */
 export function notPlayed(

@@ -1,0 +1,96 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { NearestNote } from '@/components/pickers/NearestNote';
+import { RecordList } from '@/components/records/RecordList';
+import { Button } from '@/components/ui/Button';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { Text } from '@/components/ui/Text';
+import { useNames } from '@/hooks/useNames';
+import { filterRecords, NO_FILTERS } from '@/rules/records/recordFilters';
+import { newestFirst } from '@/rules/records/records';
+import { findRecords } from '@/rules/search/searchRecords';
+import { useContent } from '@/stores/content';
+import { useLogbook } from '@/stores/logbook';
+import { space } from '@/style/tokens';
+
+import { Counts } from './Counts';
+import { Drafts } from './Drafts';
+import { GameDay } from './gameDay/GameDay';
+import { RecordFilterBar } from './RecordFilterBar';
+
+export function AllRecords() {
+  const { t } = useTranslation();
+  const { directory } = useNames();
+  const catalog = useContent(state => state.catalog);
+  const records = useLogbook(logbook => newestFirst(logbook.records));
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const filtered = useMemo(
+    () => filterRecords(records, filters),
+    [records, filters],
+  );
+  const { own, others, nearest } = useMemo(
+    () => findRecords(filtered, query, catalog, directory),
+    [filtered, query, catalog, directory],
+  );
+
+  return (
+    <RecordList
+      entries={others}
+      ownMatches={own}
+      header={
+        <View style={styles.top}>
+          {/* While the fan types, the results need the room above the keyboard. */}
+          {query === '' && (
+            <>
+              <GameDay />
+              <Counts />
+              <Drafts />
+            </>
+          )}
+          <View style={styles.finding}>
+            <SearchBox
+              label={t('records.search')}
+              query={query}
+              onChange={setQuery}
+            />
+            <RecordFilterBar
+              records={records}
+              filters={filters}
+              onChange={setFilters}
+            />
+            <NearestNote names={nearest} />
+          </View>
+        </View>
+      }
+      empty={
+        <View style={styles.nothing}>
+          <Text centred variant="secondary">
+            {t('records.nothingFound')}
+          </Text>
+          {(filters.result ?? filters.side) && (
+            <Text centred variant="caption">
+              {t('records.filter.noSide')}
+            </Text>
+          )}
+          {Object.values(filters).some(Boolean) && (
+            <Button
+              compact
+              kind="quiet"
+              label={t('records.filter.clear')}
+              onPress={() => setFilters(NO_FILTERS)}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
+  finding: { gap: space.xs, marginBottom: -space.sm },
+  nothing: { alignItems: 'center', gap: space.sm, padding: space.xl },
+});

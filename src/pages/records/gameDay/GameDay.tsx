@@ -1,0 +1,62 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { useToday } from '@/hooks/useToday';
+import { gameDayOf } from '@/rules/records/gameDay';
+import { useContent } from '@/stores/content';
+import { useLogbook } from '@/stores/logbook';
+import { useSettings } from '@/stores/settings';
+import { space } from '@/style/tokens';
+
+import { OutingPanel } from './OutingPanel';
+import { OutingRow } from './OutingRow';
+
+const GAMES_SHOWN = 2;
+
+/** The top of Records: the game of the day, then the fan's plans and the club's next game. */
+export function GameDay() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const catalog = useContent(state => state.catalog);
+  const records = useLogbook(logbook => logbook.records);
+  const plans = useLogbook(logbook => logbook.plans);
+  const clubId = useSettings(settings => settings.favouriteTeamId);
+  const [showsAll, setShowsAll] = useState(false);
+  const { lead, others } = useMemo(
+    () => gameDayOf({ records, plans }, catalog, clubId, today),
+    [records, plans, catalog, clubId, today],
+  );
+  if (!lead && others.length === 0) {
+    return null;
+  }
+  const rowsShown = lead ? GAMES_SHOWN - 1 : GAMES_SHOWN;
+  const count = others.length - rowsShown;
+  return (
+    <View testID="game-day" style={styles.games}>
+      {lead && <OutingPanel key={lead.id} outing={lead} />}
+      {(showsAll ? others : others.slice(0, rowsShown)).map(outing => (
+        <OutingRow key={outing.id} outing={outing} />
+      ))}
+      {count > 0 && (
+        <Button
+          compact
+          kind="text"
+          label={
+            showsAll
+              ? t('records.gameDay.fewer')
+              : t('records.gameDay.more', { count })
+          }
+          onPress={() => setShowsAll(!showsAll)}
+          style={styles.more}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  games: { gap: space.sm },
+  more: { marginVertical: -space.sm },
+});
