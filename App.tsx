@@ -1,4 +1,8 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  QueryCache,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import { useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
@@ -14,15 +18,18 @@ import { Column } from '@/components/ui/Column';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorScreen } from '@/components/ui/ErrorScreen';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { useFontsReady } from '@/device/system/fonts';
 import { phoneLanguage } from '@/device/system/locale';
+import { preparePage } from '@/device/system/page';
 import { useFreshContent } from '@/hooks/useContentRefresh';
 import { useLaunch } from '@/hooks/useLaunch';
 import { useLinkSync } from '@/hooks/useLinkSync';
+import { useSharedCopyCleanup } from '@/hooks/useSharedCopyCleanup';
 import { startTranslations } from '@/i18n/start';
 import { Router } from '@/router';
 import { NewerDatabaseError } from '@/storage/migrations';
+import { logError, logged } from '@/utils/logger';
 
+preparePage();
 startTranslations(phoneLanguage());
 
 // Nothing is worth collecting: there are only a few queries, and none holds data.
@@ -30,7 +37,13 @@ const QUERY_DEFAULTS = { queries: { gcTime: Infinity } };
 
 export default function App() {
   const [queries] = useState(
-    () => new QueryClient({ defaultOptions: QUERY_DEFAULTS }),
+    () =>
+      new QueryClient({
+        defaultOptions: QUERY_DEFAULTS,
+        queryCache: new QueryCache({
+          onError: (error, { queryKey }) => logError(`${queryKey[0]}`, error),
+        }),
+      }),
   );
   return (
     <GestureHandlerRootView>
@@ -39,7 +52,9 @@ export default function App() {
           <StatusBar barStyle="dark-content" />
           <KeyboardProvider preload={false}>
             <Column>
-              <ErrorBoundary FallbackComponent={BrokenScreen}>
+              <ErrorBoundary
+                FallbackComponent={BrokenScreen}
+                onError={logged('render')}>
                 <Launch />
               </ErrorBoundary>
             </Column>
@@ -56,17 +71,19 @@ function BrokenScreen({ resetErrorBoundary }: FallbackProps) {
 
 function Launch() {
   const { isSuccess, error, refetch } = useLaunch();
-  const fontsReady = useFontsReady();
   if (error) {
     const cause = error instanceof NewerDatabaseError ? 'newerStore' : 'store';
-    return <ErrorScreen cause={cause} onRetry={() => refetch()} />;
+    return (
+      <ErrorScreen cause={cause} error={error} onRetry={() => refetch()} />
+    );
   }
-  return isSuccess && fontsReady ? <OpenLogbook /> : null;
+  return isSuccess ? <OpenLogbook /> : null;
 }
 
 function OpenLogbook() {
   useFreshContent();
   useLinkSync();
+  useSharedCopyCleanup();
   return (
     <>
       <Router />

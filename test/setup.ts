@@ -1,5 +1,5 @@
 import { PhoneFormData } from './fakes/formData';
-import { resetParts } from './fakes/state';
+import { resetParts, system } from './fakes/state';
 
 // The native libraries are replaced, never the app's own modules.
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fakes/fs').library);
@@ -90,3 +90,4 @@ for (const [owner, ...names] of MISSING_IN_HERMES) {
 }
 
 beforeEach(() => resetParts());
+afterEach(() => expect(system.crashes).toEqual([]));

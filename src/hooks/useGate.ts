@@ -28,10 +28,6 @@ export function useGate(): (benefit: Benefit) => Promise<boolean> {
       if (isSubscriber()) {
         return true;
       }
-      // The second of a double tap: the action is to continue only once.
-      if (onPaywallClosed) {
-        return false;
-      }
       void recheckSubscription();
       Keyboard.dismiss();
       await new Promise<void>(resolve => {

@@ -57,22 +57,6 @@ export const en = {
       storage: "The data couldn't be saved to this phone.",
     },
   },
-  errorScreen: {
-    screen: {
-      title: 'Something went wrong',
-      message: 'Your records are safe.',
-    },
-    store: {
-      title: "Couldn't open your logbook",
-      message:
-        'Nothing has been changed. Check that the phone has free storage and that the app is not open twice, then try again.',
-    },
-    newerStore: {
-      title: 'Update the app',
-      message:
-        'Your logbook was saved by a newer version. Nothing has been changed.',
-    },
-  },
   pickers: {
     searchArenas: 'Search or type an arena',
     searchTeams: 'Search teams',
@@ -150,22 +134,6 @@ export const ja: Translation<typeof en> = {
       refused: 'サーバーでエラーが発生しました。',
       malformed: 'サーバーの応答を読み取れませんでした。',
       storage: 'データを端末に保存できませんでした。',
-    },
-  },
-  errorScreen: {
-    screen: {
-      title: '問題が発生しました',
-      message: '記録は失われていません。',
-    },
-    store: {
-      title: '観戦帳を開けませんでした',
-      message:
-        'データは変更されていません。端末の空き容量と、アプリを二重に開いていないかを確認して、もう一度お試しください。',
-    },
-    newerStore: {
-      title: 'アプリを更新してください',
-      message:
-        'この観戦帳は新しいバージョンで保存されています。データは変更されていません。',
     },
   },
   pickers: {

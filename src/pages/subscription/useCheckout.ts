@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -9,6 +9,7 @@ import {
 } from '@/stores/subscription';
 import { showToast } from '@/stores/toast';
 import type { Plan } from '@/type/subscription';
+import { logged } from '@/utils/logger';
 
 type Task = 'purchase' | 'restore' | 'cancel';
 type Problem = 'refused' | 'nothingToRestore' | 'failed';
@@ -19,23 +20,19 @@ export function useCheckout() {
   const { t } = useTranslation();
   const [task, setTask] = useState<Task | null>(null);
   const [problem, setProblem] = useState<Problem | null>(null);
-  // State would change too late for the second of a double tap.
-  const running = useRef(false);
 
   async function run(next: Task, call: () => Promise<Outcome>) {
-    if (running.current) {
+    if (task) {
       return;
     }
-    running.current = true;
     setTask(next);
     setProblem(null);
-    const outcome = await call().catch(() => 'failed' as const);
+    const outcome = await call().catch(logged('checkout', 'failed' as const));
     if (outcome === 'purchased' || outcome === 'restored') {
       showToast('success', t(`subscription.done.${outcome}`));
     } else if (outcome !== 'cancelled') {
       setProblem(outcome);
     }
-    running.current = false;
     setTask(null);
   }
 
