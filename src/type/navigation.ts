@@ -4,7 +4,17 @@ import type { Benefit } from './subscription';
 
 /** As a link gives them, so any of them may be missing or nonsense. */
 export type ScheduleParams = Partial<
-  Record<'season' | 'team' | 'month' | 'view' | 'competition', string>
+  Record<
+    | 'season'
+    | 'team'
+    | 'month'
+    | 'view'
+    | 'side'
+    | 'arena'
+    | 'competition'
+    | 'select',
+    string
+  >
 >;
 
 export type TabRoutes = {

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Arena } from '@contract/content';
 
 import { VisitedStar } from '@/components/badges/VisitedStar';
+import { NearestNote } from '@/components/pickers/NearestNote';
 import { NeedsContent } from '@/components/schedule/NeedsContent';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
@@ -18,7 +19,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { arenaName } from '@/rules/content/directory';
 import { placeOf } from '@/rules/content/prefectures';
 import { recordsByArena } from '@/rules/records/records';
-import { arenaRows, type Area } from '@/rules/search/arenaList';
+import { findArenaRows, type Area } from '@/rules/search/arenaList';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
@@ -39,7 +40,10 @@ function ArenaList() {
   const { t } = useTranslation();
   const catalog = useContent(content => content.catalog);
   const [query, setQuery] = useState('');
-  const rows = useMemo(() => arenaRows(catalog, query), [catalog, query]);
+  const { items: rows, nearest } = useMemo(
+    () => findArenaRows(catalog, query),
+    [catalog, query],
+  );
   const list = useRef<FlashListRef<Area | Arena>>(null);
   useScrollToTop(list);
   useEffect(() => {
@@ -64,6 +68,7 @@ function ArenaList() {
         getItemType={row => typeof row}
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
+        ListHeaderComponent={<NearestNote names={nearest} />}
         ListEmptyComponent={
           <Text centred variant="secondary" style={styles.nothing}>
             {t('arenas.nothingFound')}

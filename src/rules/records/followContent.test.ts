@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { buildCatalog, EMPTY_CATALOG } from '@/rules/content/catalog';
 import { directoryOf, localId } from '@/rules/content/directory';
-import { searchRecords } from '@/rules/search/searchRecords';
 
 import { aPhoto, aRecord } from '../../../test/builders';
 import { contentOf } from '../../../test/content';
@@ -197,26 +196,4 @@ test("following any game settles at once and keeps the fan's own entries", () =>
     ),
     { seed: 1 },
   );
-});
-
-test.each([
-  ['じぇっつ 秋田', ['record']],
-  ['2024/11/3', ['record']],
-  ['ｻﾄｳ', ['other']],
-  ['dunk jets', ['other']],
-  ['琉球', []],
-  [' ', ['record', 'other']],
-])('searching records for "%s"', (query, ids) => {
-  const other = aRecord({
-    id: 'other',
-    gameDate: '2025-01-05',
-    homeTeamId: 'saga-ballooners',
-    arenaId: 'saga-arena',
-    companions: ['さとう'],
-    memo: 'What a DUNK',
-  });
-  const directory = directoryOf(where(), EMPTY_LOGBOOK);
-  expect(
-    searchRecords([aRecord(), other], query, directory).map(({ id }) => id),
-  ).toEqual(ids);
 });

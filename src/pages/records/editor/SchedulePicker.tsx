@@ -59,6 +59,7 @@ export function SchedulePicker({ form, onPick, onClose }: Props) {
           browsing={browsing}
           list={list}
           openAtDay={day}
+          onAddManually={onClose}
           renderGame={game => (
             <GameRow
               game={game}
