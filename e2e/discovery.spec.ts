@@ -60,7 +60,7 @@ test('discovery finds games in a folder, and a confirmed one waits as a draft', 
   await expect(page.getByTestId(/^find-/)).toHaveCount(2);
 
   await page.goto('/records');
-  await expect(page.getByTestId(/^draft-row-/)).toContainText('2024-11-03');
+  await expect(page.getByTestId(/^draft-row-/)).toContainText('2024.11.03');
   await expect(page.getByTestId(/^record-row-/)).toHaveCount(0);
   await page.getByTestId(/^draft-row-/).click();
   await save(page);

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -7,20 +6,11 @@ import sharp from 'sharp';
 
 import { jpegPhoto } from '../test/photos';
 import { addPhotos, button } from './support/fan';
+import { samplePhoto } from './support/samplePhoto';
 import { storedFiles } from './support/storedFiles';
 import { expect, test } from './support/test';
 
 // The fakes follow only an image's size. Here real pixels are decoded, turned and stored.
-
-/** The path of a real camera's file. The test is skipped without it. */
-function sample(name: string) {
-  const file = path.resolve('../shared/photos', name);
-  if (!existsSync(file)) {
-    console.log(`Skipping a real photo: ${file} is absent.`);
-    test.skip();
-  }
-  return file;
-}
 
 /** The copy, then its thumbnail. */
 async function storedPhotos(page: Page): Promise<Buffer[]> {
@@ -73,7 +63,7 @@ test("an iPhone's HEIC is decoded, and gives the day written in it", async ({
   page,
 }) => {
   await page.goto('/records/new');
-  await addPhotos(page, sample('offset-no-gps.heic'));
+  await addPhotos(page, samplePhoto('offset-no-gps.heic'));
   await expect(page.getByTestId('field-date')).toHaveValue('2020-05-04', {
     timeout: 60_000,
   });
@@ -91,12 +81,12 @@ test('a photo with no capture date leaves the date alone, and one that cannot be
   await page.goto('/records/new');
   await page.getByTestId('field-date').fill('2024-11-03');
   for (const name of ['zero-date.jpg', 'no-exif.png']) {
-    await addPhotos(page, sample(name));
+    await addPhotos(page, samplePhoto(name));
     await expect(page.getByText('has no capture date')).toBeVisible();
     await button(page, 'Remove the photo').click();
   }
   // Its height comes after its pixels (a DNL marker), which libjpeg does not read.
-  await addPhotos(page, sample('no-exif.jpg'));
+  await addPhotos(page, samplePhoto('no-exif.jpg'));
   await expect(page.getByRole('alert')).toContainText(
     "in a format that this device can't open",
   );
@@ -105,7 +95,7 @@ test('a photo with no capture date leaves the date alone, and one that cannot be
 
 test('discovery shows a thumbnail of a HEIC', async ({ page }, testInfo) => {
   // The sample has no location, so its EXIF is overwritten with a game day's.
-  const heic = await readFile(sample('offset-no-gps.heic'));
+  const heic = await readFile(samplePhoto('offset-no-gps.heic'));
   const jpeg = jpegPhoto({
     takenAt: '2024-11-03T15:00:00',
     location: { lat: 39.72564, lon: 140.08769 },

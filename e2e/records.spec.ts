@@ -1,6 +1,3 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { aRecord } from '../test/builders';
 import { jpegPhoto, pngPhoto } from '../test/photos';
 import {
@@ -12,10 +9,9 @@ import {
   openTab,
   save,
 } from './support/fan';
+import { samplePhoto } from './support/samplePhoto';
 import { seedLogbook } from './support/seed';
 import { expect, test } from './support/test';
-
-const SAMPLE_PHOTOS = path.join(__dirname, '../../shared/photos');
 
 async function typeName(page, field, name) {
   await page.getByTestId(field).click();
@@ -78,13 +74,17 @@ for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles', 'UTC']) {
       await editorWith(jpegPhoto());
       await expect(page.getByText(/has no capture date/)).toBeVisible();
       await expect(date).toHaveValue('');
+    });
 
-      if (existsSync(SAMPLE_PHOTOS)) {
-        await editorWith(path.join(SAMPLE_PHOTOS, 'offset-no-gps.heic'));
-        await expect(date).toHaveValue('2020-05-04');
-      } else {
-        console.log('Skipped the HEIC photo: ../shared/photos is absent.');
-      }
+    test('a HEIC from another zone gives the day written in it', async ({
+      page,
+    }) => {
+      const heic = samplePhoto('offset-no-gps.heic');
+      await page.goto('/records/new');
+      await addPhotos(page, heic);
+      await expect(page.getByTestId('field-date')).toHaveValue('2020-05-04', {
+        timeout: 60_000,
+      });
     });
   });
 }
@@ -141,6 +141,18 @@ test('a game without an arena asks for it, and a double tap saves once', async (
   );
   await page.goto('/records');
   await expect(page.getByTestId(/^record-row-/)).toHaveCount(1);
+});
+
+test('a small phone shows the whole calendar', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/records/new');
+  await page.getByTestId('field-date').fill('2026-08-15');
+  await button(page, 'Calendar').click();
+  for (const day of ['01', '31']) {
+    await expect(page.getByTestId(`day-2026-08-${day}`)).toBeInViewport({
+      ratio: 1,
+    });
+  }
 });
 
 test('confirming a Japanese conversion makes no chip, and earlier companions are suggested', async ({

@@ -55,7 +55,7 @@ test('1.9 km matches and 2.1 km does not; confirming makes a draft and the list 
     );
   phone.database.failNext();
   confirm();
-  await app.screen.findByText(/^Couldn't save to this phone/);
+  await app.screen.findByText(/^Couldn't save/);
   expect(phone.files.documents()).toEqual([]);
 
   confirm();
@@ -76,6 +76,25 @@ test('1.9 km matches and 2.1 km does not; confirming makes a draft and the list 
     photos: [{ libraryUri, takenAt: '2024-11-03T15:00:00' }],
   });
   expect(phone.files.read(record.photos[0].localUri)).toBeDefined();
+});
+
+test('one tap saves every confirmed game, and Undo makes them drafts again', async () => {
+  photographSunday();
+  phone.library.add({ takenAt: '2024-10-31T23:30:00Z', location: SAGA });
+  const app = await search();
+  await app.screen.findByText('2 games found');
+  await app.tap('I was there');
+  await app.screen.findByText('Save 1 confirmed game');
+  await app.tap('I was there');
+  await app.tap('Save 2 confirmed games');
+  await app.screen.findByText('2 games saved to your logbook.');
+  expect(app.screen.getAllByText('Recorded')).toHaveLength(2);
+  expect(app.logbook().drafts.size).toBe(0);
+
+  await app.tap('Undo');
+  await app.screen.findByText('Save 2 confirmed games');
+  expect(app.logbook().records.size).toBe(0);
+  expect(phone.files.documents()).toHaveLength(4);
 });
 
 test('a recorded game offers its photo, and a second photo needs the subscription', async () => {

@@ -12,7 +12,7 @@ import { withCompanion } from '@/rules/records/recordForm';
 import { usualCompanions } from '@/rules/records/records';
 import { fold } from '@/rules/search/search';
 import { useLogbook } from '@/stores/logbook';
-import { space } from '@/style/tokens';
+import { radius, TOUCH_TARGET } from '@/style/tokens';
 
 import { Field } from './Field';
 import { useFormState, type FormHandle } from './useRecordForm';
@@ -55,24 +55,6 @@ export function CompanionsField({ handle }: { handle: FormHandle }) {
 
   return (
     <Field name="companionText" label={t('editor.companions')} error={error}>
-      <View style={styles.row}>
-        <Input
-          ref={input}
-          testID="field-companion"
-          label={t('editor.companions')}
-          placeholder={t('editor.companionPlaceholder')}
-          defaultValue={firstText}
-          invalid={!!error}
-          enterKeyHint="done"
-          submitBehavior="submit"
-          onChangeText={companionText =>
-            change(current => ({ ...current, companionText }))
-          }
-          onSubmitEditing={() => add()}
-          style={styles.input}
-        />
-        <Button kind="outline" label={t('editor.add')} onPress={() => add()} />
-      </View>
       <ChipRow>
         {companions.map(name => (
           <Chip
@@ -84,6 +66,31 @@ export function CompanionsField({ handle }: { handle: FormHandle }) {
             onPress={() => remove(name)}
           />
         ))}
+        <View style={styles.row}>
+          <Input
+            ref={input}
+            testID="field-companion"
+            label={t('editor.companions')}
+            placeholder={t('editor.companionPlaceholder')}
+            defaultValue={firstText}
+            invalid={!!error}
+            enterKeyHint="done"
+            submitBehavior="submit"
+            onChangeText={companionText =>
+              change(current => ({ ...current, companionText }))
+            }
+            onSubmitEditing={() => add()}
+            style={styles.input}
+          />
+          {text !== '' && (
+            <Button
+              compact
+              kind="text"
+              label={t('editor.add')}
+              onPress={() => add()}
+            />
+          )}
+        </View>
         {suggestions.map(name => (
           <Chip
             key={name}
@@ -99,6 +106,11 @@ export function CompanionsField({ handle }: { handle: FormHandle }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm },
-  input: { flex: 1 },
+  row: { flexDirection: 'row', flexGrow: 1, flexBasis: 160 },
+  input: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: 0,
+    borderRadius: radius.pill,
+  },
 });

@@ -45,7 +45,7 @@ export function EditorForm({ id, form, base, notice }: Props) {
       testID="record-editor"
       title={t(base ? storedTitle : 'editor.newTitle')}
       notice={
-        photos.isSlow ? (
+        photos.holdsSave ? (
           <PhotoWait onSkip={photos.skip} />
         ) : (
           failure && <Notice isError message={failure} />
@@ -65,7 +65,9 @@ export function EditorForm({ id, form, base, notice }: Props) {
             onPicked={() => scroller.current?.scrollTo({ y: 0 })}
           />
           <CompanionsField handle={handle} />
-          <MemoField handle={handle} />
+          <View testID="memo">
+            <MemoField handle={handle} />
+          </View>
         </View>
       </FieldAnchor>
       <LeaveGuard handle={handle} draft={draft} awaitsPhoto={photos.busy} />

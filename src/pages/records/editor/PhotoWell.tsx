@@ -22,24 +22,34 @@ export function PhotoWell({ count, busy, onPress }: Props) {
   );
   const limit = { limit: MAX_PHOTOS };
   const tally = count === 0 ? invitation : `${count} / ${MAX_PHOTOS}`;
-  const caption = locked ? t('editor.photo.upTo', limit) : tally;
+  if (busy) {
+    // Not a disabled Tap, which would dim the words.
+    return (
+      <View
+        testID="add-photo"
+        accessible
+        role="button"
+        aria-disabled
+        aria-busy
+        style={styles.well}>
+        <ActivityIndicator aria-hidden color={palette.muted} />
+        <Text centred variant="secondary">
+          {t('editor.photo.loading')}
+        </Text>
+      </View>
+    );
+  }
   return (
     <Tap
       testID="add-photo"
       aria-label={locked ? t('editor.photo.locked', limit) : invitation}
-      aria-busy={busy}
-      disabled={busy}
       onPress={onPress}
       style={styles.well}>
-      {busy ? (
-        <ActivityIndicator aria-hidden color={palette.muted} />
-      ) : (
-        <CirclePlus size={28} color={palette.muted} strokeWidth={1.6} />
-      )}
+      <CirclePlus size={28} color={palette.muted} strokeWidth={1.6} />
       <View style={styles.caption}>
-        {locked && !busy && <Lock size={14} color={palette.muted} />}
+        {locked && <Lock size={14} color={palette.muted} />}
         <Text centred variant="secondary" style={styles.words}>
-          {busy ? t('editor.photo.loading') : caption}
+          {locked ? t('editor.photo.upTo', limit) : tally}
         </Text>
       </View>
     </Tap>

@@ -144,7 +144,7 @@ export function Scoreboard({
       {[...new Set(Object.values(ownErrors))].map(error => (
         <FieldError key={error} error={error} />
       ))}
-      {game && !hasScore && (
+      {game && !hasScore && game.status !== 'final' && (
         <Text variant="secondary">
           {t(`editor.scoreHint.${calledOff(game) ?? pending}`)}
         </Text>

@@ -20,6 +20,7 @@ const AUTOSAVE_AFTER_MS = 300;
 function createKeeping(id: string, handle: FormHandle, base?: RecordForm) {
   /** The draft that was waiting when the editor opened. */
   const opened = useLogbook.getState().drafts.get(id);
+  let autosaved = false;
   let finished = false;
 
   const isEdited = () =>
@@ -31,7 +32,8 @@ function createKeeping(id: string, handle: FormHandle, base?: RecordForm) {
       : saveDraft({ id, origin: 'editor', form: handle.latest(), base });
 
   function autosave() {
-    if (!finished) {
+    autosaved ||= isEdited();
+    if (autosaved && !finished) {
       // The form is still on screen, and Save reports a failing disk.
       (isEdited() ? keep() : revertDraft(id, opened)).catch(
         logged('drafts.autosave'),

@@ -28,13 +28,10 @@ export type PhotoProblem = {
   about?: { place: number; picked: number };
 };
 
-/** A photo that is on the phone is taken in sooner than this. */
-const SLOW_AFTER_MS = 1500;
-
 export function useFormPhotos(handle: FormHandle, isSaved: boolean) {
   const { dateBy, undatedId } = usePhotoDating(handle, isSaved);
   const gate = useGate();
-  const [phase, setPhase] = useState<'idle' | 'loading' | 'slow'>('idle');
+  const [phase, setPhase] = useState<'idle' | 'loading' | 'holdsSave'>('idle');
   const loading = useRef<{ done: Promise<boolean>; skip: () => void }>(null);
   const skip = () => loading.current?.skip();
   useEffect(() => () => loading.current?.skip(), []);
@@ -107,14 +104,12 @@ export function useFormPhotos(handle: FormHandle, isSaved: boolean) {
     const hadNone = others(replacing).length === 0;
     setProblems([]);
     setPhase('loading');
-    const timer = setTimeout(() => setPhase('slow'), SLOW_AFTER_MS);
     const found = await Promise.race([
       load(skipped, replacing),
       new Promise<PhotoProblem[]>(resolve =>
         skipped.addEventListener('abort', () => resolve([])),
       ),
     ]);
-    clearTimeout(timer);
     setPhase('idle');
     setProblems(found);
 
@@ -135,8 +130,11 @@ export function useFormPhotos(handle: FormHandle, isSaved: boolean) {
   }
 
   /** Waits for any photo that is on its way, and tells whether the form may be saved. */
-  const ready = async () =>
-    ((await loading.current?.done) ?? true) && photos().length <= MAX_PHOTOS;
+  async function ready(): Promise<boolean> {
+    setPhase(now => (now === 'idle' ? now : 'holdsSave'));
+    const loaded = (await loading.current?.done) ?? true;
+    return loaded && photos().length <= MAX_PHOTOS;
+  }
 
   async function add() {
     if (photos().length >= MAX_PHOTOS) {
@@ -164,7 +162,7 @@ export function useFormPhotos(handle: FormHandle, isSaved: boolean) {
     skip,
     ready,
     busy: phase !== 'idle',
-    isSlow: phase === 'slow',
+    holdsSave: phase === 'holdsSave',
     problems,
     undatedId,
   };

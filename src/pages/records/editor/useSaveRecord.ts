@@ -70,7 +70,8 @@ export function useSaveRecord(editor: Editor) {
   async function isReady(errorsOf: (form: RecordForm) => FormErrors) {
     Keyboard.dismiss();
     setFailure(null);
-    if (!(await photos.ready())) {
+    // The fan may leave the editor while Save waits.
+    if (!(await photos.ready()) || draft.isFinished()) {
       reveal(['photos']);
       return false;
     }
