@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { aDraft, aLiveLink, aManifest, aMovedCard } from './backups';
+import { aDraft, aLiveLink, aManifest, aMovedCard, aPlanFor } from './backups';
 import { aPhoto, aRecord } from './builders';
 
 // Few ids, days and teams, so that two backups often collide.
@@ -27,7 +27,11 @@ const record = fc
     homeTeamId: fc.constantFrom('local:町内会', 'gone-team'),
     scheduleGameId: fc.constantFrom(null, null, 'gone-1', 'gone-2'),
     companions: fc.array(text, { maxLength: 3 }),
-    memo: text,
+    title: text,
+    memo: fc.oneof(
+      text,
+      text.map(words => words.padEnd(1200, '観')),
+    ),
     photos,
     updatedAt: instant,
   })
@@ -40,6 +44,12 @@ export const arbitraryManifest = fc
       fc
         .tuple(recordId, photos, instant)
         .map(([id, held, updatedAt]) => ({ ...aDraft(id, held), updatedAt })),
+    ),
+    plans: fc.array(
+      record.map(row =>
+        aPlanFor({ ...row, awayTeamId: 'planned', scheduleGameId: null }),
+      ),
+      { maxLength: 1 },
     ),
     cards: rowsOf(
       fc.tuple(recordId, instant).map(([id, time]) => aMovedCard(id, time)),
@@ -62,4 +72,11 @@ export const arbitraryManifest = fc
       home: fc.option(text.map(label => ({ label, lat: 35.6, lon: 140.1 }))),
     }),
   })
-  .map(aManifest);
+  .map(({ plans, ...contents }) =>
+    aManifest({
+      ...contents,
+      plans: plans.filter(
+        plan => !contents.records.some(({ id }) => id === plan.id),
+      ),
+    }),
+  );

@@ -2,10 +2,11 @@ import path from 'node:path';
 
 import AdmZip from 'adm-zip';
 
+import { formOf } from '../src/rules/records/recordForm';
 import type { Manifest } from '../src/type/backup';
-import { CARD_PARTS, cardSchema } from '../src/type/card';
+import { cardSchema } from '../src/type/card';
 import type { Link } from '../src/type/link';
-import type { Draft, Photo } from '../src/type/logbook';
+import type { Draft, GameRecord, Photo, Plan } from '../src/type/logbook';
 import { jpegPhoto, withJpegSegment } from './photos';
 
 export type BackupContents = Partial<Omit<Manifest, 'settings'>> & {
@@ -22,6 +23,7 @@ export const aManifest = (contents: BackupContents = {}) =>
     settings: {},
     records: [],
     drafts: [],
+    plans: [],
     cards: [],
     links: [],
     badges: [],
@@ -45,12 +47,20 @@ export const aDraft = (id: string, photos: Photo[] = []): Draft => ({
     scoreTyped: true,
     arenaChosen: false,
     scheduleGameId: null,
+    title: '',
     companions: [],
     companionText: 'ゆ',
     memo: '書きかけ',
     favouriteSide: null,
     photos,
   },
+});
+
+export const aPlanFor = (record: GameRecord): Plan => ({
+  id: record.id,
+  form: formOf(record),
+  createdAt: record.createdAt,
+  updatedAt: record.updatedAt,
 });
 
 export const aMovedCard = (
@@ -60,7 +70,7 @@ export const aMovedCard = (
   cardSchema.parse({
     id,
     updatedAt,
-    layout: CARD_PARTS.map((part, at) => ({
+    layout: ['photo', 'score', 'venue', 'map', 'date'].map((part, at) => ({
       part,
       x: at / 10,
       y: at / 8,
@@ -88,8 +98,12 @@ const PLAIN_JPEG = jpegPhoto({ width: 64, height: 48 });
 export const jpegNamed = (name: string): Buffer =>
   withJpegSegment(PLAIN_JPEG, 0xfe, Buffer.from(name));
 
-export const filePathsOf = ({ records = [], drafts = [] }: BackupContents) =>
-  [...records, ...drafts.map(draft => draft.form)]
+export const filePathsOf = ({
+  records = [],
+  drafts = [],
+  plans = [],
+}: BackupContents) =>
+  [...records, ...[...drafts, ...plans].map(({ form }) => form)]
     .flatMap(({ photos }) => photos)
     .flatMap(photo => [photo.localUri, photo.thumbnailUri]);
 

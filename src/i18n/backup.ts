@@ -1,3 +1,4 @@
+import * as damage from './damage';
 import type { Translation } from './translation';
 
 export const en = {
@@ -5,15 +6,30 @@ export const en = {
   done: 'Done',
   madeOn: 'Backup of {{day}}',
   unchanged: 'Your logbook has not been changed.',
+  showMore_one: 'Show {{count}} more',
+  showMore_other: 'Show more ({{count}} left)',
+  damage: damage.en,
+  status: {
+    never_one:
+      'No backup of your {{count}} record has been saved from this phone',
+    never_other:
+      'No backup of your {{count}} records has been saved from this phone',
+    last: 'Last saved on {{day}}',
+    upToDate: 'No newer records',
+    newer_one: '{{count}} record is newer',
+    newer_other: '{{count}} records are newer',
+  },
   counts: {
     records_one: '{{count}} record',
     records_other: '{{count}} records',
     photos_one: '{{count}} photo',
     photos_other: '{{count}} photos',
-    cards_one: '{{count}} card layout',
-    cards_other: '{{count}} card layouts',
+    cards_one: '{{count}} card design',
+    cards_other: '{{count}} card designs',
     links_one: '{{count}} shared link',
     links_other: '{{count}} shared links',
+    plans_one: '{{count}} plan',
+    plans_other: '{{count}} plans',
     drafts_one: '{{count}} draft',
     drafts_other: '{{count}} drafts',
     missingPhotos_one:
@@ -37,6 +53,7 @@ export const en = {
     share: 'Send to another app',
     notSaved:
       "The file couldn't be saved there. Check for free space, or choose another place.",
+    sent: "This app can't tell whether the file arrived, so check in the other app. Only a save counts as your last backup.",
     done: 'Backup exported',
   },
   import: {
@@ -47,25 +64,39 @@ export const en = {
     choose: 'Choose a file',
     restore: 'Restore',
     done: 'Import finished',
+    leftOver_one:
+      "What didn't fit in a record is in {{count}} draft, on the Records tab.",
+    leftOver_other:
+      "What didn't fit in a record is in {{count}} drafts, on the Records tab.",
     nowHolds_one: 'Your logbook now has {{count}} record.',
     nowHolds_other: 'Your logbook now has {{count}} records.',
   },
   merge: {
     action: 'Merge',
     explanation:
-      'Merging keeps the records on this phone. Where both have a record, the newer edit wins.',
+      'Merging deletes nothing. Where both have a game, its photos, memos and companions are put together, and the rest follows the newer edit.',
+    nothing: 'No record will change',
+    changed_one: '{{count}} record will be updated',
+    changed_other: '{{count}} records will be updated',
     added_one: '{{count}} record will be added',
     added_other: '{{count}} records will be added',
-    updated_one: '{{count}} record will be updated',
-    updated_other: '{{count}} records will be updated',
-    kept_one: '{{count}} record is already up to date',
-    kept_other: '{{count}} records are already up to date',
-    duplicates_one:
-      'You have recorded this game separately, so the one in the file will be skipped:',
-    duplicates_other:
-      'You have recorded these {{count}} games separately, so the ones in the file will be skipped:',
-    more_one: 'and {{count}} more',
-    more_other: 'and {{count}} more',
+    plans_one: '{{count}} plan will be added or updated',
+    plans_other: '{{count}} plans will be added or updated',
+    drafts_one: '{{count}} draft will be added or updated',
+    drafts_other: '{{count}} drafts will be added or updated',
+    parts: {
+      photos: 'Photos',
+      lostPhotos: 'Missing photos return',
+      memo: 'Memo',
+      companions: 'Companions',
+      title: 'Title',
+      game: 'Game',
+      arena: 'Arena',
+      score: 'Score',
+      side: 'Your side',
+      card: 'Card',
+    },
+    overflow: "What doesn't fit will be kept as a draft on the Records tab.",
   },
   replace: {
     action: 'Replace everything',
@@ -73,15 +104,18 @@ export const en = {
       "Replacing leaves only the file's records and settings on this phone.",
     question: 'Replace your logbook?',
     warning_one:
-      'The record on this phone and its photos will be deleted. This cannot be undone. Drafts and shared links stay.',
+      'The record on this phone and its photos will be deleted. You can undo this only on the next screen. Drafts, plans and shared links stay.',
     warning_other:
-      'The {{count}} records on this phone and their photos will be deleted. This cannot be undone. Drafts and shared links stay.',
+      'The {{count}} records on this phone and their photos will be deleted. You can undo this only on the next screen. Drafts, plans and shared links stay.',
     confirm: 'Replace',
+    undo: 'Undo',
+    undone: 'Your logbook is back as it was',
   },
   refusals: {
     cancelled: 'Cancelled.',
     storage:
       "Couldn't write to this phone. Free up some storage and try again.",
+    failed: 'Something went wrong. Please try again.',
     unreadable:
       "The file couldn't be opened. If it is in the cloud, download it first, and check for free storage.",
     notZip: 'This is not a zip file. Choose one exported from this app.',
@@ -103,6 +137,7 @@ export const en = {
       'This backup is from a newer version of the app. Update the app first.',
     badField: 'A value in the backup is missing or invalid: {{where}}',
     missingPhoto: 'A photo is missing from the zip: {{where}}',
+    badPhoto: 'A photo in the zip is empty or not an image: {{where}}',
   },
 };
 
@@ -110,7 +145,18 @@ export const ja: Translation<typeof en> = {
   title: 'バックアップ',
   done: '完了',
   madeOn: '{{day}}のバックアップ',
-  unchanged: '観戦帳のデータは変更されていません。',
+  unchanged: '観戦帳はそのままです。',
+  showMore_one: 'もっと見る（残り{{count}}件）',
+  showMore_other: 'もっと見る（残り{{count}}件）',
+  damage: damage.ja,
+  status: {
+    never_one: 'この端末ではまだ作成していません（記録{{count}}件）',
+    never_other: 'この端末ではまだ作成していません（記録{{count}}件）',
+    last: '前回：{{day}}',
+    upToDate: 'そのあとの新しい記録はありません',
+    newer_one: 'そのあとの新しい記録：{{count}}件',
+    newer_other: 'そのあとの新しい記録：{{count}}件',
+  },
   counts: {
     records_one: '記録 {{count}}件',
     records_other: '記録 {{count}}件',
@@ -120,6 +166,8 @@ export const ja: Translation<typeof en> = {
     cards_other: '編集したカード{{count}}枚',
     links_one: '共有リンク{{count}}件',
     links_other: '共有リンク{{count}}件',
+    plans_one: '行く予定{{count}}件',
+    plans_other: '行く予定{{count}}件',
     drafts_one: '下書き{{count}}件',
     drafts_other: '下書き{{count}}件',
     missingPhotos_one:
@@ -134,7 +182,7 @@ export const ja: Translation<typeof en> = {
     keepOpen: '{{percent}}%　アプリを開いたままお待ちください',
   },
   export: {
-    title: 'エクスポート',
+    title: 'バックアップを作成',
     detail: '記録と写真を1つのファイルに保存',
     ready: '保存先を選んでください',
     keepSafe:
@@ -143,52 +191,72 @@ export const ja: Translation<typeof en> = {
     share: 'ほかのアプリに送る',
     notSaved:
       '保存できませんでした。空き容量を確認するか、別の保存先を選んでください。',
-    done: 'エクスポートしました',
+    sent: 'ファイルが届いたかどうかは、送り先のアプリで確かめてください。前回のバックアップとして数えるのは、ファイルに保存したときだけです。',
+    done: 'バックアップを保存しました',
   },
   import: {
-    title: 'インポート',
-    detail: 'エクスポートしたファイルから復元',
+    title: 'バックアップから復元',
+    detail: '機種変更のときも、ここから引き継げます',
     intro:
-      'このアプリでエクスポートしたzipファイルを選んでください。復元する前に内容を確認できます。',
+      'このアプリで作成したバックアップ（zipファイル）を選んでください。復元する前に内容を確認できます。',
     choose: 'ファイルを選ぶ',
     restore: '復元する',
-    done: 'インポートしました',
+    done: '復元しました',
+    leftOver_one:
+      '記録に入りきらなかった分は、記録タブの下書き{{count}}件に残してあります。',
+    leftOver_other:
+      '記録に入りきらなかった分は、記録タブの下書き{{count}}件に残してあります。',
     nowHolds_one: '観戦帳の記録は{{count}}件になりました。',
     nowHolds_other: '観戦帳の記録は{{count}}件になりました。',
   },
   merge: {
     action: '今の記録に追加する',
     explanation:
-      '追加すると、この端末の記録は残ります。同じ記録は、あとで編集したほうを使います。',
+      '追加しても、今の記録は消えません。同じ試合の写真、メモ、一緒に行った人はひとつにまとめ、ほかの項目はあとで編集したほうに合わせます。',
+    nothing: '変わる記録はありません',
+    changed_one: '更新される記録：{{count}}件',
+    changed_other: '更新される記録：{{count}}件',
     added_one: '追加される記録：{{count}}件',
     added_other: '追加される記録：{{count}}件',
-    updated_one: '更新される記録：{{count}}件',
-    updated_other: '更新される記録：{{count}}件',
-    kept_one: 'そのままの記録：{{count}}件',
-    kept_other: 'そのままの記録：{{count}}件',
-    duplicates_one: '次の{{count}}試合は別の記録があるため、追加されません。',
-    duplicates_other: '次の{{count}}試合は別の記録があるため、追加されません。',
-    more_one: 'ほか{{count}}件',
-    more_other: 'ほか{{count}}件',
+    plans_one: '追加・更新される予定：{{count}}件',
+    plans_other: '追加・更新される予定：{{count}}件',
+    drafts_one: '追加・更新される下書き：{{count}}件',
+    drafts_other: '追加・更新される下書き：{{count}}件',
+    parts: {
+      photos: '写真',
+      lostPhotos: '消えた写真が戻ります',
+      memo: 'メモ',
+      companions: '一緒に行った人',
+      title: 'タイトル',
+      game: '試合',
+      arena: 'アリーナ',
+      score: 'スコア',
+      side: '応援したチーム',
+      card: 'カード',
+    },
+    overflow: '入りきらない分は、記録タブの下書きに残します。',
   },
   replace: {
     action: 'すべて置き換える',
     explanation: '置き換えると、記録と設定はファイルの内容だけになります。',
     question: '観戦帳を置き換えますか？',
     warning_one:
-      'この端末の記録{{count}}件とその写真は削除され、元に戻せません。下書きと共有リンクは残ります。',
+      'この端末の記録{{count}}件とその写真は削除されます。元に戻せるのは次の画面だけです。下書き、行く予定、共有リンクは残ります。',
     warning_other:
-      'この端末の記録{{count}}件とその写真は削除され、元に戻せません。下書きと共有リンクは残ります。',
+      'この端末の記録{{count}}件とその写真は削除されます。元に戻せるのは次の画面だけです。下書き、行く予定、共有リンクは残ります。',
     confirm: '置き換える',
+    undo: '元に戻す',
+    undone: '置き換える前に戻しました',
   },
   refusals: {
     cancelled: 'キャンセルしました。',
     storage:
       '端末に書き込めませんでした。空き容量を増やして、もう一度お試しください。',
+    failed: 'うまくいきませんでした。もう一度お試しください。',
     unreadable:
       'ファイルを開けませんでした。クラウド上のファイルは先にダウンロードし、空き容量も確認してください。',
     notZip:
-      'zipファイルではありません。このアプリでエクスポートしたファイルを選んでください。',
+      'zipファイルではありません。このアプリで作成したバックアップを選んでください。',
     damaged:
       'ファイルが壊れているか、途中で切れています。コピーやダウンロードをやり直すか、別のバックアップを選んでください。',
     encrypted:
@@ -209,5 +277,6 @@ export const ja: Translation<typeof en> = {
       '新しいバージョンのアプリで作られたバックアップです。先にアプリを更新してください。',
     badField: 'バックアップに、欠けているか正しくない値があります：{{where}}',
     missingPhoto: 'zip内に写真が見つかりません：{{where}}',
+    badPhoto: 'zip内の写真が空か、画像ではありません：{{where}}',
   },
 };

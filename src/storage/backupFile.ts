@@ -1,8 +1,5 @@
-import { chunk } from 'es-toolkit/array/chunk';
-
 import { createArchive, openArchive } from '@/device/files/archive';
 import type { PickedDocument } from '@/device/files/documents';
-import { removeFile } from '@/device/files/files';
 import {
   discardTempFile,
   readTempFile,
@@ -14,46 +11,38 @@ import {
   findManifest,
   findPhotoFiles,
 } from '@/rules/backup/backupEntries';
-import { BackupError, stopIfCancelled } from '@/rules/backup/backupError';
+import { BackupError } from '@/rules/backup/backupError';
 import { BACKUP_LIMITS } from '@/rules/backup/backupLimits';
-import {
-  photosOf,
-  readManifest,
-  withFilesAt,
-} from '@/rules/backup/backupManifest';
+import { photosOf } from '@/rules/backup/backupManifest';
 import { MANIFEST_NAME, type Job, type Manifest } from '@/type/backup';
+import { photoPaths, type Photo } from '@/type/logbook';
 import { todayInJapan } from '@/utils/dates';
 
-import { claimPhotoPath, photoPaths, storedPhotoPaths } from './photoFiles';
-
-/** Enough to keep the disk busy while each call waits for its answer. */
-const FILES_AT_ONCE = 8;
+import { wholePhotoFiles } from './photoFiles';
+import { readManifest } from './reader';
 
 export type WrittenBackup = { manifest: Manifest; file: TempFile };
 
+/** Its files are named by their paths in the manifest. */
 export type CheckedBackup = {
   manifest: Manifest;
-  /**
-   * Stores the photo files, then calls `commit` with the manifest that names
-   * them. If anything fails, they are deleted again.
-   */
-  restore: (
-    commit: (restored: Manifest) => Promise<void>,
-    job: Job,
-  ) => Promise<void>;
+  photos: Photo[];
+  holds: (path: string) => boolean;
+  /** Stores a file, once, at a path that is not in use. */
+  keep: (path: string, at: string) => Promise<void>;
 };
 
 const filesOf = (manifest: Manifest) => [
   ...new Set(photosOf(manifest).flatMap(photoPaths)),
 ];
 
-/** A photo file that has gone is noted in the manifest; it does not hold up the rest. */
+/** A photo file that is gone or empty is noted in the manifest; it does not hold up the rest. */
 export async function writeBackup(
   contents: Manifest,
   job: Job,
 ): Promise<WrittenBackup> {
   const wanted = filesOf(contents);
-  const stored = await storedPhotoPaths();
+  const stored = await wholePhotoFiles(wanted);
   const paths = wanted.filter(path => stored.has(path));
   const missingFiles = wanted.filter(path => !stored.has(path));
   const manifest = { ...contents, missingFiles };
@@ -101,28 +90,16 @@ async function unpackBackup(uri: string, job: Job): Promise<CheckedBackup> {
   );
   await archive.unpack([...files.values()], job);
 
-  const restore: CheckedBackup['restore'] = async (commit, restoring) => {
-    const taken = await storedPhotoPaths();
-    const written = new Map<string, string>();
-    try {
-      for (const some of chunk([...files], FILES_AT_ONCE)) {
-        stopIfCancelled(restoring);
-        const writes = some.map(([wanted, entry]) => {
-          const path = claimPhotoPath(wanted, taken);
-          written.set(wanted, path);
-          return archive.keep(entry, path);
-        });
-        // No write may still be running when a failure is cleaned up.
-        await Promise.allSettled(writes);
-        await Promise.all(writes);
-        restoring.onProgress(written.size / files.size);
+  return {
+    manifest,
+    photos: photosOf(manifest),
+    holds: path => files.has(path),
+    async keep(path, at) {
+      const entry = files.get(path);
+      if (!entry) {
+        throw new BackupError('missingPhoto', path);
       }
-      stopIfCancelled(restoring);
-      await commit(withFilesAt(manifest, written));
-    } catch (error) {
-      await Promise.allSettled([...written.values()].map(removeFile));
-      throw error;
-    }
+      await archive.keep(entry, at);
+    },
   };
-  return { manifest, restore };
 }

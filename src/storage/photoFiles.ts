@@ -1,17 +1,30 @@
-import { keepFile, listFiles, removeFile } from '@/device/files/files';
+import pLimit from 'p-limit';
+
+import {
+  keepFile,
+  listFiles,
+  readFileStart,
+  removeFile,
+} from '@/device/files/files';
 import { discardTempFile } from '@/device/files/tempFiles';
 import { decodeImage, type Bitmap } from '@/device/photos/bitmap';
 import { readFileFacts } from '@/device/photos/fileFacts';
 import { copyLibraryPhoto } from '@/device/photos/photoLibrary';
 import type { PickedFile } from '@/device/photos/photoPicker';
 import { newId } from '@/device/system/ids';
-import type { Photo } from '@/type/logbook';
+import { IMAGE_START_BYTES, startsAsImage } from '@/rules/backup/backupEntries';
+import { PHOTO_FOLDER, photoPaths, type Photo } from '@/type/logbook';
+import { logged } from '@/utils/logger';
+import { isStorageFull } from '@/utils/storageFull';
 
-const FOLDER = 'photos';
+import { writeChange } from './logbookTables';
+
+/** Enough to keep the disk busy while each call waits for its answer. */
+export const FILES_AT_ONCE = 8;
+
 const COPY = { longSide: 2048, quality: 0.85 };
 const THUMBNAIL = { longSide: 400, quality: 0.8 };
 
-type PhotoPaths = Pick<Photo, 'localUri' | 'thumbnailUri'>;
 type PhotoErrorReason = 'unreadable' | 'storage';
 
 export class PhotoError extends Error {
@@ -29,31 +42,50 @@ export class PhotoError extends Error {
   }
 }
 
-/** An open editor may hold these although nothing stored names them yet. */
-const writtenThisRun = new Set<string>();
+export const storedPhotoPaths = async () =>
+  new Set(await listFiles(PHOTO_FOLDER));
 
-export function photoPaths(photo: PhotoPaths): string[] {
-  return [photo.localUri, photo.thumbnailUri];
+function eachFile<Value>(
+  paths: string[],
+  work: (path: string) => Promise<Value>,
+) {
+  const limit = pLimit(FILES_AT_ONCE);
+  return Promise.all(paths.map(path => limit(work, path)));
 }
 
-export const storedPhotoPaths = async () => new Set(await listFiles(FOLDER));
+/** Those of the paths at which an image is stored. A file can also be there and be empty. */
+export async function wholePhotoFiles(paths: string[]): Promise<Set<string>> {
+  const stored = await storedPhotoPaths();
+  const present = [...new Set(paths)].filter(path => stored.has(path));
+  const verdicts = await eachFile(present, path =>
+    readFileStart(path, IMAGE_START_BYTES).then(
+      startsAsImage,
+      logged('photos.check', false),
+    ),
+  );
+  return new Set(present.filter((_path, at) => verdicts[at]));
+}
 
-/** Where a file from a backup may go: under its own name unless that is taken. */
-export function claimPhotoPath(wanted: string, taken: ReadonlySet<string>) {
-  const path = taken.has(wanted) ? `${FOLDER}/${newId()}.jpg` : wanted;
-  writtenThisRun.add(path);
-  return path;
+export const newPhotoPaths = (name = newId()) => ({
+  localUri: `${PHOTO_FOLDER}/${name}.jpg`,
+  thumbnailUri: `${PHOTO_FOLDER}/${name}-thumb.jpg`,
+});
+
+/** Comes before the files are written, so that the next launch clears them if nothing takes them into use. */
+export const markDisposable = (paths: string[]): Promise<void> =>
+  writeChange({}, { disposable: paths });
+
+/** Never fails: a disposable file that will not go is tried again at the next launch. */
+export async function removePhotoFiles(paths: string[]): Promise<void> {
+  await eachFile(paths, path =>
+    removeFile(path).catch(logged('photos.remove')),
+  );
 }
 
 /** Makes our own upright copy and thumbnail, and consumes the picked file either way. */
 export async function keepPhoto(file: PickedFile): Promise<Photo> {
   const id = newId();
-  const paths = {
-    localUri: `${FOLDER}/${id}.jpg`,
-    thumbnailUri: `${FOLDER}/${id}-thumb.jpg`,
-  };
-  photoPaths(paths).forEach(path => writtenThisRun.add(path));
-
+  const paths = newPhotoPaths(id);
   const bitmaps: Bitmap[] = [];
   const held = async (loading: Promise<Bitmap>) => {
     const bitmap = await loading;
@@ -67,13 +99,14 @@ export async function keepPhoto(file: PickedFile): Promise<Photo> {
     const copy = await held(shrink(original, COPY.longSide));
     const thumbnail = await held(shrink(copy, THUMBNAIL.longSide));
     reason = 'storage';
+    await markDisposable(photoPaths(paths));
     await store(copy, COPY.quality, paths.localUri);
     await store(thumbnail, THUMBNAIL.quality, paths.thumbnailUri);
     const { width, height } = copy;
     const { libraryUri } = file;
     return { id, ...paths, libraryUri, width, height, ...facts };
   } catch (error) {
-    await Promise.allSettled(photoPaths(paths).map(removeFile));
+    await removePhotoFiles(photoPaths(paths));
     throw new PhotoError(reason, error);
   } finally {
     bitmaps.forEach(bitmap => bitmap.release());
@@ -84,22 +117,13 @@ export async function keepPhoto(file: PickedFile): Promise<Photo> {
 export async function keepLibraryPhoto(libraryUri: string): Promise<Photo> {
   const file = await copyLibraryPhoto(libraryUri, COPY.longSide).catch(
     error => {
-      const isFull = String(error).includes('ENOSPC');
-      throw new PhotoError(isFull ? 'storage' : 'unreadable', error);
+      throw new PhotoError(
+        isStorageFull(error) ? 'storage' : 'unreadable',
+        error,
+      );
     },
   );
   return keepPhoto(file);
-}
-
-/** For launch: deletes what an interrupted edit or import left behind. */
-export async function removeStrayPhotos(
-  inUse: ReadonlySet<string>,
-): Promise<void> {
-  for (const path of await listFiles(FOLDER)) {
-    if (!inUse.has(path) && !writtenThisRun.has(path)) {
-      await removeFile(path);
-    }
-  }
 }
 
 function shrink(bitmap: Bitmap, longSide: number): Promise<Bitmap> {

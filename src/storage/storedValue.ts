@@ -2,15 +2,21 @@ import type { z } from 'zod';
 
 import { keyValue } from '@/device/files/keyValue';
 
-/** One small JSON value under a key. Until it is first written, it reads as `unset` does. */
+import { readStored } from './reader';
+
+/** One small JSON value under a key. It reads as `unset` does until it is written, and if it is past mending. */
 export const storedValue = <Value>(
   key: string,
   schema: z.ZodType<Value>,
   unset: unknown,
 ) => ({
-  async read(): Promise<Value> {
-    const text = await keyValue.get(key);
-    return schema.parse(text === null ? unset : JSON.parse(text));
+  async read(onDamage?: (text: string) => void): Promise<Value> {
+    const text = (await keyValue.get(key)) ?? JSON.stringify(unset);
+    const { value, damaged } = readStored(text, schema);
+    if (damaged) {
+      onDamage?.(text);
+    }
+    return value ?? schema.parse(unset);
   },
   write: (value: Value): Promise<void> =>
     keyValue.set(key, JSON.stringify(value)),

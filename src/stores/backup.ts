@@ -2,26 +2,33 @@ import pLimit from 'p-limit';
 
 import { clearArchives } from '@/device/files/archive';
 import { saveDocument, type PickedDocument } from '@/device/files/documents';
+import type { TempFile } from '@/device/files/tempFiles';
 import { shareFile } from '@/device/sharing/share';
 import { newId } from '@/device/system/ids';
 import { importChange, importedSettings } from '@/rules/backup/backupImport';
-import { manifestOf, photosOf } from '@/rules/backup/backupManifest';
+import { manifestOf, withFilesAt } from '@/rules/backup/backupManifest';
+import { photosIn } from '@/rules/records/logbookChange';
 import {
   checkBackup,
   writeBackup,
   type CheckedBackup,
   type WrittenBackup,
 } from '@/storage/backupFile';
+import { placeFiles, restoreFiles } from '@/storage/restorePhotos';
 import type { ImportMode, Job, Manifest } from '@/type/backup';
+import { portableSettingsSchema } from '@/type/settings';
+import { logged } from '@/utils/logger';
 
 import { useContent } from './content';
 import { finishImport } from './importedSettings';
 import { syncLinks } from './links';
 import {
-  changeLogbook,
-  releasePhotos,
+  changeWithUndo,
+  releaseFiles,
   settledLogbook,
+  tidyPhotos,
   updateFromContent,
+  type Undo,
 } from './logbook';
 import { changeSettings, useSettings } from './settings';
 import { assertEntitled } from './subscription';
@@ -56,33 +63,76 @@ export const exportBackup = (job: Job): Promise<WrittenBackup> =>
     ),
   );
 
-/** An export counts only once it has left the app's folders. False on cancel. */
+/** Takes its turn like the other steps, so that it deletes no file that an import counts on. */
+export const tidyAtLaunch = (): Promise<void> =>
+  inTurn(async () => {
+    await tidyPhotos().catch(logged('photos.tidy'));
+    await clearArchives();
+  });
+
+export type Delivery = 'saved' | 'sent' | 'cancelled';
+
+async function handOver(
+  file: TempFile,
+  way: 'save' | 'share',
+): Promise<Delivery> {
+  if (way === 'save') {
+    return (await saveDocument(file)) ? 'saved' : 'cancelled';
+  }
+  const outcome = await shareFile(file);
+  if (outcome === 'downloaded') {
+    return 'saved';
+  }
+  return outcome === 'cancelled' ? outcome : 'sent';
+}
+
+/** Only a save counts as a backup: Android's share sheet answers as soon as an app is chosen. */
 export async function deliverBackup(
   { file, manifest }: WrittenBackup,
   way: 'save' | 'share',
-): Promise<boolean> {
-  const delivered =
-    way === 'save'
-      ? await saveDocument(file)
-      : (await shareFile(file)) !== 'cancelled';
-  if (delivered) {
+): Promise<Delivery> {
+  const delivery = await handOver(file, way);
+  if (delivery === 'saved') {
     // The file is out, whether or not the date can be noted.
-    await changeSettings({ lastExportAt: manifest.exportedAt }).catch(() => {});
+    await changeSettings({ lastExportAt: manifest.exportedAt }).catch(
+      logged('backup.date'),
+    );
   }
-  return delivered;
+  return delivery;
 }
+
+/** `lostPhotoIds` are this phone's photos whose files only the backup still has. */
+export type OpenBackup = CheckedBackup & { lostPhotoIds: ReadonlySet<string> };
+
+const placesOf = async (backup: CheckedBackup, mode: ImportMode) =>
+  placeFiles(backup, photosIn(await settledLogbook()), mode);
 
 export const openBackup = (
   document: PickedDocument,
   job: Job,
-): Promise<CheckedBackup> => step(() => checkBackup(document, job));
+): Promise<OpenBackup> =>
+  step(async () => {
+    const backup = await checkBackup(document, job);
+    const lost = (await placesOf(backup, 'merge')).filter(
+      ({ need }) => need === 'lost',
+    );
+    return {
+      ...backup,
+      lostPhotoIds: new Set(lost.map(({ photoId }) => photoId)),
+    };
+  });
 
-async function commit(manifest: Manifest, mode: ImportMode): Promise<void> {
-  await changeLogbook(logbook => {
+async function commit(manifest: Manifest, mode: ImportMode): Promise<Undo> {
+  const own = portableSettingsSchema.parse(useSettings.getState());
+  const undoRows = await changeWithUndo(logbook => {
     const { catalog } = useContent.getState();
     const { put, remove } = importChange(logbook, manifest, mode, catalog);
-    const own = useSettings.getState();
-    const settings = importedSettings(own, manifest.settings, mode);
+    const settings = importedSettings(
+      own,
+      manifest.settings,
+      mode,
+      logbook.records.size === 0,
+    );
     return {
       remove: { ...remove, imports: [...logbook.imports.keys()] },
       put: { ...put, imports: [{ id: newId(), settings }] },
@@ -90,9 +140,12 @@ async function commit(manifest: Manifest, mode: ImportMode): Promise<void> {
   });
   // The import stands from here on, so nothing below may fail it.
   await finishImport();
-  await releasePhotos(photosOf(manifest));
-  await updateFromContent().catch(() => {});
-  syncLinks();
+  await updateFromContent().catch(logged('backup.follow'));
+  void syncLinks();
+  return async () => {
+    await undoRows();
+    await changeSettings(own);
+  };
 }
 
 /** All or nothing: the photos are stored first, and one transaction brings them into use. */
@@ -100,8 +153,17 @@ export const importBackup = (
   backup: CheckedBackup,
   mode: ImportMode,
   job: Job,
-): Promise<void> =>
+): Promise<Undo> =>
   step(async () => {
-    await backup.restore(manifest => commit(manifest, mode), job);
-    await clearArchives();
+    const places = await placesOf(backup, mode);
+    const paths = new Map(places.map(({ from, to }) => [from, to]));
+    try {
+      await restoreFiles(backup, places, job);
+      return await commit(withFilesAt(backup.manifest, paths), mode);
+    } finally {
+      await releaseFiles(
+        places.filter(({ need }) => need === 'new').map(({ to }) => to),
+      );
+      await clearArchives();
+    }
   });

@@ -1,3 +1,5 @@
+import { logError } from '@/utils/logger';
+
 import { useLogbook } from './logbook';
 import { changeSettings, useSettings } from './settings';
 
@@ -10,6 +12,9 @@ export async function finishImport(): Promise<void> {
   if (latest && latest.id !== useSettings.getState().lastImportId) {
     const change = { ...latest.settings, lastImportId: latest.id };
     // They are safe in the logbook, so they apply even if they cannot be copied yet.
-    await changeSettings(change).catch(() => useSettings.setState(change));
+    await changeSettings(change).catch(error => {
+      logError('settings.import', error);
+      useSettings.setState(change);
+    });
   }
 }

@@ -1,15 +1,23 @@
-import { clearArchives } from '@/device/files/archive';
+import { logged } from '@/utils/logger';
 
+import { tidyAtLaunch } from './backup';
+import { setSettingsAside } from './damage';
 import { finishImport } from './importedSettings';
-import { loadLogbook, tidyPhotos } from './logbook';
+import { loadLogbook } from './logbook';
 import { loadSettings } from './settings';
 import { loadSubscription, recheckSubscription } from './subscription';
 
-/** Reads what is stored, and clears up after a run that was killed. */
+/** Reads what is stored, sets aside what is damaged, and clears up after earlier runs. */
 export async function openStores(): Promise<void> {
-  await Promise.all([loadSettings(), loadLogbook(), loadSubscription()]);
+  const [damagedSettings] = await Promise.all([
+    loadSettings(),
+    loadLogbook(),
+    loadSubscription(),
+  ]);
+  if (damagedSettings !== null) {
+    await setSettingsAside(damagedSettings).catch(logged('settings.repair'));
+  }
   await finishImport();
-  tidyPhotos().catch(() => {});
-  void clearArchives();
+  void tidyAtLaunch();
   void recheckSubscription();
 }

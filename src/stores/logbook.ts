@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
-import { removeFile } from '@/device/files/files';
 import { withBadges } from '@/rules/map/badges';
 import { changeAfterSync } from '@/rules/records/followContent';
 import {
@@ -13,9 +12,21 @@ import {
   withNames,
   type AppliedChange,
 } from '@/rules/records/logbookChange';
-import { readLogbook, writeChange } from '@/storage/logbookTables';
-import { photoPaths, removeStrayPhotos } from '@/storage/photoFiles';
-import type { Logbook, LogbookChange, Photo } from '@/type/logbook';
+import { withPlansRecorded } from '@/rules/records/planChange';
+import {
+  readDisposableFiles,
+  readLogbook,
+  writeChange,
+  type FileChange,
+} from '@/storage/logbookTables';
+import { removePhotoFiles, storedPhotoPaths } from '@/storage/photoFiles';
+import { checkedChange } from '@/storage/reader';
+import {
+  photoPaths,
+  type Logbook,
+  type LogbookChange,
+  type Photo,
+} from '@/type/logbook';
 
 import { useContent } from './content';
 
@@ -24,49 +35,98 @@ export const useLogbook = create<Logbook>(() => EMPTY_LOGBOOK);
 
 const inTurn = pLimit(1);
 
-const heldForUndo = new Set<string>();
-
-const pathsInUse = () =>
-  new Set([
-    ...photosIn(useLogbook.getState()).flatMap(photoPaths),
-    ...heldForUndo,
-  ]);
+/** The disposable files of earlier runs. Those of this run may be in an open editor, or wait for an Undo. */
+let leftBehind: string[] = [];
 
 export const loadLogbook = (): Promise<void> =>
-  inTurn(async () => useLogbook.setState(await readLogbook()));
+  inTurn(async () => {
+    const logbook = await readLogbook();
+    leftBehind = await readDisposableFiles();
+    useLogbook.setState(logbook);
+  });
 
 /** The logbook once the writes that were already asked for have ended. */
 export const settledLogbook = (): Promise<Logbook> =>
   inTurn(async () => useLogbook.getState());
 
-/** Clears the photo files that an earlier run left behind when it was killed. */
-export const tidyPhotos = (): Promise<void> => removeStrayPhotos(pathsInUse());
+const heldForUndo = new Set<string>();
 
-/** Deletes the files of those photos that nothing holds. One that will not go is tidied at the next launch. */
-export async function releasePhotos(photos: Photo[]): Promise<void> {
-  if (photos.length > 0) {
-    const inUse = pathsInUse();
-    const unused = photos.flatMap(photoPaths).filter(path => !inUse.has(path));
-    await Promise.allSettled(unused.map(removeFile));
+/** Those of the paths that no row names, damaged rows included. */
+function unusedIn(logbook: Logbook, paths: string[]): string[] {
+  if (paths.length === 0) {
+    return paths;
   }
+  const inUse = new Set([
+    ...photosIn(logbook).flatMap(photoPaths),
+    ...[...logbook.damage.values()].flatMap(({ files }) => files),
+  ]);
+  return paths.filter(path => !inUse.has(path));
+}
+
+/** Deletes those of the files that nothing holds. */
+export const releaseFiles = (paths: string[]): Promise<void> =>
+  removePhotoFiles(
+    unusedIn(useLogbook.getState(), paths).filter(
+      path => !heldForUndo.has(path),
+    ),
+  );
+
+export const releasePhotos = (photos: Photo[]): Promise<void> =>
+  releaseFiles(photos.flatMap(photoPaths));
+
+/** Clears what earlier runs left: photos that the fan deleted, and those of an edit or import that was cut off. */
+export async function tidyPhotos(): Promise<void> {
+  const paths = leftBehind.splice(0);
+  if (paths.length > 0) {
+    await releaseFiles(paths);
+    const stored = await storedPhotoPaths();
+    await writeChange({}, { settled: paths.filter(path => !stored.has(path)) });
+  }
+}
+
+function fileChangeOf({
+  before,
+  change,
+  after,
+}: AppliedChange): Required<FileChange> {
+  const filesIn = (logbook: Logbook) =>
+    new Set(photosTouchedBy(logbook, change).flatMap(photoPaths));
+  const earlier = filesIn(before);
+  const later = filesIn(after);
+  return {
+    disposable: unusedIn(
+      after,
+      [...earlier].filter(path => !later.has(path)),
+    ),
+    settled: [...later].filter(path => !earlier.has(path)),
+  };
 }
 
 type ChangeOf = (logbook: Logbook) => LogbookChange;
 
-async function store(changeOf: ChangeOf): Promise<AppliedChange> {
+async function store(changeOf: ChangeOf) {
   const before = useLogbook.getState();
   const { catalog } = useContent.getState();
-  const { change, after } = withBadges(
-    withNames(changeOf(before), before, catalog),
+  const wanted = withPlansRecorded(
+    checkedChange(changeOf(before)),
     before,
     catalog,
-    new Date().toISOString(),
   );
-  if (!isEmptyChange(change)) {
-    await writeChange(change);
-    useLogbook.setState(after);
+  const applied: AppliedChange = {
+    before,
+    ...withBadges(
+      withNames(wanted, before, catalog),
+      before,
+      catalog,
+      new Date().toISOString(),
+    ),
+  };
+  const files = fileChangeOf(applied);
+  if (!isEmptyChange(applied.change)) {
+    await writeChange(applied.change, files);
+    useLogbook.setState(applied.after);
   }
-  return { before, change, after };
+  return { applied, freed: files.disposable };
 }
 
 /**
@@ -75,10 +135,7 @@ async function store(changeOf: ChangeOf): Promise<AppliedChange> {
  * with the badges that it earns or takes back.
  */
 export const changeLogbook = (changeOf: ChangeOf): Promise<void> =>
-  inTurn(async () => {
-    const { before, change } = await store(changeOf);
-    await releasePhotos(photosTouchedBy(before, change));
-  });
+  inTurn(async () => releaseFiles((await store(changeOf)).freed));
 
 /** Takes a change back. Once it has succeeded, another call does nothing. */
 export type Undo = () => Promise<void>;
@@ -86,7 +143,8 @@ export type Undo = () => Promise<void>;
 /** Like `changeLogbook`, but the photo files that the change frees stay until the next launch. */
 export const changeWithUndo = (changeOf: ChangeOf): Promise<Undo> =>
   inTurn(async () => {
-    const applied = await store(changeOf);
+    const { applied } = await store(changeOf);
+    // Also those that another row still uses, since that row may let go of them before the Undo.
     photosTouchedBy(applied.before, applied.change)
       .flatMap(photoPaths)
       .forEach(path => heldForUndo.add(path));
@@ -94,8 +152,9 @@ export const changeWithUndo = (changeOf: ChangeOf): Promise<Undo> =>
     return () =>
       inTurn(async () => {
         if (!undone) {
-          await store(current => undoChange(applied, current));
+          const undoing = await store(current => undoChange(applied, current));
           undone = true;
+          await releaseFiles(undoing.freed);
         }
       });
   });

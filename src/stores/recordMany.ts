@@ -4,7 +4,7 @@ import type { GameRecord } from '@/type/logbook';
 
 import { firstCards } from './cards';
 import { useContent } from './content';
-import { changeLogbook } from './logbook';
+import { changeWithUndo, useLogbook, type Undo } from './logbook';
 
 export type BatchResult = {
   created: GameRecord[];
@@ -13,10 +13,12 @@ export type BatchResult = {
   withoutArena: number;
 };
 
+const undoByBatch = new WeakMap<GameRecord[], Undo>();
+
 /** Records the games in one transaction. */
 export async function recordGames(batch: Batch): Promise<BatchResult> {
   let result: BatchResult = { created: [], skipped: 0, withoutArena: 0 };
-  await changeLogbook(({ records }) => {
+  const undo = await changeWithUndo(({ records }) => {
     const { catalog } = useContent.getState();
     const { ready, needArena, skipped } = planBatch(batch, catalog, records);
     const now = new Date().toISOString();
@@ -29,23 +31,13 @@ export async function recordGames(batch: Batch): Promise<BatchResult> {
     result = { created, skipped, withoutArena: needArena.length };
     return { put: { records: created, cards: firstCards(created) } };
   });
+  undoByBatch.set(result.created, undo);
   return result;
 }
 
-/** Takes the records back, but for those that the fan has worked on since. Gives how many stay. */
+/** Takes a batch's `created` records back, but for those that the fan has worked on since. Gives how many stay. */
 export async function undoRecordGames(created: GameRecord[]): Promise<number> {
-  let kept = 0;
-  await changeLogbook(({ records, drafts, cards }) => {
-    const present = created.filter(({ id }) => records.has(id));
-    const untouched = present.filter(
-      ({ id, updatedAt }) =>
-        records.get(id)?.updatedAt === updatedAt &&
-        !drafts.has(id) &&
-        (cards.get(id)?.updatedAt ?? updatedAt) === updatedAt,
-    );
-    kept = present.length - untouched.length;
-    const ids = untouched.map(({ id }) => id);
-    return { remove: { records: ids, cards: ids } };
-  });
-  return kept;
+  await undoByBatch.get(created)?.();
+  const { records } = useLogbook.getState();
+  return created.filter(({ id }) => records.has(id)).length;
 }

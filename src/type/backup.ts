@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { tableSchemas } from './logbook';
+import { distinctRows, tableSchemas } from './logbook';
 import { portableSettingsSchema } from './settings';
 
 export const MANIFEST_NAME = 'logbook.json';
 export const BACKUP_FORMAT = 'arena-logbook';
+/** Raise it in a release that exports something new, so that an older app refuses the file and drops nothing. */
 export const BACKUP_VERSION = 2;
 
 /** What every version of the manifest begins with. */
@@ -14,28 +15,17 @@ export const manifestHeadSchema = z.object({
 });
 
 /** The other tables are one install's own bookkeeping. */
-export const BACKUP_TABLES = [
-  'records',
-  'drafts',
-  'plans',
-  'cards',
-  'links',
-  'badges',
-  'teams',
-  'arenas',
-] as const;
-
 export const manifestSchema = manifestHeadSchema.extend({
   exportedAt: z.iso.datetime(),
   settings: portableSettingsSchema,
-  records: z.array(tableSchemas.records),
-  drafts: z.array(tableSchemas.drafts),
-  plans: z.array(tableSchemas.plans).default([]),
-  cards: z.array(tableSchemas.cards),
-  links: z.array(tableSchemas.links),
-  badges: z.array(tableSchemas.badges),
-  teams: z.array(tableSchemas.teams),
-  arenas: z.array(tableSchemas.arenas),
+  records: distinctRows(tableSchemas.records),
+  drafts: distinctRows(tableSchemas.drafts),
+  plans: distinctRows(tableSchemas.plans).default([]),
+  cards: distinctRows(tableSchemas.cards),
+  links: distinctRows(tableSchemas.links),
+  badges: distinctRows(tableSchemas.badges),
+  teams: distinctRows(tableSchemas.teams),
+  arenas: distinctRows(tableSchemas.arenas),
   /** Photo files that the phone had already lost, so the archive lacks them too. */
   missingFiles: z.array(z.string()),
 });

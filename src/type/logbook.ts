@@ -12,6 +12,24 @@ export const MAX_PHOTOS = 5;
 const id = z.string().min(1).max(200);
 const instant = z.iso.datetime();
 
+export const PHOTO_FOLDER = 'photos';
+
+/** A list in which no id comes twice. */
+export const distinctRows = <Item extends { id: string }>(
+  item: z.ZodType<Item>,
+) =>
+  z.array(item).superRefine((items, context) => {
+    const seen = new Set<string>();
+    const at = items.findIndex(row => seen.size === seen.add(row.id).size);
+    if (at >= 0) {
+      context.addIssue({
+        code: 'custom',
+        path: [at, 'id'],
+        message: 'repeated',
+      });
+    }
+  });
+
 /** A path under the documents folder, whose absolute form changes between launches on iOS. */
 const photoPath = z.string().regex(/^photos\/[\w-]+\.jpg$/);
 
@@ -28,6 +46,10 @@ export const photoSchema = z.object({
   lat: z.number().min(-90).max(90).nullable(),
   lon: z.number().min(-180).max(180).nullable(),
 });
+
+export const photoPaths = (
+  photo: Pick<Photo, 'localUri' | 'thumbnailUri'>,
+): string[] => [photo.localUri, photo.thumbnailUri];
 
 const sideSchema = z.enum(['home', 'away']);
 
@@ -50,7 +72,7 @@ const recordFieldsSchema = z.object({
   memo: z.string(),
   favouriteSide: sideSchema.nullable(),
   /** In display order; the first is the cover. */
-  photos: z.array(photoSchema).max(MAX_PHOTOS),
+  photos: distinctRows(photoSchema).max(MAX_PHOTOS),
   createdAt: instant,
   /** The fan's last edit. Sync leaves it alone, so that a merge compares edits only. */
   updatedAt: instant,
@@ -91,7 +113,7 @@ export const draftSchema = z.object({
   /** A `merge` draft holds what did not fit when two records were combined. */
   origin: z.enum(['editor', 'discovery', 'merge']),
   form: recordFormSchema,
-  /** The saved record's form when the edit began, so that only what the draft changed is applied. */
+  /** The record or plan as it was when the edit began, so that only the edit is applied. */
   base: recordFormSchema.optional(),
   updatedAt: instant,
 });
@@ -137,6 +159,23 @@ export const earnedBadgeSchema = z.object({
  */
 const importSchema = z.object({ id, settings: portableSettingsSchema });
 
+/** Something stored that could not be read as it was. Only the fan deletes it. */
+const damageSchema = z.object({
+  id,
+  /** A table's name, `settings`, or `database` for the file as a whole. */
+  source: z.string(),
+  rowId: z.string(),
+  /** Exactly what was stored. */
+  text: z.string(),
+  /** Whether the row opened without its bad fields. */
+  mended: z.boolean(),
+  /** The photo files that it may have held. */
+  files: z.array(z.string()),
+  foundAt: instant,
+  /** Whether the fan has been told. */
+  seen: z.boolean(),
+});
+
 /** One SQLite table each, with one JSON document a row. */
 export const tableSchemas = {
   records: recordSchema,
@@ -148,6 +187,7 @@ export const tableSchemas = {
   teams: knownTeamSchema,
   arenas: knownArenaSchema,
   imports: importSchema,
+  damage: damageSchema,
   /** So that an older export cannot list them as public again. */
   revokedLinks: linkSchema.pick({ id: true }),
   /** Imported, and perhaps revoked since on another phone: the server is yet to be asked. */
@@ -160,6 +200,7 @@ export type GameRecord = z.infer<typeof recordSchema>;
 export type RecordForm = z.infer<typeof recordFormSchema>;
 export type Draft = z.infer<typeof draftSchema>;
 export type Plan = z.infer<typeof planSchema>;
+export type Damage = z.infer<typeof damageSchema>;
 export type KnownTeam = z.infer<typeof knownTeamSchema>;
 export type KnownArena = z.infer<typeof knownArenaSchema>;
 export type EarnedBadge = z.infer<typeof earnedBadgeSchema>;

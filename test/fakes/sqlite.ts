@@ -87,17 +87,6 @@ async function openDatabaseAsync(name: string) {
         lastInsertRowId: result.lastInsertRowid,
       };
     },
-    // As in the library, nothing keeps two transactions apart: the second rolls back the first.
-    async withTransactionAsync(task) {
-      try {
-        await execAsync('BEGIN');
-        await task();
-        await execAsync('COMMIT');
-      } catch (error) {
-        await execAsync('ROLLBACK');
-        throw error;
-      }
-    },
   };
 }
 
@@ -121,6 +110,12 @@ export const database = {
   /** The app's database itself, to inspect or damage. */
   get sqlite() {
     return named('logbook.db');
+  },
+  /** Gives the database file these bytes. */
+  replaceFile(bytes: Buffer) {
+    const sqlite = new Sqlite(bytes.length > 0 ? bytes : ':memory:');
+    // expo-sqlite does not turn on SQLite's defensive mode, as this library does.
+    state.databases.set('logbook.db', sqlite.unsafeMode());
   },
   get statements() {
     return state.statements;

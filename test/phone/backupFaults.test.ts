@@ -2,6 +2,7 @@ import {
   backupFiles,
   backupZip,
   filePathsOf,
+  jpegNamed,
   withByteChanged,
   withBzip2Stated,
   zipOf,
@@ -45,13 +46,16 @@ describe.each(['merge', 'replace'])('a %s', mode => {
         const next = await launchStores();
         const after = everythingIn(next);
 
-        // A killed app could not delete its files.
-        const files = mishap === 'failWrite' ? shown.files : after.files;
+        // A killed app could not delete its files, and replaced ones wait for an Undo.
+        const isTidy = mishap === 'failWrite' && !succeeded;
+        const files = isTidy ? shown.files : after.files;
         expect({ ...shown, files }).toEqual(after);
         if (succeeded) {
           expect(after.records.both.memo).toBe('newer');
           expect(after.settings.favouriteTeamId).toBe('chiba-jets');
-          expect(coverOf(next, 'both')).toEqual(fileBytes('photos/both.jpg'));
+          expect(coverOf(next, 'both')).toEqual(
+            (mode === 'merge' ? jpegNamed : fileBytes)('photos/both.jpg'),
+          );
           expect(Object.keys(after.files)).toHaveLength(
             mode === 'merge' ? 8 : 6,
           );
@@ -152,7 +156,12 @@ test('a bad file is refused with its cause, and changes nothing', async () => {
     ['foreign', zipOf({ 'new.jpg': photo })],
     ['unsafePath: ../x.jpg', zipOf({ ...files, '../x.jpg': photo })],
     ['missingPhoto: new.jpg', zipOf(lacking)],
-    ['newerVersion', backupZip({ version: 2 })],
+    ['badPhoto: both.jpg', zipOf({ ...files, 'both.jpg': Buffer.alloc(0) })],
+    [
+      'badPhoto: new-thumb.jpg',
+      zipOf({ ...files, 'new-thumb.jpg': Buffer.alloc(900, 'text') }),
+    ],
+    ['newerVersion', backupZip({ version: 3 })],
     ['notUtf8', zipOf({ 'logbook.json': Buffer.from([0x8f, 0x9f]) })],
   ] as const) {
     await expect(importZip(stores, zip, 'replace')).rejects.toThrow(refusal);

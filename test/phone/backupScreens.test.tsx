@@ -62,12 +62,51 @@ test('check 10: export, delete the app, subscribe offline and import', async () 
   );
 });
 
-test('an export names the photos that it lacks, and can go to another app', async () => {
+test('an export names the photos that it lacks, and sending it to another app is not counted as a backup', async () => {
   const app = await exporting();
   phone.files.remove('photos/b.jpg');
   await app.tapId('export');
   await app.screen.findByText(/^1 photo was missing/);
   await app.tap('Send to another app');
-  await app.screen.findByText('Backup exported');
-  expect(lastExport()).not.toBeNull();
+  await app.screen.findByText(/can't tell whether the file arrived/);
+  expect(app.screen.queryByText('Backup exported')).toBeNull();
+  expect(lastExport()).toBeNull();
+});
+
+test('Settings counts the records that are newer than the last backup', async () => {
+  const app = await exporting();
+  const row = () => app.screen.getByTestId('export');
+  expect(row()).toHaveTextContent(/No backup of your 3 records/);
+  await app.tapId('export');
+  await app.tap('Save to Files');
+  await app.tap('Done');
+  expect(row()).toHaveTextContent(/6 Jan 2027\s+No newer records/);
+  jest.setSystemTime(Date.now() + 1000);
+  await app.act(() => require('@/stores/records').saveRecord('a', aRecord()));
+  expect(row()).toHaveTextContent(/1 record is newer/);
+});
+
+test('after damage, Records says so once, and Settings keeps what was set aside', async () => {
+  await exporting();
+  phone.storage.values.set('settings', '');
+  phone.database.sqlite.exec(
+    "UPDATE records SET body = substr(body, 1, 60) WHERE id = 'b'",
+  );
+  let app = await launchApp();
+  expect(await app.screen.findByTestId('damage-notice')).toHaveTextContent(
+    /settings were damaged.*1 saved item was damaged/s,
+  );
+  await app.screen.findByTestId('record-row-a');
+  await app.tap('OK');
+
+  app = await launchApp();
+  await app.screen.findByTestId('record-row-a');
+  expect(app.screen.queryByTestId('damage-notice')).toBeNull();
+  await app.tap('Settings', 'tab');
+  await app.tapId('damage');
+  await app.screen.findByText('1 photo without a record');
+  await app.tap('Save to photos');
+  await app.screen.findAllByText('Saved to your photos');
+  await app.tap('Copy what is left');
+  expect(phone.clipboard).toMatch(/^{"id":"b"/);
 });

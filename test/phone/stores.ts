@@ -16,9 +16,11 @@ export async function launchStores() {
     ...require('@/stores/backup'),
     ...require('@/stores/cards'),
     ...require('@/stores/content'),
+    ...require('@/stores/damage'),
     ...require('@/stores/drafts'),
     ...require('@/stores/links'),
     ...require('@/stores/logbook'),
+    ...require('@/stores/plans'),
     ...require('@/stores/recordMany'),
     ...require('@/stores/records'),
     ...require('@/stores/settings'),
@@ -71,7 +73,7 @@ export async function importZip(
 ) {
   phone.documents.willPick(zip);
   const document = await require('@/device/files/documents').pickDocument();
-  await stores.importBackup(await stores.openBackup(document, job), mode, job);
+  return stores.importBackup(await stores.openBackup(document, job), mode, job);
 }
 
 /** All that a backup is meant to keep, as plain data: rows by id, settings, and photo bytes by path. */

@@ -17,6 +17,10 @@ import {
 
 import { newId } from '@/device/system/ids';
 import {
+  checkPhotoFile,
+  IMAGE_START_BYTES,
+} from '@/rules/backup/backupEntries';
+import {
   asBackupError,
   BackupError,
   stopIfCancelled,
@@ -24,8 +28,14 @@ import {
 import type { ArchiveEntry, Job } from '@/type/backup';
 
 import { absolute, keepFile } from './files';
-import { pathOfUri, uriOfPath } from './nativePaths';
-import { discardTempFile, PIECE_BYTES, readTempFile } from './tempFiles';
+import {
+  discardTempFile,
+  pathOfUri,
+  PIECE_BYTES,
+  readTempFile,
+  rethrowWriteFailure,
+  uriOfPath,
+} from './tempFiles';
 
 // Zipping is native, so a photo's bytes never enter JavaScript.
 
@@ -39,7 +49,7 @@ export type ArchiveContents = {
 type OpenArchive = {
   entries: ArchiveEntry[];
   read: (entry: ArchiveEntry) => Promise<Uint8Array>;
-  /** Proves that these entries are whole, and readies them for `keep`. */
+  /** Proves that these entries are whole images, and readies them for `keep`. */
   unpack: (entries: ArchiveEntry[], job: Job) => Promise<void>;
   /** Stores an unpacked entry, once, at a path that is not in use. */
   keep: (entry: ArchiveEntry, path: string) => Promise<void>;
@@ -89,7 +99,9 @@ export async function createArchive(
   const indexPath = `${folder}/${index.name}`;
   for (let at = 0; at < index.bytes.length; at += PIECE_BYTES) {
     const piece = index.bytes.subarray(at, at + PIECE_BYTES);
-    await appendFile(indexPath, fromByteArray(piece), 'base64');
+    await appendFile(indexPath, fromByteArray(piece), 'base64').catch(
+      rethrowWriteFailure,
+    );
   }
   const sources = [indexPath, ...paths.map(absolute)];
   const target = `${folder}/${name}`;
@@ -98,7 +110,7 @@ export async function createArchive(
   await runNative(
     job,
     () => job.onProgress(Math.min(1, reports++ / sources.length)),
-    () => zip(sources, target, NO_COMPRESSION),
+    () => zip(sources, target, NO_COMPRESSION).catch(rethrowWriteFailure),
   );
   // iOS does not report every failed write.
   if ((await listContents(target)).length !== sources.length) {
@@ -153,6 +165,10 @@ export async function openArchive(uri: string): Promise<OpenArchive> {
       );
       for (const entry of entries) {
         await checkUnpacked(entry);
+        checkPhotoFile(
+          entry,
+          await readTempFile(uriOfPath(unpacked(entry)), 0, IMAGE_START_BYTES),
+        );
       }
     },
     keep: (entry, path) => keepFile(uriOfPath(unpacked(entry)), path),

@@ -7,7 +7,7 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 
-import { pathOfUri, uriOfPath } from './nativePaths';
+import { pathOfUri, readTempFile, uriOfPath } from './tempFiles';
 
 // The documents folder, addressed by relative path: iOS moves it on every update.
 
@@ -23,6 +23,11 @@ export async function listFiles(folder: string): Promise<string[]> {
     .filter(entry => entry.isFile())
     .map(entry => `${folder}/${entry.name}`);
 }
+
+export const readFileStart = (
+  path: string,
+  length: number,
+): Promise<Uint8Array> => readTempFile(uriOfPath(absolute(path)), 0, length);
 
 /** Moves a temporary file to a path that is not in use yet. */
 export async function keepFile(tempUri: string, path: string): Promise<void> {

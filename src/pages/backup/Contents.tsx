@@ -10,7 +10,7 @@ import { space } from '@/style/tokens';
 import type { Manifest } from '@/type/backup';
 import { todayInJapan } from '@/utils/dates';
 
-const EXTRAS = ['cards', 'links', 'drafts'] as const;
+const EXTRAS = ['plans', 'cards', 'links', 'drafts'] as const;
 
 /** What a backup holds, as a note stuck on it. */
 export function Contents({ manifest }: { manifest: Manifest }) {
@@ -19,7 +19,7 @@ export function Contents({ manifest }: { manifest: Manifest }) {
   const counts = countsOf(manifest);
   const counted = (name: keyof typeof counts) =>
     t(`backup.counts.${name}`, { count: counts[name] });
-  const day = dates.day(todayInJapan(Date.parse(manifest.exportedAt)));
+  const day = dates.long(todayInJapan(Date.parse(manifest.exportedAt)));
   return (
     <>
       <StickyNote testID="backup-contents" tilt={-1} style={styles.note}>

@@ -6,7 +6,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { WrittenBackup } from '@/storage/backupFile';
-import { deliverBackup, exportBackup } from '@/stores/backup';
+import { deliverBackup, exportBackup, type Delivery } from '@/stores/backup';
+import { useLogbook } from '@/stores/logbook';
+import { explainFailure } from '@/stores/reportFailure';
 
 import { Contents } from './Contents';
 import { JobProgress } from './JobProgress';
@@ -17,6 +19,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { progress, failure, run } = useBackupJob();
   const [backup, setBackup] = useState<WrittenBackup>();
+  const hasDamage = useLogbook(({ damage }) => damage.size > 0);
   const start = useCallback(
     () => run('exporting', async job => setBackup(await exportBackup(job))),
     [run],
@@ -34,43 +37,48 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
           <Button label={t('common.retry')} onPress={start} />
         </>
       )}
-      {backup && <Delivery backup={backup} onDone={onClose} />}
+      {backup && <Destination backup={backup} onDone={onClose} />}
+      {backup && hasDamage && (
+        <Text variant="secondary">{t('backup.damage.notInBackup')}</Text>
+      )}
     </Sheet>
   );
 }
 
-type DeliveryProps = { backup: WrittenBackup; onDone: () => void };
+type DestinationProps = { backup: WrittenBackup; onDone: () => void };
 
-function Delivery({ backup, onDone }: DeliveryProps) {
+function Destination({ backup, onDone }: DestinationProps) {
   const { t } = useTranslation();
-  const [state, setState] = useState<
-    'ready' | 'save' | 'share' | 'delivered' | 'failed'
-  >('ready');
+  const [delivery, setDelivery] = useState<Delivery>();
+  const [pending, setPending] = useState<'save' | 'share'>();
+  const [failure, setFailure] = useState<string>();
 
   async function deliver(way: 'save' | 'share') {
-    setState(way);
+    setPending(way);
+    setFailure(undefined);
     try {
-      setState((await deliverBackup(backup, way)) ? 'delivered' : state);
-    } catch {
-      setState('failed');
+      setDelivery(await deliverBackup(backup, way));
+    } catch (error) {
+      setFailure(
+        explainFailure('backup.deliver', error, t('backup.export.notSaved')),
+      );
     }
+    setPending(undefined);
   }
 
-  const isBusy = state === 'save' || state === 'share';
-  const isDone = state === 'delivered';
+  const isSaved = delivery === 'saved';
   return (
     <>
       <Contents manifest={backup.manifest} />
       <Text role="heading" variant="heading" aria-live="polite">
-        {t(isDone ? 'backup.export.done' : 'backup.export.ready')}
+        {t(isSaved ? 'backup.export.done' : 'backup.export.ready')}
       </Text>
       <Text variant="secondary">
         {t('backup.export.keepSafe', { name: backup.file.name })}
       </Text>
-      {state === 'failed' && (
-        <Notice isError message={t('backup.export.notSaved')} />
-      )}
-      {isDone ? (
+      {delivery === 'sent' && <Notice message={t('backup.export.sent')} />}
+      {failure !== undefined && <Notice isError message={failure} />}
+      {isSaved ? (
         <Button label={t('backup.done')} onPress={onDone} />
       ) : (
         (['save', 'share'] as const).map(way => (
@@ -78,8 +86,8 @@ function Delivery({ backup, onDone }: DeliveryProps) {
             key={way}
             kind={way === 'save' ? 'primary' : 'outline'}
             label={t(`backup.export.${way}`)}
-            busy={state === way}
-            disabled={isBusy}
+            busy={pending === way}
+            disabled={pending !== undefined}
             onPress={() => deliver(way)}
           />
         ))

@@ -1,36 +1,26 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useGameText } from '@/hooks/useGameText';
-import { sortForMerge } from '@/rules/backup/backupImport';
-import { useContent } from '@/stores/content';
+import type { OpenBackup } from '@/stores/backup';
 import { ask } from '@/stores/dialog';
 import { useLogbook } from '@/stores/logbook';
 import { space } from '@/style/tokens';
-import type { ImportMode, Manifest } from '@/type/backup';
-import type { GameRecord } from '@/type/logbook';
-import { dottedDay } from '@/utils/dates';
+import type { ImportMode } from '@/type/backup';
 
 import { Contents } from './Contents';
+import { MergeChanges } from './MergeChanges';
 
-const FATES = ['added', 'updated', 'kept'] as const;
-const MAX_LISTED = 10;
+type Props = {
+  backup: OpenBackup;
+  onChoose: (mode: ImportMode) => Promise<void>;
+};
 
-type Props = { manifest: Manifest; onChoose: (mode: ImportMode) => void };
-
-export function ImportPreview({ manifest, onChoose }: Props) {
+export function ImportPreview({ backup, onChoose }: Props) {
   const { t } = useTranslation();
-  const logbook = useLogbook(whole => whole);
-  const catalog = useContent(state => state.catalog);
-  const merge = useMemo(
-    () => sortForMerge(logbook, manifest, catalog),
-    [logbook, manifest, catalog],
-  );
-  const count = logbook.records.size;
+  const count = useLogbook(({ records }) => records.size);
+  const { manifest } = backup;
 
   async function replace() {
     const answer = await ask({
@@ -41,7 +31,7 @@ export function ImportPreview({ manifest, onChoose }: Props) {
       ],
     });
     if (answer) {
-      onChoose(answer);
+      await onChoose(answer);
     }
   }
 
@@ -61,14 +51,7 @@ export function ImportPreview({ manifest, onChoose }: Props) {
       <Contents manifest={manifest} />
       <View style={styles.option}>
         <Text variant="secondary">{t('backup.merge.explanation')}</Text>
-        {FATES.filter(fate => merge[fate].length > 0).map(fate => (
-          <Text key={fate} variant="label">
-            {t(`backup.merge.${fate}`, { count: merge[fate].length })}
-          </Text>
-        ))}
-        {merge.duplicates.length > 0 && (
-          <Duplicates records={merge.duplicates} />
-        )}
+        <MergeChanges backup={backup} />
         <Button
           label={t('backup.merge.action')}
           onPress={() => onChoose('merge')}
@@ -84,20 +67,6 @@ export function ImportPreview({ manifest, onChoose }: Props) {
       </View>
     </>
   );
-}
-
-function Duplicates({ records }: { records: GameRecord[] }) {
-  const { t } = useTranslation();
-  const words = useGameText();
-  const unlisted = records.length - MAX_LISTED;
-  const lines = [
-    t('backup.merge.duplicates', { count: records.length }),
-    ...records
-      .slice(0, MAX_LISTED)
-      .map(record => `${dottedDay(record.gameDate)} ${words.ofRecord(record)}`),
-    ...(unlisted > 0 ? [t('backup.merge.more', { count: unlisted })] : []),
-  ];
-  return <Notice message={lines.join('\n')} />;
 }
 
 const styles = StyleSheet.create({ option: { gap: space.sm } });

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { pickDocument } from '@/device/files/documents';
-import type { CheckedBackup } from '@/storage/backupFile';
-import { importBackup, openBackup } from '@/stores/backup';
-import { useLogbook } from '@/stores/logbook';
-import { showToast } from '@/stores/toast';
+import { importBackup, openBackup, type OpenBackup } from '@/stores/backup';
+import { useLogbook, type Undo } from '@/stores/logbook';
+import { reportFailure, trySave } from '@/stores/reportFailure';
 import type { ImportMode } from '@/type/backup';
 
 import { ImportPreview } from './ImportPreview';
@@ -16,11 +16,13 @@ import { JobProgress } from './JobProgress';
 import { Refusal } from './Refusal';
 import { useBackupJob } from './useBackupJob';
 
+type Result = { leftOver: number; undo?: Undo };
+
 export function ImportSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { progress, failure, run, cancel } = useBackupJob();
-  const [backup, setBackup] = useState<CheckedBackup>();
-  const [isDone, setDone] = useState(false);
+  const [backup, setBackup] = useState<OpenBackup>();
+  const [result, setResult] = useState<Result>();
 
   async function choose() {
     try {
@@ -30,30 +32,34 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
           setBackup(await openBackup(document, job)),
         );
       }
-    } catch {
-      showToast('error', t('backup.refusals.unreadable'));
+    } catch (error) {
+      reportFailure('backup.pick', error, t('backup.refusals.unreadable'));
     }
   }
 
-  const restore = (checked: CheckedBackup, mode: ImportMode) =>
+  const restore = (checked: OpenBackup, mode: ImportMode) =>
     run('importing', async job => {
       // Its photos are used up, whether or not the import succeeds.
       setBackup(undefined);
-      await importBackup(checked, mode, job);
-      setDone(true);
+      const earlier = useLogbook.getState().drafts;
+      const undo = await importBackup(checked, mode, job);
+      const leftOver = [...useLogbook.getState().drafts.values()].filter(
+        ({ id, origin }) => origin === 'merge' && !earlier.has(id),
+      ).length;
+      setResult({ leftOver, undo: mode === 'replace' ? undo : undefined });
     });
 
   function body() {
     if (progress) {
       return <JobProgress {...progress} onCancel={cancel} />;
     }
-    if (isDone) {
-      return <Imported onDone={onClose} />;
+    if (result) {
+      return <Imported {...result} onDone={onClose} />;
     }
     if (backup) {
       return (
         <ImportPreview
-          manifest={backup.manifest}
+          backup={backup}
           onChoose={mode => restore(backup, mode)}
         />
       );
@@ -74,16 +80,34 @@ export function ImportSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-function Imported({ onDone }: { onDone: () => void }) {
+function Imported({ leftOver, undo, onDone }: Result & { onDone: () => void }) {
   const { t } = useTranslation();
+  const [isUndone, setUndone] = useState(false);
   const count = useLogbook(({ records }) => records.size);
+
+  async function takeBack(undoReplace: Undo) {
+    if (await trySave(undoReplace(), 'backup.undo')) {
+      setUndone(true);
+    }
+  }
+
   return (
     <>
       <Text role="heading" variant="heading" aria-live="polite">
-        {t('backup.import.done')}
+        {t(isUndone ? 'backup.replace.undone' : 'backup.import.done')}
       </Text>
       <Text>{t('backup.import.nowHolds', { count })}</Text>
+      {leftOver > 0 && !isUndone && (
+        <Notice message={t('backup.import.leftOver', { count: leftOver })} />
+      )}
       <Button label={t('backup.done')} onPress={onDone} />
+      {undo && !isUndone && (
+        <Button
+          kind="outline"
+          label={t('backup.replace.undo')}
+          onPress={() => takeBack(undo)}
+        />
+      )}
     </>
   );
 }

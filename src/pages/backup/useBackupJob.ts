@@ -3,6 +3,8 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { asBackupError, type BackupError } from '@/rules/backup/backupError';
 import { closeBackup } from '@/stores/backup';
 import type { Job } from '@/type/backup';
+import { logError } from '@/utils/logger';
+import { isStorageFull } from '@/utils/storageFull';
 
 export type JobName = 'exporting' | 'checking' | 'importing';
 
@@ -43,6 +45,7 @@ export function useBackupJob() {
         await work({ signal, onProgress });
       } catch (error) {
         if (!signal.aborted) {
+          logError('backup.job', error);
           setFailure(asRefusal(error));
         }
       }
@@ -55,5 +58,5 @@ export function useBackupJob() {
   return { progress, failure, run, cancel };
 }
 
-/** Whatever is not the file's fault is a write that failed. */
-const asRefusal = (error: unknown) => asBackupError(error, 'storage');
+const asRefusal = (error: unknown) =>
+  asBackupError(error, isStorageFull(error) ? 'storage' : 'failed');

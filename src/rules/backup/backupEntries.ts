@@ -48,6 +48,28 @@ export function findManifest(entries: ArchiveEntry[]): ArchiveEntry {
   return manifest;
 }
 
+/** No JPEG is shorter than this. */
+export const IMAGE_START_BYTES = 107;
+
+/** JPEG, and PNG, which shows just as well under a `.jpg` name. */
+const IMAGE_SIGNATURES = [
+  [0xff, 0xd8, 0xff],
+  [0x89, 0x50, 0x4e, 0x47],
+];
+
+export const startsAsImage = (start: Uint8Array): boolean =>
+  start.length >= IMAGE_START_BYTES &&
+  IMAGE_SIGNATURES.some(bytes => bytes.every((byte, at) => start[at] === byte));
+
+export function checkPhotoFile(
+  { name }: ArchiveEntry,
+  start: Uint8Array,
+): void {
+  if (!startsAsImage(start)) {
+    throw new BackupError('badPhoto', fileName(name));
+  }
+}
+
 /** The entry that holds each of the photo files at these paths: it lies beside the manifest. */
 export function findPhotoFiles(
   entries: ArchiveEntry[],

@@ -3,6 +3,7 @@ import type { Job } from '@/type/backup';
 type Refusal =
   | 'cancelled'
   | 'storage'
+  | 'failed'
   | 'unreadable'
   | 'notZip'
   | 'damaged'
@@ -18,7 +19,8 @@ type Refusal =
   | 'notJson'
   | 'newerVersion'
   | 'badField'
-  | 'missingPhoto';
+  | 'missingPhoto'
+  | 'badPhoto';
 
 export class BackupError extends Error {
   readonly reason: Refusal;

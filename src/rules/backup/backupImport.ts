@@ -2,118 +2,25 @@ import { dequal } from 'dequal/lite';
 
 import { isLive } from '@/rules/cards/links';
 import type { Catalog } from '@/rules/content/catalog';
-import { followContent } from '@/rules/records/followContent';
+import { applyChange } from '@/rules/records/logbookChange';
 import type { ImportMode, Manifest } from '@/type/backup';
-import type { GameRecord, Logbook, LogbookChange } from '@/type/logbook';
+import type { Logbook, LogbookChange } from '@/type/logbook';
 import { portableSettingsSchema, type PortableSettings } from '@/type/settings';
-import { byId } from '@/utils/collections';
 
-type Edited = { id: string; updatedAt: string };
-
-/** By time, not text: an edited file may write an instant with fewer digits. */
-const isNewer = (row: Edited, other: Edited | undefined) =>
-  !other || Date.parse(row.updatedAt) > Date.parse(other.updatedAt);
-
-/** Two records are of the same game when they share one of these. */
-function gameKeys(stored: GameRecord, catalog: Catalog): string[] {
-  const record = followContent(stored, catalog);
-  const teams = [record.homeTeamId, record.awayTeamId].sort();
-  const pairing = JSON.stringify([record.gameDate, ...teams]);
-  return record.scheduleGameId ? [pairing, record.scheduleGameId] : [pairing];
-}
-
-type Fate = 'added' | 'updated' | 'kept' | 'duplicates';
-
-/** What a merge does with each of the file's records. */
-export function sortForMerge(
-  { records }: Logbook,
-  manifest: Manifest,
-  catalog: Catalog,
-): Record<Fate, GameRecord[]> {
-  const inFile = byId(manifest.records);
-  // Two records of one game that are both in the file were kept on purpose.
-  const gamesOnlyHere = new Set(
-    [...records.values()]
-      .filter(({ id }) => !inFile.has(id))
-      .flatMap(record => gameKeys(record, catalog)),
-  );
-  const fateOf = (record: GameRecord): Fate => {
-    const own = records.get(record.id);
-    if (own) {
-      return isNewer(record, own) ? 'updated' : 'kept';
-    }
-    return gameKeys(record, catalog).some(key => gamesOnlyHere.has(key))
-      ? 'duplicates'
-      : 'added';
-  };
-  const sorted: Record<Fate, GameRecord[]> = {
-    added: [],
-    updated: [],
-    kept: [],
-    duplicates: [],
-  };
-  manifest.records.forEach(record => sorted[fateOf(record)].push(record));
-  return sorted;
-}
+import { isLater } from './combineRows';
+import { mergeGames, withOwnIds } from './mergeGames';
 
 const absentFrom = <Row extends { id: string }>(
   table: ReadonlyMap<string, unknown>,
   rows: Row[],
 ) => rows.filter(({ id }) => !table.has(id));
 
-function mergeChange(logbook: Logbook, manifest: Manifest, catalog: Catalog) {
-  const { added, updated, duplicates } = sortForMerge(
-    logbook,
-    manifest,
-    catalog,
-  );
-  const skipped = byId(duplicates);
-  return {
-    put: {
-      records: [...added, ...updated],
-      cards: absentFrom(skipped, manifest.cards).filter(card =>
-        isNewer(card, logbook.cards.get(card.id)),
-      ),
-      // A draft older than its record on this phone has been saved since.
-      drafts: absentFrom(skipped, manifest.drafts).filter(
-        draft =>
-          !logbook.drafts.has(draft.id) &&
-          isNewer(draft, logbook.records.get(draft.id)),
-      ),
-      plans: absentFrom(logbook.records, manifest.plans).filter(plan =>
-        isNewer(plan, logbook.plans.get(plan.id)),
-      ),
-      badges: manifest.badges.filter(({ id, unlockedAt }) => {
-        const own = logbook.badges.get(id);
-        return !own || Date.parse(unlockedAt) < Date.parse(own.unlockedAt);
-      }),
-    },
-  };
-}
-
-function replaceChange(logbook: Logbook, manifest: Manifest) {
-  const { records, cards, badges } = manifest;
-  return {
-    remove: {
-      records: [...logbook.records.keys()],
-      cards: [...logbook.cards.keys()],
-      badges: [...logbook.badges.keys()],
-    },
-    put: {
-      records,
-      cards,
-      badges,
-      drafts: absentFrom(logbook.drafts, manifest.drafts),
-      plans: absentFrom(logbook.plans, manifest.plans),
-    },
-  };
-}
-
 /** A revocation wins, whether this phone or the file knows of it. */
 function importedLinks({ links, revokedLinks }: Logbook, manifest: Manifest) {
   const news = absentFrom(revokedLinks, manifest.links).filter(link => {
     const own = links.get(link.id);
-    return !own || (link.revoking && !own.revoking);
+    // One with no address was exported during its upload, which has succeeded since.
+    return !own || (link.revoking && link.url !== null && !own.revoking);
   });
   return {
     links: news,
@@ -121,40 +28,84 @@ function importedLinks({ links, revokedLinks }: Logbook, manifest: Manifest) {
   };
 }
 
-/**
- * Neither mode drops a link, whose handle is the only way to revoke a public
- * card, nor a draft, nor a name that a draft may need.
- */
-export function importChange(
+function mergeChange(
   logbook: Logbook,
   manifest: Manifest,
-  mode: ImportMode,
   catalog: Catalog,
 ): LogbookChange {
-  const change =
-    mode === 'merge'
-      ? mergeChange(logbook, manifest, catalog)
-      : replaceChange(logbook, manifest);
+  const file = withOwnIds(logbook, manifest, catalog);
+  const { put, remove } = mergeGames(logbook, file, catalog);
   return {
-    ...change,
+    remove,
     put: {
-      ...change.put,
-      ...importedLinks(logbook, manifest),
-      teams: absentFrom(logbook.teams, manifest.teams),
-      arenas: absentFrom(logbook.arenas, manifest.arenas),
+      ...put,
+      ...importedLinks(logbook, file),
+      teams: absentFrom(logbook.teams, file.teams),
+      arenas: absentFrom(logbook.arenas, file.arenas),
+      badges: file.badges.filter(({ id, unlockedAt }) => {
+        const own = logbook.badges.get(id);
+        return !own || isLater(own.unlockedAt, unlockedAt);
+      }),
     },
   };
 }
 
-/** A merge fills in only the settings that the fan has not chosen on this phone. */
+/**
+ * Replacing is merging after the records have gone. It drops no draft, no plan,
+ * and no link, whose handle is the only way to revoke a public card.
+ */
+function replaceChange(
+  logbook: Logbook,
+  manifest: Manifest,
+  catalog: Catalog,
+): LogbookChange {
+  const cleared = {
+    records: [...logbook.records.keys()],
+    cards: [...logbook.cards.keys()].filter(id => !logbook.plans.has(id)),
+    badges: [...logbook.badges.keys()],
+  };
+  const { put, remove } = mergeChange(
+    applyChange(logbook, { remove: cleared }),
+    manifest,
+    catalog,
+  );
+  const cards = [...cleared.cards, ...(remove?.cards ?? [])];
+  return { put, remove: { ...remove, ...cleared, cards } };
+}
+
+export const importChange = (
+  logbook: Logbook,
+  manifest: Manifest,
+  mode: ImportMode,
+  catalog: Catalog,
+): LogbookChange =>
+  (mode === 'merge' ? mergeChange : replaceChange)(logbook, manifest, catalog);
+
+function chosenIn(settings: PortableSettings): Partial<PortableSettings> {
+  const defaults: Record<string, unknown> = portableSettingsSchema.parse({});
+  return Object.fromEntries(
+    Object.entries(portableSettingsSchema.parse(settings)).filter(
+      ([name, value]) => !dequal(value, defaults[name]),
+    ),
+  );
+}
+
+/**
+ * A merge fills in the settings that the fan has not chosen on this phone. Into
+ * an empty logbook it is a move to a new phone, so the file's choices come first.
+ */
 export function importedSettings(
   own: PortableSettings,
   inFile: PortableSettings,
   mode: ImportMode,
+  isEmpty = false,
 ): PortableSettings {
-  const defaults: Record<string, unknown> = portableSettingsSchema.parse({});
-  const chosen = Object.entries(portableSettingsSchema.parse(own)).filter(
-    ([name, value]) => mode === 'merge' && !dequal(value, defaults[name]),
-  );
-  return { ...inFile, ...Object.fromEntries(chosen) };
+  if (mode === 'replace') {
+    return inFile;
+  }
+  const filled = { ...inFile, ...chosenIn(own) };
+  // The language stays the one that the fan is reading.
+  return isEmpty
+    ? { ...filled, ...chosenIn(inFile), language: filled.language }
+    : filled;
 }

@@ -83,16 +83,18 @@ const UNDOABLE_TABLES = [...PHOTO_TABLES, 'cards', 'badges'] as const;
 const lastEdit = (row: object | undefined) =>
   row && 'updatedAt' in row ? row.updatedAt : undefined;
 
-/** Takes a change back, except in the rows that the fan has edited since. */
+/** Takes a change back, except for a game whose record, draft, plan or card the fan has edited since. */
 export function undoChange(
   { before, change, after }: AppliedChange,
   current: Logbook,
 ): LogbookChange {
+  const isUnedited = (id: string) =>
+    UNDOABLE_TABLES.every(
+      name => lastEdit(current[name].get(id)) === lastEdit(after[name].get(id)),
+    );
   const unedited = UNDOABLE_TABLES.map(name => ({
     name,
-    ids: idsTouchedBy(change, name).filter(
-      id => lastEdit(current[name].get(id)) === lastEdit(after[name].get(id)),
-    ),
+    ids: idsTouchedBy(change, name).filter(isUnedited),
   }));
   return {
     remove: Object.fromEntries(unedited.map(({ name, ids }) => [name, ids])),

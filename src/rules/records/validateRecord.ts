@@ -1,13 +1,12 @@
 import { scoreSchema } from '@contract/content';
 
 import type { Catalog } from '@/rules/content/catalog';
-import { isLocalId, localName } from '@/rules/content/directory';
-import { fold } from '@/rules/search/search';
 import type { GameRecord, RecordForm } from '@/type/logbook';
 import { brokenRules, type RecordRule } from '@/type/recordRules';
 import { parseDay } from '@/utils/dates';
 
 import { withCompanion } from './recordForm';
+import { teamIdentity } from './records';
 
 export {
   lengthOf,
@@ -72,10 +71,6 @@ function dateError(
     : undefined;
 }
 
-/** Two spellings of one typed name are one team. */
-const identityOf = (teamId: string | null) =>
-  teamId !== null && isLocalId(teamId) ? fold(localName(teamId)) : teamId;
-
 /** The record's fields, or an error for each field that is wrong. */
 export function validateForm(
   typed: RecordForm,
@@ -89,8 +84,8 @@ export function validateForm(
   const broken: FormErrors = Object.fromEntries(
     brokenRules({
       ...form,
-      homeTeamId: identityOf(homeTeamId),
-      awayTeamId: identityOf(awayTeamId),
+      homeTeamId: teamIdentity(homeTeamId),
+      awayTeamId: teamIdentity(awayTeamId),
       homeScore,
       awayScore,
     }).map(({ field, error }) => [field, error]),
