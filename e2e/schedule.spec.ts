@@ -242,6 +242,8 @@ test.describe('on the real results', () => {
       await page.getByTestId('filter-season').click();
       await radio(page, season).click();
       await expect(page.getByTestId('filter-season')).toHaveText(season);
+      // Any sooner, a tap where the season was is half of a double tap.
+      await page.waitForTimeout(400);
       for (let left = 40; left > 0;) {
         await expect.poll(unticked).not.toEqual([]);
         for (const y of (await unticked()).slice(0, left)) {
@@ -354,7 +356,7 @@ test('a month heading is pinned only once the notes above it have scrolled away'
   });
   await expect(headings).toHaveCount(1);
 
-  await page.setViewportSize({ width: 320, height: 400 });
+  await page.setViewportSize({ width: 320, height: 290 });
   await row(page, 't-saturday').hover();
   await page.mouse.wheel(0, 300);
   await expect(headings.last()).toBeInViewport();

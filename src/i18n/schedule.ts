@@ -7,7 +7,7 @@ export const en = {
   openRecord: 'Recorded: open the record',
   today: 'Today',
   holiday: 'Public holiday',
-  planned: 'Plan to go',
+  planned: 'Planned',
   daysToGo_one: 'Tomorrow',
   daysToGo_other: '{{count}} days to go',
   notPlayed: 'Not played yet',

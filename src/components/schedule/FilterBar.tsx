@@ -1,6 +1,11 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { SearchBox } from '@/components/ui/SearchBox';
@@ -8,7 +13,7 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { useNames } from '@/hooks/useNames';
 import { UNVISITED } from '@/rules/schedule/findGames';
 import type { ScheduleFilters } from '@/rules/schedule/scheduleFilters';
-import { space } from '@/style/tokens';
+import { space, TOUCH_TARGET } from '@/style/tokens';
 import type { Side } from '@/type/logbook';
 
 import { FilterSheet, type FilterName } from './FilterSheet';
@@ -26,11 +31,24 @@ export function FilterBar({ browsing, viewInHeader }: Props) {
   // Home and away need a team. Without one, the side waits while the fan picks it.
   const [waitingSide, setWaitingSide] = useState<Side | null>(null);
   const { filters, choose, search, setSearch, viewer } = browsing;
-  const { season, month, side, arena, competition } = filters;
+  const { side, arena, competition } = filters;
+  // A search can lead the calendar away from the chosen month.
+  const season = filters.season && browsing.query.season;
+  const month = filters.month && browsing.query.month;
   const dayInSeason = season && `${season.slice(0, 4)}-12-31`;
   const team = filters.team ? names.team(filters.team, dayInSeason) : null;
 
   const unvisited = arena === UNVISITED;
+
+  // A link can set the arena, whose chip starts beyond the screen's edge.
+  const chips = useRef<ScrollView>(null);
+  const revealed = useRef<string>(null);
+  function revealArena({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (arena && arena !== revealed.current) {
+      chips.current?.scrollTo({ x: layout.x - TOUCH_TARGET, animated: false });
+    }
+    revealed.current = arena;
+  }
 
   function close() {
     setOpen(null);
@@ -76,6 +94,7 @@ export function FilterBar({ browsing, viewInHeader }: Props) {
         {!viewInHeader && <ViewSwitch browsing={browsing} />}
       </View>
       <ScrollView
+        ref={chips}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -84,7 +103,9 @@ export function FilterBar({ browsing, viewInHeader }: Props) {
         {chip('side', side && t(`schedule.side.${side}`))}
         {chip('season', season)}
         {chip('month', month && dates.shortMonth(month))}
-        {chip('arena', arena && !unvisited ? names.arena(arena) : null)}
+        <View onLayout={revealArena}>
+          {chip('arena', arena && !unvisited ? names.arena(arena) : null)}
+        </View>
         <Chip
           testID="filter-unvisited"
           role="checkbox"

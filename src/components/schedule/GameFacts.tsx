@@ -80,12 +80,14 @@ export const GameFacts = memo(function Facts(props: Props) {
             {where.filter(Boolean).join(' · ')}
           </Text>
           {unvisited && (
-            <Text variant="caption" colour={palette.ball}>
+            <Text
+              variant="caption"
+              colour={game.date < today ? undefined : palette.ball}>
               ☆{t('schedule.unvisited')}
             </Text>
           )}
+          <States {...props} />
         </View>
-        <States {...props} />
       </View>
     </View>
   );
@@ -145,33 +147,31 @@ function States({ game, today, recorded, planned }: Props) {
     (count < 0 && !officialScore(game) && t('game.noResult')) ||
     (count > 0 && recorded && t('schedule.notPlayed'));
   return (
-    (state || planned) && (
-      <View style={styles.line}>
-        {state && (
-          <View style={[styles.badge, off && styles.off]}>
-            <Text
-              {...tight}
-              variant="caption"
-              colour={off ? palette.white : undefined}>
-              {state}
-            </Text>
-          </View>
-        )}
-        {planned && (
-          <View style={[styles.badge, styles.pair, styles.plan]}>
-            <Flag size={12} color={palette.ink} />
-            <Text
-              {...tight}
-              variant="caption"
-              colour={palette.ink}
-              style={styles.shrinks}>
-              {t('schedule.planned')}
-              {count > 0 && ` · ${t('schedule.daysToGo', { count })}`}
-            </Text>
-          </View>
-        )}
-      </View>
-    )
+    <>
+      {state && (
+        <View style={[styles.badge, off && styles.off]}>
+          <Text
+            {...tight}
+            variant="caption"
+            colour={off ? palette.white : undefined}>
+            {state}
+          </Text>
+        </View>
+      )}
+      {planned && (
+        <View style={[styles.badge, styles.pair, styles.plan]}>
+          <Flag size={12} color={palette.ink} />
+          <Text
+            {...tight}
+            variant="caption"
+            colour={palette.ink}
+            style={styles.shrinks}>
+            {t('schedule.planned')}
+            {count > 0 && ` · ${t('schedule.daysToGo', { count })}`}
+          </Text>
+        </View>
+      )}
+    </>
   );
 }
 
@@ -200,7 +200,6 @@ const styles = StyleSheet.create({
   score: { lineHeight: 24 },
   versus: { fontSize: 16 },
   badge: {
-    marginTop: 2,
     paddingHorizontal: 6,
     borderRadius: radius.input,
     backgroundColor: palette.mist,

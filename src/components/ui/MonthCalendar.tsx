@@ -160,7 +160,8 @@ function Day({ date }: { date?: DateData }) {
 
 const styles = StyleSheet.create({
   panel: {
-    paddingVertical: space.xs,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
     borderRadius: radius.panel,
     overflow: 'hidden',
     backgroundColor: palette.white,

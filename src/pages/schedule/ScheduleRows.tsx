@@ -14,12 +14,12 @@ import {
   usePlanIdOf,
   useRecordIdOf,
 } from '@/components/schedule/GameRow';
-import { Button } from '@/components/ui/Button';
 import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
 import { wasPlayed } from '@/rules/records/recordMany';
 import { setTicked, useTickedGames } from '@/stores/tickedGames';
 import { palette } from '@/style/palette';
-import { space } from '@/style/tokens';
+import { font, radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
 type Props = { game: Game; today: string };
 
@@ -53,14 +53,19 @@ export const RecordableRow = memo(function Recordable({ game, today }: Props) {
             </Tap>
           </>
         ) : (
-          <Button
-            compact
-            kind="quiet"
+          <Tap
             aria-label={t('schedule.record')}
-            label={t('schedule.recordInTwoLines')}
             onPress={record}
-            style={styles.record}
-          />
+            style={styles.record}>
+            <Text
+              centred
+              variant="caption"
+              colour={palette.link}
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+              style={styles.recordLabel}>
+              {t('schedule.recordInTwoLines')}
+            </Text>
+          </Tap>
         )
       }
     />
@@ -96,7 +101,14 @@ export const SelectableRow = memo(function Selectable({ game, today }: Props) {
 });
 
 const styles = StyleSheet.create({
-  record: { paddingHorizontal: 6, paddingVertical: 2 },
+  // Smaller than a quiet Button, so that the games outweigh a column of these.
+  record: {
+    justifyContent: 'center',
+    paddingHorizontal: 7,
+    borderRadius: radius.button,
+    backgroundColor: palette.mint,
+  },
+  recordLabel: { fontFamily: font.bold },
   // Its target takes in the row's padding.
   again: {
     alignItems: 'center',

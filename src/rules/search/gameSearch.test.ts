@@ -171,7 +171,7 @@ function textsThatFindOtherGames(content) {
   return [...meanings]
     .filter(([text, meant]) => {
       const expected = new Set(
-        [...meant].flatMap(meaning => [...games.get(meaning)]),
+        [...meant].flatMap(meaning => [...(games.get(meaning) ?? [])]),
       );
       const found = search(text, {}, content);
       return (
