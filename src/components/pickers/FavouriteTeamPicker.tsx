@@ -35,8 +35,12 @@ export function FavouriteTeamPicker({ onClose }: { onClose: () => void }) {
     const stamping =
       favouriteTeamId !== null && (await wantsStamps(favouriteTeamId));
     if (
-      (!stamping || (await trySave(cheerFor(favouriteTeamId)))) &&
-      (await trySave(changeSettings({ favouriteTeamId, favouriteAsked: true })))
+      (!stamping ||
+        (await trySave(cheerFor(favouriteTeamId), 'club.stamps'))) &&
+      (await trySave(
+        changeSettings({ favouriteTeamId, favouriteAsked: true }),
+        'club.choose',
+      ))
     ) {
       onClose();
     }

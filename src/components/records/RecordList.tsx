@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -28,12 +28,23 @@ type Props = {
   ownMatches?: Entry[];
   header?: ReactElement;
   empty?: ReactElement;
+  /** The list returns to its top whenever this changes. */
+  resetKey?: string | null;
 };
 
-export function RecordList({ entries, ownMatches, header, empty }: Props) {
+export function RecordList({
+  entries,
+  ownMatches,
+  header,
+  empty,
+  resetKey,
+}: Props) {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<Row>>(null);
   useScrollToTop(list);
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [resetKey]);
 
   const rows = useMemo(
     (): Row[] => [

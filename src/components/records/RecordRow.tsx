@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGameText } from '@/hooks/useGameText';
 import { useNames } from '@/hooks/useNames';
-import { resultFor } from '@/rules/records/result';
 import type { Match } from '@/rules/search/searchRecords';
 import { palette } from '@/style/palette';
 import { font, space } from '@/style/tokens';
@@ -16,8 +15,7 @@ import type { GameRecord } from '@/type/logbook';
 
 import { Matchup } from './Matchup';
 import { Polaroid } from './Polaroid';
-import { RecordStatus } from './RecordStatus';
-import { Stamp } from './Stamp';
+import { RecordStamp, RecordStatus } from './RecordMarks';
 
 type Props = {
   record: GameRecord;
@@ -34,7 +32,6 @@ export const RecordRow = memo(function Row({ record, reason }: Props) {
   const dates = useDateFormat();
   const words = useGameText();
   const { id, gameDate, arenaId, companions } = record;
-  const result = resultFor(record, record.favouriteSide);
   const title = names.recordTitle(record);
   return (
     <Tap
@@ -48,11 +45,7 @@ export const RecordRow = memo(function Row({ record, reason }: Props) {
           tilt={TILTS[Number(gameDate.slice(8)) % TILTS.length] ?? 0}
         />
         {/* At the row's end, the floating + would cover it. */}
-        {result && (
-          <View style={styles.stamp}>
-            <Stamp result={result} size={48} />
-          </View>
-        )}
+        <RecordStamp record={record} size={48} style={styles.stamp} />
       </View>
       <View style={styles.words}>
         <Text variant="caption" numberOfLines={1}>
@@ -97,7 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 6,
   },
-  stamp: { position: 'absolute', right: -space.md, bottom: -space.xs },
+  stamp: { right: -space.md, bottom: -space.xs },
   words: { flex: 1 },
   line: {
     flexDirection: 'row',

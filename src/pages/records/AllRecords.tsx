@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { NearestNote } from '@/components/pickers/NearestNote';
 import { RecordList } from '@/components/records/RecordList';
@@ -35,15 +37,18 @@ export function AllRecords() {
     () => findRecords(filtered, query, catalog, directory),
     [filtered, query, catalog, directory],
   );
+  const keyboardIsUp = useKeyboardState(state => state.isVisible);
+  const isSearching = (useIsFocused() && keyboardIsUp) || query !== '';
 
   return (
     <RecordList
       entries={others}
       ownMatches={own}
+      resetKey={isSearching ? query : null}
       header={
         <View style={styles.top}>
-          {/* While the fan types, the results need the room above the keyboard. */}
-          {query === '' && (
+          {/* The search box and its results need the room above the keyboard. */}
+          {!isSearching && (
             <>
               <GameDay />
               <Counts />

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RecordStatus } from '@/components/records/RecordStatus';
-import { Stamp } from '@/components/records/Stamp';
+import { RecordStamp, RecordStatus } from '@/components/records/RecordMarks';
 import { TeamDot } from '@/components/schedule/TeamDot';
 import { Text } from '@/components/ui/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -17,16 +16,11 @@ import { RecordPhotos } from './RecordPhotos';
 export function RecordPaper({ record }: { record: GameRecord }) {
   const dates = useDateFormat();
   const title = useNames().recordTitle(record);
-  const result = resultFor(record, record.favouriteSide);
   return (
     <View style={styles.paper}>
       <View style={styles.picture}>
         <RecordPhotos record={record} />
-        {result && (
-          <View style={styles.stamp}>
-            <Stamp result={result} size={76} />
-          </View>
-        )}
+        <RecordStamp record={record} size={76} style={styles.stamp} />
       </View>
       <View style={[styles.line, styles.wrapping]}>
         <Text variant="hand">{dates.short(record.gameDate)}</Text>
@@ -70,12 +64,7 @@ const styles = StyleSheet.create({
     boxShadow: shadow.paper,
   },
   picture: { marginBottom: space.sm },
-  stamp: {
-    position: 'absolute',
-    right: 0,
-    bottom: -space.sm,
-    pointerEvents: 'none',
-  },
+  stamp: { right: 0, bottom: -space.sm },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

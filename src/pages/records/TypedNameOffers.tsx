@@ -33,7 +33,12 @@ export function TypedNameOffers({ record }: { record: GameRecord }) {
       const opponent = field === 'homeTeamId' ? 'awayTeamId' : 'homeTeamId';
       if (kind === 'team' && id === record[opponent]) {
         showToast('error', t('editor.errors.sameTeams'));
-      } else if (await trySave(relinkTypedName(kind, record[field], id))) {
+      } else if (
+        await trySave(
+          relinkTypedName(kind, record[field], id),
+          'records.linkName',
+        )
+      ) {
         showToast('success', t('records.typedNames.done'));
       }
     },

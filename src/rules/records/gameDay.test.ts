@@ -10,7 +10,8 @@ import { gameDayOf } from './gameDay';
 let content;
 let catalog;
 beforeAll(async () => {
-  content = await contentOf();
+  const { games, ...names } = await contentOf();
+  content = { ...names, games: games.filter(({ id }) => id.startsWith('t-')) };
   catalog = buildCatalog(content);
 });
 
@@ -86,7 +87,7 @@ test('a plan is offered without any content', () => {
 });
 
 test('on any day every plan is shown, no game twice, and the lead can have been played', () => {
-  const games = content.games.filter(({ id }) => id.startsWith('t-'));
+  const { games } = content;
   fc.assert(
     fc.property(
       fc.subarray(games),

@@ -33,13 +33,17 @@ export function GameDay() {
   }
   const rowsShown = lead ? GAMES_SHOWN - 1 : GAMES_SHOWN;
   const count = others.length - rowsShown;
+  // A button that hid one row would save no room.
+  const folds = count > 1;
   return (
     <View testID="game-day" style={styles.games}>
       {lead && <OutingPanel key={lead.id} outing={lead} />}
-      {(showsAll ? others : others.slice(0, rowsShown)).map(outing => (
-        <OutingRow key={outing.id} outing={outing} />
-      ))}
-      {count > 0 && (
+      {(folds && !showsAll ? others.slice(0, rowsShown) : others).map(
+        outing => (
+          <OutingRow key={outing.id} outing={outing} />
+        ),
+      )}
+      {folds && (
         <Button
           compact
           kind="text"

@@ -53,7 +53,11 @@ function Heading({ outing }: Props) {
   const { t } = useTranslation();
   const { when, isToday, day, tipoff, arena, title, matchup } =
     useOutingText(outing);
-  const isDated = outing.kind === 'plan' && !isToday;
+  const facts = {
+    club: [tipoff, arena],
+    plan: isToday ? [tipoff, arena] : [day, tipoff],
+    record: [arena],
+  }[outing.kind];
   return (
     <View style={styles.heading}>
       <View style={styles.facts}>
@@ -61,7 +65,7 @@ function Heading({ outing }: Props) {
           {outing.kind === 'record' ? `✓ ${t('game.recorded')}` : when}
         </Text>
         <Text variant="label" colour={palette.white} style={styles.fact}>
-          {(isDated ? [day, tipoff] : [tipoff, arena]).join(' ').trim()}
+          {facts.join(' ').trim()}
         </Text>
       </View>
       {title !== '' && (
