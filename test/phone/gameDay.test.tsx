@@ -116,10 +116,12 @@ test('the welcome works offline, asks for the club once online and leads to its 
   await app.tap('Choose your club');
   await app.tapId('team-option-chiba-jets');
   await app.tap('Tick the games you went to');
-  await app.tapId('game-row-t-home');
+  await app.tapId('game-row-t-no-result');
   await app.tapId('record-selected');
   await app.waitFor(() =>
-    expect(savedRecords(app)).toMatchObject([{ scheduleGameId: 't-home' }]),
+    expect(savedRecords(app)).toMatchObject([
+      { scheduleGameId: 't-no-result' },
+    ]),
   );
 });
 

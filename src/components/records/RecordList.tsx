@@ -43,7 +43,7 @@ export function RecordList({
   const list = useRef<FlashListRef<Row>>(null);
   useScrollToTop(list);
   useEffect(() => {
-    list.current?.scrollToTop();
+    list.current?.scrollToTop({ animated: false });
   }, [resetKey]);
 
   const rows = useMemo(
