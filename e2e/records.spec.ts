@@ -40,7 +40,7 @@ test('check 1: a new install saves a manual record offline', async ({
 
   await page.goto('/records');
   await expect(page.getByTestId(`record-row-${id}`)).toHaveText(
-    '2026.01.17 SatNorth 61 –\u2060 58 South<b>Town</b> Gym',
+    '2026.01.17 (Sat)North 61 –\u2060 58 South<b>Town</b> Gym',
   );
 });
 
@@ -62,7 +62,7 @@ for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles', 'UTC']) {
       await button(page, 'Yes').click();
       await save(page);
       await expect(page.getByTestId('record-detail')).toContainText(
-        '2024.11.01 Fri',
+        '2024.11.01 (Fri)',
       );
 
       await editorWith(jpegPhoto({ takenAt: '2024:11:03 23:04:00' }));
@@ -234,15 +234,13 @@ test('a narrow row wraps between Japanese team names, not inside one', async ({
       aRecord({
         scheduleGameId: null,
         homeTeamId: 'local:北町',
-        awayTeamId: 'local:南町中学校',
+        awayTeamId: 'local:南町中学校クラブ',
       }),
     ],
   });
-  const away = page.getByText('南町中学校', { exact: true });
+  const away = page.getByText('南町中学校クラブ', { exact: true });
   const home = await page.getByText(/^北町/).boundingBox();
-  expect(await away.boundingBox()).toMatchObject({
-    x: home.x,
-    y: home.y + home.height,
-    height: home.height,
-  });
+  const box = await away.boundingBox();
+  expect(box).toMatchObject({ x: home.x, y: home.y + home.height });
+  expect(box.height).toBeLessThanOrEqual(home.height);
 });

@@ -38,10 +38,6 @@ export function useGameText() {
     return {
       /** The line's three parts. Left whole, Japanese can wrap inside a name. */
       partsOf,
-      halvesOf: (record: Matchup) => {
-        const { home, middle, away } = partsOf(record);
-        return [`${home} ${middle} `, away];
-      },
       /** `Akita 72 – 65 Chiba J`. */
       ofRecord,
       ofGame: (game: Game) =>

@@ -5,7 +5,7 @@ export const en = {
   editTitle: 'Edit record',
   pickFromSchedule: 'Pick from schedule',
   changeGame: 'Change game',
-  correct: 'Correct',
+  correct: 'Adjust',
   title: 'Tournament or round (optional)',
   titlePlaceholder: 'Such as Winter Cup Final',
   date: 'Game date',
@@ -213,7 +213,7 @@ export const ja: Translation<typeof en> = {
   drafts: {
     from: {
       editor: '下書き：タップして続ける',
-      edit: '編集の途中：タップして続ける',
+      edit: '編集中：タップして続ける',
       discovery: '下書き：写真から見つけた試合',
       merge: '下書き：記録に入りきらなかった分',
     },
@@ -269,7 +269,7 @@ export const ja: Translation<typeof en> = {
     tooMany:
       '下書きのあとで増えた写真と合わせると、{{limit}}枚を超えます。保存するには{{extra}}枚外してください。',
     loading: '写真を読み込み中…',
-    slow: '写真を読み込みしだい保存します。クラウド上の写真は、時間がかかることがあります。',
+    slow: '写真が届いたら保存します。クラウド上の写真は、時間がかかることがあります。',
     skip: 'この写真なしで保存',
     busy: '前に選んだ写真を読み込み中です。少し待ってからお試しください。',
     uncopied: '写真をコピーできませんでした。もう一度お試しください。',

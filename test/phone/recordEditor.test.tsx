@@ -207,7 +207,7 @@ test("the blank editor offers today's game, and retyping its date keeps a picked
   for (const text of ['2024-10-2', '2024-10-', '2024-10-23']) {
     await app.type('field-date', text);
   }
-  await app.tap('Correct');
+  await app.tap('Adjust');
   await app.type('field-title', '初遠征');
   await saveAndShow(app);
   expect(savedRecords(app)).toMatchObject([

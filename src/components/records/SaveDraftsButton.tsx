@@ -10,11 +10,11 @@ import { useContent } from '@/stores/content';
 import { saveCompleteDrafts } from '@/stores/drafts';
 import { useLogbook } from '@/stores/logbook';
 import { trySaveWithUndo } from '@/stores/undoOffer';
+import type { Logbook } from '@/type/logbook';
 
 /** How many discovered games can be saved as they are. */
-export function useCompleteDraftCount(): number {
+export function useCompleteDraftCount(drafts: Logbook['drafts']): number {
   const records = useLogbook(logbook => logbook.records);
-  const drafts = useLogbook(logbook => logbook.drafts);
   const catalog = useContent(state => state.catalog);
   const today = useToday();
   return useMemo(

@@ -18,6 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { librarySource } from '@/device/photos/photoLibrary';
 import type { Find } from '@/rules/discovery/discovery';
+import { useLogbook } from '@/stores/logbook';
 import { space } from '@/style/tokens';
 import { groupBy } from '@/utils/collections';
 
@@ -28,7 +29,8 @@ import { useDiscovery, type Discovery } from './useDiscovery';
 export function PhotoDiscovery() {
   const { t } = useTranslation();
   const discovery = useDiscovery();
-  const complete = useCompleteDraftCount();
+  const drafts = useLogbook(logbook => logbook.drafts);
+  const complete = useCompleteDraftCount(drafts);
   return (
     <Screen
       testID="discovery"

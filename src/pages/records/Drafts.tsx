@@ -33,14 +33,15 @@ const PAGE = 3;
 /** Unsaved edits and confirmed discoveries, latest first. */
 export function Drafts() {
   const { t } = useTranslation();
-  const current = useLogbook(logbook => logbook.drafts);
+  const focused = useIsFocused();
   // The open editor's own draft would come and go behind it.
-  const [drafts, setDrafts] = useState(current);
-  if (useIsFocused() && drafts !== current) {
+  const current = useLogbook(logbook => focused && logbook.drafts);
+  const [drafts, setDrafts] = useState(useLogbook.getState().drafts);
+  if (current && drafts !== current) {
     setDrafts(current);
   }
   const [shown, setShown] = useState(PAGE);
-  const complete = useCompleteDraftCount();
+  const complete = useCompleteDraftCount(drafts);
   if (drafts.size === 0) {
     return null;
   }
@@ -93,7 +94,7 @@ function DraftRow({ id, origin, form: typed }: Draft) {
   const day = parseDay(form.gameDate);
   const teams = [form.homeTeamId, form.awayTeamId]
     .flatMap(teamId => (teamId ? names.team(teamId, day).short : []))
-    .join(' vs ');
+    .join('\u00a0vs\u00a0');
   const summary = [
     day && dates.short(day),
     teams || (form.arenaId && names.arena(form.arenaId, day)),

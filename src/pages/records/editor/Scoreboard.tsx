@@ -58,7 +58,7 @@ export function Scoreboard({
   return (
     <View testID="scoreboard" style={styles.section}>
       <View style={styles.board}>
-        <View style={styles.row}>
+        <View style={styles.stripes}>
           {[form.homeTeamId, form.awayTeamId].map((teamId, at) => (
             <View
               key={at}
@@ -180,11 +180,11 @@ function TeamColumn({
       {takesScore && (
         <ScoreInput
           {...props}
-          placeholder="–"
           maxFontSizeMultiplier={1}
           style={[
             score !== '' && !errors[`${side}Score`] && styles.bare,
-            styles.score,
+            styles.scoreBox,
+            score !== '' && styles.score,
             lost && styles.lost,
           ]}
         />
@@ -202,6 +202,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.paper,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
+  stripes: { flexDirection: 'row', gap: 2 },
   stripe: { flex: 1, height: 6 },
   title: { paddingHorizontal: space.md, paddingTop: space.sm },
   whenAndWhere: {
@@ -212,8 +213,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   bare: { borderColor: 'transparent', backgroundColor: 'transparent' },
+  // Wide enough for large text. The margin keeps the line centred without it.
   date: {
     width: 104,
+    marginLeft: -space.sm,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.xs,
     paddingVertical: 0,
@@ -224,18 +227,16 @@ const styles = StyleSheet.create({
   value: { justifyContent: 'center', maxWidth: '100%' },
   sides: { flexDirection: 'row', paddingHorizontal: space.sm },
   side: { flex: 1, alignItems: 'center' },
-  middle: { justifyContent: 'center' },
+  middle: { justifyContent: 'center', height: TOUCH_TARGET },
   team: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  score: {
+  scoreBox: {
     width: 104,
     height: 64,
     paddingHorizontal: 0,
     paddingVertical: 0,
-    fontFamily: font.score,
-    fontSize: 54,
     textAlign: 'center',
-    includeFontPadding: false,
   },
+  score: { fontFamily: font.score, fontSize: 54, includeFontPadding: false },
   lost: { color: palette.muted },
   foot: {
     flexDirection: 'row',

@@ -40,11 +40,7 @@ export function TeamField(props: Props) {
           leading={team && <TeamDot colour={team.colour} />}
           onPress={open}
         />
-        <ScoreInput
-          {...props}
-          placeholder={t('editor.score')}
-          style={styles.score}
-        />
+        <ScoreInput {...props} style={styles.score} />
       </View>
       <FieldError error={errors[`${side}Score`]} />
       {picker}
@@ -95,6 +91,7 @@ export function ScoreInput({
     <Input
       testID={`field-${side}-score`}
       label={t(`editor.${field}`)}
+      placeholder={t('editor.score')}
       keyboardType="number-pad"
       value={form[field]}
       invalid={!!errors[field]}
