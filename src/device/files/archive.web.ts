@@ -6,7 +6,7 @@ import {
 } from '@zip.js/zip.js/lib/zip-core-custom.js';
 
 import { newId } from '@/device/system/ids';
-import { fileName } from '@/rules/backup/backupEntries';
+import { checkPhotoFile, fileName } from '@/rules/backup/backupEntries';
 import {
   asBackupError,
   BackupError,
@@ -117,7 +117,10 @@ export const openArchive: typeof Phone.openArchive = async uri => {
     entries: [...entries.keys()],
     read,
     // The chosen file stays readable, so it is only checked here and copied by `keep`.
-    unpack: (wanted, job) => oneByOne(wanted, job, read),
+    unpack: (wanted, job) =>
+      oneByOne(wanted, job, async entry =>
+        checkPhotoFile(entry, await read(entry)),
+      ),
     keep: async (entry, path) => storeBlob(new Blob([await read(entry)]), path),
   };
 };

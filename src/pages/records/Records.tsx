@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { discoveryEnabled } from '@/device/system/config';
 import { useGate } from '@/hooks/useGate';
+import { DamageNotice } from '@/pages/backup/damage/DamageNotice';
 import { ImportSheet } from '@/pages/backup/ImportSheet';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
@@ -30,6 +31,7 @@ export function Records() {
 
   return (
     <Page testID="records" title={t('tabs.Records')} actions={<Actions />}>
+      <DamageNotice />
       {hasRecords ? (
         <AllRecords />
       ) : (
