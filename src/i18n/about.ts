@@ -35,6 +35,10 @@ export const en = {
       title: 'Images and files that you share',
       text: 'A card image or an export file goes only where you send it. An export is not encrypted: it holds your records, photos with their locations, your home location and the keys that revoke your links.',
     },
+    otherApps: {
+      title: 'Map apps and official sites',
+      text: "Opening an arena in a map app passes on only the arena's name and position. Opening its official site is an ordinary visit in your browser.",
+    },
     backup: {
       title: "Your phone's own backup",
       text: 'On an iPhone, iCloud and computer backups include your records and photos, unless you turn that off in iOS. On Android they are left out of cloud backup, but can move in a direct phone-to-phone transfer.',
@@ -113,6 +117,10 @@ export const ja: Translation<typeof en> = {
     files: {
       title: '自分で共有する画像やファイル',
       text: 'カード画像やエクスポートしたファイルは、選んだ送り先にだけ渡ります。エクスポートしたファイルは暗号化されておらず、記録、写真とその撮影場所、自宅の位置、リンクの公開停止に使うキーを含みます。',
+    },
+    otherApps: {
+      title: '地図アプリと公式サイト',
+      text: 'アリーナを地図アプリで開くときに渡すのは、アリーナの名前と位置だけです。公式サイトは、通常どおりブラウザで開きます。',
     },
     backup: {
       title: '端末のバックアップ',

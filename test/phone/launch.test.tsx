@@ -1,0 +1,30 @@
+import { folders } from '../fakes/disk';
+import { phone } from '../fakes/phone';
+import { launchApp } from './app';
+
+test('a failed launch does not blame storage, and its details can be copied there and from Settings', async () => {
+  phone.storage.unreadable = true;
+  phone.database.failNext(/./);
+  const app = await launchApp();
+  await app.screen.findByText('Nothing has been changed. Please try again.');
+  await app.tap('Copy details');
+  await app.screen.findByText('Details copied');
+  expect(phone.clipboard).toMatch(
+    /^Arena Logbook [\d.]+, (ios|android) \d.*launch: Error/s,
+  );
+
+  phone.storage.unreadable = false;
+  await app.tap('Try again');
+  require('@/utils/logger').logError('later', new Error('With Hanako'));
+  await app.tap('Settings', 'tab');
+  await app.tap(/^Copy details/);
+  expect(phone.clipboard).toMatch(/launch: Error.*later: Error/s);
+  expect(phone.clipboard).not.toMatch('Hanako');
+});
+
+test('launch deletes the shared copies of earlier runs', async () => {
+  const copy = `${folders.caches}/shared/arena-logbook-2027-01-05.zip`;
+  phone.files.write(copy, 'revoke keys');
+  const app = await launchApp();
+  await app.waitFor(() => expect(phone.files.read(copy)).toBeUndefined());
+});
