@@ -22,9 +22,9 @@ export const en = {
     links: {
       title: 'Card links',
       text: lines(
-        'Only when you create a link, the card image, the two team names and the date are uploaded. Anyone with the link can see them, including the photo on the card. Your memo, companions and location are never sent.',
+        'Only when you create a link, the card image, the two team names and the date (unless the card hides it) are uploaded. Anyone with the link can see them, including the photo on the card. Your memo, companions and location are never sent.',
         'Revoking a link in Settings deletes the card from the server. Copies and previews that others have already made cannot be recalled. Revoke links before you delete the app.',
-        'After you import a backup, the app asks the server once whether each link in it is still public.',
+        'Before you share a link again, and after you import a backup, the app asks the server whether the link is still public.',
       ),
     },
     photos: {
@@ -105,9 +105,9 @@ export const ja: Translation<typeof en> = {
     links: {
       title: 'カードのリンク',
       text: lines(
-        'リンクを作成したときに限り、カード画像、両チーム名、試合日をアップロードします。カードの写真も含め、リンクを知っている人は誰でも見られます。メモ、同行者、位置情報は送信しません。',
+        'リンクを作成したときに限り、カード画像、両チーム名、試合日（カードに表示している場合）をアップロードします。カードの写真も含め、リンクを知っている人は誰でも見られます。メモ、同行者、位置情報は送信しません。',
         '設定で公開を停止すると、カードはサーバーから削除されます。ほかの人が保存した画像やプレビューは削除できません。アプリを削除する前に、不要なリンクの公開を停止してください。',
-        'バックアップをインポートしたあと、含まれる各リンクが公開中かどうかを一度だけサーバーに確認します。',
+        '作成済みのリンクを共有するときと、バックアップをインポートしたあとに、リンクが公開中かどうかをサーバーに確認します。',
       ),
     },
     photos: {
