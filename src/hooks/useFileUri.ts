@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { fileUri, knownFileUri } from '@/device/files/files';
+import { logged } from '@/utils/logger';
 
 /** An address for showing a stored file: undefined while it is looked up, null when the file is gone. */
 export function useFileUri(path: string): string | null | undefined {
@@ -12,7 +13,7 @@ export function useFileUri(path: string): string | null | undefined {
     }
     let wanted = true;
     void fileUri(path)
-      .catch(() => null)
+      .catch(logged('files.uri', null))
       .then(uri => wanted && setFound({ path, uri }));
     return () => {
       wanted = false;

@@ -1,4 +1,5 @@
 import { tempBlob, tempUriOf } from '@/device/files/tempFiles.web';
+import { logged } from '@/utils/logger';
 
 import type * as Phone from './bitmap';
 
@@ -40,5 +41,6 @@ async function decodeHeic(blob: Blob): Promise<ImageBitmap> {
 
 export const decodeImage: typeof Phone.decodeImage = async uri => {
   const blob = tempBlob(uri);
-  return bitmapOf(await createImageBitmap(blob).catch(() => decodeHeic(blob)));
+  const image = await createImageBitmap(blob).catch(logged('image.decode'));
+  return bitmapOf(image ?? (await decodeHeic(blob)));
 };
