@@ -55,6 +55,7 @@ export async function readTables<Column extends string>(
   findings: Findings,
   encoding?: string,
 ): Promise<Table<Column>[]> {
+  if (bytes.length === 0) throw new InputError('is empty, so it has no header row');
   if (!isWorkbook(bytes)) {
     return [readCsvTable(file, decode(bytes, encoding), layout, findings)];
   }
