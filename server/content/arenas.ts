@@ -19,7 +19,6 @@ import type { Row } from './row';
 /** `updatedAt` is stamped when the arena is published. */
 export type ArenaFacts = Omit<Arena, 'updatedAt'>;
 
-
 export const ARENAS = {
   columns: [
     'id',
@@ -64,8 +63,7 @@ export function readArena(
   if (!inJapan && row.text('region')) {
     row.fault('region', 'must be empty for an arena outside Japan');
   }
-  const listOf = (column: ArenaColumn) =>
-    row.optional(column, asList) ?? [];
+  const listOf = (column: ArenaColumn) => row.optional(column, asList) ?? [];
   const utcOffset = inJapan
     ? row.optional('utcOffset', asUtcOffset)
     : row.required('utcOffset', asUtcOffset);

@@ -8,16 +8,22 @@ export type CellParser<T> = (text: string) => T;
 
 /** The form in which names and headers are compared. Shift_JIS has one code for both wave dashes. */
 export const fold = (text: string): string =>
-  text.normalize('NFKC').toLowerCase().replace(/[\s\u200b]/g, '').replaceAll('〜', '~');
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\u200b]/g, '')
+    .replaceAll('〜', '~');
 
 /** NFKC leaves the dashes that a Japanese keyboard gives in place of a hyphen. */
-export const foldFigures = (text: string) => fold(text).replace(/[‐-―−ー]/g, '-');
+export const foldFigures = (text: string) =>
+  fold(text).replace(/[‐-―−ー]/g, '-');
 
 export function refuse(text: string, reason: string): never {
   throw new InputError(`${quote(text)} ${reason}`);
 }
 
-export const twoDigits = (figure: string | number) => String(figure).padStart(2, '0');
+export const twoDigits = (figure: string | number) =>
+  String(figure).padStart(2, '0');
 
 export const asText: CellParser<string> = text => text;
 
@@ -104,7 +110,9 @@ export function withWords<T>(
   parse: CellParser<T>,
 ): CellParser<T> {
   const values = new Map(
-    Object.entries(words).flatMap(([value, list]) => list.map(word => [word, value])),
+    Object.entries(words).flatMap(([value, list]) =>
+      list.map(word => [word, value]),
+    ),
   );
   return text => parse(values.get(fold(text)) ?? text);
 }

@@ -20,16 +20,24 @@ type Action = 'added' | 'changed' | 'removed';
 
 export function findChanges(before: Content, after: Content): Changes {
   return KINDS.map(kind => {
-    const rest = new Map<string, Entry>(before[`${kind}s`].map(row => [row.id, row]));
+    const rest = new Map<string, Entry>(
+      before[`${kind}s`].map(row => [row.id, row]),
+    );
     const added: string[] = [];
     const changed: string[] = [];
     for (const row of after[`${kind}s`]) {
       const old = rest.get(row.id);
       rest.delete(row.id);
       if (!old) added.push(describeRow(row));
-      else if (!isEqual(old, row)) changed.push(`${row.id}: ${describeFields(old, row)}`);
+      else if (!isEqual(old, row))
+        changed.push(`${row.id}: ${describeFields(old, row)}`);
     }
-    return { kind, added, changed, removed: [...rest.values()].map(describeRow) };
+    return {
+      kind,
+      added,
+      changed,
+      removed: [...rest.values()].map(describeRow),
+    };
   });
 }
 
@@ -55,7 +63,9 @@ export const describeChanges = (changes: Changes): string[] =>
 export const listSome = (lines: string[]): string[] =>
   lines
     .slice(0, MAX_LISTED)
-    .concat(lines.length > MAX_LISTED ? `and ${lines.length - MAX_LISTED} more` : [])
+    .concat(
+      lines.length > MAX_LISTED ? `and ${lines.length - MAX_LISTED} more` : [],
+    )
     .map(line => `    ${line}`);
 
 const describeRow = (row: Entry) =>
@@ -63,7 +73,10 @@ const describeRow = (row: Entry) =>
     ? `${row.id}: ${quote(row.name)}`
     : `${row.id}: ${row.date} ${row.homeTeamId} v ${row.awayTeamId}`;
 
-function describeFields(before: Record<string, unknown>, after: Record<string, unknown>) {
+function describeFields(
+  before: Record<string, unknown>,
+  after: Record<string, unknown>,
+) {
   const show = (value: unknown) =>
     typeof value === 'string' ? quote(value) : String(value ?? 'none');
   return Object.keys({ ...before, ...after })

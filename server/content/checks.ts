@@ -23,22 +23,34 @@ export const meetingOf = (date: string, ...teams: string[]): string =>
   `${date} ${teams.sort()}`;
 
 /** Notes on games that are valid, but more often a slip. */
-export function likelySlips(games: Game[], placeOf: (id: string) => Place | undefined): Finding[] {
+export function likelySlips(
+  games: Game[],
+  placeOf: (id: string) => Place | undefined,
+): Finding[] {
   const note = (game: Game, column: string, cause: string) => {
     const place = placeOf(game.id);
     return place ? [{ ...place, column, cause }] : [];
   };
   const ties = games.filter(
-    game => game.competition === 'league' && game.status === 'final' && game.homeScore === game.awayScore,
+    game =>
+      game.competition === 'league' &&
+      game.status === 'final' &&
+      game.homeScore === game.awayScore,
   );
   const meetings = groupBy(
     games.filter(game => game.status !== 'postponed'),
     game => meetingOf(game.date, game.homeTeamId, game.awayTeamId),
   );
-  const hidden = games.filter(game => !KNOWN_COMPETITIONS.has(game.competition));
+  const hidden = games.filter(
+    game => !KNOWN_COMPETITIONS.has(game.competition),
+  );
   return [
     ...ties.flatMap(game =>
-      note(game, 'homeScore', `${game.id} is tied at ${game.homeScore}, but a league game always has a winner`),
+      note(
+        game,
+        'homeScore',
+        `${game.id} is tied at ${game.homeScore}, but a league game always has a winner`,
+      ),
     ),
     ...Object.values(meetings)
       .filter(same => same.length > 1)
@@ -48,7 +60,11 @@ export function likelySlips(games: Game[], placeOf: (id: string) => Place | unde
         return same.flatMap(game => note(game, 'id', cause)).slice(-1);
       }),
     ...uniqBy(hidden, game => game.competition).flatMap(game =>
-      note(game, 'competition', `the app shows no "${game.competition}" games, only ${[...KNOWN_COMPETITIONS].join(', ')}`),
+      note(
+        game,
+        'competition',
+        `the app shows no "${game.competition}" games, only ${[...KNOWN_COMPETITIONS].join(', ')}`,
+      ),
     ),
   ];
 }

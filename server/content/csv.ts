@@ -21,7 +21,9 @@ export function parseCsv(text: string, delimiter: string, firstRows?: number) {
       to: firstRows,
       skip_records_with_error: firstRows !== undefined,
     });
-    return grid.map(cells => cells.map(cell => cell.replace(FORMULA_GUARD, '')));
+    return grid.map(cells =>
+      cells.map(cell => cell.replace(FORMULA_GUARD, '')),
+    );
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const row = Number(error.records) + 1;

@@ -27,7 +27,12 @@ export const asTime: CellParser<string> = text => {
 };
 
 /** The year before each era's first. */
-const ERAS: Record<string, number> = { 令和: 2018, r: 2018, 平成: 1988, h: 1988 };
+const ERAS: Record<string, number> = {
+  令和: 2018,
+  r: 2018,
+  平成: 1988,
+  h: 1988,
+};
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 const WEEKDAY =
@@ -57,8 +62,12 @@ const UNCLEAR_DAYS: [RegExp, string][] = [
   ],
 ];
 
+const realDay = z.iso.date();
+
 function readDay(figures: string, text: string): string {
-  const parts = DAY_FORMS.map(form => form.exec(figures)?.groups).find(Boolean);
+  const parts = DAY_FORMS.find(form => form.test(figures))?.exec(
+    figures,
+  )?.groups;
   if (!parts) {
     const [, cause = 'is not a date'] =
       UNCLEAR_DAYS.find(([form]) => form.test(figures)) ?? [];
@@ -70,8 +79,6 @@ function readDay(figures: string, text: string): string {
   const date = `${year}-${twoDigits(month)}-${twoDigits(parts.day ?? '')}`;
   return realDay.safeParse(date).data ?? refuse(text, 'is not a real day');
 }
-
-const realDay = z.iso.date();
 
 /** Excel's count of days from 30 December 1899, which a cell shows once it loses its date format. */
 const SERIAL = /^[45]\d{4}(\.\d+)?$/;
@@ -85,7 +92,10 @@ export const spreadsheetMoment = (ms: number): string =>
     .replace('T', ' ');
 
 /** A day, and its time if the cell has one. Midnight is only what a spreadsheet adds to a day. */
-export const asDateAndTime: CellParser<{ date: string; time: string }> = text => {
+export const asDateAndTime: CellParser<{
+  date: string;
+  time: string;
+}> = text => {
   const plain = text
     .normalize('NFKC')
     .toLowerCase()

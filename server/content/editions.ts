@@ -19,7 +19,10 @@ const keyOf = (edition: number) =>
 /** Newest first. */
 async function listEditions(store: BlobStore): Promise<number[]> {
   const keys = await store.list(FOLDER);
-  return keys.flatMap(key => /\/(\d+)\.json\.gz$/.exec(key)?.[1] ?? []).map(Number).reverse();
+  return keys
+    .flatMap(key => /\/(\d+)\.json\.gz$/.exec(key)?.[1] ?? [])
+    .map(Number)
+    .reverse();
 }
 
 /** Changes whenever the newest edition does. Its number would not: a restored backup uses numbers again. */

@@ -26,7 +26,8 @@ export function describePlace({ file, row, column }: Place): string {
 export const describeFinding = (finding: Finding): string =>
   `${describePlace(finding)}: ${finding.cause}`;
 
-export const describeNote = (note: Finding): string => `Note: ${describeFinding(note)}`;
+export const describeNote = (note: Finding): string =>
+  `Note: ${describeFinding(note)}`;
 
 /** A cell's text for a message: short, on one line and with no terminal codes. */
 export const quote = (text: string): string =>

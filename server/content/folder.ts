@@ -43,10 +43,14 @@ export async function readFolder(
     : [];
   const names = [...top, ...inGames.map(name => `games/${name}`)];
   const read = uniqBy(
-    ENDINGS.flatMap(ending => names.filter(name => name.toLowerCase().endsWith(ending))),
+    ENDINGS.flatMap(ending =>
+      names.filter(name => name.toLowerCase().endsWith(ending)),
+    ),
     stemOf,
   )
-    .filter(name => name.startsWith('games/') || TOP_FILES.includes(stemOf(name)))
+    .filter(
+      name => name.startsWith('games/') || TOP_FILES.includes(stemOf(name)),
+    )
     .sort();
 
   for (const name of difference(names, read).filter(n => SPREADSHEET.test(n))) {
@@ -60,16 +64,31 @@ export async function readFolder(
     });
   }
 
-  async function tables<Column extends string>(layout: Layout<Column>, prefix: string) {
+  async function tables<Column extends string>(
+    layout: Layout<Column>,
+    prefix: string,
+  ) {
     const found: Table<Column>[] = [];
     for (const name of read.filter(each => each.startsWith(prefix))) {
       const file = path.join(folder, name);
       try {
-        found.push(...(await readTables(file, await readBytes(file), layout, findings, encoding)));
+        found.push(
+          ...(await readTables(
+            file,
+            await readBytes(file),
+            layout,
+            findings,
+            encoding,
+          )),
+        );
       } catch (error) {
         if (!(error instanceof InputError)) throw error;
-        const mayBeNotes = error instanceof NoHeaderError && /\.(txt|xlsx)$/i.test(name);
-        findings[mayBeNotes ? 'notes' : 'faults'].push({ file, cause: error.message });
+        const mayBeNotes =
+          error instanceof NoHeaderError && /\.(txt|xlsx)$/i.test(name);
+        findings[mayBeNotes ? 'notes' : 'faults'].push({
+          file,
+          cause: error.message,
+        });
       }
     }
     return found;
@@ -83,7 +102,11 @@ export async function readFolder(
   return {
     path: folder,
     isEmpty: read.length === 0,
-    editedAt: Math.max(...stats.map(stat => (stat.status === 'fulfilled' ? stat.value.mtimeMs : 0))),
+    editedAt: Math.max(
+      ...stats.map(stat =>
+        stat.status === 'fulfilled' ? stat.value.mtimeMs : 0,
+      ),
+    ),
     teams: await tables(TEAMS, 'teams.'),
     formerNames: await tables(FORMER_NAMES, 'team-names.'),
     arenas: await tables(ARENAS, 'arenas.'),

@@ -14,12 +14,33 @@ import {
   withWords,
 } from './cells';
 import { asDateAndTime, asTime } from './dates';
-import { COMPETITION_WORDS, DIVISION_WORDS, GAME_HEADERS, STAGE_WORDS, STATUS_WORDS } from './japanese';
+import {
+  COMPETITION_WORDS,
+  DIVISION_WORDS,
+  GAME_HEADERS,
+  STAGE_WORDS,
+  STATUS_WORDS,
+} from './japanese';
 import type { Row } from './row';
 import type { Layout } from './table';
 
 export const GAME_FIELDS = [
-  'id', 'season', 'date', 'time', 'arena', 'home', 'away', 'status', 'homeScore', 'awayScore', 'competition', 'division', 'stage', 'event', 'eventEn', 'gameNumber',
+  'id',
+  'season',
+  'date',
+  'time',
+  'arena',
+  'home',
+  'away',
+  'status',
+  'homeScore',
+  'awayScore',
+  'competition',
+  'division',
+  'stage',
+  'event',
+  'eventEn',
+  'gameNumber',
 ] as const;
 
 export type GameField = (typeof GAME_FIELDS)[number];
@@ -59,7 +80,8 @@ const asBothScores: CellParser<number[]> = text =>
 
 export function readGame(row: Row<GameColumn>, find: Finders): GameCells {
   const id = row.required('id', asId) ?? '';
-  const { date = '', time: timeInDate = '' } = row.required('date', asDateAndTime) ?? {};
+  const { date = '', time: timeInDate = '' } =
+    row.required('date', asDateAndTime) ?? {};
   const time = row.optional('time', orUndecided(asTime)) ?? timeInDate;
   if (timeInDate && timeInDate !== time) {
     row.fault('time', `is ${time}, but the date's cell says ${timeInDate}`);
@@ -95,10 +117,14 @@ function readResult(
 ): Pick<GameCells, 'status' | 'homeScore' | 'awayScore'> {
   const status = row.optional('status', asStatus);
   const isFilled = (column: GameColumn) => !isUndecided(row.text(column));
-  const inOneCell = isFilled('score') && !isFilled('homeScore') && !isFilled('awayScore');
+  const inOneCell =
+    isFilled('score') && !isFilled('homeScore') && !isFilled('awayScore');
   const [homeScore, awayScore] = inOneCell
-    ? row.optional('score', asBothScores) ?? []
-    : [row.optional('homeScore', orUndecided(asScore)), row.optional('awayScore', orUndecided(asScore))];
+    ? (row.optional('score', asBothScores) ?? [])
+    : [
+        row.optional('homeScore', orUndecided(asScore)),
+        row.optional('awayScore', orUndecided(asScore)),
+      ];
   const hasHome = inOneCell || isFilled('homeScore');
   const hasAway = inOneCell || isFilled('awayScore');
   if (hasHome !== hasAway) {

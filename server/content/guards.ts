@@ -21,8 +21,13 @@ export function refuseLosses(
   throw new InputError(
     [
       `Refused: this would remove ${removed} and change ${changed}.`,
-      ...listSome(changes.flatMap(lines => [...lines.removed, ...lines.changed])),
-      ...lost.map(folder => `${folder} was published before, but is now missing, empty or not listed.`),
+      ...listSome(
+        changes.flatMap(lines => [...lines.removed, ...lines.changed]),
+      ),
+      ...lost.map(
+        folder =>
+          `${folder} was published before, but is now missing, empty or not listed.`,
+      ),
       'Check CONTENT_DIRS, the working folder and the file names. If it is meant, add --force.',
     ].join('\n'),
   );

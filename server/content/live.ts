@@ -11,7 +11,11 @@ const CATCH_UP_MS = 2_000;
 
 export type LiveContent = {
   answer(since: string | null): Promise<Answer>;
-  status(): { cursor?: string; storeReachable: boolean; contentProblem?: string };
+  status(): {
+    cursor?: string;
+    storeReachable: boolean;
+    contentProblem?: string;
+  };
   refresh(): Promise<void>;
   stop(): void;
 };
@@ -35,12 +39,17 @@ export async function watchSnapshots(
     }
     const problems = edition === 0 ? ['The store holds no snapshot.'] : damage;
     // What is in memory is at least as new as the snapshot before a damaged one.
-    const isWanted = answers ? damage.length === 0 && snapshot?.cursor !== answers.cursor : true;
+    const isWanted = answers
+      ? damage.length === 0 && snapshot?.cursor !== answers.cursor
+      : true;
     if (snapshot && isWanted) {
       if (answers) log(`Now serving the content of ${snapshot.cursor}`);
       answers = await prepareAnswers(snapshot);
     }
-    const problem = problems.length > 0 ? `${problems.join(' ')} Run content:publish.` : undefined;
+    const problem =
+      problems.length > 0
+        ? `${problems.join(' ')} Run content:publish.`
+        : undefined;
     if (problem && problem !== contentProblem) log(problem);
     contentProblem = problem;
     // A damaged file may be a copy in progress, so it is read again.
@@ -65,8 +74,16 @@ export async function watchSnapshots(
   return {
     async answer(since) {
       // Another replica may have handed out a cursor that this one has yet to see.
-      if (since !== null && answers && since > answers.cursor && storeReachable) {
-        await Promise.race([refresh(), sleep(CATCH_UP_MS, null, { ref: false })]);
+      if (
+        since !== null &&
+        answers &&
+        since > answers.cursor &&
+        storeReachable
+      ) {
+        await Promise.race([
+          refresh(),
+          sleep(CATCH_UP_MS, null, { ref: false }),
+        ]);
       }
       if (!answers) throw new Refusal(503, 'the content is unavailable');
       return answers.since(since);
@@ -80,5 +97,3 @@ export async function watchSnapshots(
     stop: () => clearInterval(timer),
   };
 }
-
-export { watchSnapshots as followContent };

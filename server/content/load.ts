@@ -1,6 +1,11 @@
 import { type Game, JAPAN_OFFSET, type Team } from '../../contract/content';
 import { InputError } from '../errors';
-import { type ArenaFacts, readArena, readArenaName, withArenaNames } from './arenas';
+import {
+  type ArenaFacts,
+  readArena,
+  readArenaName,
+  withArenaNames,
+} from './arenas';
 import {
   counted,
   describeFinding,
@@ -123,7 +128,10 @@ export function refuseFaults(faults: Finding[]): void {
 const valuesOf = <T>(byId: Map<string, Sourced<T>>): T[] =>
   [...byId.values()].map(({ value }) => value);
 
-export function withGames({ teams, arenas }: Omit<Content, 'games'>, cells: GameCells[]): Content {
+export function withGames(
+  { teams, arenas }: Omit<Content, 'games'>,
+  cells: GameCells[],
+): Content {
   const offsets = new Map(arenas.map(arena => [arena.id, arena.utcOffset]));
   const leagues = new Map(teams.map(team => [team.id, team.league]));
   const games = cells.map(game =>

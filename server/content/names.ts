@@ -21,7 +21,11 @@ export const teamFinder = (teams: Team[]) =>
   ]);
 
 export const arenaFinder = (arenas: Omit<Arena, 'updatedAt'>[]) =>
-  finder('arena', arenas, arena => [arena.nameEn, ...arena.aliases, ...(arena.formerNames ?? []).flatMap(old => [old.name, old.nameEn])]);
+  finder('arena', arenas, arena => [
+    arena.nameEn,
+    ...arena.aliases,
+    ...(arena.formerNames ?? []).flatMap(old => [old.name, old.nameEn]),
+  ]);
 
 /** Gives the id that an id, name or alias stands for. It suggests, and never guesses. */
 function finder<T extends Named>(

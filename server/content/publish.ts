@@ -1,5 +1,3 @@
-import { isEqual } from 'es-toolkit';
-
 import type { BlobStore } from '../blobs/store';
 import { withKeptResults } from '../results/merge';
 import { type Changes, describeChanges, findChanges } from './changes';
@@ -7,7 +5,14 @@ import { futureResults, likelySlips } from './checks';
 import { readLatest, writeEdition } from './editions';
 import { describeNote } from './findings';
 import { refuseLosses, refuseOlderFolders } from './guards';
-import { type Content, countContent, describeLoaded, type Loaded, loadContent, refuseFaults } from './load';
+import {
+  type Content,
+  countContent,
+  describeLoaded,
+  type Loaded,
+  loadContent,
+  refuseFaults,
+} from './load';
 import { contentIn, nextSnapshot } from './snapshot';
 import { folderHistory, NO_SOURCES, rowDigests, type Sources } from './sources';
 
@@ -16,7 +21,12 @@ export type Log = (line: string) => void;
 export type Publication = { content: Content; sources: Sources };
 
 /** Makes the next publication from the last. Its `check` throws to refuse the changes. */
-type Revise = (last: Publication) => Publication & { check?(changes: Changes): void };
+type Revise = (
+  last: Publication,
+) => Publication & { check?(changes: Changes): void };
+
+const NEW_STORE =
+  'This store is new. If the server has run before, check DATA_DIR and the working folder.';
 
 /**
  * Editions are numbered, and only one publisher can create a number. The other
@@ -25,7 +35,10 @@ type Revise = (last: Publication) => Publication & { check?(changes: Changes): v
 export async function publish(store: BlobStore, revise: Revise) {
   for (;;) {
     const { edition, snapshot: last, damage } = await readLatest(store);
-    const before = { content: contentIn(last), sources: last?.sources ?? NO_SOURCES };
+    const before = {
+      content: contentIn(last),
+      sources: last?.sources ?? NO_SOURCES,
+    };
     const { content, sources, check } = revise(before);
     const next = nextSnapshot(last, content, Date.now());
     const changes = findChanges(before.content, contentIn(next));
@@ -33,17 +46,28 @@ export async function publish(store: BlobStore, revise: Revise) {
 
     const changed = next !== last;
     const snapshot = { ...next, sources };
-    const isStored = !changed && damage.length === 0 && isEqual(sources, before.sources);
+    const isStored =
+      !changed &&
+      damage.length === 0 &&
+      JSON.stringify(sources) === JSON.stringify(before.sources);
     if (isStored || (await writeEdition(store, edition + 1, snapshot))) {
       const outcome = `${changed ? 'Published at' : 'Unchanged since'} ${snapshot.cursor}`;
-      const report = [...damage, `${outcome}: ${countContent(content)}`, ...describeChanges(changes)];
+      const report = [
+        ...(edition === 0 ? [NEW_STORE] : damage),
+        `${outcome}: ${countContent(content)}`,
+        ...describeChanges(changes),
+      ];
       return { snapshot, content, changed, report };
     }
   }
 }
 
 /** Loads the folders, prints what they hold, and throws an `InputError` for their faults. */
-export async function checkFolders(folders: string[], log: Log, encoding?: string) {
+export async function checkFolders(
+  folders: string[],
+  log: Log,
+  encoding?: string,
+) {
   const loaded = await loadContent(folders, encoding);
   refuseFaults(futureResults(loaded.games.values()));
   describeLoaded(loaded).forEach(line => log(line));

@@ -35,7 +35,10 @@ export function withGameNumbers(games: Game[]): Game[] {
  * They stay so unless they form a bracket of eight, as does the series for third place.
  */
 export function withRounds(games: GameCells[]): GameCells[] {
-  const playoffs = sortBy(games.filter(game => game.stage === 'playoff'), ['date']);
+  const playoffs = sortBy(
+    games.filter(game => game.stage === 'playoff'),
+    ['date'],
+  );
   const pairOf = (game: GameCells) => String([game.home, game.away].sort());
   /** How many series each club has won, or NaN once it has lost one. */
   const won = new Map<string, number>();
@@ -46,10 +49,18 @@ export function withRounds(games: GameCells[]): GameCells[] {
     const round = Math.min(won.get(home) ?? 0, won.get(away) ?? 0);
     rounds.set(pair, ROUNDS[round]);
     const homeWon = Number(decider.homeScore) > Number(decider.awayScore);
-    won.set(home, homeWon ? round + 1 : NaN).set(away, homeWon ? NaN : round + 1);
+    won
+      .set(home, homeWon ? round + 1 : NaN)
+      .set(away, homeWon ? NaN : round + 1);
   }
-  if (won.size !== 8 || countBy([...rounds.values()], String).quarterfinal !== 4) return games;
+  if (
+    won.size !== 8 ||
+    countBy([...rounds.values()], String).quarterfinal !== 4
+  )
+    return games;
   return games.map(game =>
-    game.stage === 'playoff' ? { ...game, stage: rounds.get(pairOf(game)) ?? 'playoff' } : game,
+    game.stage === 'playoff'
+      ? { ...game, stage: rounds.get(pairOf(game)) ?? 'playoff' }
+      : game,
   );
 }

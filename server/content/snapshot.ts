@@ -18,7 +18,8 @@ export type Snapshot = {
 /** A phone that has missed more publications than this downloads everything. */
 export const MAX_EARLIER = 200;
 
-const rowsOf = <T>(stamped?: Stamped<T>) => stamped?.rows.map(({ row }) => row) ?? [];
+const rowsOf = <T>(stamped?: Stamped<T>) =>
+  stamped?.rows.map(({ row }) => row) ?? [];
 
 export const contentIn = (snapshot: Snapshot | null): Content => ({
   teams: rowsOf(snapshot?.teams),
@@ -35,7 +36,9 @@ export function nextSnapshot(
   // Cursors only grow, even if this machine's clock is behind the last publisher's.
   const time = Math.max(now, last ? Date.parse(last.cursor) + 1 : 0);
   const cursor = new Date(time).toISOString();
-  const earlier = last ? [...last.earlier, last.cursor].slice(-MAX_EARLIER) : [];
+  const earlier = last
+    ? [...last.earlier, last.cursor].slice(-MAX_EARLIER)
+    : [];
   const oldest = earlier[0] ?? cursor;
   let changed = false;
 
@@ -81,7 +84,9 @@ export function replySince(
   const changedIn = <T>({ rows }: Stamped<T>) =>
     rows.filter(({ at }) => since === null || at > since);
   const removedFrom = ({ removed }: Stamped<unknown>) =>
-    removed.filter(({ at }) => since !== null && at > since).map(({ id }) => id);
+    removed
+      .filter(({ at }) => since !== null && at > since)
+      .map(({ id }) => id);
   return {
     teams: changedIn(snapshot.teams).map(({ row }) => row),
     arenas: changedIn(snapshot.arenas).map(({ row, at }) => ({

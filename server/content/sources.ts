@@ -28,24 +28,36 @@ const DIGESTS_KEPT = 1_000;
 const BUNDLED_CONTENT = path.join(__dirname, '../../content');
 
 const digestOf = (value: unknown) =>
-  createHash('sha256').update(JSON.stringify(value)).digest('base64url').slice(0, 11);
+  createHash('sha256')
+    .update(JSON.stringify(value))
+    .digest('base64url')
+    .slice(0, 11);
 
-export function folderHistory({ folders }: Loaded, before?: FolderHistory): FolderHistory {
+export function folderHistory(
+  { folders }: Loaded,
+  before?: FolderHistory,
+): FolderHistory {
   const paths = folders
     .filter(folder => !folder.isEmpty)
     .map(folder => path.resolve(folder.path))
     // It moves with the installation.
-    .map(folder => (folder === BUNDLED_CONTENT ? "The project's content" : folder));
+    .map(folder =>
+      folder === BUNDLED_CONTENT ? "The project's content" : folder,
+    );
   const digest = digestOf(
     folders.flatMap(({ teams, formerNames, arenas, arenaNames, games }) =>
-      [teams, formerNames, arenas, arenaNames, games].flat().map(table => table.grid),
+      [teams, formerNames, arenas, arenaNames, games]
+        .flat()
+        .map(table => table.grid),
     ),
   );
   if (before?.digest === digest) return { ...before, paths };
   return {
     paths,
     digest,
-    earlierDigests: before ? [...before.earlierDigests, before.digest].slice(-DIGESTS_KEPT) : [],
+    earlierDigests: before
+      ? [...before.earlierDigests, before.digest].slice(-DIGESTS_KEPT)
+      : [],
     editedAt: Math.max(...folders.map(folder => folder.editedAt)),
   };
 }

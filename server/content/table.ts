@@ -55,7 +55,8 @@ export async function readTables<Column extends string>(
   findings: Findings,
   encoding?: string,
 ): Promise<Table<Column>[]> {
-  if (bytes.length === 0) throw new InputError('is empty, so it has no header row');
+  if (bytes.length === 0)
+    throw new InputError('is empty, so it has no header row');
   if (!isWorkbook(bytes)) {
     return [readCsvTable(file, decode(bytes, encoding), layout, findings)];
   }
@@ -64,10 +65,14 @@ export async function readTables<Column extends string>(
     grid,
     ...findHeader(grid, layout),
   }));
-  checkHeader(maxBy(sheets, ({ found }) => found.length), layout);
+  checkHeader(
+    maxBy(sheets, ({ found }) => found.length),
+    layout,
+  );
   return sheets.flatMap(sheet => {
     const missing = missingColumns(sheet.found, layout);
-    if (!missing) return toTable({ ...sheet, inWorkbook: true }, layout, findings);
+    if (!missing)
+      return toTable({ ...sheet, inWorkbook: true }, layout, findings);
     if (sheet.grid.length > 0) {
       const cause = `is not read: it lacks the column ${missing}`;
       findings.notes.push({ file: sheet.file, cause });
@@ -99,7 +104,8 @@ function readCsvTable<Column extends string>(
   }
   const width = grid[headerIndex]?.length ?? 0;
   const aligned = grid.map((cells, index) => {
-    if (index <= headerIndex || !cells.slice(width).some(cleanCell)) return cells;
+    if (index <= headerIndex || !cells.slice(width).some(cleanCell))
+      return cells;
     const cause = `has ${cells.length} cells but the header has ${width}: put quotes around a cell that holds ${quote(delimiter)}`;
     findings.faults.push({ file, row: index + 1, cause });
     return [];
@@ -110,7 +116,9 @@ function readCsvTable<Column extends string>(
 
 /** A half-copied file could otherwise publish 6 for a score of 65. */
 function isCutOff(text: string, [header = [], ...rows]: string[][]): boolean {
-  const short = rows.filter(row => row.some(Boolean) && row.length < header.length);
+  const short = rows.filter(
+    row => row.some(Boolean) && row.length < header.length,
+  );
   return rows.length > 1 && short[0] === rows.at(-1) && !/[\r\n]$/.test(text);
 }
 
@@ -130,7 +138,8 @@ function toTable<Column extends string>(
       const [damage] = DAMAGE.exec(textOf(column)) ?? [];
       if (damage) row.fault(column, `holds ${quote(damage)}: type it again`);
       if (LOST_CHARACTER.test(textOf(column))) {
-        const cause = 'a "?" may stand for a character that Shift_JIS lacks: type it again, and save as "CSV UTF-8"';
+        const cause =
+          'a "?" may stand for a character that Shift_JIS lacks: type it again, and save as "CSV UTF-8"';
         findings.notes.push({ ...row.place, column, cause });
       }
     }
@@ -140,7 +149,11 @@ function toTable<Column extends string>(
 }
 
 function readHeader<Column extends string>(
-  { file, grid, headerIndex }: Pick<Table<Column>, 'file' | 'grid' | 'headerIndex'>,
+  {
+    file,
+    grid,
+    headerIndex,
+  }: Pick<Table<Column>, 'file' | 'grid' | 'headerIndex'>,
   layout: Layout<Column>,
   { faults, notes }: Findings,
 ): Map<Column, number> {
@@ -162,7 +175,9 @@ function readHeader<Column extends string>(
   const unpublished = ['', ...(layout.unpublished ?? [])].map(headerKey);
   for (const cell of new Set(unknown)) {
     if (unpublished.includes(headerKey(cell))) continue;
-    const refusal = layout.refuseUnknown?.(headerKey(cell), [...positions.keys()]);
+    const refusal = layout.refuseUnknown?.(headerKey(cell), [
+      ...positions.keys(),
+    ]);
     const cause = `the column ${quote(cell)} ${refusal ?? 'is not known and was ignored'}`;
     (refusal ? faults : notes).push({ ...place, cause });
   }
@@ -170,7 +185,10 @@ function readHeader<Column extends string>(
 }
 
 /** The column that each cell heads. Beside `arena`, a column 会場 is the operator's own. */
-function columnsOf<Column extends string>(cells: string[], { columns, headers }: Layout<Column>) {
+function columnsOf<Column extends string>(
+  cells: string[],
+  { columns, headers }: Layout<Column>,
+) {
   const keys = cells.map(headerKey);
   return keys.map(key =>
     columns.find(column =>
@@ -188,15 +206,24 @@ function findHeader<Column extends string>(
   grid: string[][],
   layout: Layout<Column>,
 ): Header<Column> {
-  const candidates = grid.slice(0, MAX_TITLE_ROWS + 1).map((cells, headerIndex) => ({
-    headerIndex,
-    found: columnsOf(cells, layout).filter(isNotNil),
-  }));
-  return maxBy(candidates, ({ found }) => found.length) ?? { headerIndex: 0, found: [] };
+  const candidates = grid
+    .slice(0, MAX_TITLE_ROWS + 1)
+    .map((cells, headerIndex) => ({
+      headerIndex,
+      found: columnsOf(cells, layout).filter(isNotNil),
+    }));
+  return (
+    maxBy(candidates, ({ found }) => found.length) ?? {
+      headerIndex: 0,
+      found: [],
+    }
+  );
 }
 
-const missingColumns = <Column extends string>(found: Column[], { required }: Layout<Column>) =>
-  required.filter(column => !found.includes(column)).join(', ');
+const missingColumns = <Column extends string>(
+  found: Column[],
+  { required }: Layout<Column>,
+) => required.filter(column => !found.includes(column)).join(', ');
 
 function checkHeader<Column extends string>(
   header: Header<Column> | undefined,

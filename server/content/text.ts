@@ -70,11 +70,13 @@ export function checkEncoding(encoding: string): string {
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'Shift_JIS', 'EUC-JP'];
 
 const detectEncoding = (bytes: Buffer) =>
-  analyse(bytes.subarray(0, 2 ** 20)).find(({ name }) => ENCODINGS.includes(name))?.name;
+  analyse(bytes.subarray(0, 2 ** 20)).find(({ name }) =>
+    ENCODINGS.includes(name),
+  )?.name;
 
 /** `encoding` is for files that are not UTF-8, as one run also reads the project's own. */
 export function decode(bytes: Buffer, encoding?: string): string {
-  const label = isUtf8(bytes) ? 'utf-8' : encoding ?? detectEncoding(bytes);
+  const label = isUtf8(bytes) ? 'utf-8' : (encoding ?? detectEncoding(bytes));
   const decoder = new TextDecoder(label, { fatal: true });
   try {
     return decoder.decode(bytes);

@@ -110,6 +110,7 @@ export function withKeptResults(
   rows: Sources['rows'],
   last: Publication,
 ): Content {
+  if (last.sources.feed.length === 0) return loaded.content;
   const games = new Map(
     [...loaded.games].map(([id, { value }]) => [id, value]),
   );

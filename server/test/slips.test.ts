@@ -144,6 +144,7 @@ test('a restart with a folder missing says so, and serves what it served', async
   });
   const server = await serveCommand({ DATA_DIR, CONTENT_DIRS: base });
   expect(published.output).toContain(`Store: ${DATA_DIR}`);
+  expect(published.output).toContain('This store is new');
   expect(server.output()).toContain(`Store: ${DATA_DIR}`);
   expect(server.output()).toContain(`${local} was published before`);
   expect((await getContent(server.url)).games).toMatchObject([
