@@ -53,7 +53,11 @@ export const PREFECTURES = [
   { name: '沖縄県', nameEn: 'Okinawa', reading: 'おきなわ' },
 ];
 
-export type Located = { prefecture?: string | null; city?: string; cityEn?: string };
+export type Located = {
+  prefecture?: string | null;
+  city?: string;
+  cityEn?: string;
+};
 
 export const prefectureOf = ({ prefecture }: Located) =>
   PREFECTURES.find(({ name }) => name === prefecture);
@@ -63,6 +67,8 @@ export function placeOf(place: Located, language: Language): string {
   return inLanguage(
     language,
     `${place.prefecture ?? ''}${place.city ?? ''}`,
-    [...new Set([place.cityEn, prefectureOf(place)?.nameEn])].filter(Boolean).join(', '),
+    [...new Set([place.cityEn, prefectureOf(place)?.nameEn])]
+      .filter(Boolean)
+      .join(', '),
   );
 }
