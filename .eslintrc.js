@@ -67,6 +67,14 @@ const MISSING_IN_HERMES = [
   ),
 ].map(entry => ({ ...entry, message: 'Hermes does not have this.' }));
 
+const BANNED_SYNTAX = [
+  {
+    selector:
+      'CatchClause[param=null], CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+    message: 'Pass the error to @/utils/logger or @/stores/reportFailure.',
+  },
+];
+
 const TESTS = ['**/*.test.{js,ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
 
 const importRules = (folder, foldersAbove) => ({
@@ -121,7 +129,10 @@ module.exports = {
     {
       files: ['App.tsx', 'src/**', 'contract/**'],
       excludedFiles: TESTS,
-      rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+      rules: {
+        'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+        'no-restricted-syntax': ['error', ...BANNED_SYNTAX],
+      },
     },
     { files: TESTS, env: { jest: true, browser: true } },
     ...LAYERS.flatMap((row, depth) =>

@@ -31,6 +31,8 @@ export function useGate(): (benefit: Benefit) => Promise<boolean> {
       void recheckSubscription();
       Keyboard.dismiss();
       await new Promise<void>(resolve => {
+        // An earlier caller would otherwise wait for ever.
+        onPaywallClosed?.();
         onPaywallClosed = resolve;
         navigation.navigate('Paywall', { benefit });
       });

@@ -10,6 +10,7 @@ import {
 import type { Simulation } from '@/billing/localBilling';
 import { isEntitled } from '@/rules/subscription/entitlement';
 import type { Benefit, Entitlement } from '@/type/subscription';
+import { logged } from '@/utils/logger';
 
 export const useSubscription = create<{ entitlement: Entitlement | null }>(
   () => ({ entitlement: null }),
@@ -44,7 +45,7 @@ const askStore = <Answer>(call: () => Promise<Answer>): Promise<Answer> =>
 
 /** A store that cannot be reached leaves the entitlement as it was. */
 export async function recheckSubscription(): Promise<void> {
-  await askStore(() => billing.isActive()).catch(() => {});
+  await askStore(() => billing.isActive()).catch(logged('subscription.check'));
 }
 
 export const loadProducts = () => billing.getProducts();

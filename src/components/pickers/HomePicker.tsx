@@ -18,6 +18,7 @@ import { trySave } from '@/stores/reportFailure';
 import { changeSettings, useSettings } from '@/stores/settings';
 import { space } from '@/style/tokens';
 import type { Home } from '@/type/settings';
+import { logged } from '@/utils/logger';
 
 import { PickerHeading, PickerSheet } from './PickerSheet';
 
@@ -78,7 +79,7 @@ function OtherWays({ onChoose }: { onChoose: (home: Home | null) => void }) {
   async function locate() {
     setState('locating');
     const fix = await currentPosition().catch(
-      () => ({ status: 'unavailable' }) as const,
+      logged('home.position', { status: 'unavailable' } as const),
     );
     setState(fix.status === 'found' ? 'idle' : fix.status);
     if (fix.status === 'found' && !abandoned.current) {

@@ -14,7 +14,7 @@ import { StickyNote } from '@/components/ui/StickyNote';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { inLanguage } from '@/rules/content/directory';
-import { showToast } from '@/stores/toast';
+import { reportFailure } from '@/stores/reportFailure';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
 import type { Icon } from '@/type/icon';
@@ -81,8 +81,8 @@ export function ArenaFacts({ arena }: { arena: Arena }) {
           icon={ExternalLink}
           label={t('arenas.website')}
           onPress={() =>
-            Linking.openURL(website).catch(() =>
-              showToast('error', t('arenas.websiteFailed')),
+            Linking.openURL(website).catch(error =>
+              reportFailure('arena.website', error, t('arenas.websiteFailed')),
             )
           }
         />

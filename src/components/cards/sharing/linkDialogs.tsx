@@ -5,8 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { STICKER_GROUND } from '@contract/cards';
 
 import { Text } from '@/components/ui/Text';
-import { copyText } from '@/device/sharing/clipboard';
-import { shareLink } from '@/device/sharing/share';
+import { copyText, shareLink } from '@/device/sharing/share';
 import type { LiveLink } from '@/rules/cards/links';
 import { ask } from '@/stores/dialog';
 import { reportFailure } from '@/stores/reportFailure';

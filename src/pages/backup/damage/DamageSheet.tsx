@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { copyText } from '@/device/sharing/clipboard';
+import { copyText } from '@/device/sharing/share';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { readableWords } from '@/rules/backup/readableWords';
 import { damagedLinks, deleteDamage } from '@/stores/damage';
