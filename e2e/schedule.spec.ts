@@ -242,19 +242,15 @@ test.describe('on the real results', () => {
       await page.getByTestId('filter-season').click();
       await radio(page, season).click();
       await expect(page.getByTestId('filter-season')).toHaveText(season);
-      // Any sooner, a tap where the season was is half of a double tap.
-      await page.waitForTimeout(400);
       for (let left = 40; left > 0;) {
+        // Any sooner, a row that has come under the last tap would take it for a double tap.
+        await page.waitForTimeout(450);
         await expect.poll(unticked).not.toEqual([]);
         for (const y of (await unticked()).slice(0, left)) {
           await page.mouse.click(200, y);
           left -= 1;
         }
-        await list.evaluate(async element => {
-          element.scrollTop += 1000;
-          // The list draws the rows that came into view.
-          await new Promise(resolve => setTimeout(resolve, 200));
-        });
+        await list.evaluate(element => (element.scrollTop += 1000));
       }
     }
     await button(page, 'Record 120 games').click();

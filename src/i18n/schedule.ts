@@ -19,6 +19,7 @@ export const en = {
     calendar: 'Calendar',
     list: 'List',
   },
+  arenaFilter: { search: 'Search arenas', none: 'No arenas found.' },
   missing: {
     club: "The league schedule of {{team}} isn't on the server.",
     league: "The league schedule isn't on the server.",
@@ -140,6 +141,7 @@ export const ja: Translation<typeof en> = {
     calendar: 'カレンダー',
     list: 'リスト',
   },
+  arenaFilter: { search: 'アリーナを検索', none: 'アリーナが見つかりません。' },
   missing: {
     club: '{{team}}のリーグ戦の日程は、サーバーに登録されていません。',
     league: 'リーグ戦の日程は、サーバーに登録されていません。',

@@ -83,7 +83,9 @@ export function ArenaPicker({
   return (
     <PickerSheet
       title={title}
-      searchLabel={t('pickers.searchArenas')}
+      searchLabel={t(
+        acceptsTyped ? 'pickers.searchArenas' : 'schedule.arenaFilter.search',
+      )}
       query={query}
       onQueryChange={setQuery}
       onClose={onClose}>
@@ -92,7 +94,15 @@ export function ArenaPicker({
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
         getItemType={row => typeof row}
         ListEmptyComponent={
-          query ? null : <PickerHeading>{t('pickers.typeAName')}</PickerHeading>
+          acceptsTyped && query ? null : (
+            <PickerHeading>
+              {t(
+                acceptsTyped
+                  ? 'pickers.typeAName'
+                  : 'schedule.arenaFilter.none',
+              )}
+            </PickerHeading>
+          )
         }
         ListHeaderComponent={
           <>

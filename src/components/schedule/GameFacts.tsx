@@ -70,13 +70,13 @@ export const GameFacts = memo(function Facts(props: Props) {
       </View>
       <View style={styles.what}>
         {title !== '' && (
-          <Text variant="caption" colour={palette.ball} numberOfLines={2}>
+          <Text variant="caption" colour={palette.ball}>
             {title}
           </Text>
         )}
         <Matchup game={game} opponent={side === 'home' ? 'away' : 'home'} />
         <View style={styles.line}>
-          <Text variant="caption" numberOfLines={2} style={styles.shrinks}>
+          <Text variant="caption" style={styles.shrinks}>
             {where.filter(Boolean).join(' · ')}
           </Text>
           {unvisited && (

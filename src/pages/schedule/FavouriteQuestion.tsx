@@ -52,10 +52,10 @@ const styles = StyleSheet.create({
   note: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: space.md,
+    marginHorizontal: space.sm,
     marginTop: space.sm,
     paddingVertical: space.xs,
     paddingRight: 0,
   },
-  question: { flex: 1, marginRight: space.xs },
+  question: { flex: 1, minWidth: 0, marginRight: space.xs },
 });

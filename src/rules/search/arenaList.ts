@@ -47,6 +47,3 @@ export function findArenaRows(
   const items = arenas.filter(arena => accessOf(arena).some(hasQuery));
   return items.length > 0 ? { items, nearest: [] } : found;
 }
-
-export const arenaRows = (catalog: Catalog, query: string) =>
-  findArenaRows(catalog, query).items;
