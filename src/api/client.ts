@@ -13,7 +13,8 @@ const TIMEOUT_MS = 15_000;
 const SHORTEST_TRY_MS = 1_000;
 const RETRY_SPREAD_MS = 1_000;
 
-type ApiFailure = 'offline' | 'timeout' | 'refused' | 'malformed';
+type ApiFailure =
+  'offline' | 'timeout' | 'refused' | 'malformed' | 'incomplete';
 
 export class ApiError extends Error {
   constructor(

@@ -2,7 +2,7 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
 import { ApiError } from '@/api/client';
-import { freshFor } from '@/rules/content/contentUpdate';
+import { freshFor } from '@/rules/content/freshness';
 import { downloadContent, loadContent, useContent } from '@/stores/content';
 import { updateFromContent, useLogbook } from '@/stores/logbook';
 import { logged } from '@/utils/logger';

@@ -54,6 +54,8 @@ export const en = {
       timeout: 'The server took too long to answer.',
       refused: 'The server reported an error.',
       malformed: "The server's answer couldn't be read.",
+      incomplete:
+        'The server has lost most of the schedule, so the saved one is kept.',
       storage: "The data couldn't be saved to this phone.",
     },
   },
@@ -133,6 +135,8 @@ export const ja: Translation<typeof en> = {
       timeout: 'サーバーから応答がありません。',
       refused: 'サーバーでエラーが発生しました。',
       malformed: 'サーバーの応答を読み取れませんでした。',
+      incomplete:
+        'サーバーの日程が大きく欠けているため、保存済みの日程を表示しています。',
       storage: 'データを端末に保存できませんでした。',
     },
   },

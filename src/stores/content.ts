@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 
+import { ApiError } from '@/api/client';
 import { fetchContent } from '@/api/content';
 import {
   buildCatalog,
@@ -8,7 +9,7 @@ import {
   NO_CONTENT,
   type Catalog,
 } from '@/rules/content/catalog';
-import { applyUpdate } from '@/rules/content/contentUpdate';
+import { applyUpdate, losesTheSchedule } from '@/rules/content/contentUpdate';
 import { readContentCache, writeContentCache } from '@/storage/contentCache';
 import type { CachedContent } from '@/type/content';
 import { logError } from '@/utils/logger';
@@ -54,6 +55,9 @@ export const downloadContent = (): Promise<void> =>
   inTurn(async () => {
     const previous = useContent.getState().cached;
     const update = await fetchContent(previous?.cursor ?? undefined);
+    if (previous && losesTheSchedule(previous, update, Date.now())) {
+      throw new ApiError('incomplete');
+    }
     const { content, whole } = applyUpdate(
       previous?.content ?? NO_CONTENT,
       update,

@@ -281,3 +281,28 @@ describe('damage costs only what was damaged', () => {
     expect(store.state().catalog.games).toEqual(before.games);
   });
 });
+
+test('a server that was started without its schedule cannot take it from the phone for a month', async () => {
+  const league = Array.from({ length: 1000 }, (_, at) => ({
+    ...content.games[0],
+    id: `game-${at}`,
+  }));
+  network.publish({ ...content, games: [...content.games, ...league] });
+  const store = await relaunch();
+  await store.download();
+
+  const fromNewStore = reply({ ...content, complete: true });
+  network.willReply(fromNewStore);
+  await expect(store.download()).rejects.toMatchObject({
+    failure: 'incomplete',
+  });
+  expect(store.state().catalog.games.has('game-0')).toBe(true);
+
+  const later = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(store.state().cached.syncedAt + 31 * 86_400_000);
+  network.willReply(fromNewStore);
+  await store.download();
+  later.mockRestore();
+  expect(store.state().catalog.games.size).toBe(content.games.length);
+});

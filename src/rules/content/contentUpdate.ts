@@ -2,11 +2,9 @@ import { z } from 'zod';
 
 import type { ContentReply } from '@contract/content';
 
-import type { Content } from '@/type/content';
-import type { Logbook } from '@/type/logbook';
+import type { CachedContent, Content } from '@/type/content';
 import { byId } from '@/utils/collections';
 
-import type { Catalog } from './catalog';
 import type { CheckedRows } from './contentRows';
 
 export type ContentUpdate = ContentReply & CheckedRows;
@@ -78,23 +76,18 @@ export function withKnownNames({ teams, arenas, games }: Content): Content {
   };
 }
 
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
+const MANY_GAMES = 500;
+const GRACE_MS = 30 * 24 * 60 * 60 * 1000;
 
-/** A result that is later than this is not about to arrive. */
-const RESULT_EXPECTED_WITHIN = 72 * HOUR;
-
-/** How long a download stays fresh: six hours, or five minutes while a recorded game awaits its result. */
-export function freshFor(
-  records: Logbook['records'],
-  { games }: Catalog,
+/**
+ * Whether a reply looks like that of a server started on an empty store by mistake.
+ * A deliberate removal arrives as a delta, or is still there after a month.
+ */
+export const losesTheSchedule = (
+  { content, syncedAt }: CachedContent,
+  { complete, games }: ContentUpdate,
   now: number,
-): number {
-  const awaitsResult = [...records.values()].some(({ scheduleGameId }) => {
-    const game = games.get(scheduleGameId ?? '');
-    const sinceTipoff =
-      game?.status === 'scheduled' ? now - Date.parse(game.tipoff) : -1;
-    return sinceTipoff >= 0 && sinceTipoff < RESULT_EXPECTED_WITHIN;
-  });
-  return awaitsResult ? 5 * MINUTE : 6 * HOUR;
-}
+): boolean =>
+  complete === true &&
+  content.games.length - games.length > Math.max(MANY_GAMES, games.length) &&
+  now - syncedAt < GRACE_MS;
