@@ -34,7 +34,7 @@ export function SubscriptionSection() {
   const running =
     state === 'active' || state === 'cancelled' ? entitlement : null;
   const dayOf = (instant: string) =>
-    dates.day(todayInJapan(Date.parse(instant)));
+    dates.long(todayInJapan(Date.parse(instant)));
   const day = entitlement ? dayOf(entitlement.paidUntil) : '';
 
   async function cancel() {
