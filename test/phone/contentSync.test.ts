@@ -210,7 +210,7 @@ test('the cache’s version rises when the app learns a field', () => {
     fields: createHash('sha1').update(shape).digest('hex'),
   }).toEqual({
     version: 2,
-    fields: 'dd95882bc83fc01166fcebede88db360ad9a53e8',
+    fields: '7659b134e7c78376d0152e7e4de5d61924ec3a6f',
   });
 });
 
