@@ -79,3 +79,18 @@ export async function exportedCard(page: Page): Promise<Buffer> {
   await button(page, /^(Save to photos|写真に保存)$/).click();
   return readFile(await (await download).path());
 }
+
+/** Opens the themes or the sizes if they are closed, and taps one. */
+export async function chooseLook(
+  page: Page,
+  kind: 'theme' | 'size',
+  name: string,
+) {
+  const choice = page.getByTestId(`card-${kind}-${name}`);
+  if (!(await choice.isVisible())) {
+    await page.getByTestId(`card-${kind}s`).click();
+  }
+  // By key: a choice that has scrolled under the last tap would take a click for a double tap.
+  await choice.press('Enter');
+  await expect(choice).toBeChecked();
+}

@@ -1,7 +1,7 @@
 import { PixelRatio } from 'react-native';
 
 import { folders, toUri } from './disk';
-import { redrawnJpeg, saveEncoded } from './images';
+import { redrawnJpeg, saveEncoded, transparentPng } from './images';
 import { isIos, nativeError, phonePart, uniqueName } from './state';
 
 // react-native-view-shot
@@ -39,7 +39,8 @@ async function captureRef(ref, options) {
   const path = isIos
     ? `${folders.temp}/ReactNative/${name}`
     : `${folders.externalCache}/ReactNative-snapshot-image${name}`;
-  const bytes = redrawnJpeg(size, name);
+  const bytes =
+    options.format === 'jpg' ? redrawnJpeg(size, name) : transparentPng(size);
   saveEncoded(path, bytes);
   state.taken.push({ ...size, props: view.props, bytes });
   return isIos ? path : toUri(path);

@@ -1,4 +1,5 @@
 import { aRecord } from '../builders';
+import { isTransparent } from '../fakes/images';
 import { phone } from '../fakes/phone';
 import type { App } from './app';
 import { lastCaptured, launchWith } from './sharing';
@@ -47,6 +48,37 @@ test('the card is saved and shared at 1080 by 1350; refusal and failure are expl
   await idle(app);
   expect(phone.share.sent).toMatchObject([
     { type: 'image/jpeg', bytes: phone.captures.taken.at(-1).bytes },
+  ]);
+});
+
+test('each size is saved at its exact pixels, and a sticker as a transparent PNG', async () => {
+  const app = await launchWith({ records: [aRecord()] });
+  await app.act(subscribeOnPhone);
+  await app.tapId('record-row-record');
+  await app.tap('Make card');
+  for (const [kind, name] of [
+    ['size', 'story'],
+    ['size', 'square'],
+    ['theme', 'sticker'],
+  ]) {
+    if (!app.screen.queryByTestId(`card-${kind}-${name}`)) {
+      await app.tapId(`card-${kind}s`);
+    }
+    await app.tapId(`card-${kind}-${name}`);
+    await app.tap('Share image');
+    await idle(app);
+  }
+  expect(phone.captures.taken).toMatchObject([
+    { width: 1080, height: 1920 },
+    { width: 1080, height: 1080 },
+    { width: 1080, height: 1080 },
+  ]);
+  expect(
+    phone.share.sent.map(({ type, bytes }) => [type, isTransparent(bytes)]),
+  ).toEqual([
+    ['image/jpeg', false],
+    ['image/jpeg', false],
+    ['image/png', true],
   ]);
 });
 

@@ -1,90 +1,85 @@
-import { useEffect } from 'react';
+import { useMemo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { cardSize, onCard, placementOf } from '@/rules/cards/box';
-import { pictureBox, pictureOf, shownPhoto } from '@/rules/cards/crop';
-import { stampBox } from '@/rules/cards/stamp';
-import type { Design, Placement } from '@/type/card';
+import { collageCells, framedPhotos } from '@/rules/cards/crop';
+import { rectPath } from '@/rules/cards/drawing';
+import type { CardFacts } from '@/rules/cards/facts';
+import { sceneOf, type Scene, type ScenePart } from '@/rules/cards/scene';
+import type { Design } from '@/type/card';
 
-import { CardPicture } from './CardPicture';
-import {
-  boxStyle,
-  frameStyle,
-  paperStyle,
-  stampOf,
-  writtenPart,
-} from './parts';
-import type { CardFacts } from './useCardFacts';
+import { Artwork, boxStyle } from './Artwork';
+import { CardDrawing, CardFrame, useCardUnit } from './CardFrame';
+import { CardPhoto } from './CardPhoto';
+import { PhotoOverlay } from './PhotoOverlay';
 
-type Props = {
-  facts: CardFacts;
-  design: Design;
-  width: number;
-  onReady?: () => void;
-};
+type Props = { facts: CardFacts; design: Design; width: number };
 
-/** A card at rest. */
-export function CardFace({ facts, design, width, onReady }: Props) {
+/** A game's card at rest. */
+export function CardFace({ facts, design, width }: Props) {
   const { t } = useTranslation();
-  const { layout, crop } = design;
-  const card = cardSize(width);
-  const shown = layout.filter(({ visible }) => visible);
-  const stamp = stampOf(layout, facts, card);
-
-  const hasPicture = placementOf(layout, 'photo').visible;
-  useEffect(() => {
-    if (!hasPicture) {
-      onReady?.();
-    }
-  }, [hasPicture, onReady]);
-
-  function inside(placement: Placement) {
-    if (placement.part !== 'photo') {
-      return writtenPart(placement, facts, card);
-    }
-    const photo = shownPhoto(facts.photos, crop);
-    return {
-      box: pictureBox(pictureOf(photo), crop, onCard(placement, card)),
-      content: (
-        <CardPicture
-          photo={photo}
-          colour={facts.home.colour}
-          onShown={onReady}
-        />
-      ),
-    };
-  }
-
+  const scene = useMemo(() => sceneOf(facts, design), [facts, design]);
+  const spoken = scene.parts.map(part => part.spoken).filter(Boolean);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={[
-        t('cards.title'),
-        ...shown.map(({ part }) => facts.spoken[part]),
-      ]
-        .filter(Boolean)
-        .join(', ')}
-      collapsable={false}
-      style={paperStyle(width)}>
-      {shown.map(placement => {
-        const { box, content } = inside(placement);
-        return (
-          <View
-            key={placement.part}
-            style={[
-              frameStyle(placement.part, width),
-              boxStyle(onCard(placement, card)),
-            ]}>
-            <View style={boxStyle(box)}>{content}</View>
-          </View>
-        );
-      })}
-      {stamp && (
-        <View style={boxStyle(stampBox(layout, card, facts.fanSide))}>
-          {stamp}
-        </View>
+    <ThemedFrame
+      scene={scene}
+      size={design.size}
+      width={width}
+      label={[t('cards.title'), ...spoken].join(', ')}>
+      {scene.parts.map(part => (
+        <Part key={part.placement.part} {...{ part, scene, facts, design }} />
+      ))}
+    </ThemedFrame>
+  );
+}
+
+/** A card's surface with its theme's backdrop. */
+export function ThemedFrame({
+  scene,
+  children,
+  ...frame
+}: Omit<ComponentProps<typeof CardFrame>, 'colour'> & { scene: Scene }) {
+  const { colour, panels = [], shapes = [], lines } = scene.backdrop;
+  const areas = panels.map(panel => ({
+    d: rectPath(panel, panel.radius),
+    fill: panel.colour,
+  }));
+  return (
+    <CardFrame colour={colour} {...frame}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <CardDrawing shapes={[...areas, ...shapes]} lines={lines} />
+      </View>
+      {children}
+    </CardFrame>
+  );
+}
+
+function Part({
+  part: { placement, frame, drawing },
+  scene,
+  facts,
+  design,
+}: Omit<Props, 'width'> & { part: ScenePart; scene: Scene }) {
+  const unit = useCardUnit();
+  const photos = framedPhotos(facts.photos, design);
+  const turn = { transform: [{ rotate: `${placement.turn}deg` }] };
+  return (
+    <View style={[boxStyle(frame, unit), placement.turn !== 0 && turn]}>
+      {placement.part === 'photo' ? (
+        <>
+          {collageCells(photos.length || 1, frame).map((cell, at) => (
+            <CardPhoto
+              key={at}
+              box={cell}
+              photo={photos[at]?.photo}
+              crop={photos[at]?.crop}
+              colour={facts.home.colour}
+            />
+          ))}
+          <PhotoOverlay {...scene.photoOverlay} />
+        </>
+      ) : (
+        <Artwork drawing={drawing} size={frame} unit={unit} />
       )}
     </View>
   );

@@ -43,7 +43,7 @@ export const Court = memo(function Arena({ colour, thumbnail }: Props) {
     <Svg
       width="100%"
       height="100%"
-      viewBox={thumbnail ? '13 19 74 74' : '0 0 100 100'}
+      viewBox={thumbnail ? '13 19 74 74' : '0 0 100 90'}
       preserveAspectRatio="xMidYMid slice">
       <Rect
         width={100}

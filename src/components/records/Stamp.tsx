@@ -1,54 +1,33 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Artwork } from '@/components/cards/Artwork';
+import { STAMP_SIZE, STAMP_TURN, stampDrawing } from '@/rules/cards/stamp';
 import type { Result } from '@/rules/records/result';
-import { palette } from '@/style/palette';
-import { font, radius } from '@/style/tokens';
 
+/** `size` is its width; it is about half as high. */
 type Props = { result: Result; size: number };
 
-/** The rubber stamp: two rings crossed by a rising banner. */
 export function Stamp({ result, size }: Props) {
   const { t } = useTranslation();
-  const colour = palette[result];
-  const ring = (diameter: number, line: number) => ({
-    width: size * diameter,
-    height: size * diameter,
-    borderWidth: Math.max(1, size * line),
-    borderColor: colour,
-  });
+  const word = t(`result.stamp.${result}`);
+  const drawing = useMemo(
+    () => stampDrawing({ result, word }, STAMP_SIZE),
+    [result, word],
+  );
+  const unit = size / STAMP_SIZE.w;
   return (
     <View
+      accessible
       role="img"
       aria-label={t(`result.${result}`)}
-      style={[styles.stamp, { width: size, height: size }]}>
-      <View style={[styles.ring, styles.outer, ring(0.84, 0.04)]} />
-      <View style={[styles.ring, ring(0.68, 0.015)]} />
-      <View style={[styles.banner, ring(1, 0.025), { height: size * 0.34 }]}>
-        <Text
-          allowFontScaling={false}
-          colour={colour}
-          style={[
-            styles.word,
-            { fontSize: size * 0.23, lineHeight: size * 0.28 },
-          ]}>
-          {t(`result.stamp.${result}`)}
-        </Text>
-      </View>
+      style={[styles.stamp, { width: size, height: STAMP_SIZE.h * unit }]}>
+      <Artwork drawing={drawing} size={STAMP_SIZE} unit={unit} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stamp: { alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', borderRadius: radius.pill },
-  outer: { backgroundColor: 'rgba(255, 255, 255, 0.85)' },
-  banner: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: palette.white,
-    transform: [{ rotate: '-18deg' }],
-  },
-  word: { fontFamily: font.bold },
+  stamp: { overflow: 'hidden', transform: [{ rotate: `${STAMP_TURN}deg` }] },
 });

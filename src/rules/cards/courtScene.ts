@@ -1,7 +1,5 @@
 import type { Point } from '@/utils/geometry';
 
-import { dotsPath } from './miniMap';
-
 // A basket seen from the centre line, on a square of 100. The markings follow FIBA's
 // measures in metres: `across` from the middle of the court, `out` from the end line.
 
@@ -17,6 +15,10 @@ function seen(across: number, out: number): Point {
 
 const through = (spots: Point[]) =>
   `M${spots.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}`;
+
+/** An SVG path whose round line caps draw a dot at each spot. */
+const dotsPath = (spots: Point[]): string =>
+  spots.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h.01`).join('');
 
 const slab = (left: number, right: number, far: number, near: number) =>
   `${through([

@@ -1,45 +1,97 @@
-import { MAX_ZOOM, type Crop } from '@/type/card';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
+import { MAX_ZOOM, type Crop, type Design } from '@/type/card';
 import type { Photo } from '@/type/logbook';
-import type { Point } from '@/utils/geometry';
+import type { Point, Size } from '@/utils/geometry';
 
 import { clamp, type Box, type BoxSize } from './box';
 
-type View = Omit<Crop, 'photoId'>;
+export const WHOLE_MIDDLE = { x: 0.5, y: 0.5, zoom: 1 };
 
-export const WHOLE_MIDDLE: View = { x: 0.5, y: 0.5, zoom: 1 };
+/** A photo on a card, and how it is framed. */
+export type Framed = { photo: Photo; crop: Crop };
 
-/** The photo on a card. The cover takes the place of one that has left the record. */
-export const shownPhoto = (
-  photos: Photo[],
-  crop: Crop | null,
-): Photo | undefined =>
-  photos.find(({ id }) => id === crop?.photoId) ?? photos[0];
+export const fromMiddle = (photo: Photo): Framed => ({
+  photo,
+  crop: { photoId: photo.id, ...WHOLE_MIDDLE },
+});
 
-/** A picture's proportions, and the photo that it is. The drawn court has none and is square. */
-export type Picture = BoxSize & { photoId: string | null };
-
-export const pictureOf = (photo: Photo | undefined): Picture =>
-  photo
-    ? { w: photo.width, h: photo.height, photoId: photo.id }
-    : { w: 1, h: 1, photoId: null };
-
-function viewOf(picture: Picture, crop: Crop | null): View {
-  'worklet';
-  return crop && crop.photoId === picture.photoId ? crop : WHOLE_MIDDLE;
+/** The photos on a card. The record's first ones take the place of any that have left it. */
+export function framedPhotos(photos: Photo[], design: Design): Framed[] {
+  const chosen = [design.crop, ...design.moreCrops].flatMap(crop => {
+    const photo = photos.find(({ id }) => id === crop?.photoId);
+    return photo && crop ? { photo, crop } : [];
+  });
+  return uniqBy(
+    [...chosen, ...photos.map(fromMiddle)],
+    ({ photo }) => photo.id,
+  ).slice(0, design.photoCount);
 }
 
-/** Where the whole picture lies, measured from its frame, which it always covers. */
+export function withFraming(design: Design, framed: Framed[]): Design {
+  const [crop = null, ...moreCrops] = framed.map(one => one.crop);
+  return { ...design, crop, moreCrops };
+}
+
+/** Puts exactly these photos on the card. */
+export const withPhotos = (design: Design, framed: Framed[]): Design => ({
+  ...withFraming(design, framed),
+  photoCount: Math.max(framed.length, 1),
+});
+
+/** For a wide frame: each column's share of the width, and how many photos it holds. */
+const COLLAGES: [share: number, photos: number][][] = [
+  [[1, 1]],
+  [
+    [0.5, 1],
+    [0.5, 1],
+  ],
+  [
+    [0.58, 1],
+    [0.42, 2],
+  ],
+  [
+    [0.5, 2],
+    [0.5, 2],
+  ],
+  [
+    [0.58, 2],
+    [0.42, 3],
+  ],
+];
+
+/** Where each of `count` photos lies in a frame. A tall frame has rows in place of columns. */
+export function collageCells(count: number, frame: BoxSize): Box[] {
+  'worklet';
+  const isWide = frame.w >= frame.h;
+  const gap = Math.min(frame.w, frame.h) * 0.008;
+  const along = Math.max(frame.w, frame.h) + gap;
+  const across = Math.min(frame.w, frame.h) + gap;
+  const cells: Box[] = [];
+  let x = 0;
+  for (const [share, photos] of COLLAGES[count - 1] ?? []) {
+    const w = share * along - gap;
+    const h = across / photos - gap;
+    for (let at = 0; at < photos; at++) {
+      const y = at * (h + gap);
+      cells.push(isWide ? { x, y, w, h } : { x: y, y: x, w: h, h: w });
+    }
+    x += w + gap;
+  }
+  return cells;
+}
+
+/** Where the whole picture lies, measured from its cell, which it always covers. */
 export function pictureBox(
-  picture: Picture,
-  crop: Crop | null,
-  frame: BoxSize,
+  { width, height }: Size,
+  { x, y, zoom }: typeof WHOLE_MIDDLE,
+  cell: BoxSize,
 ): Box {
   'worklet';
-  const { x, y, zoom } = viewOf(picture, crop);
-  const scale = zoom * Math.max(frame.w / picture.w, frame.h / picture.h);
-  const w = picture.w * scale;
-  const h = picture.h * scale;
-  return { x: (frame.w - w) * x, y: (frame.h - h) * y, w, h };
+  const scale = zoom * Math.max(cell.w / width, cell.h / height);
+  const w = width * scale;
+  const h = height * scale;
+  return { x: (cell.w - w) * x, y: (cell.h - h) * y, w, h };
 }
 
 function shareCut(offset: number, overflow: number): number {
@@ -47,25 +99,23 @@ function shareCut(offset: number, overflow: number): number {
   return overflow > 0.01 ? clamp(-offset / overflow, 0, 1) : 0.5;
 }
 
-/** Zooms a photo about the spot `from` of its frame, and carries that spot to `to`. */
-export function recropped(
-  picture: Picture,
-  crop: Crop | null,
-  frame: BoxSize,
+/** Zooms a photo about the spot `from` of its cell, and carries that spot to `to`. */
+export function reframed(
+  { photo, crop }: Framed,
+  cell: BoxSize,
   { factor, from, to }: { factor: number; from: Point; to: Point },
-): Crop | null {
+): Framed {
   'worklet';
-  if (picture.photoId === null) {
-    return crop;
-  }
-  const before = pictureBox(picture, crop, frame);
-  const zoomBefore = viewOf(picture, crop).zoom;
-  const zoom = clamp(zoomBefore * factor, 1, MAX_ZOOM);
-  const scale = zoom / zoomBefore;
-  return {
-    photoId: picture.photoId,
-    x: shareCut(to.x + (before.x - from.x) * scale, before.w * scale - frame.w),
-    y: shareCut(to.y + (before.y - from.y) * scale, before.h * scale - frame.h),
-    zoom,
-  };
+  const before = pictureBox(photo, crop, cell);
+  const zoom = clamp(crop.zoom * factor, 1, MAX_ZOOM);
+  const scale = zoom / crop.zoom;
+  const x = shareCut(
+    to.x + (before.x - from.x) * scale,
+    before.w * scale - cell.w,
+  );
+  const y = shareCut(
+    to.y + (before.y - from.y) * scale,
+    before.h * scale - cell.h,
+  );
+  return { photo, crop: { photoId: photo.id, x, y, zoom } };
 }

@@ -16,6 +16,12 @@ export const edited = (history: History, design: Design): History =>
     ? history
     : { past: [...history.past, history.present], present: design, future: [] };
 
+/** Changes the latest step, so that a typed sentence is undone as one. */
+export const amended = (history: History, design: Design): History =>
+  dequal(design, history.present)
+    ? history
+    : { ...history, present: design, future: [] };
+
 export function undone(history: History): History {
   const { past, present, future } = history;
   const previous = past.at(-1);

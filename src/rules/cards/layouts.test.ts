@@ -1,24 +1,52 @@
 import fc from 'fast-check';
 
-import { CARD_PARTS, layoutSchema } from '@/type/card';
+import { CARD_PARTS, cardSchema, layoutSchema, MAIN_PARTS } from '@/type/card';
 
-import { cardSize, onCard, overlapArea } from './box';
-import { restacked } from './edits';
+import { aPhoto, aRecord } from '../../../test/builders';
+import { LOOKS } from '../../../test/cards';
+import RELEASED from '../../../test/releasedCards.json';
+import { cardSize, placementOf } from './box';
+import { overlaps } from './clearPlace';
 import {
-  hiddenIn,
   isFreeChange,
-  LAYOUT_NAMES,
-  namedLayout,
-  nameOf,
-  STANDARD_DESIGN,
+  rearranged,
+  reset,
+  restyled,
   toggled,
+  withCaption,
+} from './design';
+import { moved, withPlacement } from './edits';
+import {
+  designOf,
+  drawnLayout,
+  isArranged,
+  STANDARD_DESIGN,
+  switchedOn,
 } from './layouts';
-import { nudged } from './nudge';
-import { stampBox } from './stamp';
+import { afterAction } from './nudge';
+import { snapshotOf } from './snapshot';
 
-const card = cardSize(400);
-const designed = layout => ({ layout, crop: null });
-const poster = designed(namedLayout('poster', []));
+const drawn = design => drawnLayout(design, true);
+const dragged = (design, part, x, y, hasResult = true) =>
+  rearranged(design, hasResult, layout =>
+    withPlacement(layout, moved(placementOf(layout, part), { x, y })),
+  );
+const coveredBy = (design, name) =>
+  drawn(design)
+    .filter(
+      one =>
+        one.part !== name && overlaps(one, placementOf(drawn(design), name)),
+    )
+    .map(({ part }) => part);
+const boxes = layout =>
+  Object.fromEntries(
+    layout
+      .filter(({ part, visible }) => visible && MAIN_PARTS.includes(part))
+      .map(({ part, x, y, w, h }) => [
+        part,
+        [x, y, w, h].map(n => n.toFixed(5)),
+      ]),
+  );
 
 describe('a stored layout', () => {
   const { layout } = STANDARD_DESIGN;
@@ -26,68 +54,240 @@ describe('a stored layout', () => {
     layout.map(one => (one.part === 'score' ? { ...one, ...change } : one));
 
   it.each([
-    ['exactly once', layout.slice(1)],
-    ['exactly once', [...layout, layout[0]]],
+    ['at most once', [...layout, layout[0]]],
     ['outside the card', withScore({ x: 0.9 })],
     ['too small', withScore({ h: 0.01 })],
     ['at least one', layout.map(one => ({ ...one, visible: false }))],
   ])('is refused with "%s"', (cause, bad) => {
     expect(() => layoutSchema.parse(bad)).toThrow(cause);
   });
+
+  it('may lack a part, which can then be switched on', () => {
+    const lacking = withScore({ x: 0.35 }).filter(({ part }) => part !== 'map');
+    const design = { ...STANDARD_DESIGN, layout: layoutSchema.parse(lacking) };
+    expect(placementOf(drawn(design), 'map')).toBeUndefined();
+    expect(coveredBy(toggled(design, 'map'), 'map')).toEqual(['photo']);
+  });
 });
 
-describe('the free card', () => {
-  it('stays the standard layout, with nothing overlapping, however it is switched', () => {
+// Each is the snapshot that version 1.0 stored with a link. It ends with the card's layout and crop.
+describe('a card of version 1.0', () => {
+  const record = aRecord({ photos: [aPhoto()] });
+  function opened(name) {
+    const [layout, crop] = JSON.parse(RELEASED[name]).slice(-2);
+    const card = cardSchema.parse({
+      id: 'record',
+      layout,
+      crop,
+      updatedAt: record.updatedAt,
+    });
+    const cards = new Map([['record', card]]);
+    return { layout, cards, design: designOf(cards, 'record') };
+  }
+
+  it.each(Object.keys(RELEASED))(
+    '%s keeps its places, its stamp and its link',
+    name => {
+      const { layout, cards, design } = opened(name);
+      expect(boxes(drawn(design))).toEqual(boxes(layout));
+      expect(isArranged(design)).toBe(!name.startsWith('standard'));
+      const extras = drawn(design).filter(
+        ({ part }) => !MAIN_PARTS.includes(part),
+      );
+      expect(
+        extras.map(({ part }) => [
+          part,
+          coveredBy(design, part).filter(under => under !== 'photo'),
+        ]),
+      ).toEqual(name.includes('-score') ? [] : [['stamp', []]]);
+      expect(snapshotOf(record, cards)).toBe(RELEASED[name]);
+    },
+  );
+
+  it('that was never edited keeps its places and its link too', () => {
+    expect(boxes(drawn(STANDARD_DESIGN))).toEqual(
+      boxes(opened('standard').layout),
+    );
+    expect(snapshotOf(record, new Map())).toBe(RELEASED.standard);
+  });
+
+  it('reads as edited after any change that shows', () => {
+    const designs = [
+      STANDARD_DESIGN,
+      restyled(STANDARD_DESIGN, { theme: 'club' }),
+      restyled(STANDARD_DESIGN, { size: 'story' }),
+      toggled(STANDARD_DESIGN, 'stamp'),
+      toggled(STANDARD_DESIGN, 'milestone'),
+      withCaption(STANDARD_DESIGN, 'a'),
+      withCaption(STANDARD_DESIGN, 'b'),
+      { ...STANDARD_DESIGN, milestone: 'total' },
+    ];
+    const snapshots = designs.map(design =>
+      snapshotOf(record, new Map([['record', design]])),
+    );
+    expect(new Set(snapshots).size).toBe(designs.length);
+  });
+});
+
+describe('a part that returns', () => {
+  it.each(['map', 'score', 'date', 'venue'])(
+    'as the %s, has its own place again after the photo was dragged a little',
+    part => {
+      const hidden = dragged(
+        toggled(STANDARD_DESIGN, part),
+        'photo',
+        0.03,
+        0.025,
+      );
+      const shown = toggled(hidden, part);
+      expect(
+        coveredBy(shown, part).filter(one => one !== 'photo' || part !== 'map'),
+      ).toEqual([]);
+      expect(boxes(shown.layout)[part]).toEqual(
+        boxes(STANDARD_DESIGN.layout)[part],
+      );
+      expect(isFreeChange(hidden, shown)).toBe(true);
+    },
+  );
+
+  it('as the photo, sends the writing back under it', () => {
+    const hidden = dragged(toggled(STANDARD_DESIGN, 'photo'), 'map', 0.03, 0);
+    expect(coveredBy(toggled(hidden, 'photo'), 'photo')).toEqual([
+      'stamp',
+      'milestone',
+    ]);
+  });
+
+  it('covers no writing, whatever was dragged meanwhile', () => {
+    const anyStep = fc.double({ min: -0.8, max: 0.8, noNaN: true });
     fc.assert(
-      fc.property(fc.array(fc.constantFrom(...CARD_PARTS)), parts => {
-        const { layout } = parts.reduce((before, part) => {
-          const after = designed(toggled(before.layout, part));
-          expect(isFreeChange(before, after)).toBe(true);
-          return after;
-        }, STANDARD_DESIGN);
-        expect(nameOf(layout)).toBe('standard');
-        const shown = layoutSchema.parse(layout).filter(one => one.visible);
-        shown.forEach((one, at) =>
-          shown
-            .slice(at + 1)
-            .forEach(other =>
-              expect(overlapArea(one, other)).toBeCloseTo(0, 6),
+      fc.property(
+        fc.constantFrom(...LOOKS),
+        fc.constantFrom(...CARD_PARTS.slice(1)),
+        fc.tuple(fc.nat(), anyStep, anyStep),
+        (look, part, [pick, x, y]) => {
+          const hidden = toggled(
+            restyled(withCaption(STANDARD_DESIGN, 'a'), look),
+            part,
+          );
+          const other = drawn(hidden)[pick % drawn(hidden).length].part;
+          const shown = toggled(dragged(hidden, other, x, y), part);
+          // Club sets the result inside the score's box.
+          const allowed =
+            look.theme === 'club'
+              ? { score: 'stamp', stamp: 'score' }[part]
+              : '';
+          expect(
+            coveredBy(shown, part).filter(
+              one => one !== 'photo' && one !== allowed,
             ),
-        );
-      }),
-      { seed: 5 },
+          ).toEqual([]);
+        },
+      ),
+      { seed: 5, numRuns: 400 },
     );
   });
 
-  it('counts moving, restacking, cropping and another layout as paid changes', () => {
-    const paid = [
-      nudged(STANDARD_DESIGN, 'map', 'left'),
-      designed(restacked(STANDARD_DESIGN.layout, 'photo', 'forward')),
-      {
-        layout: namedLayout('standard', ['map']),
-        crop: { photoId: 'photo', x: 0, y: 0, zoom: 1 },
+  it('goes back where the fan had put it', () => {
+    const arranged = dragged(STANDARD_DESIGN, 'map', -0.3, -0.4);
+    expect(toggled(toggled(arranged, 'map'), 'map')).toEqual(arranged);
+  });
+
+  it('as the stamp of a result that came later, is clear of the score', () => {
+    const ticket = restyled(STANDARD_DESIGN, { theme: 'ticket' });
+    const early = dragged(ticket, 'date', 0.01, 0, false);
+    expect(coveredBy(early, 'stamp')).not.toContain('score');
+  });
+});
+
+it('takes a restack that shows nothing for no edit', () => {
+  const forward = rearranged(STANDARD_DESIGN, true, layout =>
+    afterAction(layout, 'score', 'forward', cardSize('feed')),
+  );
+  expect(forward).toBe(STANDARD_DESIGN);
+});
+
+it('closes up over a hidden photo that was only brought forward', () => {
+  const forward = rearranged(STANDARD_DESIGN, true, layout =>
+    afterAction(layout, 'photo', 'forward', cardSize('feed')),
+  );
+  expect(drawn(toggled(forward, 'photo'))).toEqual(
+    drawn(toggled(STANDARD_DESIGN, 'photo')),
+  );
+});
+
+it('keeps an arrangement for each theme and size, and the switches across them', () => {
+  fc.assert(
+    fc.property(
+      fc.shuffledSubarray(LOOKS, { minLength: 2, maxLength: 5 }),
+      looks => {
+        let design = toggled(STANDARD_DESIGN, 'date');
+        const layouts = looks.map((look, at) => {
+          design = dragged(restyled(design, look), 'map', -0.02 * (at + 1), 0);
+          expect(switchedOn(design.layout)).not.toContain('date');
+          return design.layout;
+        });
+        expect(looks.map(look => restyled(design, look).layout)).toEqual(
+          layouts,
+        );
       },
-      poster,
-    ];
-    for (const design of paid) {
-      expect(isFreeChange(STANDARD_DESIGN, design)).toBe(false);
-    }
-  });
+    ),
+    { seed: 5, numRuns: 40 },
+  );
+});
 
-  it('leaves the parts of a custom layout where they are when one is switched', () => {
-    const hidden = toggled(poster.layout, 'map');
-    expect(hiddenIn(hidden)).toEqual(['map']);
-    expect(toggled(hidden, 'map')).toEqual(poster.layout);
-  });
+describe('without a subscription', () => {
+  const paid = {
+    ...dragged(
+      restyled(STANDARD_DESIGN, { theme: 'club', size: 'square' }),
+      'map',
+      -0.1,
+      0,
+    ),
+    photoCount: 3,
+  };
+  const FREE = {
+    switching: design => toggled(design, 'map'),
+    'a caption': design => withCaption(design, '最高'),
+    'a milestone': design => ({ ...design, milestone: 'total' }),
+    framing: design => ({
+      ...design,
+      crop: { photoId: 'photo', x: 0, y: 0, zoom: 2 },
+    }),
+    'the story size': design => restyled(design, { size: 'story' }),
+    Paper: design => restyled(design, { theme: 'paper' }),
+    Reset: reset,
+  };
+  const PAID = {
+    moving: design => dragged(design, 'map', -0.01, 0),
+    turning: design =>
+      rearranged(design, true, layout =>
+        afterAction(layout, 'map', 'turnLeft', cardSize('feed')),
+      ),
+    Ticket: design => restyled(design, { theme: 'ticket' }),
+    'another photo': design => ({
+      ...design,
+      photoCount: design.photoCount + 1,
+    }),
+  };
 
-  it.each(LAYOUT_NAMES)('stamps the %s layout clear of its writing', name => {
-    for (const hidden of [[], ['photo' as const]]) {
-      const layout = namedLayout(name, hidden);
-      const stamp = stampBox(layout, card, 'away');
-      for (const one of layout.filter(({ part }) => part !== 'photo')) {
-        const covered = overlapArea(stamp, onCard(one, card));
-        expect(covered / stamp.w ** 2).toBeLessThan(0.1);
+  it.each(Object.keys({ ...FREE, ...PAID }))(
+    '%s is judged alike on a new and a lapsed card',
+    name => {
+      for (const design of [STANDARD_DESIGN, paid]) {
+        expect(isFreeChange(design, (FREE[name] ?? PAID[name])(design))).toBe(
+          name in FREE,
+        );
       }
-    }
+    },
+  );
+
+  it('has no square', () => {
+    expect(
+      isFreeChange(
+        STANDARD_DESIGN,
+        restyled(STANDARD_DESIGN, { size: 'square' }),
+      ),
+    ).toBe(false);
   });
 });

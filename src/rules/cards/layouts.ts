@@ -1,173 +1,164 @@
-import { dequal } from 'dequal/lite';
-
 import {
-  CARD_ASPECT,
   CARD_PARTS,
+  cardStyleSchema,
+  EPSILON,
+  type Card,
   type CardPart,
   type Design,
   type Layout,
+  type Placement,
 } from '@/type/card';
 import type { Logbook } from '@/type/logbook';
+import { memoized } from '@/utils/collections';
 
-import { placementOf } from './box';
+import { asFractions, box, cardSize, clamp, placementOf } from './box';
+import { inClearPlace, overlaps } from './clearPlace';
+import { THEMES } from './themes';
 
-/** Left, top, width and height on a card of 100 by 125. */
-type Plan = Record<CardPart, [number, number, number, number]>;
+export type Look = Pick<Design, 'theme' | 'size'>;
 
-export const LAYOUT_NAMES = [
-  'standard',
-  'poster',
-  'scoreboard',
-  'journey',
-] as const;
+/** For a part that its theme does not draw. */
+const UNUSED_PLACE = box(25, 25, 50, 50);
 
-type LayoutName = (typeof LAYOUT_NAMES)[number];
-
-const HEIGHT = 100 * CARD_ASPECT;
-
-const PLANS: Record<Exclude<LayoutName, 'standard'>, Plan> = {
-  poster: {
-    photo: [0, 0, 100, 125],
-    score: [5, 89, 62, 22],
-    venue: [5, 112, 62, 8],
-    map: [68, 89, 27, 31],
-    date: [5, 5, 38, 7],
-  },
-  scoreboard: {
-    photo: [0, 36, 100, 71],
-    score: [5, 4, 90, 29],
-    venue: [5, 108.5, 90, 8],
-    map: [5, 75, 24, 27],
-    date: [5, 116.5, 90, 5.5],
-  },
-  journey: {
-    photo: [5, 5, 90, 54],
-    score: [4, 64, 40, 30],
-    venue: [4, 97, 40, 15],
-    map: [44, 61, 53, 60],
-    date: [4, 113, 40, 6],
-  },
-};
-
-/** Centres rows of these widths and heights in an area, one under the other. */
-function column(
-  rows: [CardPart, number, number][],
-  centre: { x: number; y: number },
-  gap = 0,
-): Partial<Plan> {
-  const total = rows.reduce((sum, [, , h]) => sum + h + gap, -gap);
-  let top = centre.y - total / 2;
-  return Object.fromEntries(
-    rows.map(([part, w, h]) => {
-      const place = [centre.x - w / 2, top, w, h];
-      top += h + gap;
-      return [part, place];
-    }),
+/** The parts whose switches are on. A layout stored without a stamp had one, as part of its score. */
+export const switchedOn = (layout: Layout): CardPart[] =>
+  CARD_PARTS.filter(
+    part => placementOf(layout, part)?.visible ?? part === 'stamp',
   );
-}
 
-const POLAROID: Plan = {
-  photo: [5, 5, 90, 79],
-  score: [5, 86.5, 62, 21],
-  venue: [5, 107.5, 62, 8],
-  map: [68, 86.5, 27, 34.5],
-  date: [5, 115.5, 62, 5.5],
-};
-
-/** The polaroid, closed up over its hidden parts so that it never has a hole. */
-function standardPlan(hidden: CardPart[]): Plan {
-  const shown = (part: CardPart) => !hidden.includes(part);
-  if (!shown('photo')) {
-    // Beside the map, the stamp needs room.
-    const map: [number, number] = shown('score') ? [48, 55] : [80, 88];
-    const rows: [CardPart, number, number][] = [
-      ['score', 90, 30],
-      ['map', ...map],
-      ['venue', 90, 10],
-      ['date', 90, 7],
-    ];
-    const visible = rows.filter(([part]) => shown(part));
-    return { ...POLAROID, ...column(visible, { x: 50, y: HEIGHT / 2 }, 2) };
-  }
-  const width = shown('map') ? POLAROID.score[2] : 90;
-  const rows = (['score', 'venue', 'date'] as const)
-    .filter(shown)
-    .map((part): [CardPart, number, number] => [
-      part,
-      width,
-      POLAROID[part][3],
-    ]);
-  const band = Math.max(
-    rows.reduce((sum, [, , h]) => sum + h, 0),
-    shown('map') ? 30 : 0,
+/** Of the parts that are on, those that get a place. The stamp tells the result, so it goes when the score does. */
+export const placedParts = ({ theme }: Look, on: CardPart[]): CardPart[] =>
+  on.filter(
+    part =>
+      !THEMES[theme].without?.includes(part) &&
+      (part !== 'stamp' || on.includes('score')),
   );
-  const top = 121 - band;
-  return {
-    ...POLAROID,
-    photo: [5, 5, 90, band > 0 ? top - 7.5 : 115],
-    ...(shown('map') && { map: [rows.length ? 68 : 36.5, top, 27, band] }),
-    ...column(rows, { x: 5 + width / 2, y: top + band / 2 }),
-  };
-}
 
-export function namedLayout(name: LayoutName, hidden: CardPart[]): Layout {
-  const plan = name === 'standard' ? standardPlan(hidden) : PLANS[name];
+/** A theme's own layout for these switches. A hidden part has the place that it would return to. */
+export function startingLayout(look: Look, on: CardPart[]): Layout {
+  const placed = placedParts(look, on);
+  const planWith = (extra?: CardPart) =>
+    THEMES[look.theme].plan(
+      look.size,
+      part => part === extra || placed.includes(part),
+    );
+  const plan = planWith();
   return CARD_PARTS.map(part => {
-    const [x, y, w, h] = plan[part];
+    const place = (placed.includes(part) ? plan : planWith(part))[part];
     return {
       part,
-      x: x / 100,
-      y: y / HEIGHT,
-      w: w / 100,
-      h: h / HEIGHT,
-      visible: !hidden.includes(part),
+      ...asFractions(place ?? UNUSED_PLACE, cardSize(look.size)),
+      visible: on.includes(part),
+      turn: place?.turn ?? 0,
+      align: place?.align ?? 'left',
     };
   });
 }
 
+export const STANDARD_PARTS = CARD_PARTS.filter(part => part !== 'caption');
+
+const STANDARD_STYLE = cardStyleSchema.parse({});
+
 export const STANDARD_DESIGN: Design = {
-  layout: namedLayout('standard', []),
+  ...STANDARD_STYLE,
+  layout: startingLayout(STANDARD_STYLE, STANDARD_PARTS),
   crop: null,
+  moreCrops: [],
+  caption: '',
 };
 
+const withoutRowFields = memoized(
+  ({ id: _id, updatedAt: _at, ...design }: Card): Design => design,
+);
+
 /** A record that has no stored card has the standard one. */
-export const designOf = (cards: Logbook['cards'], recordId: string): Design =>
-  cards.get(recordId) ?? STANDARD_DESIGN;
-
-export const hiddenIn = (layout: Layout): CardPart[] =>
-  layout.filter(({ visible }) => !visible).map(({ part }) => part);
-
-/** Which starting layout this is, whatever it hides; none once a part has been moved. */
-export const nameOf = (layout: Layout): LayoutName | undefined =>
-  LAYOUT_NAMES.find(name =>
-    dequal(layout, namedLayout(name, hiddenIn(layout))),
-  );
-
-/** The shown part that follows this one, going round. */
-export function nextShown(layout: Layout, part: CardPart): CardPart {
-  const at = CARD_PARTS.indexOf(part) + 1;
-  const round = [...CARD_PARTS.slice(at), ...CARD_PARTS];
-  return round.find(next => placementOf(layout, next).visible) ?? part;
+export function designOf(cards: Logbook['cards'], recordId: string): Design {
+  const card = cards.get(recordId);
+  return card ? withoutRowFields(card) : STANDARD_DESIGN;
 }
 
-export const isLastShown = (layout: Layout, part: CardPart): boolean =>
-  layout.every(placement => placement.visible === (placement.part === part));
+export const isSameBox = (first: Placement, second: Placement | undefined) =>
+  second !== undefined &&
+  (['x', 'y', 'w', 'h', 'turn'] as const).every(
+    key => Math.abs(first[key] - second[key]) < EPSILON,
+  );
 
-/** Shows or hides a part. The last one shown stays. */
-export function toggled(layout: Layout, part: CardPart): Layout {
-  if (isLastShown(layout, part)) {
-    return layout;
+export function hasMovedPart(design: Design): boolean {
+  const { layout } = design;
+  const start = startingLayout(design, switchedOn(layout));
+  // Version 1.0 stored no stamp and no alignments, and other places for hidden parts.
+  const isOld = !placementOf(layout, 'stamp');
+  return layout.some(placement => {
+    const original = placementOf(start, placement.part);
+    const isSame = isSameBox(placement, original);
+    return isOld
+      ? placement.visible && !isSame
+      : !isSame || placement.align !== original?.align;
+  });
+}
+
+function hasRestackedPart({ layout }: Design): boolean {
+  const rank = ({ part }: Placement) => CARD_PARTS.indexOf(part);
+  const shown = layout.filter(({ visible }) => visible);
+  return shown.some((upper, at) =>
+    shown
+      .slice(0, at)
+      .some(lower => rank(lower) > rank(upper) && overlaps(lower, upper)),
+  );
+}
+
+/** Until the fan moves a part, or restacks one in a way that shows, the layout follows the theme. */
+export const isArranged = memoized(
+  (design: Design): boolean => hasMovedPart(design) || hasRestackedPart(design),
+);
+
+/** On a free corner of the photo, or else near the score. */
+function missingStamp(stamp: Placement, shown: Layout, { size }: Look) {
+  const card = cardSize(size);
+  const near = placementOf(shown, 'photo') ?? placementOf(shown, 'score');
+  if (!near) {
+    return stamp;
   }
-  const target = placementOf(layout, part);
-  const changed = layout.map(placement =>
-    placement === target ? { ...target, visible: !target.visible } : placement,
+  const inset = { x: 2.5 / card.w, y: 4 / card.h };
+  const corners = [
+    near.x + near.w - stamp.w - inset.x,
+    near.x + inset.x,
+  ].flatMap(x =>
+    [near.y + near.h - stamp.h - inset.y, near.y + inset.y].map(y => ({
+      ...stamp,
+      x: clamp(x, 0, 1 - stamp.w),
+      y: clamp(y, 0, 1 - stamp.h),
+    })),
   );
-  return nameOf(layout) === 'standard'
-    ? namedLayout('standard', hiddenIn(changed))
-    : changed;
+  const isFree = (corner: Placement) =>
+    shown.every(other => other.part === 'photo' || !overlaps(corner, other));
+  return corners.find(isFree) ?? inClearPlace(corners[0] ?? stamp, shown, size);
 }
 
-/** Without a subscription, a fan can show or hide a part and nothing else. */
-export const isFreeChange = (before: Design, after: Design): boolean =>
-  dequal(before.crop, after.crop) &&
-  CARD_PARTS.some(part => dequal(toggled(before.layout, part), after.layout));
+/** A place for every part, shown or not. */
+export const fullLayout = memoized((design: Design): Layout => {
+  const { layout } = design;
+  const start = startingLayout(design, switchedOn(layout));
+  if (!isArranged(design)) {
+    return start;
+  }
+  const shown = layout.filter(({ visible }) => visible);
+  const missing = start
+    .filter(({ part }) => !placementOf(layout, part))
+    .map(one =>
+      one.part === 'stamp' ? missingStamp(one, shown, design) : one,
+    );
+  return [...layout, ...missing];
+});
+
+/** The parts that are on the card, bottom first. A game with no result has no stamp. */
+export function drawnLayout(design: Design, hasResult: boolean): Layout {
+  const drawn = placedParts(design, switchedOn(design.layout)).filter(
+    part =>
+      (part !== 'stamp' || hasResult) && (part !== 'caption' || design.caption),
+  );
+  const layout = isArranged(design)
+    ? fullLayout(design)
+    : startingLayout(design, drawn);
+  return layout.filter(({ part }) => drawn.includes(part));
+}

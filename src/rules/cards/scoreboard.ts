@@ -1,160 +1,219 @@
-import { scaleToFit, type Box, type BoxSize } from './box';
-import { fitText, type Lettering, type Line } from './lettering';
+import type { Align } from '@/type/card';
 
-type Contender = { name: string; colour: string; score: number | null };
+import { ALIGN_SHARE, box, clamp, type Box, type BoxSize } from './box';
+import type { CardTeam } from './facts';
+import {
+  fitText,
+  LETTER_HEIGHTS,
+  onBaseline,
+  SMALLEST_FONT,
+  widthOf,
+  type Fit,
+  type Line,
+} from './text';
 
-type Slots = { name: Box; bar: Box; score: Box | null };
+type Pair<Item> = [Item, Item];
 
-/** One way to arrange the two teams, in units of its own. */
-type Arrangement = BoxSize & {
-  sides: [Slots, Slots];
-  /** Where the dash or "vs" goes. */
-  between: Box | null;
-  nameSize: number;
-};
+const DIGITS = { face: 'score' } as const;
+const NAME = { face: 'bold' } as const;
+const DIGIT_HEIGHT = LETTER_HEIGHTS.score.above;
 
-const box = (x: number, y: number, w: number, h: number) => ({ x, y, w, h });
+const both = <Item, Made>(
+  [first, second]: Pair<Item>,
+  make: (item: Item, at: 0 | 1) => Made,
+): Pair<Made> => [make(first, 0), make(second, 1)];
 
-function mirrored(width: number, home: Slots): [Slots, Slots] {
-  const flip = (slot: Box) => ({ ...slot, x: width - slot.x - slot.w });
-  const { name, bar, score } = home;
-  return [
-    home,
-    { name: flip(name), bar: flip(bar), score: score && flip(score) },
-  ];
+const sizeOf = (lines: Line[]) => lines[0]?.size ?? 0;
+
+const isBehind = (team: CardTeam, teams: Pair<CardTeam>) =>
+  teams.some(other => (other.score ?? 0) > (team.score ?? 0));
+
+/** Two names at one size: the largest that suits both. */
+function fitPair(names: Pair<string>, rooms: Pair<Box>, fit: Fit) {
+  const fitBoth = (most = fit.most) =>
+    both(names, (name, at) => fitText(name, rooms[at], { ...fit, most }));
+  return fitBoth(Math.min(...fitBoth().map(sizeOf)));
 }
 
-function lowered(by: number, home: Slots): [Slots, Slots] {
-  const drop = (slot: Box) => ({ ...slot, y: slot.y + by });
-  const { name, bar, score } = home;
-  return [
-    home,
-    { name: drop(name), bar: drop(bar), score: score && drop(score) },
-  ];
-}
-
-const WITH_SCORE: Arrangement[] = [
-  {
-    w: 62,
-    h: 22,
-    sides: mirrored(62, {
-      name: box(2, 1.2, 26, 6),
-      bar: box(2.5, 7.3, 25, 0.7),
-      score: box(2.5, 7.2, 25, 14.8),
-    }),
-    between: box(27.5, 10.8, 7, 7),
-    nameSize: 4.2,
-  },
-  {
-    w: 92,
-    h: 14,
-    sides: mirrored(92, {
-      name: box(2.5, 2, 22, 8),
-      bar: box(2.5, 10.2, 22, 0.8),
-      score: box(25.5, 0.6, 18, 12.6),
-    }),
-    between: box(43.5, 4, 5, 6),
-    nameSize: 5,
-  },
-  {
-    w: 46,
-    h: 34,
-    sides: lowered(15.5, {
-      name: box(2, 3.5, 21.5, 9.5),
-      bar: box(2, 13.5, 21.5, 0.9),
-      score: box(24.5, 1.6, 20, 15),
-    }),
-    between: null,
-    nameSize: 5.4,
-  },
-];
-
-const WITHOUT_SCORE: Arrangement[] = [
-  {
-    w: 62,
-    h: 17,
-    sides: mirrored(62, {
-      name: box(2.5, 3, 23.5, 9.5),
-      bar: box(2.5, 12.6, 23.5, 0.7),
-      score: null,
-    }),
-    between: box(27.5, 5.5, 7, 5),
-    nameSize: 7,
-  },
-  {
-    w: 36,
-    h: 32,
-    sides: lowered(17.5, {
-      name: box(2, 1.5, 32, 9),
-      bar: box(2, 10.8, 32, 0.9),
-      score: null,
-    }),
-    between: box(14, 13, 8, 5),
-    nameSize: 7,
-  },
-];
-
-/** A typed name that would be smaller is cut. Every published one fits. */
-const SMALLEST_NAME = 2.2;
-
-/** Two texts at one size: the larger that suits both. */
-function setPair(texts: string[], slots: Box[], most: number): Line[][] {
-  const set = (limit: number) =>
-    slots.map((slot, at) =>
-      fitText(texts[at] ?? '', 'bold', slot, {
-        least: SMALLEST_NAME,
-        most: limit,
-      }),
-    );
-  return set(
-    Math.min(
-      ...set(most)
-        .flat()
-        .map(({ size }) => size),
-    ),
+/** Each name over its score, with a dash between the scores. */
+function sideBySide(teams: Pair<CardTeam>, { w, h }: BoxSize, align: Align) {
+  const nameSize = clamp(h * 0.17, 2.4, 4.6);
+  const gap = Math.min(w * 0.16, h * 0.44);
+  const widest = (w - gap) / 2;
+  const nameWidths = both(
+    teams,
+    ({ short }) => widthOf(short, NAME) * nameSize,
   );
+  const wraps = Math.max(...nameWidths) > widest * 1.3;
+  const nameHeight = nameSize * (wraps ? 2 : 1.2);
+
+  const digitWidths = both(teams, ({ score }) => widthOf(`${score}`, DIGITS));
+  const size = Math.min(
+    (h * 0.86 - nameHeight) / DIGIT_HEIGHT,
+    widest / Math.max(...digitWidths),
+  );
+  const needed = both(teams, (_, at) =>
+    Math.max(digitWidths[at] * size, Math.min(nameWidths[at], widest)),
+  );
+  const columns =
+    align === 'center' ? both(needed, () => Math.max(...needed)) : needed;
+  const left = (w - columns[0] - gap - columns[1]) * ALIGN_SHARE[align];
+  const height = nameHeight + h * 0.08 + size * DIGIT_HEIGHT;
+  const top = (h - height) / 2;
+  const rooms: Pair<Box> = [
+    box(left, top, columns[0], nameHeight),
+    box(left + columns[0] + gap, top, columns[1], nameHeight),
+  ];
+  const names = fitPair(
+    both(teams, ({ short }) => short),
+    rooms,
+    { ...NAME, align, most: nameSize },
+  );
+
+  const digitsLeft = both(
+    rooms,
+    (room, at) =>
+      room.x + (room.w - digitWidths[at] * size) * ALIGN_SHARE[align],
+  );
+  const y = top + height;
+  const [home, away] = both(teams, (team, at) =>
+    [
+      ...onBaseline(names[at], top + nameHeight - nameSize * 0.2),
+      { ...DIGITS, text: `${team.score}`, size, x: digitsLeft[at], y },
+    ].map(line => ({ ...line, faint: isBehind(team, teams) })),
+  );
+  const dash: Line = {
+    ...DIGITS,
+    text: '-',
+    align: 'center',
+    faint: true,
+    size: size * 0.55,
+    x: (digitsLeft[0] + digitWidths[0] * size + digitsLeft[1]) / 2,
+    y: y - size * 0.17,
+  };
+  return [...home, dash, ...away];
 }
 
-/** The teams and their score, arranged to suit the shape of the room. */
-export function scoreboard(
-  home: Contender,
-  away: Contender,
-  room: BoxSize,
-): Lettering {
-  const scored = home.score !== null && away.score !== null;
-  const filled = (option: Arrangement) =>
-    scaleToFit(option, room) ** 2 * option.w * option.h;
-  const { w, h, sides, between, nameSize } = (
-    scored ? WITH_SCORE : WITHOUT_SCORE
-  ).reduce((best, option) => (filled(option) > filled(best) ? option : best));
-  const [homeSlots, awaySlots] = sides;
-  const lines = setPair(
-    [home.name, away.name],
-    [homeSlots.name, awaySlots.name],
-    nameSize,
+/** A name at the left and its score at the right, on one baseline. */
+function teamRow(name: string, team: CardTeam, room: Box, nameSize: number) {
+  const text = `${team.score}`;
+  const digits = widthOf(text, DIGITS);
+  const size = Math.min(
+    (room.h * 0.96) / DIGIT_HEIGHT,
+    (room.w * 0.46) / digits,
+  );
+  const y = room.y + room.h * 0.97;
+  const nameRoom = box(
+    0,
+    0,
+    room.w * 0.97 - digits * size,
+    Math.min(room.h, 10),
+  );
+  const score: Line = { ...DIGITS, text, size, align: 'right', x: room.w, y };
+  const lines = fitText(name, nameRoom, { ...NAME, most: nameSize });
+  return [...onBaseline(lines, y - sizeOf(lines) * 0.1), score];
+}
+
+/** One team under the other, for a box that is not wide. */
+function stacked(teams: Pair<CardTeam>, { w, h }: BoxSize) {
+  const digits = both(teams, ({ score }) => widthOf(`${score}`, DIGITS));
+  const height = Math.min(
+    h * 0.43,
+    (w * 0.46 * DIGIT_HEIGHT) / Math.max(...digits),
+  );
+  const top = h / 2 - height * 1.12;
+  return both(teams, (team, at) =>
+    teamRow(
+      team.short,
+      team,
+      box(0, top + at * height * 1.24, w, height),
+      height * 0.42,
+    ).map(line => ({ ...line, faint: isBehind(team, teams) })),
   ).flat();
-  if (homeSlots.score && awaySlots.score) {
-    const lead = (home.score ?? 0) - (away.score ?? 0);
-    const scores = setPair(
-      [`${home.score}`, `${away.score}`],
-      [homeSlots.score, awaySlots.score],
-      homeSlots.score.h,
-    );
-    const losing = [lead < 0, lead > 0];
-    lines.push(
-      ...scores.flatMap((score, at) =>
-        score.map(line => ({ ...line, faint: losing[at] })),
-      ),
-    );
+}
+
+const VERSUS = 'VS';
+
+/** Puts "VS" before a name that was fitted `indent` from the left. */
+function afterVersus(name: Line[], indent: number, align: Align): Line[] {
+  const [first] = name;
+  if (!first) {
+    return [];
   }
-  if (between) {
-    const sizes = { least: 0, most: Infinity };
-    const mark = fitText(scored ? '–' : 'vs', 'bold', between, sizes);
-    lines.push(...mark.map(line => ({ ...line, faint: true })));
+  const width = Math.max(...name.map(line => widthOf(line.text, line)));
+  const x = first.x - width * first.size * ALIGN_SHARE[align] - indent;
+  const size = Math.max(indent * 0.8, SMALLEST_FONT);
+  const y = first.y + (size * DIGIT_HEIGHT - first.size * 0.76) / 2;
+  return [{ ...DIGITS, text: VERSUS, faint: true, size, x, y }, ...name];
+}
+
+/** With no score, the full names take its room. */
+function matchUp(teams: Pair<CardTeam>, { w, h }: BoxSize, align: Align) {
+  const names = both(teams, ({ full }) => full);
+  if (align === 'center') {
+    const row = Math.min(h * 0.39, w * 0.18);
+    const middle = box(0, h / 2 - row * 0.22, w, row * 0.44);
+    const rooms = both([-1.28, 0.28], top => box(0, h / 2 + top * row, w, row));
+    return [
+      ...fitPair(names, rooms, { ...NAME, align, most: row * 0.72 }).flat(),
+      ...fitText(VERSUS, middle, { ...DIGITS, align, faint: true }),
+    ];
   }
-  const bars = [
-    { ...homeSlots.bar, colour: home.colour },
-    { ...awaySlots.bar, colour: away.colour },
+  const row = Math.min(h * 0.46, w * 0.16);
+  const indent = Math.min(row * 0.7, w * 0.11);
+  const [first, second] = fitPair(
+    names,
+    [box(0, h / 2 - row, w, row), box(indent, h / 2, w - indent, row)],
+    { ...NAME, align, most: row * 0.72 },
+  );
+  return [...first, ...afterVersus(second, indent, align)];
+}
+
+const hasScore = (teams: Pair<CardTeam>) =>
+  teams.every(({ score }) => score !== null);
+
+/** The home and away teams as equals, arranged to suit the shape of the room. */
+export function evenScoreboard(
+  teams: Pair<CardTeam>,
+  room: BoxSize,
+  align: Align,
+): Line[] {
+  if (!hasScore(teams)) {
+    return matchUp(teams, room, align);
+  }
+  return room.w / room.h < 1.6
+    ? stacked(teams, room)
+    : sideBySide(teams, room, align);
+}
+
+/** How much of a leading scoreboard's height the first team has. */
+export const LEAD_SHARE = 0.75;
+
+/** The first team large, whatever the result, and the second in a small row under it. */
+export function leadingScoreboard(teams: Pair<CardTeam>, { w, h }: BoxSize) {
+  const [first, second] = teams;
+  const upper = box(0, h * 0.06, w, h * (LEAD_SHARE - 0.13));
+  const lower = box(0, h * (LEAD_SHARE + 0.07), w, h * (0.93 - LEAD_SHARE));
+  const secondSize = Math.max(lower.h * 0.52, 2);
+  if (hasScore(teams)) {
+    return [
+      ...teamRow(first.full, first, upper, Math.max(upper.h * 0.23, 3)),
+      ...teamRow(second.full, second, lower, secondSize),
+    ];
+  }
+  const indent = Math.min(secondSize * 1.7, w * 0.1);
+  const name = fitText(
+    first.full,
+    { ...upper, h: upper.h * 0.55 },
+    { ...NAME, most: upper.h * 0.4 },
+  );
+  const other = fitText(
+    second.full,
+    { ...lower, x: indent, w: w - indent },
+    { ...NAME, most: secondSize * 1.15 },
+  );
+  return [
+    ...onBaseline(name, upper.y + upper.h * 0.92),
+    ...afterVersus(other, indent, 'left'),
   ];
-  return { w, h, lines, bars };
 }

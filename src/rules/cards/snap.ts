@@ -1,4 +1,4 @@
-import { CARD_ASPECT, EPSILON, type Layout, type Placement } from '@/type/card';
+import { EPSILON, type Layout, type Placement } from '@/type/card';
 
 import type { BoxSize } from './box';
 import { moved, stretched } from './edits';
@@ -12,13 +12,14 @@ type Pull = { line: number | null; by: number };
 
 export const NO_GUIDES: Guides = { x: null, y: null };
 
-const MARGIN = { x: 0.05, y: 0.05 / CARD_ASPECT };
+/** A share of the card's width. */
+const MARGIN = 0.05;
 
 /** In points. */
 export const SNAP_REACH = 4;
 
 /** The start, middle and end of a part along an axis. */
-function marksOf(placement: Placement, axis: Axis): [number, number, number] {
+function edgesOf(placement: Placement, axis: Axis): [number, number, number] {
   'worklet';
   const start = placement[axis];
   const length = axis === 'x' ? placement.w : placement.h;
@@ -26,24 +27,26 @@ function marksOf(placement: Placement, axis: Axis): [number, number, number] {
 }
 
 /** The nearest line in reach. Middles meet middles and edges meet edges. */
-function pullOn(
+function nearestLine(
   placement: Placement,
   layout: Layout,
   axis: Axis,
-  reach: number,
+  card: BoxSize,
   cornerOnly: boolean,
 ): Pull {
   'worklet';
+  const length = axis === 'x' ? card.w : card.h;
+  const margin = (MARGIN * card.w) / length;
   const middles = [0.5];
-  const edges = [0, MARGIN[axis], 1 - MARGIN[axis], 1];
+  const edges = [0, margin, 1 - margin, 1];
   for (const other of layout) {
     if (other.visible && other.part !== placement.part) {
-      const [start, middle, end] = marksOf(other, axis);
+      const [start, middle, end] = edgesOf(other, axis);
       middles.push(middle);
       edges.push(start, end);
     }
   }
-  const [start, middle, end] = marksOf(placement, axis);
+  const [start, middle, end] = edgesOf(placement, axis);
   const pairs: [number, number[]][] = cornerOnly
     ? [[end, [0.5, ...edges]]]
     : [
@@ -51,8 +54,12 @@ function pullOn(
         [start, edges],
         [end, edges],
       ];
+  if (placement.turn !== 0) {
+    // The edges of a turned part are not where its box says.
+    pairs.splice(cornerOnly ? 0 : 1);
+  }
   let pull: Pull = { line: null, by: 0 };
-  let nearest = reach;
+  let nearest = SNAP_REACH / length;
   for (const [mark, lines] of pairs) {
     for (const line of lines) {
       if (Math.abs(line - mark) < nearest - EPSILON) {
@@ -69,11 +76,11 @@ function guideFor(placement: Placement, axis: Axis, { line }: Pull) {
   'worklet';
   const reached =
     line !== null &&
-    marksOf(placement, axis).some(mark => Math.abs(mark - line) < EPSILON);
+    edgesOf(placement, axis).some(mark => Math.abs(mark - line) < EPSILON);
   return reached ? line : null;
 }
 
-/** Draws a dragged part, or the corner of one being resized, to the centre, the margins and the other parts. */
+/** Snaps a dragged part, or the corner of one being resized, to the centre, the margins and the other parts. */
 export function snapped(
   loose: Placement,
   layout: Layout,
@@ -81,10 +88,10 @@ export function snapped(
   cornerOnly: boolean,
 ): Snapped {
   'worklet';
-  const across = pullOn(loose, layout, 'x', SNAP_REACH / card.w, cornerOnly);
-  const down = pullOn(loose, layout, 'y', SNAP_REACH / card.h, cornerOnly);
+  const across = nearestLine(loose, layout, 'x', card, cornerOnly);
+  const down = nearestLine(loose, layout, 'y', card, cornerOnly);
   const by = { x: across.by, y: down.by };
-  const placement = cornerOnly ? stretched(loose, by) : moved(loose, by);
+  const placement = cornerOnly ? stretched(loose, by, card) : moved(loose, by);
   return {
     placement,
     guides: {

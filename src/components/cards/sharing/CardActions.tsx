@@ -1,6 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import LinkIcon from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,44 +10,61 @@ import { space } from '@/style/tokens';
 import type { GameRecord } from '@/type/logbook';
 
 import { useCardSharing } from './useCardSharing';
+import type { ImageSharing } from './useImageSharing';
 
-/** Save to photos, Share image and Create link, for a screen's footer. */
-export function CardActions({ record }: { record: GameRecord }) {
+/** Save to photos and Share image, for a screen's footer. */
+export function ImageActions({
+  sharing: { stage, busy, saveImage, shareImage },
+  children,
+}: {
+  sharing: ImageSharing;
+  children?: ReactNode;
+}) {
   const { t } = useTranslation();
-  const { stage, busy, linkAction, saveImage, shareImage, shareAsLink } =
-    useCardSharing(record);
-  const shared = {
-    compact: true,
-    disabled: busy !== null,
-    style: styles.button,
-  };
   return (
     <View style={styles.row}>
       <Button
-        {...shared}
+        compact
         kind="outline"
         icon={Download}
         label={t('links.image.save')}
         busy={busy === 'save'}
+        disabled={busy !== null}
         onPress={saveImage}
+        style={styles.button}
       />
+      {children}
       <Button
-        {...shared}
-        kind="outline"
+        compact
         icon={Share}
         label={t('links.image.share')}
         busy={busy === 'image'}
+        disabled={busy !== null}
         onPress={shareImage}
-      />
-      <Button
-        {...shared}
-        icon={LinkIcon}
-        label={t(`links.${linkAction}`)}
-        busy={busy === 'link'}
-        onPress={shareAsLink}
+        style={[styles.button, styles.main]}
       />
       {stage}
     </View>
+  );
+}
+
+/** The same for a record's card, which can also become a link. */
+export function CardActions({ record }: { record: GameRecord }) {
+  const { t } = useTranslation();
+  const sharing = useCardSharing(record);
+  return (
+    <ImageActions sharing={sharing}>
+      <Button
+        compact
+        kind="outline"
+        icon={LinkIcon}
+        label={t(`links.${sharing.linkAction}`)}
+        busy={sharing.busy === 'link'}
+        disabled={sharing.busy !== null}
+        onPress={sharing.shareAsLink}
+        style={styles.button}
+      />
+    </ImageActions>
   );
 }
 
@@ -60,4 +78,5 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: space.xs,
   },
+  main: { flexGrow: 4 },
 });

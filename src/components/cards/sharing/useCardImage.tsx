@@ -1,57 +1,52 @@
-import { useEffect, useRef, useState } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { RecordCard } from '@/components/cards/RecordCard';
+import { Capture } from '@/components/cards/CardFrame';
 import type { TempFile } from '@/device/files/tempFiles';
-import { captureView } from '@/device/sharing/capture';
-import { designOf } from '@/rules/cards/layouts';
-import { snapshotOf } from '@/rules/cards/links';
-import { settledLogbook } from '@/stores/logbook';
-import { palette } from '@/style/palette';
-import type { GameRecord } from '@/type/logbook';
+import { captureView, captureWidth } from '@/device/sharing/capture';
+import { CARD_PIXELS, type CardSize } from '@/type/card';
 
-import type { DrawnCard } from './useCardLink';
-
-const IMAGE = { width: 1080, height: 1350 };
 const DRAWING_LIMIT_MS = 15_000;
 
-export type CardImage = DrawnCard;
+/** Any card, as its image is made. */
+export type CardToDraw = {
+  size: CardSize;
+  draw: (width: number) => ReactNode;
+  /** Saved as a PNG, in place of a JPEG. */
+  transparent?: boolean;
+};
 
-type Order = {
-  record: GameRecord;
+type Request = CardToDraw & {
   resolve: (file: Promise<TempFile>) => void;
   reject: (error: Error) => void;
 };
 
 /**
- * Makes a card's image from what is stored, so that neither the editor's handles nor a
+ * Draws a card off screen for its image, so that neither the editor's handles nor a
  * pager's position can get into it. Render `stage` anywhere outside a scroll view.
  */
 export function useCardImage() {
-  const [order, setOrder] = useState<Order | null>(null);
-
-  async function makeImage(recordId: string): Promise<CardImage> {
-    const { records, cards } = await settledLogbook();
-    const record = records.get(recordId);
-    if (!record) {
-      throw new Error('The record has been deleted.');
-    }
-    const file = await new Promise<TempFile>((resolve, reject) =>
-      setOrder({ record, resolve, reject }),
-    ).finally(() => setOrder(null));
-    const showsDate = designOf(cards, recordId).layout.some(
-      ({ part, visible }) => part === 'date' && visible,
-    );
-    const snapshot = snapshotOf(record, cards);
-    return { file, size: IMAGE, record, snapshot, showsDate };
-  }
-
-  return { makeImage, stage: order && <Stage {...order} /> };
+  const [request, setRequest] = useState<Request | null>(null);
+  const makeImage = (card: CardToDraw) =>
+    new Promise<TempFile>((resolve, reject) =>
+      setRequest({ ...card, resolve, reject }),
+    ).finally(() => setRequest(null));
+  return { makeImage, stage: request && <Stage {...request} /> };
 }
 
-function Stage({ record, resolve, reject }: Order) {
+function Stage({ size, draw, transparent, resolve, reject }: Request) {
   const view = useRef<View>(null);
-  const [drawn, setDrawn] = useState(false);
+  const [loading, setLoading] = useState(0);
+  const startLoading = useCallback(() => {
+    setLoading(count => count + 1);
+    return () => setLoading(count => count - 1);
+  }, []);
 
   useEffect(() => {
     const timer = setTimeout(
@@ -62,36 +57,30 @@ function Stage({ record, resolve, reject }: Order) {
   }, [reject]);
 
   useEffect(() => {
-    if (!drawn) {
+    if (loading > 0) {
       return;
     }
     // A phone mounts what React has committed on its next frame.
     const frame = requestAnimationFrame(() =>
-      resolve(captureView(view, IMAGE.width, IMAGE.height)),
+      resolve(
+        captureView(view, CARD_PIXELS[size], transparent ? 'png' : 'jpg'),
+      ),
     );
     return () => cancelAnimationFrame(frame);
-  }, [drawn, resolve]);
+  }, [loading, resolve, size, transparent]);
 
-  // One pixel of the view for each of the image: Android would stretch a smaller one.
-  const width = IMAGE.width / PixelRatio.get();
+  const width = captureWidth(CARD_PIXELS[size].width);
   return (
     <View aria-hidden style={[styles.offScreen, { width, left: -2 * width }]}>
-      <View
-        ref={view}
-        testID="card-stage"
-        collapsable={false}
-        style={styles.paper}>
-        <RecordCard
-          record={record}
-          width={width}
-          onReady={() => setDrawn(true)}
-        />
-      </View>
+      <Capture value={startLoading}>
+        <View ref={view} testID="card-stage" collapsable={false}>
+          {draw(width)}
+        </View>
+      </Capture>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   offScreen: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
-  paper: { backgroundColor: palette.paper },
 });

@@ -1,47 +1,43 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
 
-import { boxStyle, paperStyle, stampOf } from '@/components/cards/parts';
-import type { CardFacts } from '@/components/cards/useCardFacts';
+import { boxStyle } from '@/components/cards/Artwork';
+import { ThemedFrame } from '@/components/cards/CardFace';
+import { PhotoOverlay } from '@/components/cards/PhotoOverlay';
 import { Text } from '@/components/ui/Text';
-import {
-  cardSize,
-  onCard,
-  placementOf,
-  scaleToFit,
-  type BoxSize,
-} from '@/rules/cards/box';
-import { pictureOf, shownPhoto } from '@/rules/cards/crop';
-import { stampBox } from '@/rules/cards/stamp';
-import type { Touch } from '@/rules/cards/touch';
+import { cardSize, scaleToFit, type BoxSize } from '@/rules/cards/box';
+import type { PartAction } from '@/rules/cards/nudge';
+import type { Scene } from '@/rules/cards/scene';
+import type { CanvasState } from '@/rules/cards/touch';
 import { palette } from '@/style/palette';
 import { shadow, space } from '@/style/tokens';
-import type { CardPart, Design } from '@/type/card';
+import type { CardPart, CardSize } from '@/type/card';
 
-import { LivePart, type PartAction } from './LivePart';
-import { CropGrid, Marks } from './Marks';
+import { LivePart } from './LivePart';
+import { LivePhotos } from './LivePhotos';
+import { FramingGrid, Marks, SafeAreaLines } from './Marks';
 import { useCanvasGesture, type GestureEvents } from './useCanvasGesture';
 
 type Props = GestureEvents & {
-  facts: CardFacts;
-  design: Design;
-  selected: CardPart | null;
+  scene: Scene;
+  size: CardSize;
+  state: CanvasState;
+  courtColour: string;
+  /** Whether parts can be moved. */
   editable: boolean;
-  cropping: boolean;
+  framing: boolean;
   /** Shown under the card where there is room. */
   hint: string;
-  onAction: (part: CardPart, action: PartAction) => void;
+  onAction: (part: CardPart, action: PartAction | null) => void;
 };
 
 /** Room around the card for the handle. */
 const RIM = { x: space.lg, y: space.md };
-const HINT_HEIGHT = 44;
-const NARROWEST = 120;
+const HINT_HEIGHT = 22;
+/** A lower desk gives all of its height to the card. */
+const HEIGHT_FOR_HINT = 380;
+const NARROWEST = 40;
 
 /** The card, as large as fits. The whole area takes touches, since a handle or a pinch reaches past the card. */
 export function Canvas(props: Props) {
@@ -60,68 +56,79 @@ export function Canvas(props: Props) {
 
 function CardOnDesk({
   area,
-  facts,
+  scene,
+  size,
+  courtColour,
   editable,
-  cropping,
+  framing,
   hint,
   onAction,
   ...editing
 }: Props & { area: BoxSize }) {
-  const { design, selected } = editing;
-  const photo = shownPhoto(facts.photos, design.crop);
-  const { surface, origin, hasHint } = useMemo(() => {
-    const room = { w: area.w - 2 * RIM.x, h: area.h - 2 * RIM.y };
-    // A multiple of four, so that the height is whole too.
-    const width = 4 * Math.floor(scaleToFit(cardSize(4), room));
-    const card = cardSize(Math.max(width, NARROWEST));
-    const fitsHint = room.h - card.h >= HINT_HEIGHT - RIM.y;
-    const spare = area.h - card.h - (fitsHint ? HINT_HEIGHT - RIM.y : 0);
+  const { state } = editing;
+  const hasHint = area.h >= HEIGHT_FOR_HINT;
+  const { surface, origin } = useMemo(() => {
+    const height = area.h - (hasHint ? HINT_HEIGHT : 0);
+    const room = { w: area.w - 2 * RIM.x, h: height - 2 * RIM.y };
+    const width = Math.floor(scaleToFit(cardSize(size, 1), room));
+    const card = cardSize(size, Math.max(width, NARROWEST));
     return {
-      surface: { card, picture: pictureOf(photo), cropping },
+      surface: { card, framing },
       origin: {
         x: Math.round((area.w - card.w) / 2),
-        y: Math.round(spare / 2),
+        y: Math.round((height - card.h) / 2),
       },
-      hasHint: fitsHint,
     };
-  }, [area, photo, cropping]);
+  }, [area, size, framing, hasHint]);
   const { card } = surface;
   const { live, gesture } = useCanvasGesture({
     ...editing,
     surface,
     origin,
-    enabled: editable,
+    enabled: editable || framing,
   });
-  const stamp = stampOf(design.layout, facts, card);
   const place = boxStyle({ ...origin, ...card });
+
+  const parts = scene.parts.map(part => {
+    const name = part.placement.part;
+    const shared = { live, size, part };
+    return (
+      <LivePart
+        key={name}
+        {...shared}
+        selected={name === state.selected}
+        faded={framing && name !== 'photo'}
+        onAction={editable ? onAction : undefined}>
+        {name === 'photo' ? (
+          <>
+            <LivePhotos
+              {...shared}
+              photos={state.photos}
+              colour={courtColour}
+            />
+            <PhotoOverlay {...scene.photoOverlay} />
+          </>
+        ) : undefined}
+      </LivePart>
+    );
+  });
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.fill}>
         <View style={[place, styles.lifted]}>
-          <View testID="card-canvas" style={paperStyle(card.w)}>
-            {design.layout
-              .filter(({ visible }) => visible)
-              .map(placement => (
-                <LivePart
-                  key={placement.part}
-                  {...{ placement, facts, photo, live, surface }}
-                  selected={placement.part === selected}
-                  onAction={editable ? onAction : undefined}
-                />
-              ))}
-            {stamp && !cropping && (
-              <LiveStamp live={live} card={card} fanSide={facts.fanSide}>
-                {stamp}
-              </LiveStamp>
-            )}
-          </View>
+          <ThemedFrame
+            testID="card-canvas"
+            scene={scene}
+            size={size}
+            width={card.w}>
+            {parts}
+          </ThemedFrame>
         </View>
         <View aria-hidden style={[place, styles.untouchable]}>
-          {cropping ? (
-            <CropGrid
-              frame={onCard(placementOf(design.layout, 'photo'), card)}
-            />
+          {size === 'story' && <SafeAreaLines />}
+          {framing ? (
+            <FramingGrid state={state} card={card} />
           ) : (
             editable && <Marks live={live} card={card} />
           )}
@@ -130,9 +137,9 @@ function CardOnDesk({
           <Text
             centred
             variant="caption"
-            numberOfLines={2}
+            numberOfLines={1}
             maxFontSizeMultiplier={1}
-            style={[styles.hint, { top: origin.y + card.h + space.lg }]}>
+            style={[styles.hint, { top: origin.y + card.h + 9 }]}>
             {hint}
           </Text>
         )}
@@ -141,34 +148,10 @@ function CardOnDesk({
   );
 }
 
-function LiveStamp({
-  live,
-  card,
-  fanSide,
-  children,
-}: Pick<CardFacts, 'fanSide'> & {
-  live: SharedValue<Touch>;
-  card: BoxSize;
-  children: ReactNode;
-}) {
-  const placed = useAnimatedStyle(() => {
-    const { x, y } = stampBox(live.get().design.layout, card, fanSide);
-    return { transform: [{ translateX: x }, { translateY: y }] };
-  });
-  return (
-    <Animated.View
-      testID="card-stamp"
-      style={[styles.stamp, styles.untouchable, placed]}>
-      {children}
-    </Animated.View>
-  );
-}
-
 const styles = StyleSheet.create({
   desk: { flex: 1, overflow: 'hidden', backgroundColor: palette.backdrop },
   fill: { flex: 1 },
   lifted: { backgroundColor: palette.paper, boxShadow: shadow.paper },
   untouchable: { pointerEvents: 'none' },
-  stamp: { position: 'absolute', left: 0, top: 0 },
-  hint: { position: 'absolute', left: space.lg, right: space.lg },
+  hint: { position: 'absolute', left: space.xs, right: space.xs },
 });

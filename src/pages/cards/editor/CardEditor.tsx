@@ -1,44 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { dequal } from 'dequal/lite';
-import Lock from 'lucide-react-native/icons/lock';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Reset from 'lucide-react-native/icons/rotate-ccw';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CardActions } from '@/components/cards/sharing/CardActions';
 import { useCardFacts } from '@/components/cards/useCardFacts';
 import { MissingRecord } from '@/components/records/MissingRecord';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useGate, useIsSubscriber } from '@/hooks/useGate';
-import { placementOf } from '@/rules/cards/box';
-import { shownPhoto } from '@/rules/cards/crop';
-import { DIRECTIONS, restacked } from '@/rules/cards/edits';
-import { nextShown, STANDARD_DESIGN } from '@/rules/cards/layouts';
-import { nudged } from '@/rules/cards/nudge';
+import { cardSize, placementOf } from '@/rules/cards/box';
+import { framedPhotos, withFraming } from '@/rules/cards/crop';
+import { rearranged, reset } from '@/rules/cards/design';
+import { afterAction, type PartAction } from '@/rules/cards/nudge';
+import { sceneOf } from '@/rules/cards/scene';
+import type { CanvasState } from '@/rules/cards/touch';
 import { useLogbook } from '@/stores/logbook';
 import { showToast } from '@/stores/toast';
 import { space } from '@/style/tokens';
-import type { CardPart, Design } from '@/type/card';
+import type { CardPart } from '@/type/card';
 import type { GameRecord } from '@/type/logbook';
 import type { RootRoutes } from '@/type/navigation';
 
+import { ArrangePanel } from './ArrangePanel';
 import { Canvas } from './Canvas';
-import { LayoutsPanel } from './LayoutsPanel';
-import type { PartAction } from './LivePart';
-import { CropPanel, NudgePanel } from './NudgePanels';
+import { LookPanel } from './LookPanel';
+import type { PanelProps } from './Panel';
 import { PartSwitches } from './PartSwitches';
+import { PhotoPanel } from './PhotoPanel';
+import { PostTextSheet } from './PostTextSheet';
 import { Tools, type Tool } from './Tools';
 import { useDesignHistory } from './useDesignHistory';
+import { WordsPanel } from './WordsPanel';
 
 type Props = NativeStackScreenProps<RootRoutes, 'CardEditor'>;
-
-/** From this height on, the tray keeps room for its tallest panel and the card never moves. */
-const TALL_SCREEN = 760;
 
 export function CardEditor({ route }: Props) {
   const record = useLogbook(({ records }) => records.get(route.params.id));
@@ -51,143 +51,185 @@ export function CardEditor({ route }: Props) {
 
 function Editor({ record }: { record: GameRecord }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const editable = useIsSubscriber();
   const gate = useGate();
-  const isTall = useWindowDimensions().height >= TALL_SCREEN;
   const facts = useCardFacts(record);
+  const hasResult = facts.stamp !== null;
   const { design, edit, undo, redo, canUndo, canRedo } = useDesignHistory(
     record.id,
   );
-  const { layout } = design;
-  const [picked, select] = useState<CardPart | null>(null);
+  const scene = useMemo(() => sceneOf(facts, design), [facts, design]);
+  const [picked, pick] = useState<CardPart | null>(null);
+  const [pickedCell, pickCell] = useState(0);
   const [opened, open] = useState<Tool | null>(null);
 
-  // An undo or a lapse can take away what was selected or open.
-  const isShown = (part: CardPart) => placementOf(layout, part).visible;
-  const tool = editable ? opened : null;
-  const chosen = editable && picked && isShown(picked) ? picked : null;
-  const selected =
-    chosen ?? (tool === 'nudge' ? nextShown(layout, 'photo') : null);
-  const photo = shownPhoto(record.photos, design.crop);
-  const cropped = tool === 'crop' && isShown('photo') ? photo : undefined;
+  // An undo or a lapse can take away what was open or selected.
+  const photoFrame = scene.parts.find(
+    ({ placement }) => placement.part === 'photo',
+  )?.frame;
+  const canFrame = photoFrame !== undefined && record.photos.length > 0;
+  const isGone =
+    (opened === 'photo' && !canFrame) || (opened === 'arrange' && !editable);
+  const tool = isGone ? null : opened;
+  const state = useMemo((): CanvasState => {
+    const layout = scene.parts.map(({ placement }) => placement);
+    const photos = framedPhotos(facts.photos, design);
+    const first =
+      tool === 'arrange'
+        ? (placementOf(layout, 'score') ?? layout[0])
+        : undefined;
+    const selected = editable
+      ? (placementOf(layout, picked) ?? first)
+      : undefined;
+    const cell = pickedCell < photos.length ? pickedCell : 0;
+    return { layout, photos, selected: selected?.part ?? null, cell };
+  }, [scene, facts, design, tool, editable, picked, pickedCell]);
 
   const finishGesture = useCallback(
-    (next: Design, part: CardPart | null) => {
-      edit(() => next);
-      select(part);
+    ({ layout, photos, selected, cell }: CanvasState) => {
+      edit(now =>
+        dequal(photos, framedPhotos(facts.photos, now))
+          ? rearranged(now, hasResult, () => layout)
+          : withFraming(now, photos),
+      );
+      pick(selected);
+      pickCell(cell);
     },
-    [edit],
+    [edit, facts.photos, hasResult],
   );
 
-  function act(part: CardPart, action: PartAction) {
-    select(part);
-    if (action === 'forward' || action === 'backward') {
-      edit(now => ({ ...now, layout: restacked(now.layout, part, action) }));
-    } else if (action !== 'activate') {
-      edit(now => nudged(now, part, action));
+  function act(part: CardPart, action: PartAction | null) {
+    pick(part);
+    if (action) {
+      edit(now =>
+        rearranged(now, hasResult, layout =>
+          afterAction(layout, part, action, cardSize(now.size)),
+        ),
+      );
     }
   }
 
-  function pressTool(pressed: Tool) {
-    if (pressed === 'forward' || pressed === 'backward') {
-      return selected && act(selected, pressed);
+  const panel: PanelProps = {
+    facts,
+    design,
+    edit,
+    unlock: look => gate('layout', { record: record.id, ...look }),
+    onDone: () => open(null),
+  };
+
+  const offerPhotos = (message: string) =>
+    showToast('info', message, {
+      label: t('cards.addPhoto'),
+      onPress: () => navigation.navigate('EditRecord', { id: record.id }),
+    });
+
+  async function pressTool(pressed: Tool) {
+    if (pressed === 'photo' && !canFrame) {
+      return photoFrame
+        ? offerPhotos(t('cards.needsPhoto'))
+        : showToast('info', t('cards.photoHidden'));
     }
-    return pressed === 'crop' && !photo
-      ? showToast('info', t('cards.cropNeedsPhoto'))
-      : open(pressed);
+    if (pressed !== 'arrange' || (await panel.unlock())) {
+      open(pressed === tool ? null : pressed);
+      pick(pressed === 'arrange' ? picked : null);
+    }
   }
 
   function tray() {
-    const panel = { edit, onDone: () => open(null) };
-    if (tool === 'layouts') {
-      return <LayoutsPanel facts={facts} design={design} {...panel} />;
+    if (tool === 'themes' || tool === 'sizes') {
+      return <LookPanel kind={tool} {...panel} />;
     }
-    if (tool === 'nudge' && selected) {
+    if (tool === 'words') {
+      return <WordsPanel {...panel} />;
+    }
+    if (tool === 'arrange' && state.selected) {
       return (
-        <NudgePanel
-          layout={layout}
-          part={selected}
-          onSelect={select}
+        <ArrangePanel
           {...panel}
+          layout={state.layout}
+          part={state.selected}
+          onAction={act}
         />
       );
     }
-    if (cropped) {
-      return <CropPanel photos={record.photos} shown={cropped} {...panel} />;
+    if (tool === 'photo' && photoFrame) {
+      return (
+        <PhotoPanel
+          {...panel}
+          frame={photoFrame}
+          cell={state.cell}
+          onSelectCell={pickCell}
+          onWantPhotos={() => offerPhotos(t('cards.needsMorePhotos'))}
+        />
+      );
     }
-    const stuck = DIRECTIONS.filter(
-      way => !selected || dequal(restacked(layout, selected, way), layout),
-    );
     return (
-      <>
-        <PartSwitches layout={layout} edit={edit} />
-        {editable ? (
-          <Tools
-            disabled={isShown('photo') ? stuck : [...stuck, 'crop']}
-            onPress={pressTool}
-          />
-        ) : (
-          <Button
-            compact
-            kind="text"
-            icon={Lock}
-            label={t('cards.locked')}
-            onPress={() => gate('layout')}
-          />
-        )}
-      </>
+      <PartSwitches
+        {...panel}
+        layout={state.layout}
+        onWriteCaption={() => open('words')}
+      />
     );
   }
 
-  const hint = cropped ? 'crop' : selected ? 'selected' : 'idle';
+  function hint() {
+    if (tool === 'photo') {
+      return 'framing';
+    }
+    if (state.selected) {
+      return 'selected';
+    }
+    return design.size === 'story' ? 'story' : editable ? 'idle' : 'free';
+  }
+
   return (
     <Screen
       testID="card-editor"
       title={t('cards.title')}
       footer={<CardActions record={record} />}
       actions={
-        editable && (
-          <>
-            <IconButton
-              icon={Undo}
-              label={t('cards.undo')}
-              disabled={!canUndo}
-              onPress={undo}
-            />
-            <IconButton
-              icon={Redo}
-              label={t('cards.redo')}
-              disabled={!canRedo}
-              onPress={redo}
-            />
-            <IconButton
-              icon={Reset}
-              label={t('cards.reset')}
-              disabled={dequal(design, STANDARD_DESIGN)}
-              onPress={() => edit(() => STANDARD_DESIGN)}
-            />
-          </>
-        )
+        <>
+          <IconButton
+            icon={Undo}
+            label={t('cards.undo')}
+            disabled={!canUndo}
+            onPress={undo}
+          />
+          <IconButton
+            icon={Redo}
+            label={t('cards.redo')}
+            disabled={!canRedo}
+            onPress={redo}
+          />
+          <IconButton
+            icon={Reset}
+            label={t('cards.reset')}
+            disabled={dequal(design, reset(design))}
+            onPress={() => edit(reset)}
+          />
+        </>
       }>
       <Canvas
-        {...{ facts, design, selected, editable }}
-        cropping={cropped !== undefined}
-        hint={t(`cards.hints.${editable ? hint : 'free'}`)}
+        {...{ scene, state, editable }}
+        size={design.size}
+        courtColour={facts.home.colour}
+        framing={tool === 'photo'}
+        hint={t(`cards.hints.${hint()}`)}
         onFinish={finishGesture}
         onUndo={undo}
         onRedo={redo}
         onAction={act}
       />
-      <View style={[styles.tray, isTall && styles.roomy]}>{tray()}</View>
+      <View style={styles.tray}>
+        {tray()}
+        <Tools open={tool} onPress={pressTool} />
+      </View>
+      {tool === 'post' && <PostTextSheet {...panel} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tray: {
-    justifyContent: 'space-evenly',
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-  },
-  roomy: { minHeight: 136 },
+  tray: { paddingHorizontal: space.sm, paddingVertical: space.xs },
 });

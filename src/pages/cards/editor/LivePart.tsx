@@ -3,80 +3,95 @@ import { useTranslation } from 'react-i18next';
 import {
   Platform,
   StyleSheet,
+  View,
   type AccessibilityActionEvent,
 } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
-  type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { CardPicture } from '@/components/cards/CardPicture';
-import { frameStyle, writtenPart } from '@/components/cards/parts';
-import type { CardFacts } from '@/components/cards/useCardFacts';
-import { fittedIn, onCard, placementOf, type BoxSize } from '@/rules/cards/box';
-import { pictureBox } from '@/rules/cards/crop';
-import { DIRECTIONS, type Direction } from '@/rules/cards/edits';
-import { NUDGES, type Nudge } from '@/rules/cards/nudge';
-import type { Surface, Touch } from '@/rules/cards/touch';
-import type { CardPart, Crop, Placement } from '@/type/card';
-import type { Photo } from '@/type/logbook';
+import { Artwork } from '@/components/cards/Artwork';
+import { useCardUnit } from '@/components/cards/CardFrame';
+import {
+  cardSize,
+  fittedIn,
+  onCard,
+  placementOf,
+  type Box,
+  type BoxSize,
+} from '@/rules/cards/box';
+import { NIGHT } from '@/rules/cards/colours';
+import { PART_ACTIONS, type PartAction } from '@/rules/cards/nudge';
+import type { ScenePart } from '@/rules/cards/scene';
+import type { Touch } from '@/rules/cards/touch';
+import type { CardPart, CardSize, Placement } from '@/type/card';
 
-export type PartAction = Nudge | Direction | 'activate';
-
-type Live = {
-  now: DerivedValue<Placement>;
-  crop: DerivedValue<Crop | null>;
-  surface: Surface;
-};
-
-type Props = {
+export type Live = {
   live: SharedValue<Touch>;
-  surface: Surface;
-  placement: Placement;
-  facts: CardFacts;
-  photo: Photo | undefined;
-  selected: boolean;
-  /** Missing while the layout is locked. */
-  onAction?: (part: CardPart, action: PartAction) => void;
+  size: CardSize;
+  part: ScenePart;
 };
 
-/** A browser would otherwise paint the picture again under whatever moves over it. */
-const OWN_LAYER = Platform.select<object>({ web: { willChange: 'transform' } });
+type Props = Live & {
+  selected: boolean;
+  faded: boolean;
+  /** Missing while the layout is locked. Null only selects the part. */
+  onAction?: (part: CardPart, action: PartAction | null) => void;
+  /** In place of the part's drawing. */
+  children?: ReactNode;
+};
+
+export function frameStyle(placement: Placement, card: BoxSize) {
+  'worklet';
+  const { x, y, w, h } = onCard(placement, card);
+  return {
+    width: w,
+    height: h,
+    transform: [
+      { translateX: x },
+      { translateY: y },
+      { rotate: `${placement.turn}deg` },
+    ],
+  };
+}
+
+/** Puts a view of a fixed size onto a box of the same shape. */
+export function scaledOnto({ x, y, w, h }: Box, fixed: BoxSize) {
+  'worklet';
+  return {
+    transform: [
+      { translateX: x + (w - fixed.w) / 2 },
+      { translateY: y + (h - fixed.h) / 2 },
+      { scale: w / fixed.w },
+    ],
+  };
+}
+
+/** A part's place as the fingers have it, and the card's size in points. */
+export function useLivePlacement({ live, size, part: { placement } }: Live) {
+  // It keeps its identity while another part moves, so this one is left alone.
+  const now = useDerivedValue(
+    () => placementOf(live.get().state.layout, placement.part) ?? placement,
+  );
+  return { now, card: cardSize(size, 100 * useCardUnit()) };
+}
 
 /** A part on the editor's canvas. Its box follows the gesture with no render. */
 export function LivePart({
-  placement,
-  facts,
-  photo,
   selected,
+  faded,
   onAction,
-  live,
-  surface,
+  children,
+  ...props
 }: Props) {
   const { t } = useTranslation();
+  const { placement, spoken } = props.part;
   const { part } = placement;
-  const { card, cropping } = surface;
-  // These keep their identity while another part moves, so this one is left alone.
-  const now = useDerivedValue(() =>
-    placementOf(live.get().design.layout, part),
-  );
-  const crop = useDerivedValue(() => live.get().design.crop);
-  const frame = useAnimatedStyle(() => {
-    const { x, y, w, h } = onCard(now.get(), card);
-    return {
-      width: w,
-      height: h,
-      transform: [{ translateX: x }, { translateY: y }],
-    };
-  });
+  const { now, card } = useLivePlacement(props);
+  const frame = useAnimatedStyle(() => frameStyle(now.get(), card));
 
-  const actions: { name: PartAction; label?: string }[] = [
-    { name: 'activate' },
-    ...NUDGES.map(name => ({ name, label: t(`cards.nudges.${name}`) })),
-    ...DIRECTIONS.map(name => ({ name, label: t(`cards.restack.${name}`) })),
-  ];
   const percent = (share: number) => Math.round(share * 100);
   const editable = onAction && {
     role: 'button' as const,
@@ -86,14 +101,20 @@ export function LivePart({
       x: percent(placement.x),
       y: percent(placement.y),
       w: percent(placement.w),
+      turn: Math.round(placement.turn),
     }),
-    accessibilityActions: actions,
-    onAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-      const action = actions.find(
-        ({ name }) => name === nativeEvent.actionName,
-      );
-      return action && onAction(part, action.name);
-    },
+    accessibilityActions: [
+      { name: 'activate' },
+      ...PART_ACTIONS.map(name => ({
+        name,
+        label: t(`cards.actions.${name}`),
+      })),
+    ],
+    onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
+      onAction(
+        part,
+        PART_ACTIONS.find(name => name === nativeEvent.actionName) ?? null,
+      ),
   };
 
   return (
@@ -101,84 +122,55 @@ export function LivePart({
       testID={`card-part-${part}`}
       accessible
       role="img"
-      aria-label={`${t(`cards.parts.${part}`)} ${facts.spoken[part]}`.trim()}
+      aria-label={`${t(`cards.parts.${part}`)} ${spoken}`.trim()}
       {...editable}
-      style={[
-        styles.corner,
-        frameStyle(part, card.w),
-        part === 'photo' && OWN_LAYER,
-        cropping && part !== 'photo' && styles.faded,
-        frame,
-      ]}>
-      {part === 'photo' ? (
-        <Picture key={photo?.id} {...{ photo, facts, now, crop, surface }} />
-      ) : (
-        <Written {...{ placement, facts, now, crop, surface }} />
-      )}
+      style={[styles.corner, faded && styles.faded, frame]}>
+      <View
+        aria-hidden
+        testID={part === 'stamp' ? 'card-stamp' : undefined}
+        style={styles.content}>
+        {children ?? (
+          // Writing that is laid out anew must not show for a frame at the old scale.
+          <LiveDrawing key={`${placement.w} ${placement.h}`} {...props} />
+        )}
+      </View>
     </Animated.View>
   );
 }
 
-function Picture({
-  photo,
-  facts,
-  ...rest
-}: Pick<Props, 'photo' | 'facts'> & Live) {
-  // One size whatever the crop: an image view that changes size loads its file again.
-  const size = pictureBox(rest.surface.picture, null, rest.surface.card);
-  return (
-    <Scaled size={size} {...rest}>
-      <CardPicture photo={photo} colour={facts.home.colour} />
-    </Scaled>
+/** Scaled while its part is resized. It is broken into lines and coloured again on release. */
+function LiveDrawing(props: Live) {
+  const { live } = props;
+  const { frame, ground, drawing } = props.part;
+  const { part } = props.part.placement;
+  const { now, card } = useLivePlacement(props);
+  const unit = useCardUnit();
+  const fixed = { w: frame.w * unit, h: frame.h * unit };
+  const placed = useAnimatedStyle(() =>
+    scaledOnto(
+      fittedIn(fixed, onCard(now.get(), card), now.get().align),
+      fixed,
+    ),
   );
-}
-
-function Written({
-  placement,
-  facts,
-  ...rest
-}: Pick<Props, 'placement' | 'facts'> & Live) {
-  const { box, content } = writtenPart(placement, facts, rest.surface.card);
+  // In the hand, a part carries the ground that its colours were chosen for.
+  const strength = ground ? 0.85 : 0.45;
+  const carried = useAnimatedStyle(() => ({
+    opacity: live.get().dragging && live.get().held === part ? strength : 0,
+  }));
+  const plate = { backgroundColor: ground ?? NIGHT };
   return (
-    // Content laid out anew must not show for a frame at the old scale.
-    <Scaled key={`${box.w} ${box.h}`} size={box} {...rest}>
-      {content}
-    </Scaled>
-  );
-}
-
-/** Scales content of a fixed size to where its part, as it now is, would lay it out. */
-function Scaled({
-  size,
-  now,
-  crop,
-  surface: { card, picture },
-  children,
-}: Live & { size: BoxSize; children: ReactNode }) {
-  const placed = useAnimatedStyle(() => {
-    const room = onCard(now.get(), card);
-    const { x, y, w, h } =
-      now.get().part === 'photo'
-        ? pictureBox(picture, crop.get(), room)
-        : fittedIn(size, room);
-    return {
-      transform: [
-        { translateX: x + (w - size.w) / 2 },
-        { translateY: y + (h - size.h) / 2 },
-        { scale: w / size.w },
-      ],
-    };
-  });
-  return (
-    <Animated.View
-      aria-hidden
-      style={[styles.corner, { width: size.w, height: size.h }, placed]}>
-      {children}
-    </Animated.View>
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, plate, carried]} />
+      <Animated.View
+        style={[styles.corner, { width: fixed.w, height: fixed.h }, placed]}>
+        <Artwork drawing={drawing} size={frame} unit={unit} />
+      </Animated.View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   corner: { position: 'absolute', left: 0, top: 0 },
+  content: { flex: 1, pointerEvents: 'none' },
   faded: { opacity: 0.35 },
 });

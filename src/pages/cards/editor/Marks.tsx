@@ -5,13 +5,21 @@ import Animated, {
   useDerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 
-import { boxStyle } from '@/components/cards/parts';
-import { onCard, placementOf, type Box, type BoxSize } from '@/rules/cards/box';
-import { handleBox } from '@/rules/cards/reach';
-import { markedIn, type Touch } from '@/rules/cards/touch';
+import { boxStyle } from '@/components/cards/Artwork';
+import { onCard, placementOf, safeArea, type BoxSize } from '@/rules/cards/box';
+import { collageCells } from '@/rules/cards/crop';
+import { handleBox } from '@/rules/cards/hitTest';
+import {
+  outlinedPart,
+  type CanvasState,
+  type Touch,
+} from '@/rules/cards/touch';
 import { palette } from '@/style/palette';
 import { radius, shadow, TOUCH_TARGET } from '@/style/tokens';
+
+import { frameStyle } from './LivePart';
 
 type Props = { live: SharedValue<Touch>; card: BoxSize };
 
@@ -19,29 +27,20 @@ const GUIDE = '#e5177b';
 
 /** The outline and handle of the part in hand, and the guides that it has snapped to. */
 export function Marks({ live, card }: Props) {
+  const marked = useDerivedValue(() =>
+    placementOf(live.get().state.layout, outlinedPart(live.get())),
+  );
   const outline = useAnimatedStyle(() => {
-    const touch = live.get();
-    const part = markedIn(touch);
-    const { x, y, w, h } = onCard(
-      placementOf(touch.design.layout, part ?? 'photo'),
-      card,
-    );
-    return {
-      opacity: part ? 1 : 0,
-      width: w,
-      height: h,
-      transform: [{ translateX: x }, { translateY: y }],
-    };
+    const placement = marked.get();
+    return placement
+      ? { opacity: 1, ...frameStyle(placement, card) }
+      : { opacity: 0 };
   });
   const handle = useAnimatedStyle(() => {
-    const touch = live.get();
-    const part = markedIn(touch);
-    const { x, y } = handleBox(
-      placementOf(touch.design.layout, part ?? 'photo'),
-      card,
-    );
+    const placement = marked.get();
+    const { x, y } = placement ? handleBox(placement, card) : { x: 0, y: 0 };
     return {
-      opacity: part ? 1 : 0,
+      opacity: placement ? 1 : 0,
       transform: [{ translateX: x }, { translateY: y }],
     };
   });
@@ -87,19 +86,55 @@ function Guide({ axis, live, card }: Props & { axis: 'x' | 'y' }) {
   );
 }
 
-/** The rule of thirds, over the photo's frame while it is cropped. */
-export function CropGrid({ frame }: { frame: Box }) {
+/** The rule of thirds, over the photo that is being framed. */
+export function FramingGrid({
+  state,
+  card,
+}: {
+  state: CanvasState;
+  card: BoxSize;
+}) {
+  const placement = placementOf(state.layout, 'photo');
+  const cell =
+    placement &&
+    collageCells(state.photos.length, onCard(placement, card))[state.cell];
   return (
-    <View style={[boxStyle(frame), styles.outline]}>
-      <View style={[styles.third, styles.upright]} />
-      <View style={[styles.third, styles.level]} />
-    </View>
+    cell && (
+      <View style={[styles.mark, frameStyle(placement, card)]}>
+        <View style={[boxStyle(cell), styles.framed]}>
+          <View style={[styles.third, styles.upright]} />
+          <View style={[styles.third, styles.level]} />
+        </View>
+      </View>
+    )
+  );
+}
+
+/** The edges of what Instagram leaves uncovered in a story. */
+export function SafeAreaLines() {
+  const { y, h } = safeArea('story');
+  const d = `M0 ${y}H100M0 ${y + h}H100`;
+  return (
+    <Svg
+      testID="card-safe-area"
+      width="100%"
+      height="100%"
+      viewBox={`0 0 100 ${2 * y + h}`}>
+      <Path d={d} stroke={palette.ink} strokeWidth={0.35} opacity={0.5} />
+      <Path
+        d={d}
+        stroke={palette.white}
+        strokeWidth={0.35}
+        strokeDasharray="1.5"
+      />
+    </Svg>
   );
 }
 
 const styles = StyleSheet.create({
   mark: { position: 'absolute', left: 0, top: 0 },
   outline: { borderWidth: 2, borderColor: palette.link },
+  framed: { borderWidth: 2, borderColor: palette.green },
   lining: { flex: 1, borderWidth: 1, borderColor: palette.white },
   handle: {
     width: TOUCH_TARGET,

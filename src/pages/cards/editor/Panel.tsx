@@ -3,11 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import type { CardFacts } from '@/rules/cards/facts';
+import type { Look } from '@/rules/cards/layouts';
 import { space } from '@/style/tokens';
+import type { Design } from '@/type/card';
+
+import type { Edit } from './useDesignHistory';
+
+export type PanelProps = {
+  facts: CardFacts;
+  design: Design;
+  edit: Edit;
+  /** True for a subscriber. Anyone else first sees the paywall, with this card in that look. */
+  unlock: (look?: Partial<Look>) => Promise<boolean>;
+  onDone: () => void;
+};
 
 type Props = {
   children: ReactNode;
-  /** Shares the lower row with Done. */
+  /** Shares the last row with Done. */
   beside: ReactNode;
   onDone: () => void;
 };
@@ -17,7 +31,7 @@ export function Panel({ children, beside, onDone }: Props) {
   const { t } = useTranslation();
   return (
     <>
-      <View style={styles.controls}>{children}</View>
+      {children}
       <View style={styles.row}>
         <View style={styles.beside}>{beside}</View>
         <Button
@@ -33,8 +47,7 @@ export function Panel({ children, beside, onDone }: Props) {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', justifyContent: 'space-around' },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
-  beside: { flex: 1, flexDirection: 'row', gap: 2 },
+  beside: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
   done: { minWidth: 64 },
 });

@@ -5,26 +5,54 @@ import { StyleSheet, View } from 'react-native';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { placementOf } from '@/rules/cards/box';
-import { isLastShown, toggled } from '@/rules/cards/layouts';
+import { isLastShown, toggled } from '@/rules/cards/design';
+import { THEMES } from '@/rules/cards/themes';
 import { showToast } from '@/stores/toast';
 import { palette } from '@/style/palette';
-import { radius, space } from '@/style/tokens';
+import { radius } from '@/style/tokens';
 import { CARD_PARTS, type CardPart, type Layout } from '@/type/card';
 
-import type { Edit } from './useDesignHistory';
+import type { PanelProps } from './Panel';
 
-export function PartSwitches({ layout, edit }: { layout: Layout; edit: Edit }) {
+type Props = PanelProps & {
+  /** The parts that are drawn. */
+  layout: Layout;
+  onWriteCaption: () => void;
+};
+
+export function PartSwitches({
+  facts,
+  design,
+  edit,
+  layout,
+  onWriteCaption,
+}: Props) {
   const { t } = useTranslation();
+
   function toggle(part: CardPart) {
-    if (isLastShown(layout, part)) {
+    if (THEMES[design.theme].without?.includes(part)) {
+      showToast('info', t('cards.notInTheme'));
+    } else if (
+      part === 'stamp' &&
+      !(facts.stamp && placementOf(layout, 'score'))
+    ) {
+      showToast(
+        'info',
+        t(facts.stamp ? 'cards.stampNeedsScore' : 'cards.stampNeedsResult'),
+      );
+    } else if (part === 'caption' && !design.caption) {
+      onWriteCaption();
+    } else if (isLastShown(design, part)) {
       showToast('info', t('cards.lastPart'));
+    } else {
+      edit(now => toggled(now, part));
     }
-    edit(design => ({ ...design, layout: toggled(design.layout, part) }));
   }
+
   return (
     <View role="group" aria-label={t('cards.shownParts')} style={styles.row}>
       {CARD_PARTS.map(part => {
-        const { visible } = placementOf(layout, part);
+        const visible = placementOf(layout, part) !== undefined;
         return (
           <Tap
             key={part}
@@ -53,8 +81,8 @@ export function PartSwitches({ layout, edit }: { layout: Layout; edit: Edit }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.xs },
-  target: { flex: 1, justifyContent: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  target: { width: '25%', justifyContent: 'center', paddingHorizontal: 2 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

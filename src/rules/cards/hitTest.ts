@@ -2,20 +2,34 @@ import { TOUCH_TARGET } from '@/style/tokens';
 import type { CardPart, Layout, Placement } from '@/type/card';
 import type { Point } from '@/utils/geometry';
 
-import { contains, onCard, type Box, type BoxSize } from './box';
+import {
+  centreOf,
+  contains,
+  onCard,
+  rotated,
+  type Box,
+  type BoxSize,
+} from './box';
 
-// Spots are in points from the card's top left corner.
+// A layout here holds only the parts that are drawn. Spots are in points from the card's top left corner.
 
 /** The handle sits a little outside its corner, or it would cover a small part. */
 const HANDLE_OFFSET = 5;
 
 export function handleBox(placement: Placement, card: BoxSize): Box {
   'worklet';
-  const { x, y, w, h } = onCard(placement, card);
-  const shift = HANDLE_OFFSET - TOUCH_TARGET / 2;
+  const frame = onCard(placement, card);
+  const { x, y } = rotated(
+    {
+      x: frame.x + frame.w + HANDLE_OFFSET,
+      y: frame.y + frame.h + HANDLE_OFFSET,
+    },
+    placement.turn,
+    centreOf(frame),
+  );
   return {
-    x: x + w + shift,
-    y: y + h + shift,
+    x: x - TOUCH_TARGET / 2,
+    y: y - TOUCH_TARGET / 2,
     w: TOUCH_TARGET,
     h: TOUCH_TARGET,
   };
@@ -31,14 +45,14 @@ function thumbSized({ x, y, w, h }: Box): Box {
 /** The parts under a finger, top first. A near miss of a thin part counts, unless it is a hit on other writing. */
 function partsAt(layout: Layout, card: BoxSize, spot: Point): Placement[] {
   'worklet';
-  const shown = layout.filter(({ visible }) => visible).reverse();
+  const shown = [...layout].reverse();
   const hit = shown.filter(placement =>
-    contains(onCard(placement, card), spot),
+    contains(onCard(placement, card), spot, placement.turn),
   );
   return hit.some(({ part }) => part !== 'photo')
     ? hit
     : shown.filter(placement =>
-        contains(thumbSized(onCard(placement, card)), spot),
+        contains(thumbSized(onCard(placement, card)), spot, placement.turn),
       );
 }
 

@@ -1,0 +1,255 @@
+import fc from 'fast-check';
+
+import { gameTitle } from '@/rules/schedule/gameTitle';
+import { contrast } from '@/style/contrast';
+import {
+  CARD_PARTS,
+  layoutSchema,
+  MAIN_PARTS,
+  MAX_CAPTION_LENGTH,
+} from '@/type/card';
+
+import { LOOKS, someFacts } from '../../../test/cards';
+import { contentOf } from '../../../test/content';
+import {
+  boundsOf,
+  centreOf,
+  overlapArea,
+  placementOf,
+  rotated,
+  safeArea,
+} from './box';
+import { rearranged, restyled, withCaption } from './design';
+import { moved, withPlacement } from './edits';
+import { STANDARD_DESIGN, startingLayout } from './layouts';
+import { SMALLEST } from './parts';
+import { groundOnCard } from './readability';
+import { sceneOf } from './scene';
+import { lineBox, SMALLEST_FONT } from './text';
+
+const content = contentOf();
+const CAPTION = '声'.repeat(MAX_CAPTION_LENGTH);
+
+const SWITCHES = Array.from({ length: 2 ** CARD_PARTS.length }, (_, bits) =>
+  CARD_PARTS.filter((_part, at) => Math.floor(bits / 2 ** at) % 2),
+).filter(on => MAIN_PARTS.some(part => on.includes(part)));
+
+const designWith = (look, on) => ({
+  ...STANDARD_DESIGN,
+  ...look,
+  layout: startingLayout(look, on),
+  caption: CAPTION,
+});
+
+/** Games between real teams in real arenas, in either language. */
+async function anyFacts() {
+  const { teams, arenas, games } = await content;
+  const anyScore = fc.integer({ min: 0, max: 200 });
+  return fc
+    .record({
+      isEnglish: fc.boolean(),
+      pair: fc.tuple(fc.constantFrom(...teams), fc.constantFrom(...teams)),
+      scores: fc.option(fc.tuple(anyScore, anyScore)),
+      arena: fc.constantFrom(...arenas),
+      game: fc.constantFrom(...games),
+      lead: fc.constantFrom('home', 'away'),
+      hasSide: fc.boolean(),
+    })
+    .map(({ isEnglish, pair, scores, arena, game, lead, hasSide }) => {
+      const [home, away] = pair.map((team, at) => ({
+        short: (isEnglish && team.shortNameEn) || team.shortName,
+        full: (isEnglish && team.nameEn) || team.name,
+        colour: team.colour,
+        score: scores?.[at] ?? null,
+      }));
+      return someFacts({
+        home,
+        away,
+        lead,
+        stamp: scores && hasSide ? { result: 'draw', word: 'DRAW' } : null,
+        venue: (isEnglish && arena.nameEn) || arena.name,
+        milestones: {
+          ...someFacts().milestones,
+          title: gameTitle(game, isEnglish ? 'en' : 'ja'),
+        },
+      });
+    });
+}
+
+/** Every line of a scene, with the corners of its letters on the card and the ground under each. */
+function linesOf({ backdrop, parts, photoOverlay }) {
+  const photo = parts.find(({ placement }) => placement.part === 'photo');
+  const area = photo && { frame: photo.frame, turn: 0, overlay: photoOverlay };
+  const printed = {
+    frame: { x: 0, y: 0, w: 0, h: 0 },
+    placement: { turn: 0 },
+    drawing: backdrop,
+  };
+  return [printed, ...parts].flatMap(({ frame, placement, drawing }) =>
+    (drawing.lines ?? []).map(line => {
+      const { x, y, w, h } = lineBox(line);
+      const corners = [
+        [x, y],
+        [x + w, y],
+        [x, y + h],
+        [x + w, y + h],
+      ].map(([left, top]) =>
+        rotated(
+          { x: frame.x + left, y: frame.y + top },
+          placement.turn,
+          centreOf(frame),
+        ),
+      );
+      const own =
+        /stamp|milestone/.test(placement.part) && drawing.shapes?.[0].fill;
+      return {
+        ...line,
+        part: placement.part,
+        level: lineBox(line),
+        box: boundsOf(corners.map(corner => ({ ...corner, w: 0, h: 0 }))),
+        grounds: new Set(
+          corners.map(
+            corner => own || groundOnCard(corner, backdrop, area).colour,
+          ),
+        ),
+        isShaded: drawing.shades?.length > 0,
+      };
+    }),
+  );
+}
+
+const isUnreadable = ({ colour, grounds, shadow }) =>
+  [...grounds].some(ground =>
+    ground ? contrast(colour, ground) < 4.5 : !shadow,
+  );
+
+function faultsOf(facts, design) {
+  const scene = sceneOf(facts, design);
+  const lines = linesOf(scene);
+  const pictures = scene.parts.filter(({ drawing }) => drawing.shapes);
+  return lines.flatMap((line, at) => {
+    const { box, part } = line;
+    const faults = {
+      cut: line.text.includes('…'),
+      tiny: line.size < SMALLEST_FONT - 1e-9,
+      outside: overlapArea(box, safeArea(design.size)) < box.w * box.h - 1e-6,
+      overlapping: lines
+        .slice(at + 1)
+        .some(
+          other =>
+            (other.part === part
+              ? overlapArea(line.level, other.level)
+              : overlapArea(box, other.box)) > 1e-6,
+        ),
+      covered: pictures.some(
+        one =>
+          one.placement.part !== part && overlapArea(box, one.frame) > 1e-6,
+      ),
+      unreadable: isUnreadable(line),
+    };
+    const shown = scene.parts.map(({ placement }) => placement.part);
+    return Object.keys(faults)
+      .filter(fault => faults[fault])
+      .map(
+        fault =>
+          `${design.theme} ${design.size} (${shown}): "${line.text}" is ${fault}`,
+      );
+  });
+}
+
+describe('a starting layout', () => {
+  it.each(LOOKS)(
+    'of $theme $size is sound under every set of switches',
+    async look => {
+      const games = fc.sample(await anyFacts(), {
+        seed: LOOKS.indexOf(look),
+        numRuns: SWITCHES.length,
+        unbiased: true,
+      });
+      const faults = SWITCHES.flatMap((on, at) => {
+        const design = designWith(look, on);
+        layoutSchema.parse(design.layout);
+        const small = sceneOf(games[at], design).parts.filter(
+          ({ frame, placement: { part } }) =>
+            frame.w < SMALLEST[part].w - 1e-6 ||
+            frame.h < SMALLEST[part].h - 1e-6,
+        );
+        return [
+          ...faultsOf(games[at], design),
+          ...small.map(({ placement }) => `${on}: small ${placement.part}`),
+        ];
+      });
+      expect(faults.slice(0, 5)).toEqual([]);
+    },
+  );
+
+  it('shows every team in its colour, and every arena, whole and at 4.5:1', async () => {
+    const { teams, arenas } = await content;
+    const venues = arenas.flatMap(({ name, nameEn }) => [name, nameEn]);
+    const sides = teams.flatMap(
+      ({ name, shortName, nameEn, shortNameEn, colour }) => [
+        { full: name, short: shortName, colour },
+        { full: nameEn, short: shortNameEn, colour },
+      ],
+    );
+    // Square has the smallest boxes.
+    const designs = LOOKS.filter(({ size }) => size === 'square').map(look =>
+      designWith(look, CARD_PARTS),
+    );
+    const faults = [100, null]
+      .flatMap(score => sides.map(side => ({ ...side, score })))
+      .flatMap((team, at) => {
+        const stamp = team.score && someFacts().stamp;
+        const facts = someFacts({
+          home: team,
+          away: team,
+          stamp,
+          venue: venues[at % venues.length],
+        });
+        return designs.flatMap(design => faultsOf(facts, design));
+      });
+    expect(faults.slice(0, 10)).toEqual([]);
+  });
+});
+
+it('keeps writing readable wherever it is dragged', async () => {
+  const anyStep = fc.double({ min: -0.9, max: 0.9, noNaN: true });
+  fc.assert(
+    fc.property(
+      await anyFacts(),
+      fc.constantFrom(...LOOKS),
+      fc.constantFrom('score', 'venue', 'date', 'caption'),
+      fc.record({ x: anyStep, y: anyStep }),
+      (facts, look, part, by) => {
+        const design = rearranged(
+          restyled(withCaption(STANDARD_DESIGN, '最高の夜'), look),
+          true,
+          layout => withPlacement(layout, moved(placementOf(layout, part), by)),
+        );
+        const lines = linesOf(sceneOf(facts, design)).filter(
+          line => line.part === part,
+        );
+        expect(
+          lines.filter(line => isUnreadable(line) && !line.isShaded),
+        ).toEqual([]);
+      },
+    ),
+    { seed: 5, numRuns: 200 },
+  );
+});
+
+it('writes in white on a see-through shade where a part lies on the photo', () => {
+  const design = rearranged(STANDARD_DESIGN, true, layout =>
+    withPlacement(
+      layout,
+      moved(placementOf(layout, 'date'), { x: 0.1, y: -0.5 }),
+    ),
+  );
+  const { drawing } = sceneOf(someFacts(), design).parts.find(
+    ({ placement }) => placement.part === 'date',
+  );
+  expect(drawing).toMatchObject({
+    lines: [{ colour: '#ffffff', shadow: true }],
+    shades: [{ colour: '#000000', opacity: expect.closeTo(0.45) }],
+  });
+});

@@ -1,0 +1,60 @@
+import { box, cardSize, safeArea } from '@/rules/cards/box';
+import { palette } from '@/style/palette';
+
+import {
+  centreCircle,
+  centredPlan,
+  column,
+  heightOf,
+  shownRows,
+  stampAt,
+  type Theme,
+} from './theme';
+
+/** An instant photo, with the game written on its lower margin. */
+export const paper: Theme = {
+  handwritten: ['venue', 'caption'],
+
+  backdrop({ size, club }) {
+    const { h } = cardSize(size);
+    const foot = {
+      panels: [{ ...box(0, h - 18, 100, 18), colour: club }],
+      shapes: [centreCircle(h, club)],
+    };
+    return { colour: palette.paper, ...(size === 'story' && foot) };
+  },
+
+  plan(size, shows) {
+    if (!shows('photo')) {
+      return centredPlan(size, shows);
+    }
+    const safe = safeArea(size);
+    const isSquare = size === 'square';
+    const rows = shownRows(
+      shows,
+      ['score', { feed: 21, story: 26, square: 18 }[size]],
+      ['venue', isSquare ? 7 : 8],
+      ['date', isSquare ? 5 : 5.5],
+    );
+    const band = Math.max(heightOf(rows), shows('map') ? 30 : 0);
+    const bottom = safe.y + safe.h - (size === 'story' ? 0 : 4);
+    const top = bottom - band;
+    const writingTop = top - (shows('caption') ? 9.5 : 0);
+    const photoBottom = writingTop - (writingTop < bottom ? 2.5 : 1);
+    return {
+      photo: box(5, 5, 90, photoBottom - 5),
+      milestone: box(8, Math.max(safe.y + 1, 8), 66, 7),
+      stamp: stampAt(68.5, photoBottom - 16.5),
+      caption: box(5, writingTop, 90, 8.5),
+      map: {
+        ...box(rows.length > 0 ? 68 : 36.5, top, 27, band),
+        align: 'center',
+      },
+      ...column(rows, {
+        x: 5,
+        y: top + (band - heightOf(rows)) / 2,
+        ...(shows('map') ? { w: 62 } : { w: 90, align: 'center' }),
+      }),
+    };
+  },
+};
