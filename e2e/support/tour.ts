@@ -141,11 +141,20 @@ export async function tour(
   await back();
   await tap(words.links.makeCard);
   await stop('card editor', byId('card-canvas'));
-  for (const tool of ['layouts', 'crop', 'nudge'] as const) {
-    await tap(words.cards.tools[tool]);
+  for (const tool of [
+    'themes',
+    'sizes',
+    'photo',
+    'words',
+    'arrange',
+  ] as const) {
+    await byId(`card-${tool}`).click();
     await stop(`card editor: ${tool}`, text(words.cards.done));
     await tap(words.cards.done);
   }
+  await byId('card-post').click();
+  await stop('post text', byId('post-text'));
+  await back();
   await tap(words.links.create);
   await stop('publishing', byId('link-preview'));
   await button(byId('dialog'), words.links.create).click();
@@ -191,7 +200,7 @@ export async function tour(
   await tap(words.subscription.seePlans);
   await stop('paywall with a card', byId('paywall-card'));
   await page.goto('/records/record/card');
-  await stop('free card editor', text(words.cards.locked));
+  await stop('free card editor', byId('card-canvas'));
   await page.goto('/settings/privacy');
   await stop('privacy', byId('privacy'));
   await page.goto('/settings/credits');

@@ -8,6 +8,7 @@ import {
   recheckSubscription,
   useSubscription,
 } from '@/stores/subscription';
+import type { WantedCard } from '@/type/navigation';
 import type { Benefit } from '@/type/subscription';
 
 export const PAYWALL_SLIDE_MS = 250;
@@ -21,10 +22,13 @@ export const useIsSubscriber = (): boolean =>
  * `gate(benefit)` is true at once for a subscriber. For anyone else it opens the
  * paywall, and tells after it has closed whether they subscribed.
  */
-export function useGate(): (benefit: Benefit) => Promise<boolean> {
+export function useGate(): (
+  benefit: Benefit,
+  card?: WantedCard,
+) => Promise<boolean> {
   const navigation = useNavigation();
   return useCallback(
-    async benefit => {
+    async (benefit, card) => {
       if (isSubscriber()) {
         return true;
       }
@@ -34,7 +38,7 @@ export function useGate(): (benefit: Benefit) => Promise<boolean> {
         // An earlier caller would otherwise wait for ever.
         onPaywallClosed?.();
         onPaywallClosed = resolve;
-        navigation.navigate('Paywall', { benefit });
+        navigation.navigate('Paywall', { benefit, ...card });
       });
       // iOS can drop a picker that opens while a screen slides away. A browser
       // must not wait: it opens a file chooser only just after a tap.

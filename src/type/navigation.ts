@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { CardSize, CardTheme } from './card';
 import type { Benefit } from './subscription';
 
 /** As a link gives them, so any of them may be missing or nonsense. */
@@ -17,6 +18,9 @@ export type ScheduleParams = Partial<
   >
 >;
 
+/** The card that a fan was making when a lock opened the paywall, and the theme or size that they tapped. */
+export type WantedCard = { record: string; theme?: CardTheme; size?: CardSize };
+
 export type TabRoutes = {
   Records: undefined;
   Map: undefined;
@@ -27,7 +31,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Paywall: { benefit: Benefit } | undefined;
+  Paywall: ({ benefit: Benefit } & Partial<WantedCard>) | undefined;
   Stats: undefined;
   NewRecord: { game?: string } | undefined;
   /** The id of a record or of a draft. */

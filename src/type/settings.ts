@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { layoutSchema } from './card';
+import { cardStyleSchema, layoutSchema } from './card';
 
 const languageSchema = z.enum(['ja', 'en']);
 
@@ -22,6 +22,10 @@ export const settingsSchema = z.object({
   lastImportId: z.string().nullable().default(null),
   /** Copied to each record that a subscriber adds. Null is the standard layout. */
   newCardLayout: layoutSchema.nullable().default(null),
+  /** The theme, size and other choices that go with that layout. */
+  newCardStyle: cardStyleSchema.prefault({}),
+  /** As last typed for a card's post text. */
+  hashtags: z.string().default(''),
   /** Null follows the phone. */
   language: languageSchema.nullable().default(null),
 });

@@ -19,11 +19,8 @@ const draftWith = held => ({
 });
 function changeCard(change) {
   const { designOf } = require('@/rules/cards/layouts');
-  const { layout } = designOf(logbook().useLogbook.getState().cards, 'record');
-  return require('@/stores/cards').saveDesign('record', {
-    layout: change(layout),
-    crop: null,
-  });
+  const design = designOf(logbook().useLogbook.getState().cards, 'record');
+  return require('@/stores/cards').saveDesign('record', change(design));
 }
 const job = () => ({ signal: new AbortController().signal, onProgress() {} });
 
@@ -63,7 +60,8 @@ const PAID = {
     require('@/stores/drafts').saveDraft(draftWith(photos('xy'))),
   'adding to a record': () =>
     records().amendRecord('record', () => recordWith('abcd')),
-  'restacking a card': () => changeCard(layout => [...layout].reverse()),
+  'restacking a card': () =>
+    changeCard(design => ({ ...design, layout: [...design.layout].reverse() })),
   stats: async () => subscription().assertEntitled('stats'),
   review: async () => subscription().assertEntitled('review'),
   export: () => require('@/stores/backup').exportBackup(job()),
@@ -71,8 +69,8 @@ const PAID = {
 
 const FREE = {
   'hiding a card’s part': () =>
-    changeCard(layout =>
-      require('@/rules/cards/layouts').toggled(layout, 'map'),
+    changeCard(design =>
+      require('@/rules/cards/design').toggled(design, 'map'),
     ),
   'saving one photo': () => records().saveRecord('one', recordWith('z')),
   'reordering and trimming': () =>

@@ -1,9 +1,6 @@
 import type { Link } from '@/type/link';
-import type { GameRecord, Logbook } from '@/type/logbook';
+import type { Logbook } from '@/type/logbook';
 import { compareText, groupBy, memoized } from '@/utils/collections';
-
-import { shownPhoto } from './crop';
-import { designOf } from './layouts';
 
 type Links = Logbook['links'];
 
@@ -31,20 +28,3 @@ const liveLinksByRecord = memoized((links: Links) =>
 /** Newest first. A record has several only after an import. */
 export const liveLinksOf = (links: Links, recordId: string): LiveLink[] =>
   liveLinksByRecord(links).get(recordId) ?? [];
-
-/** Changes with an edit that shows on the card, and not with the memo or companions. */
-export function snapshotOf(record: GameRecord, cards: Logbook['cards']) {
-  const { layout, crop } = designOf(cards, record.id);
-  return JSON.stringify([
-    record.gameDate,
-    record.arenaId,
-    record.homeTeamId,
-    record.awayTeamId,
-    record.homeScore,
-    record.awayScore,
-    record.favouriteSide,
-    shownPhoto(record.photos, crop)?.id,
-    layout,
-    crop,
-  ]);
-}

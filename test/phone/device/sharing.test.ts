@@ -15,11 +15,11 @@ import { transparentPng, uprightSize } from '../../fakes/images';
 import { phone } from '../../fakes/phone';
 
 const view = { current: {} };
-const capture = () => captureView(view, 108, 135);
+const capture = () => captureView(view, { width: 108, height: 135 }, 'jpg');
 
 describe('capturing a view', () => {
   test('gives a JPEG of exactly the pixels asked for', async () => {
-    const image = await captureView(view, 1080, 1350);
+    const image = await captureView(view, { width: 1080, height: 1350 }, 'jpg');
     expect(image.uri).toMatch(/^file:\/\/\/.*\.jpg$/);
     expect(uprightSize(phone.files.read(image.uri))).toEqual({
       width: 1080,

@@ -3,9 +3,9 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { RecordCard } from '@/components/cards/RecordCard';
+import { cardSize, scaleToFit } from '@/rules/cards/box';
 import { useLogbook } from '@/stores/logbook';
 import { shadow, space } from '@/style/tokens';
-import { CARD_ASPECT } from '@/type/card';
 import type { GameRecord } from '@/type/logbook';
 
 const SIDE_MARGIN = 28;
@@ -39,9 +39,8 @@ export const CardPager = memo(function Pager({
   );
 
   function carousel({ width, height }: LayoutRectangle) {
-    const cardWidth = Math.floor(
-      Math.min(width - 2 * SIDE_MARGIN, (height - 2 * space.sm) / CARD_ASPECT),
-    );
+    const room = { w: width - 2 * SIDE_MARGIN, h: height - 2 * space.sm };
+    const cardWidth = Math.floor(scaleToFit(cardSize('feed', 1), room));
     return (
       <Carousel
         ref={ref}
@@ -61,7 +60,9 @@ export const CardPager = memo(function Pager({
           offset: width - cardWidth,
         }}
         onProgressChange={follow}
-        renderItem={({ item }) => <Slide id={item} width={cardWidth} />}
+        renderItem={({ item }) => (
+          <Slide id={item} width={cardWidth} maxHeight={room.h} />
+        )}
         style={{ width, height }}
       />
     );
@@ -77,12 +78,19 @@ export const CardPager = memo(function Pager({
   );
 });
 
-function Slide({ id, width }: { id: string; width: number }) {
+function Slide({
+  id,
+  ...size
+}: {
+  id: string;
+  width: number;
+  maxHeight: number;
+}) {
   const record = useLogbook(({ records }) => records.get(id));
   return (
     <View style={styles.slide}>
       <View style={styles.card}>
-        {record && <RecordCard record={record} width={width} />}
+        {record && <RecordCard record={record} {...size} />}
       </View>
     </View>
   );
