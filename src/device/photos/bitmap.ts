@@ -40,8 +40,6 @@ export async function requireWholeImage(uri: string): Promise<void> {
   }
 }
 
-export { requireWholeImage as requireWholeJpeg };
-
 async function save(image: ImageRef, options: SaveOptions): Promise<string> {
   const { uri } = await image.saveAsync(options).catch(rethrowWriteFailure);
   await requireWholeImage(uri);

@@ -1,1 +1,0 @@
-export { pathOfUri, uriOfPath } from './tempFiles';

@@ -1,1 +1,0 @@
-export { openSystemSettings } from './otherApps';
