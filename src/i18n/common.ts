@@ -12,8 +12,6 @@ export const en = {
     clearSearch: 'Clear the search',
     openSettings: 'Open settings',
     photoMissing: 'This photo is missing',
-    writeFailed:
-      "Couldn't save to this phone. Free up some storage and try again.",
   },
   tabs: {
     Records: 'Records',
@@ -88,8 +86,6 @@ export const ja: Translation<typeof en> = {
     clearSearch: '検索をクリア',
     openSettings: '設定を開く',
     photoMissing: '写真が見つかりません',
-    writeFailed:
-      '端末に保存できませんでした。空き容量を増やして、もう一度お試しください。',
   },
   tabs: {
     Records: '記録',

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { copyText } from '@/device/sharing/clipboard';
+import { copyText } from '@/device/sharing/share';
 import { switchedOn } from '@/rules/cards/layouts';
 import { postText } from '@/rules/cards/postText';
 import { reportFailure, trySave } from '@/stores/reportFailure';
