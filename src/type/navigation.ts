@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { CardSize, CardTheme } from './card';
+import type { StatsRow } from './stats';
 import type { Benefit } from './subscription';
 
 /** As a link gives them, so any of them may be missing or nonsense. */
@@ -33,6 +34,10 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Paywall: ({ benefit: Benefit } & Partial<WantedCard>) | undefined;
   Stats: undefined;
+  StatsGames: { row: StatsRow } | undefined;
+  /** Without a season, all time. */
+  Recap: { season?: string } | undefined;
+  CollectionCard: undefined;
   NewRecord: { game?: string } | undefined;
   /** The id of a record or of a draft. */
   EditRecord: { id: string };

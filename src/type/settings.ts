@@ -26,6 +26,10 @@ export const settingsSchema = z.object({
   newCardStyle: cardStyleSchema.prefault({}),
   /** As last typed for a card's post text. */
   hashtags: z.string().default(''),
+  /** The figures that the fan has switched off on recaps. */
+  recapHidden: z.array(z.string()).default([]),
+  /** The season whose recap Records no longer offers. */
+  recapDismissed: z.string().nullable().default(null),
   /** Null follows the phone. */
   language: languageSchema.nullable().default(null),
 });
