@@ -12,13 +12,15 @@ const ES_MODULE_PACKAGES = [
   '@dr.pogodin',
   '@svg-maps',
   'lucide-react-native',
+  'supercluster',
+  'kdbush',
 ];
 
 const onNode = (displayName, folders) => ({
   displayName,
   testEnvironment: 'node',
   transformIgnorePatterns: [
-    '/node_modules/(?!content-disposition/|iconv-lite/|@svg-maps/)',
+    '/node_modules/(?!content-disposition/|iconv-lite/|@svg-maps/|supercluster/|kdbush/)',
   ],
   testMatch: folders.map(folder => `<rootDir>/${folder}/**/*.test.ts`),
 });

@@ -47,6 +47,8 @@ export type RootRoutes = {
   PhotoDiscovery: undefined;
   ArenaDetail: { id: string };
   Progress: undefined;
+  /** The id of a badge that asks for a set of arenas. */
+  ArenasToVisit: { goal: string };
   Privacy: undefined;
   Credits: undefined;
 };
