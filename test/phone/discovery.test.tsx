@@ -53,7 +53,7 @@ test('1.9 km matches and 2.1 km does not; confirming makes a draft and the list 
     app.fireEvent.press(
       app.within(app.screen.getByTestId('find-t-sunday')).getByRole('button'),
     );
-  phone.database.failNext();
+  phone.database.failNext(/INTO drafts/);
   confirm();
   await app.screen.findByText(/^Couldn't save/);
   expect(phone.files.documents()).toEqual([]);
