@@ -133,6 +133,7 @@ test('bad files are refused with their cause, and a re-zipped one replaces the l
     [backupZip({ records: [aRecord({ homeScore: 201 })] }), '[0].homeScore'],
     [withSizeStated(swollen, 'photo.jpg', 6_000_000), damaged],
     [withBzip2Stated(whole, 'photo.jpg'), 'uses a compression'],
+    [backupZip(contents, () => Buffer.alloc(0)), 'empty or not an image'],
   ] as const) {
     await chooseBackup(page, file);
     await expect(page.getByRole('alert')).toContainText(cause);
@@ -147,7 +148,9 @@ test('bad files are refused with their cause, and a re-zipped one replaces the l
     page,
     zipOf({ '観戦帳/': Buffer.alloc(0), ...Object.fromEntries(inFolder) }),
   );
-  await expect(page.getByText(/recorded this game separately/)).toBeVisible();
+  await expect(page.getByTestId('merge-changes')).toContainText(
+    /1 record will be updated.*2024\.11\.03.*Photos/,
+  );
   const scan = await new AxeBuilder({ page })
     .include('[role=dialog]')
     .analyze();
@@ -156,12 +159,43 @@ test('bad files are refused with their cause, and a re-zipped one replaces the l
   );
   await button(page, 'Replace everything').click();
   await button(page, 'Replace').click();
+  await button(page, 'Undo').click();
+  await page.getByText('Your logbook is back as it was').waitFor();
   await button(page, 'Done').click();
-  await openTab(page, 'Records');
+  expect(await storedFiles(page)).toEqual(photos);
+
+  await chooseBackup(page, whole);
+  await button(page, 'Replace everything').click();
+  await button(page, 'Replace').click();
+  await button(page, 'Done').click();
+  await page.goto('/records');
   await expect(page.getByTestId('record-row-record')).toBeVisible();
   await expect(rows(page)).toHaveCount(1);
-  expect(Object.keys(await storedFiles(page)).sort()).toEqual([
-    'photos/photo-thumb.jpg',
-    'photos/photo.jpg',
-  ]);
+  await expect
+    .poll(async () => Object.keys(await storedFiles(page)).sort())
+    .toEqual(['photos/photo-thumb.jpg', 'photos/photo.jpg']);
+});
+
+test('a lost database costs no photo, and the fan is told', async ({
+  page,
+}) => {
+  await seedLogbook(page, { records: [aRecord({ photos: [aPhoto()] })] });
+  const photos = await storedFiles(page);
+  await page.goto('/favicon.png');
+  // The closed page's worker lets go of the file a moment later.
+  await expect(() =>
+    page.evaluate(async () => {
+      const root = await navigator.storage.getDirectory();
+      await root.removeEntry('expo-sqlite', { recursive: true });
+    }),
+  ).toPass();
+
+  await page.goto('/records');
+  await expect(page.getByTestId('damage-notice')).toContainText(
+    'Your photos have been kept',
+  );
+  await page.reload();
+  await button(page, 'See details').click();
+  await expect(page.getByText('1 photo without a record')).toBeVisible();
+  expect(await storedFiles(page)).toEqual(photos);
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import type { BackupError } from '@/rules/backup/backupError';
@@ -18,5 +19,9 @@ export function Refusal({ error }: { error: BackupError }) {
     ...LIMITS,
     where: error.where.slice(0, MAX_WHERE_LENGTH),
   });
-  return <Notice isError message={`${cause}\n${t('backup.unchanged')}`} />;
+  return (
+    <View testID="backup-refusal">
+      <Notice isError message={`${cause}\n${t('backup.unchanged')}`} />
+    </View>
+  );
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { buildCatalog, EMPTY_CATALOG } from '@/rules/content/catalog';
+import { openForm } from '@/rules/records/drafts';
 import {
   applyChange,
   EMPTY_LOGBOOK,
@@ -228,6 +229,50 @@ test('a draft that has been saved since does not return, but for what its record
   expect(draftsAfter(aDraft(saved.id, [aPhoto()]))).toMatchObject([
     { origin: 'merge', form: { memo: '', photos: [aPhoto()] } },
   ]);
+});
+
+test.each([
+  ['最高', '', '最高', []],
+  ['最高', '初遠征', '最高 / 初遠征', []],
+  ['最'.repeat(30), '初'.repeat(30), '最'.repeat(30), ['初'.repeat(30)]],
+])(
+  'the captions %j and %j are both kept, on the newer design',
+  (own, inFile, caption, leftOver) => {
+    const records = [aRecord()];
+    const after = imported(
+      holding({ records, cards: [{ ...aMovedCard('record'), caption: own }] }),
+      {
+        records,
+        cards: [
+          { ...aMovedCard('record', LATER), theme: 'club', caption: inFile },
+        ],
+      },
+    );
+    expect(rowsOf(after.cards)).toMatchObject([{ theme: 'club', caption }]);
+    expect(rowsOf(after.drafts).map(({ form }) => form.memo)).toEqual(leftOver);
+  },
+);
+
+test('a draft that outlived its record keeps its photo when another version of the record arrives', () => {
+  const form = formOf(aRecord({ photos: [aPhoto()] }));
+  const drafted = { drafts: [{ ...aDraft('record'), form, base: form }] };
+  const recorded = { records: [aRecord()] };
+  for (const after of [
+    imported(holding(drafted), recorded),
+    imported(holding(recorded), drafted),
+  ]) {
+    expect(openForm('record', after, EMPTY_CATALOG).form.photos).toEqual([
+      aPhoto(),
+    ]);
+  }
+});
+
+test('a file exported during an upload does not revoke the link that it became', () => {
+  const link = aLiveLink('1', 'record');
+  const { links } = imported(holding({ links: [link] }), {
+    links: [{ ...link, url: null, revoking: true }],
+  });
+  expect(rowsOf(links)).toEqual([link]);
 });
 
 test('a revocation that is waiting, here or in the file, wins', () => {

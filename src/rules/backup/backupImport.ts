@@ -8,7 +8,8 @@ import type { Logbook, LogbookChange } from '@/type/logbook';
 import { portableSettingsSchema, type PortableSettings } from '@/type/settings';
 
 import { isLater } from './combineRows';
-import { mergeGames, withOwnIds } from './mergeGames';
+import { mergeGames } from './mergeGames';
+import { withOwnIds } from './pairGames';
 
 const absentFrom = <Row extends { id: string }>(
   table: ReadonlyMap<string, unknown>,
@@ -83,11 +84,15 @@ export const importChange = (
 
 function chosenIn(settings: PortableSettings): Partial<PortableSettings> {
   const defaults: Record<string, unknown> = portableSettingsSchema.parse({});
-  return Object.fromEntries(
+  const chosen = Object.fromEntries(
     Object.entries(portableSettingsSchema.parse(settings)).filter(
       ([name, value]) => !dequal(value, defaults[name]),
     ),
   );
+  // A layout only suits the theme and size that it was made for.
+  return settings.newCardLayout
+    ? { ...chosen, newCardStyle: settings.newCardStyle }
+    : chosen;
 }
 
 /**

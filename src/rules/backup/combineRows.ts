@@ -1,12 +1,17 @@
 import { dequal } from 'dequal/lite';
 import { mapValues } from 'es-toolkit/object/mapValues';
 
-import { combineNotes } from '@/rules/records/combineNotes';
-import { teamIdentity, type GameKey } from '@/rules/records/records';
+import {
+  combineNotes,
+  combineText,
+  SEPARATORS,
+} from '@/rules/records/combineNotes';
 import { sideOf, teamOn } from '@/rules/records/result';
 import { samePairing } from '@/rules/schedule/games';
-import type { Card } from '@/type/card';
+import { MAX_CAPTION_LENGTH, type Card } from '@/type/card';
 import type { Draft, GameRecord, Plan, RecordForm } from '@/type/logbook';
+
+import { gameKeys } from './pairGames';
 
 // Each function makes one row of this phone's and a backup's: the notes of both,
 // and for the rest the newer value, unless that is blank.
@@ -20,13 +25,6 @@ export const isLater = (instant: string, other: string): boolean =>
 /** This phone's row comes first in a tie. */
 const newerFirst = <Row extends Edited>(own: Row, other: Row): [Row, Row] =>
   isLater(other.updatedAt, own.updatedAt) ? [other, own] : [own, other];
-
-/** Two rows are of the same game when they share one of these. */
-export function gameKeys(game: GameKey): string[] {
-  const teams = [game.homeTeamId, game.awayTeamId].map(teamIdentity).sort();
-  const pairing = JSON.stringify([game.gameDate, ...teams]);
-  return game.scheduleGameId ? [game.scheduleGameId, pairing] : [pairing];
-}
 
 const isBlank = (value: unknown) =>
   value === null ||
@@ -106,5 +104,11 @@ export function combineCards(
     isUntouched(newer) && !isUntouched(older)
       ? withBlanksFilled(older, newer)
       : withBlanksFilled(newer, older);
-  return { ...design, id: own.id };
+  const { text } = combineText(
+    own.caption,
+    other.caption,
+    SEPARATORS.line,
+    MAX_CAPTION_LENGTH,
+  );
+  return { ...design, id: own.id, caption: text };
 }

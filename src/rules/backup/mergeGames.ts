@@ -2,15 +2,15 @@ import { dequal } from 'dequal/lite';
 
 import type { Catalog } from '@/rules/content/catalog';
 import {
+  holdsText,
   NO_NOTES,
   notesBeyond,
+  SEPARATORS,
   type Notes,
 } from '@/rules/records/combineNotes';
 import { followContent } from '@/rules/records/followContent';
 import { withPlansRecorded } from '@/rules/records/planChange';
-import { plannedForm } from '@/rules/records/plans';
 import { formOf } from '@/rules/records/recordForm';
-import type { GameKey } from '@/rules/records/records';
 import type { Manifest } from '@/type/backup';
 import type { Card } from '@/type/card';
 import type {
@@ -18,86 +18,19 @@ import type {
   GameRecord,
   Logbook,
   LogbookChange,
-  Plan,
   RecordForm,
 } from '@/type/logbook';
-import { byId, groupBy } from '@/utils/collections';
+import { byId } from '@/utils/collections';
 
 import {
   combineCards,
   combineDrafts,
   combineForms,
   combineRecords,
-  gameKeys,
   isLater,
 } from './combineRows';
-
-/** Finds the rows that are of the same game as a given one. */
-function indexByGame<Row extends GameKey>(rows: Row[]) {
-  const index = groupBy(
-    rows.flatMap(row => gameKeys(row).map(key => ({ key, row }))),
-    ({ key }) => key,
-  );
-  return (game: GameKey): Row[] =>
-    gameKeys(game).flatMap(key => index.get(key)?.map(({ row }) => row) ?? []);
-}
-
-const gamesOf = (
-  records: Iterable<GameRecord>,
-  plans: Iterable<Plan>,
-  catalog: Catalog,
-) => [
-  ...[...records].map(record => followContent(record, catalog)),
-  ...[...plans].map(plan => ({ ...plannedForm(plan, catalog), id: plan.id })),
-];
-
-/** The id on this phone of each game that the file has under another id. */
-function pairGames(logbook: Logbook, manifest: Manifest, catalog: Catalog) {
-  const own = byId(
-    gamesOf(logbook.records.values(), logbook.plans.values(), catalog),
-  );
-  const inFile = byId(gamesOf(manifest.records, manifest.plans, catalog));
-  // Two records of one game in the same logbook were kept on purpose, so each pairs once at most.
-  const onlyHere = indexByGame(
-    [...own.values()].filter(({ id }) => !inFile.has(id)),
-  );
-  const ownIds = new Map<string, string>();
-  const paired = new Set<string>();
-  for (const game of inFile.values()) {
-    const free = own.has(game.id)
-      ? []
-      : onlyHere(game).filter(({ id }) => !paired.has(id));
-    const match = free.find(row => !notesBeyond(game, [row])) ?? free[0];
-    if (match) {
-      ownIds.set(game.id, match.id);
-      paired.add(match.id);
-    }
-  }
-  return ownIds;
-}
-
-/** The manifest with this phone's id for each game that both have. */
-export function withOwnIds(
-  logbook: Logbook,
-  manifest: Manifest,
-  catalog: Catalog,
-): Manifest {
-  const ownIds = pairGames(logbook, manifest, catalog);
-  const ownId = (id: string) => ownIds.get(id) ?? id;
-  const renamed = <Row extends { id: string }>(rows: Row[]) =>
-    rows.map(row => ({ ...row, id: ownId(row.id) }));
-  return {
-    ...manifest,
-    records: renamed(manifest.records),
-    plans: renamed(manifest.plans),
-    drafts: renamed(manifest.drafts),
-    cards: renamed(manifest.cards),
-    links: manifest.links.map(link => ({
-      ...link,
-      recordId: ownId(link.recordId),
-    })),
-  };
-}
+import { leftOverDrafts, type Incoming } from './leftOvers';
+import { indexByGame } from './pairGames';
 
 function mergedTable<Row extends { id: string }>(
   table: ReadonlyMap<string, Row>,
@@ -112,51 +45,36 @@ function mergedTable<Row extends { id: string }>(
   return merged;
 }
 
-/** Notes of the file's, with the form of the game that they belong to. */
-type Incoming = { id: string; notes: Notes; form: RecordForm };
+/** A draft whose record is gone must remove nothing from another record that takes its id. */
+const withoutBase = ({ base, ...draft }: Draft): Draft => draft;
 
-/** A draft for each set of notes that the merged rows do not hold in full. */
-function leftOverDrafts(
-  incoming: Incoming[],
-  { records, plans, drafts }: Pick<Logbook, 'records' | 'plans' | 'drafts'>,
-  exportedAt: string,
-): Draft[] {
-  const holdersOf = indexByGame<GameKey & Notes>([
-    ...records.values(),
-    ...[...plans.values()].map(({ form }) => form),
-    // What an edit only copied from its record is dropped on opening, unless the record still has it.
-    ...[...drafts.values()].map(({ form, base = NO_NOTES }) => ({
-      ...form,
-      ...(notesBeyond(form, [base]) ?? NO_NOTES),
-    })),
-  ]);
-  const made = new Map<string, Draft>();
-  const isTaken = (id: string) =>
-    [records, plans, drafts, made].some(rows => rows.has(id));
-  for (const { id, notes, form } of incoming) {
-    const rest = notesBeyond(notes, holdersOf(form));
-    if (rest) {
-      // Counted on from the export's time, so that another phone's merge gives other ids.
-      let serial = Date.parse(exportedAt);
-      while (isTaken(leftOverId(id, serial))) {
-        serial += 1;
-      }
-      made.set(leftOverId(id, serial), {
-        id: leftOverId(id, serial),
-        origin: 'merge',
-        form: { ...form, ...rest, companionText: '' },
-        updatedAt: exportedAt,
-      });
-    }
-  }
-  return [...made.values()];
+function mergedDrafts(
+  logbook: Logbook,
+  fileDrafts: Draft[],
+  { records, plans }: Pick<Logbook, 'records' | 'plans'>,
+): Map<string, Draft> {
+  const gainsRecord = (id: string) =>
+    (records.has(id) || plans.has(id)) &&
+    !logbook.records.has(id) &&
+    !logbook.plans.has(id);
+  const own = [...logbook.drafts.values()].map(draft =>
+    gainsRecord(draft.id) ? withoutBase(draft) : draft,
+  );
+  // A draft older than its record on this phone may have been saved since, so only its notes are kept.
+  const isCurrent = ({ id, updatedAt }: Draft) => {
+    const saved = (records.has(id) ? logbook.records : logbook.plans).get(id);
+    return !saved || isLater(updatedAt, saved.updatedAt);
+  };
+  // This phone may be the one that a left-over draft came from.
+  const recordsOf = indexByGame([...logbook.records.values()]);
+  const isNeeded = ({ origin, form }: Draft) =>
+    origin !== 'merge' || notesBeyond(form, recordsOf(form)) !== null;
+  return mergedTable(
+    byId(own),
+    fileDrafts.filter(isCurrent).filter(isNeeded),
+    combineDrafts,
+  );
 }
-
-/** The id of the row that a left-over draft was split from. */
-export const leftOverSource = (id: string): string => id.replace(/\+\d+$/, '');
-
-const leftOverId = (id: string, serial: number) =>
-  `${leftOverSource(id).slice(0, 150)}+${serial}`;
 
 /** Merges the records, plans, drafts and cards of a manifest that has been through `withOwnIds`. */
 export function mergeGames(
@@ -170,22 +88,14 @@ export function mergeGames(
   );
   const plans = mergedTable(logbook.plans, file.plans, combineForms);
 
-  // A draft older than its record on this phone may have been saved since, so only its notes are kept.
-  const isCurrent = ({ id, updatedAt }: Draft) => {
-    const saved = (records.has(id) ? logbook.records : logbook.plans).get(id);
-    return !saved || isLater(updatedAt, saved.updatedAt);
-  };
-  // This phone may be the one that a left-over draft came from.
-  const recordsOf = indexByGame([...logbook.records.values()]);
-  const isNeeded = ({ origin, form }: Draft) =>
-    origin !== 'merge' || notesBeyond(form, recordsOf(form)) !== null;
-  const drafts = mergedTable(
-    logbook.drafts,
-    file.drafts.filter(isCurrent).filter(isNeeded),
-    combineDrafts,
-  );
-
   const inFile = byId(file.records);
+  const fileDrafts = file.drafts.map(draft =>
+    inFile.has(draft.id) || file.plans.some(({ id }) => id === draft.id)
+      ? draft
+      : withoutBase(draft),
+  );
+  const drafts = mergedDrafts(logbook, fileDrafts, { records, plans });
+
   const isUntouched = ({ id, updatedAt }: Card) =>
     [logbook.records, inFile].some(
       rows => rows.get(id)?.createdAt === updatedAt,
@@ -211,7 +121,15 @@ export function mergeGames(
     ...file.plans.flatMap(({ id, form }) =>
       beyond(id, form, plans.get(id)?.form),
     ),
-    ...file.drafts.flatMap(({ id, form, base }) => {
+    ...file.cards
+      .filter(
+        ({ id, caption }) =>
+          !holdsText(cards.get(id)?.caption ?? '', caption, SEPARATORS.line),
+      )
+      .flatMap(({ id, caption }) =>
+        beyond(id, { ...NO_NOTES, memo: caption }, savedForm(id)),
+      ),
+    ...fileDrafts.flatMap(({ id, form, base }) => {
       const kept = drafts.get(id)?.form;
       const unsaved = notesBeyond(form, [base ?? NO_NOTES, kept ?? NO_NOTES]);
       return beyond(id, unsaved, savedForm(id) ?? kept);

@@ -7,7 +7,7 @@ import type { Manifest } from '@/type/backup';
 import type { GameRecord, Logbook } from '@/type/logbook';
 
 import { importChange } from './backupImport';
-import { leftOverSource } from './mergeGames';
+import { leftOverSource } from './leftOvers';
 
 /** The parts of a record that the preview names, and their fields. */
 const PARTS = {

@@ -25,7 +25,7 @@ export const NO_NOTES: Notes = {
 export const SEPARATORS = { paragraph: '\n\n', line: ' / ' };
 
 /** Piece by piece, so that two phones which joined the same texts in opposite orders agree. */
-const holdsText = (text: string, other: string, separator: string) =>
+export const holdsText = (text: string, other: string, separator: string) =>
   other.split(separator).every(piece => text.includes(piece.trim()));
 
 /** Both texts, unless one holds the other. The second is left over if the result would pass the limit. */

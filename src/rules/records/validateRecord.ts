@@ -8,13 +8,6 @@ import { parseDay } from '@/utils/dates';
 import { withCompanion } from './recordForm';
 import { teamIdentity } from './records';
 
-export {
-  lengthOf,
-  MAX_COMPANION_LENGTH,
-  MAX_MEMO_LENGTH,
-  MAX_TITLE_LENGTH,
-} from '@/type/recordRules';
-
 /** An earlier year is a slip of the finger, such as 1024 for 2024. */
 export const EARLIEST_YEAR = 1900;
 

@@ -58,6 +58,8 @@ export async function onPhone(stores: Stores): Promise<Set<string>> {
     ...damage.flatMap(({ source, rowId, text }) =>
       source === 'links' ? rowId : marksIn(text),
     ),
-    ...(await stores.findOrphanFiles()).flatMap(marksInFile),
+    ...(await stores.findOrphanFiles())
+      .filter(path => !path.includes('-thumb'))
+      .flatMap(marksInFile),
   ]);
 }
