@@ -25,7 +25,7 @@ async function launchAsFan(planned = {}) {
 test("one tap records today's game with a haptic, Undo takes it back, and a full disk saves nothing", async () => {
   const app = await launchAsFan();
   expect(await app.screen.findByTestId('game-day-open')).toHaveTextContent(
-    /^Today19:05 LaLa arena TOKYO-BAYChiba J vs A\.? ?Tokyo$/,
+    /^Today19:05 LaLa arena TOKYO-BAYChiba J vs A Tokyo$/,
   );
   phone.files.fillDisk();
   await app.tapId('game-day-record');
@@ -74,6 +74,17 @@ test('with a photo first: nothing is recorded until one is picked, and a draft o
     { gameDate: '2027-01-06', memo: 'Row A', photos: [{}] },
   ]);
   expect(app.logbook().drafts.size).toBe(0);
+});
+
+test('a photo that is slow to download joins the record made meanwhile', async () => {
+  const app = await launchAsFan();
+  const arrive = phone.picker.willPickSlowly(jpegPhoto());
+  await app.tap('With a photo');
+  await app.tapId('game-day-record');
+  await app.screen.findByTestId('game-day-card');
+  await arrive();
+  await app.screen.findByText('Photo added.');
+  expect(savedRecords(app)).toMatchObject([{ photos: [{}] }]);
 });
 
 test('past plans are asked about in turn, and one with no arena opens the editor', async () => {

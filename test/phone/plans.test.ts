@@ -69,7 +69,13 @@ test.each([
 test.each([
   ['removing', stores => stores.removePlan('plan')],
   ['recording', stores => stores.saveRecordWithUndo('record', aRecord())],
-  ['a batch', async stores => (await recordInBatch(stores)).undo],
+  [
+    'a batch',
+    async stores => {
+      const { created } = await recordInBatch(stores);
+      return () => stores.undoRecordGames(created);
+    },
+  ],
 ])('Undo after %s gives the plan back', async (_, endPlan) => {
   const stores = await launchWithPlan();
   const before = stores.useLogbook.getState();

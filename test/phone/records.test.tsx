@@ -37,18 +37,22 @@ test('a deleted record leaves no page behind, and Undo returns it whole', async 
 });
 
 test('a record of a game that has not been played says so, takes a photo and becomes a plan', async () => {
-  const unscored = { homeScore: null, awayScore: null };
+  const typedScore = { homeScore: 1, awayScore: 99, scoreTyped: true };
   const app = await launchWith({
     records: [
       ['t-upcoming', '2027-02-13'],
       ['t-postponed', '2024-12-07'],
       ['t-cancelled', '2024-12-08'],
     ].map(([id, gameDate]) =>
-      aRecord({ ...unscored, id, scheduleGameId: id, gameDate, memo: id }),
+      aRecord({ ...typedScore, id, scheduleGameId: id, gameDate, memo: id }),
     ),
   });
   const row = id => app.screen.findByTestId(`record-row-${id}`);
   expect(await row('t-upcoming')).toHaveTextContent(/Not played yet$/);
+  const stampsIn = async id =>
+    app.within(await row(id)).queryAllByLabelText('Win');
+  expect(await stampsIn('t-upcoming')).toHaveLength(0);
+  expect(await stampsIn('t-postponed')).toHaveLength(1);
   expect(await row('t-postponed')).toHaveTextContent(/Postponed$/);
   expect(await row('t-cancelled')).toHaveTextContent(/Cancelled$/);
 
@@ -63,6 +67,7 @@ test('a record of a game that has not been played says so, takes a photo and bec
   expect(savedRecords(app)).toHaveLength(2);
   expect(app.logbook().plans.get('t-upcoming').form).toMatchObject({
     memo: 't-upcoming',
+    homeScore: '',
     photos: [{}],
   });
   expect(phone.files.documents()).toHaveLength(2);

@@ -48,7 +48,7 @@ export const RecordRow = memo(function Row({ record, reason }: Props) {
         <RecordStamp record={record} size={48} style={styles.stamp} />
       </View>
       <View style={styles.words}>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={2}>
           {dates.short(gameDate)}
           {companions.length > 0 &&
             t('records.withShort', {
@@ -56,7 +56,7 @@ export const RecordRow = memo(function Row({ record, reason }: Props) {
             })}
         </Text>
         {title !== '' && (
-          <Text variant="caption" numberOfLines={2} style={styles.title}>
+          <Text variant="caption" style={styles.title}>
             {title}
           </Text>
         )}
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: 6,
   },
-  stamp: { right: -space.md, bottom: -space.xs },
+  stamp: { right: -space.md, bottom: 0 },
   words: { flex: 1 },
   line: {
     flexDirection: 'row',

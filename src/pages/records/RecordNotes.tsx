@@ -60,6 +60,6 @@ export function RecordNotes({ gameDate, arenaId, companions, memo }: Props) {
 const styles = StyleSheet.create({
   arena: { paddingHorizontal: 0, marginTop: -space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
   memo: { padding: space.md, lineHeight: 26, backgroundColor: palette.paper },
 });

@@ -20,7 +20,7 @@ export function RecordPaper({ record }: { record: GameRecord }) {
     <View style={styles.paper}>
       <View style={styles.picture}>
         <RecordPhotos record={record} />
-        <RecordStamp record={record} size={76} style={styles.stamp} />
+        <RecordStamp record={record} size={84} style={styles.stamp} />
       </View>
       <View style={[styles.line, styles.wrapping]}>
         <Text variant="hand">{dates.short(record.gameDate)}</Text>
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     boxShadow: shadow.paper,
   },
   picture: { marginBottom: space.sm },
-  stamp: { right: 0, bottom: -space.sm },
+  stamp: { right: space.sm, bottom: space.sm },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     minHeight: 32,
   },
   wrapping: { flexWrap: 'wrap', alignContent: 'center' },
-  team: { flex: 1 },
+  team: { flex: 1, minWidth: 0 },
   // A phone clips an italic digit that leans out of its box.
   score: { fontSize: 40, lineHeight: 46, paddingRight: space.xs },
 });

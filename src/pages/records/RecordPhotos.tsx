@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Court } from '@/components/cards/Court';
 import { StoredPhoto } from '@/components/records/StoredPhoto';
-import { Button } from '@/components/ui/Button';
+import { Button, TightButtons } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tap } from '@/components/ui/Tap';
@@ -30,16 +30,18 @@ export function RecordPhotos({ record }: { record: GameRecord }) {
       <View style={StyleSheet.absoluteFill}>
         <Court colour={names.team(record.homeTeamId).colour} />
       </View>
-      <Button
-        compact
-        testID="record-add-photo"
-        kind="outline"
-        icon={ImagePlus}
-        label={t('records.addPhoto')}
-        busy={busy}
-        onPress={addPhoto}
-        style={styles.addPhoto}
-      />
+      <TightButtons>
+        <Button
+          compact
+          testID="record-add-photo"
+          kind="outline"
+          icon={ImagePlus}
+          label={t('records.addPhoto')}
+          busy={busy}
+          onPress={addPhoto}
+          style={styles.addPhoto}
+        />
+      </TightButtons>
     </View>
   );
 }

@@ -88,7 +88,6 @@ function BeforeRecording({ outing }: Props) {
       <Button
         testID="game-day-record"
         label={t(`records.gameDay.${isQuestion ? 'went' : 'record'}`)}
-        disabled={busy}
         onPress={record}
         style={[styles.button, styles.main]}
       />
@@ -139,8 +138,13 @@ function AfterRecording({ record }: { record: GameRecord }) {
 const styles = StyleSheet.create({
   panel: { gap: space.sm, padding: 14, borderRadius: radius.panel },
   heading: { gap: space.xs },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  fact: { flex: 1 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  fact: { flex: 1, minWidth: 120 },
   tag: {
     paddingHorizontal: 10,
     paddingVertical: 2,

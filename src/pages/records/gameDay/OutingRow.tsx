@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   words: { flex: 1, paddingLeft: 10, paddingVertical: 6 },
   when: { fontFamily: font.bold },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  fact: { flexShrink: 1 },
+  fact: { flexShrink: 1, minWidth: 0 },
 });

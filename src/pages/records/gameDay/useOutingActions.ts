@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { playLightHaptic, playSuccessHaptic } from '@/device/system/haptics';
 import { useGate } from '@/hooks/useGate';
-import { usePickedPhoto } from '@/pages/records/useAddPhoto';
+import { attachPhoto, usePickedPhoto } from '@/pages/records/useAddPhoto';
 import { notesBeyond } from '@/rules/records/combineNotes';
 import type { Outing } from '@/rules/records/gameDay';
 import { withCompanion } from '@/rules/records/recordForm';
-import type { RecordFields } from '@/rules/records/validateRecord';
+import { findDuplicate } from '@/rules/records/records';
 import { ask } from '@/stores/dialog';
 import { entryFor } from '@/stores/gameDay';
+import { useLogbook } from '@/stores/logbook';
 import { removePlan, savePlan } from '@/stores/plans';
 import { saveRecordWithUndo } from '@/stores/records';
 import { trySaveWithUndo } from '@/stores/undoOffer';
-import { MAX_PHOTOS } from '@/type/logbook';
+import { MAX_PHOTOS, type Photo } from '@/type/logbook';
 
 export function useOutingActions(outing: Outing) {
   const { t } = useTranslation();
@@ -33,27 +34,31 @@ export function useOutingActions(outing: Outing) {
       ? edit()
       : navigation.navigate('RecordDetail', { id: outing.id });
 
-  async function save(id: string, fields: RecordFields) {
-    const saving = saveRecordWithUndo(id, fields);
+  async function record(added: Photo[]) {
+    const { id, fields } = entryFor(outing);
+    if (!fields) {
+      return edit();
+    }
+    const photos = [...added, ...fields.photos];
+    const saving = saveRecordWithUndo(id, { ...fields, photos });
     const done = t('records.gameDay.recorded');
     if (await trySaveWithUndo(saving, done, 'gameDay.record')) {
       playSuccessHaptic();
     }
   }
 
-  function record() {
-    const { id, fields } = entryFor(outing);
-    return fields ? save(id, fields) : edit();
+  /** A photo can take so long to download that the game has been recorded meanwhile. */
+  async function saveWith(photo: Photo) {
+    const recorded = findDuplicate(useLogbook.getState().records, outing.form);
+    return recorded ? attachPhoto(recorded.id, photo) : record([photo]);
   }
 
   async function recordWithPhoto() {
-    const { id, fields } = entryFor(outing);
+    const { fields } = entryFor(outing);
     if (!fields || fields.photos.length >= MAX_PHOTOS) {
       edit();
     } else if (fields.photos.length === 0 || (await gate('photos'))) {
-      await withPhoto(photo =>
-        save(id, { ...fields, photos: [photo, ...fields.photos] }),
-      );
+      await withPhoto(saveWith);
     }
   }
 
@@ -81,5 +86,13 @@ export function useOutingActions(outing: Outing) {
     }
   }
 
-  return { open, edit, record, recordWithPhoto, busy, plan, remove };
+  return {
+    open,
+    edit,
+    record: () => record([]),
+    recordWithPhoto,
+    busy,
+    plan,
+    remove,
+  };
 }

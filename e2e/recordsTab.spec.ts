@@ -1,4 +1,6 @@
+import { aRecord } from '../test/builders';
 import { button, hapticsPlayed, logGame } from './support/fan';
+import { seedLogbook } from './support/seed';
 import { countTaps, reported, taps } from './support/taps';
 import { expect, test } from './support/test';
 
@@ -50,4 +52,30 @@ test("the browser's Back never shows a deleted record", async ({ page }) => {
   await page.goBack();
   await expect(page).not.toHaveURL(/\/arenas\//);
   await expect(page.getByTestId('record-detail')).toHaveCount(0);
+});
+
+test('on a small phone the + lies clear of the stamps, and a search brings its box into view', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await seedLogbook(page, {
+    settings: { favouriteTeamId: 'chiba-jets' },
+    records: [1, 2, 3, 4, 5, 6, 7, 8].map(day =>
+      aRecord({
+        id: `${day}`,
+        gameDate: `2024-10-0${day}`,
+        scheduleGameId: null,
+      }),
+    ),
+  });
+  await expect(page.getByTestId('game-day')).toBeVisible();
+  const stamp = page.getByTestId('record-row-7').getByLabel('Loss');
+  await stamp.scrollIntoViewIfNeeded();
+  const { x, width } = await stamp.boundingBox();
+  const add = await button(page, 'Add a record').boundingBox();
+  expect(x + width).toBeLessThan(add.x);
+
+  await page.getByTestId('search').fill('Akita');
+  await expect(page.getByTestId('game-day')).toHaveCount(0);
+  await expect(page.getByTestId('search')).toBeInViewport({ ratio: 1 });
 });
