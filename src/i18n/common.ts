@@ -115,7 +115,7 @@ export const ja: Translation<typeof en> = {
     cancelled: '中止',
     recorded: '記録済み',
     noArena: 'アリーナ情報なし',
-    noResult: '結果未掲載',
+    noResult: '結果待ち',
   },
   content: {
     connectOnce: 'データの取得に通信が必要です',
