@@ -56,7 +56,15 @@ export const damagedLinks = ({ damage, links }: Logbook): Damage[] =>
 export async function deleteDamage(orphanFiles: string[]): Promise<void> {
   await markDisposable(orphanFiles);
   await changeLogbook(logbook => ({
-    remove: { damage: [...logbook.damage.keys()] },
+    remove: {
+      damage: [...logbook.damage.keys()],
+      cards: [...logbook.cards.keys()].filter(
+        id =>
+          !logbook.records.has(id) &&
+          !logbook.plans.has(id) &&
+          !logbook.drafts.has(id),
+      ),
+    },
     put: {
       links: damagedLinks(logbook).map(({ id, rowId, foundAt }) =>
         linkSchema.parse({

@@ -55,7 +55,7 @@ export function combineRecords(own: GameRecord, other: GameRecord): GameRecord {
     (sameGame || older.scoreTyped);
   return {
     ...newer,
-    ...combineNotes(own, other).combined,
+    ...combineNotes(own, other),
     ...(takesScore && scoreFrom(older, newer)),
     id: own.id,
     scheduleGameId:
@@ -82,7 +82,7 @@ export function combineForms<Row extends Draft | Plan>(
     id: own.id,
     form: {
       ...(agree ? withBlanksFilled(newer.form, older.form) : newer.form),
-      ...combineNotes(own.form, other.form).combined,
+      ...combineNotes(own.form, other.form),
     },
   };
 }

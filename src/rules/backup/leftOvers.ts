@@ -1,6 +1,6 @@
 import {
-  NO_NOTES,
   notesBeyond,
+  unsavedNotes,
   type Notes,
 } from '@/rules/records/combineNotes';
 import type { GameKey } from '@/rules/records/records';
@@ -20,10 +20,9 @@ export function leftOverDrafts(
   const holdersOf = indexByGame<GameKey & Notes>([
     ...records.values(),
     ...[...plans.values()].map(({ form }) => form),
-    // What an edit only copied from its record is dropped on opening, unless the record still has it.
-    ...[...drafts.values()].map(({ form, base = NO_NOTES }) => ({
-      ...form,
-      ...(notesBeyond(form, [base]) ?? NO_NOTES),
+    ...[...drafts.values()].map(draft => ({
+      ...draft.form,
+      ...unsavedNotes(draft),
     })),
   ]);
   const made = new Map<string, Draft>();

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
-import { MAX_PHOTOS, type GameRecord } from '@/type/logbook';
+import { MAX_PHOTOS, type Draft, type GameRecord } from '@/type/logbook';
 import {
   isWithin,
   MAX_COMPANION_LENGTH,
@@ -68,22 +68,22 @@ export function notesBeyond(notes: Notes, holders: Notes[]): Notes | null {
   return Object.values(beyond).some(part => part.length > 0) ? beyond : null;
 }
 
-/** All of `first`, then as much of `second` as a record has room for. */
-export function combineNotes(
-  first: Notes,
-  second: Notes,
-): { combined: Notes; leftOver: Notes | null } {
+/** What a draft only copied from its record is dropped on opening, unless the record still has it. */
+export const unsavedNotes = ({ form, base = NO_NOTES }: Draft): Notes =>
+  notesBeyond(form, [base]) ?? NO_NOTES;
+
+/** All of `first`, then as much of `second` as a record has room for. `notesBeyond` finds the rest. */
+export function combineNotes(first: Notes, second: Notes): Notes {
   const { paragraph, line } = SEPARATORS;
   const companions = [...new Set(second.companions)].filter(
     name =>
       !first.companions.includes(name) && isWithin(name, MAX_COMPANION_LENGTH),
   );
   const photos = uniqBy([...first.photos, ...second.photos], ({ id }) => id);
-  const combined: Notes = {
+  return {
     title: combineText(first.title, second.title, line, MAX_TITLE_LENGTH).text,
     memo: combineText(first.memo, second.memo, paragraph, MAX_MEMO_LENGTH).text,
     companions: [...first.companions, ...companions],
     photos: photos.slice(0, MAX_PHOTOS),
   };
-  return { combined, leftOver: notesBeyond(second, [combined]) };
 }

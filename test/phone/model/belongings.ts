@@ -55,6 +55,7 @@ export async function onPhone(stores: Stores): Promise<Set<string>> {
   const damage = [...stores.useLogbook.getState().damage.values()];
   return new Set([
     ...inLogbook(stores),
+    ...damage.flatMap(({ rowId }) => marksUnder(stores, rowId)),
     ...damage.flatMap(({ source, rowId, text }) =>
       source === 'links' ? rowId : marksIn(text),
     ),

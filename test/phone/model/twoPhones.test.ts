@@ -176,9 +176,10 @@ test('two phones that exchange exports lose no photo, memo or link handle that t
     },
     async replace() {
       const { zip, holds } = oneOf(backups.slice(-6));
-      const recorded = [...logbook().records.keys()].flatMap(id =>
-        marksUnder(stores, id),
-      );
+      const recorded = [
+        ...logbook().records.keys(),
+        ...logbook().cards.keys(),
+      ].flatMap(id => marksUnder(stores, id));
       const { removes } = await perhapsUndone(recorded, () =>
         importZip(stores, zip, 'replace'),
       );

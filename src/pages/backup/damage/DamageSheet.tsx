@@ -67,12 +67,16 @@ export function DamageSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-function DamagedItem({ source, text, mended, foundAt }: Damage) {
+function DamagedItem({ source, rowId, text, mended, foundAt }: Damage) {
   const { t } = useTranslation();
   const dates = useDateFormat();
   const day = dates.long(todayInJapan(Date.parse(foundAt)));
   const name = NAMED_SOURCES.find(named => named === source) ?? 'other';
-  const words = readableWords(text);
+  // A card outlives its damaged record, and its caption shows nowhere else.
+  const caption = useLogbook(
+    ({ cards }) => source === 'records' && cards.get(rowId)?.caption,
+  );
+  const words = [...readableWords(text), ...(caption ? [caption] : [])];
 
   async function copy() {
     await copyText(text);
