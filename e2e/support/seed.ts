@@ -24,7 +24,7 @@ export async function chooseBackup(page: Page, file: string | Buffer) {
 /** Restores or merges the file that was chosen, and closes the sheet. */
 export async function confirmImport(page: Page, timeout = 120_000) {
   const confirm = /^(Restore|Merge|復元する|今の記録に追加する)$/;
-  const refusal = page.getByRole('dialog').getByRole('alert');
+  const refusal = page.getByTestId('backup-refusal');
   for (const step of [confirm, /^(Done|完了)$/]) {
     const next = button(page.getByRole('dialog'), step);
     await next.or(refusal).waitFor({ timeout });

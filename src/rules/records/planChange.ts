@@ -1,6 +1,7 @@
 import { dequal } from 'dequal/lite';
 
 import type { Catalog } from '@/rules/content/catalog';
+import { MAX_CAPTION_LENGTH } from '@/type/card';
 import type {
   GameRecord,
   Logbook,
@@ -10,7 +11,14 @@ import type {
 } from '@/type/logbook';
 import { byId } from '@/utils/collections';
 
-import { combineNotes, notesBeyond, type Notes } from './combineNotes';
+import {
+  combineNotes,
+  combineText,
+  notesBeyond,
+  SEPARATORS,
+  unsavedNotes,
+  type Notes,
+} from './combineNotes';
 import { applyChange } from './logbookChange';
 import { plannedForm } from './plans';
 import { findDuplicate, isSameGame } from './records';
@@ -18,7 +26,7 @@ import { sideOf, teamOn } from './result';
 
 const withPlanTakenIn = (record: GameRecord, form: RecordForm): GameRecord => ({
   ...record,
-  ...combineNotes(record, form).combined,
+  ...combineNotes(record, form),
   favouriteSide:
     record.favouriteSide ?? sideOf(record, teamOn(form, form.favouriteSide)),
 });
@@ -56,29 +64,48 @@ export function withPlansRecorded(
 
   function intoPlan(found: Plan, form: RecordForm): Notes {
     const plan = plans.get(found.id) ?? found;
-    const fuller = { ...plan.form, ...combineNotes(plan.form, form).combined };
+    const fuller = { ...plan.form, ...combineNotes(plan.form, form) };
     if (!dequal(fuller, plan.form)) {
       plans.set(plan.id, { ...plan, form: fuller });
     }
     return fuller;
   }
 
+  /** Only a plan that was once a record has a card. Gives its caption if the heir's card has no room for it. */
+  function intoCard(plan: Plan, heirId: string): string {
+    const card = after.cards.get(plan.id);
+    if (!card) {
+      return '';
+    }
+    const own = cards.get(heirId) ?? after.cards.get(heirId) ?? card;
+    const { text, leftOver } = combineText(
+      own.caption,
+      card.caption,
+      SEPARATORS.line,
+      MAX_CAPTION_LENGTH,
+    );
+    const design = logbook.cards.has(heirId) ? own : card;
+    cards.set(heirId, { ...design, id: heirId, caption: text });
+    return leftOver;
+  }
+
   function end(plan: Plan, form: RecordForm, heirId: string, taken: Notes) {
     ended.push(plan.id);
     plans.delete(plan.id);
-    const drafted = [...after.drafts.values()].map(draft => draft.form);
-    const leftOver = notesBeyond(form, [taken, ...drafted]);
+    const drafted = [...after.drafts.values()].map(unsavedNotes);
+    const { text: memo } = combineText(
+      form.memo,
+      intoCard(plan, heirId),
+      SEPARATORS.paragraph,
+      Infinity,
+    );
+    const leftOver = notesBeyond({ ...form, memo }, [taken, ...drafted]);
     if (leftOver) {
       const isTaken = heirId === plan.id || after.drafts.has(plan.id);
-      const id = isTaken ? `${plan.id}-rest` : plan.id;
+      const id = isTaken ? `${plan.id}+${Date.parse(plan.updatedAt)}` : plan.id;
       const { updatedAt } = plan;
       const rest = { ...form, ...leftOver };
       drafts.set(id, { id, origin: 'editor', form: rest, updatedAt });
-    }
-    // Only a plan that was once a record has a card.
-    const card = after.cards.get(plan.id);
-    if (card && !logbook.cards.has(heirId)) {
-      cards.set(heirId, { ...card, id: heirId });
     }
   }
 
