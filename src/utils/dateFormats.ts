@@ -6,19 +6,15 @@ function dateFormat(patterns: Patterns) {
   const weekdays = patterns.weekdays.split(' ');
   // Without its brackets, 月 after a number reads as a month.
   const weekday = (day: string) => `(${weekdays[weekdayOf(day)]})`;
-  const long = (day: string) => formatDay(day, patterns.day);
-  const short = (day: string) => `${day.replace(/-/g, '.')} ${weekday(day)}`;
   return {
     /** For a calendar's columns, Sunday first. */
     weekdays,
     /** `(Sun)`. */
     weekday,
     /** `3 Nov 2024`, for sentences, headings and screen readers. */
-    long,
+    long: (day: string) => formatDay(day, patterns.day),
     /** `2024.11.03 (Sun)`, for rows, paper and cards. */
-    short,
-    day: long,
-    dotted: short,
+    short: (day: string) => `${day.replace(/-/g, '.')} ${weekday(day)}`,
     /** `Nov 2024`. */
     month: (month: string) => formatDay(month, patterns.month),
     /** `Nov`. */
