@@ -73,7 +73,7 @@ export async function fingersOn(page: Page) {
   };
 }
 
-/** Taps Save to photos, and gives the JPEG. */
+/** Taps Save to photos, and gives the image. */
 export async function exportedCard(page: Page): Promise<Buffer> {
   const download = page.waitForEvent('download');
   await button(page, /^(Save to photos|写真に保存)$/).click();

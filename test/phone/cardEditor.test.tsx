@@ -227,7 +227,7 @@ describe('the card editor', () => {
     await app.tap('Copy text');
     await app.screen.findByText('Copied. Paste it into your post.');
     expect(phone.clipboard).toMatch(
-      /^Akita Northern Happinets 81-77 Chiba Jets\n📍.+\n#jets$/u,
+      /^Akita Northern Happinets 81-77 Chiba Jets\n@ .+\n#jets$/u,
     );
     expect(require('@/stores/settings').useSettings.getState().hashtags).toBe(
       'jets',

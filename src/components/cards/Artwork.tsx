@@ -121,7 +121,7 @@ function shadowOf(line: Line, fontSize: number, unit: number) {
     // Yomogi's hairlines vanish in a feed, so a sharp shadow thickens them.
     return {
       textShadowColor: line.colour,
-      textShadowOffset: { width: fontSize * 0.028, height: fontSize * 0.02 },
+      textShadowOffset: { width: fontSize * 0.03, height: fontSize * 0.026 },
       // Android draws no shadow without a radius.
       textShadowRadius: 0.01,
     };

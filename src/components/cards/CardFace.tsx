@@ -55,32 +55,42 @@ export function ThemedFrame({
 }
 
 function Part({
-  part: { placement, frame, drawing },
+  part: { placement, frame, drawing, shades, layer },
   scene,
   facts,
   design,
 }: Omit<Props, 'width'> & { part: ScenePart; scene: Scene }) {
   const unit = useCardUnit();
   const photos = framedPhotos(facts.photos, design);
-  const turn = { transform: [{ rotate: `${placement.turn}deg` }] };
+  const place = {
+    ...boxStyle(frame, unit),
+    transform: [{ rotate: `${placement.turn}deg` }],
+  };
   return (
-    <View style={[boxStyle(frame, unit), placement.turn !== 0 && turn]}>
-      {placement.part === 'photo' ? (
-        <>
-          {collageCells(photos.length || 1, frame).map((cell, at) => (
-            <CardPhoto
-              key={at}
-              box={cell}
-              photo={photos[at]?.photo}
-              crop={photos[at]?.crop}
-              colour={facts.home.colour}
-            />
-          ))}
-          <PhotoOverlay {...scene.photoOverlay} />
-        </>
-      ) : (
-        <Artwork drawing={drawing} size={frame} unit={unit} />
+    <>
+      {shades.length > 0 && (
+        <View style={[place, { zIndex: layer - 1 }]}>
+          <Artwork drawing={{ shades }} size={frame} unit={unit} />
+        </View>
       )}
-    </View>
+      <View style={[place, { zIndex: layer }]}>
+        {placement.part === 'photo' ? (
+          <>
+            {collageCells(photos.length || 1, frame).map((cell, at) => (
+              <CardPhoto
+                key={at}
+                box={cell}
+                photo={photos[at]?.photo}
+                crop={photos[at]?.crop}
+                colour={facts.home.colour}
+              />
+            ))}
+            <PhotoOverlay {...scene.photoOverlay} />
+          </>
+        ) : (
+          <Artwork drawing={drawing} size={frame} unit={unit} />
+        )}
+      </View>
+    </>
   );
 }

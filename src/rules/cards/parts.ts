@@ -79,7 +79,9 @@ function field(
 }
 
 function venue(props: PartProps): Drawing {
-  const isWritten = props.theme.handwritten.includes('venue');
+  // Small handwriting is too thin for a photo.
+  const isWritten =
+    props.theme.handwritten.includes('venue') && props.ground !== null;
   const text = (isWritten ? '@ ' : '') + props.facts.venue;
   const face = isWritten ? 'hand' : 'bold';
   return field({ heading: 'ARENA', text, face, share: 0.58 }, props);

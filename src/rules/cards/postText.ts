@@ -18,7 +18,7 @@ export function postText(
     shown.includes('score') && home.score !== null && away.score !== null;
   return [
     `${home.full} ${hasScore ? `${home.score}-${away.score}` : 'vs'} ${away.full}`,
-    shown.includes('venue') && `📍${venue}`,
+    shown.includes('venue') && `@ ${venue}`,
     hashtagsOf(hashtags),
   ]
     .filter(Boolean)

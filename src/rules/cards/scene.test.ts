@@ -85,7 +85,7 @@ function linesOf({ backdrop, parts, photoOverlay }) {
     placement: { turn: 0 },
     drawing: backdrop,
   };
-  return [printed, ...parts].flatMap(({ frame, placement, drawing }) =>
+  return [printed, ...parts].flatMap(({ frame, placement, drawing, shades }) =>
     (drawing.lines ?? []).map(line => {
       const { x, y, w, h } = lineBox(line);
       const corners = [
@@ -112,7 +112,7 @@ function linesOf({ backdrop, parts, photoOverlay }) {
             corner => own || groundOnCard(corner, backdrop, area).colour,
           ),
         ),
-        isShaded: drawing.shades?.length > 0,
+        isShaded: shades?.length > 0,
       };
     }),
   );
@@ -245,10 +245,10 @@ it('writes in white on a see-through shade where a part lies on the photo', () =
       moved(placementOf(layout, 'date'), { x: 0.1, y: -0.5 }),
     ),
   );
-  const { drawing } = sceneOf(someFacts(), design).parts.find(
+  const { drawing, shades } = sceneOf(someFacts(), design).parts.find(
     ({ placement }) => placement.part === 'date',
   );
-  expect(drawing).toMatchObject({
+  expect({ ...drawing, shades }).toMatchObject({
     lines: [{ colour: '#ffffff', shadow: true }],
     shades: [{ colour: '#000000', opacity: expect.closeTo(0.45) }],
   });

@@ -39,16 +39,18 @@ export function sceneOf(facts: CardFacts, design: Design) {
         photo,
       );
     const ground = mainGround(room, groundAt);
-    const drawing = madeReadable(
+    const { shades = [], ...drawing } = madeReadable(
       PARTS[part].draw({ facts, design, theme, room, align, ground }),
       groundAt,
     );
+    // A part's shades lie one layer lower, so that they dim no other part's writing.
+    const layer = photo ? 4 : 2;
     if (part === 'photo') {
       const overlay = theme.photoOverlay?.(themeProps, frame.h) ?? {};
       photo = { frame, turn, overlay };
     }
     const spoken = PARTS[part].spoken(facts, design);
-    return { placement, frame, ground, drawing, spoken };
+    return { placement, frame, ground, drawing, shades, layer, spoken };
   });
   return { backdrop, parts, photoOverlay: photo?.overlay ?? {} };
 }

@@ -20,7 +20,7 @@ async function storedCard(recordId: string) {
   return {
     size,
     transparent: !THEMES[theme].backdrop,
-    draw: (width: number) => <RecordCard record={record} width={width} />,
+    draw: (width: number) => <RecordCard {...{ record, theme, size, width }} />,
     record,
     snapshot: snapshotOf(record, cards),
     showsDate: switchedOn(layout).includes('date'),

@@ -87,7 +87,7 @@ export function LivePart({
   ...props
 }: Props) {
   const { t } = useTranslation();
-  const { placement, spoken } = props.part;
+  const { placement, spoken, shades, layer } = props.part;
   const { part } = placement;
   const { now, card } = useLivePlacement(props);
   const frame = useAnimatedStyle(() => frameStyle(now.get(), card));
@@ -118,22 +118,41 @@ export function LivePart({
   };
 
   return (
-    <Animated.View
-      testID={`card-part-${part}`}
-      accessible
-      role="img"
-      aria-label={`${t(`cards.parts.${part}`)} ${spoken}`.trim()}
-      {...editable}
-      style={[styles.corner, faded && styles.faded, frame]}>
-      <View
-        aria-hidden
-        testID={part === 'stamp' ? 'card-stamp' : undefined}
-        style={styles.content}>
-        {children ?? (
-          // Writing that is laid out anew must not show for a frame at the old scale.
-          <LiveDrawing key={`${placement.w} ${placement.h}`} {...props} />
-        )}
-      </View>
+    <>
+      {shades.length > 0 && !faded && <LiveShades {...props} />}
+      <Animated.View
+        testID={`card-part-${part}`}
+        accessible
+        role="img"
+        aria-label={`${t(`cards.parts.${part}`)} ${spoken}`.trim()}
+        {...editable}
+        style={[
+          styles.corner,
+          faded && styles.faded,
+          { zIndex: layer },
+          frame,
+        ]}>
+        <View
+          aria-hidden
+          testID={part === 'stamp' ? 'card-stamp' : undefined}
+          style={styles.content}>
+          {children ?? (
+            // Writing that is laid out anew must not show for a frame at the old scale.
+            <LiveDrawing key={`${placement.w} ${placement.h}`} {...props} />
+          )}
+        </View>
+      </Animated.View>
+    </>
+  );
+}
+
+function LiveShades(props: Live) {
+  const { frame, shades, layer } = props.part;
+  const { now, card } = useLivePlacement(props);
+  const placed = useAnimatedStyle(() => frameStyle(now.get(), card));
+  return (
+    <Animated.View style={[styles.corner, { zIndex: layer - 1 }, placed]}>
+      <Artwork drawing={{ shades }} size={frame} unit={useCardUnit()} />
     </Animated.View>
   );
 }

@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
@@ -22,8 +22,14 @@ import { trySave } from '@/stores/reportFailure';
 import { useSettings } from '@/stores/settings';
 import { showToast } from '@/stores/toast';
 import { palette } from '@/style/palette';
-import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
-import { CARD_SIZES, CARD_THEMES } from '@/type/card';
+import {
+  MAX_COLUMN_WIDTH,
+  radius,
+  space,
+  TIGHT_TEXT_SCALE,
+} from '@/style/tokens';
+import { CARD_SIZES, CARD_THEMES, type CardSize } from '@/type/card';
+import type { Size } from '@/utils/geometry';
 
 import { Panel, type PanelProps } from './Panel';
 
@@ -33,10 +39,18 @@ export function LookPanel({
   ...props
 }: PanelProps & { kind: 'themes' | 'sizes' }) {
   const { t } = useTranslation();
+  const row = useRef<ScrollView>(null);
+  function showChosen() {
+    if (CARD_THEMES.indexOf(props.design.theme) > CARD_THEMES.length / 2) {
+      row.current?.scrollToEnd({ animated: false });
+    }
+  }
   return (
     <Panel onDone={props.onDone} beside={<ForNewCards {...props} />}>
       <ScrollView
         key={kind}
+        ref={row}
+        onContentSizeChange={showChosen}
         horizontal
         role="radiogroup"
         aria-label={t(`cards.tools.${kind}`)}
@@ -69,6 +83,17 @@ export function LookPanel({
   );
 }
 
+/** What a choice adds to its preview's width: the ring and the gap. */
+const CHOICE_RIM = 10;
+
+/** As large as the screen's height allows. A row that scrolls ends on half a preview, which shows that there are more. */
+function previewWidth(size: CardSize, screen: Size, scrolls: boolean) {
+  const widest = clamp(screen.height * 0.18, 88, 140) / cardSize(size, 1).h;
+  const row = Math.min(screen.width, MAX_COLUMN_WIDTH);
+  const inView = Math.ceil(row / (widest + CHOICE_RIM) - 0.55) + 0.55;
+  return Math.floor(scrolls ? row / inView - CHOICE_RIM : widest);
+}
+
 type ChoiceProps = PanelProps &
   Partial<Look> & { label: string; testID: string; isFree: boolean };
 
@@ -85,7 +110,7 @@ function Choice({
 }: ChoiceProps) {
   const { t } = useTranslation();
   const isSubscriber = useIsSubscriber();
-  const height = clamp(useWindowDimensions().height * 0.22 - 35, 88, 150);
+  const screen = useWindowDimensions();
   const preview = useMemo(
     () => restyled(design, { theme, size }),
     [design, theme, size],
@@ -110,7 +135,7 @@ function Choice({
           <CardFace
             facts={facts}
             design={preview}
-            width={Math.round(height / cardSize(preview.size, 1).h)}
+            width={previewWidth(preview.size, screen, theme !== undefined)}
           />
         </View>
       </View>

@@ -48,10 +48,10 @@ export function Marks({ live, card }: Props) {
     <>
       <Guide axis="x" live={live} card={card} />
       <Guide axis="y" live={live} card={card} />
-      <Animated.View
-        testID="card-outline"
-        style={[styles.mark, styles.outline, outline]}>
-        <View style={styles.lining} />
+      <Animated.View testID="card-outline" style={[styles.mark, outline]}>
+        <View style={styles.outline}>
+          <View style={styles.lining} />
+        </View>
       </Animated.View>
       <Animated.View
         testID="card-handle"
@@ -133,7 +133,12 @@ export function SafeAreaLines() {
 
 const styles = StyleSheet.create({
   mark: { position: 'absolute', left: 0, top: 0 },
-  outline: { borderWidth: 2, borderColor: palette.link },
+  outline: {
+    position: 'absolute',
+    inset: -4,
+    borderWidth: 2,
+    borderColor: palette.link,
+  },
   framed: { borderWidth: 2, borderColor: palette.green },
   lining: { flex: 1, borderWidth: 1, borderColor: palette.white },
   handle: {

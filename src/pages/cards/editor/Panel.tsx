@@ -47,7 +47,17 @@ export function Panel({ children, beside, onDone }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
-  beside: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 2,
+    paddingLeft: space.xs,
+  },
+  beside: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   done: { minWidth: 64 },
 });

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -50,44 +51,54 @@ export function PartSwitches({
   }
 
   return (
-    <View role="group" aria-label={t('cards.shownParts')} style={styles.row}>
-      {CARD_PARTS.map(part => {
-        const visible = placementOf(layout, part) !== undefined;
-        return (
-          <Tap
-            key={part}
-            role="switch"
-            aria-checked={visible}
-            aria-label={t(`cards.parts.${part}`)}
-            onPress={() => toggle(part)}
-            style={styles.target}>
-            <View style={[styles.pill, visible && styles.on]}>
-              {visible && (
-                <Check size={12} strokeWidth={3} color={palette.link} />
-              )}
-              <Text
-                variant="caption"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
-                colour={visible ? palette.ink : palette.muted}>
-                {t(`cards.parts.${part}`)}
-              </Text>
-            </View>
-          </Tap>
-        );
-      })}
+    <View role="group" aria-label={t('cards.shownParts')}>
+      {chunk(CARD_PARTS, 4).map(row => (
+        <View key={row[0]} style={styles.row}>
+          {row.map(part => {
+            const visible = placementOf(layout, part) !== undefined;
+            return (
+              <Tap
+                key={part}
+                role="switch"
+                aria-checked={visible}
+                aria-label={t(`cards.parts.${part}`)}
+                onPress={() => toggle(part)}
+                style={styles.target}>
+                <View style={[styles.pill, visible && styles.on]}>
+                  {visible && (
+                    <Check size={12} strokeWidth={3} color={palette.link} />
+                  )}
+                  <Text
+                    variant="caption"
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.1}
+                    colour={visible ? palette.ink : palette.muted}>
+                    {t(`cards.parts.${part}`)}
+                  </Text>
+                </View>
+              </Tap>
+            );
+          })}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
-  target: { width: '25%', justifyContent: 'center', paddingHorizontal: 2 },
+  row: { flexDirection: 'row' },
+  target: {
+    flexGrow: 1,
+    minWidth: '23%',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
+    paddingHorizontal: 5,
     height: 34,
     borderRadius: radius.pill,
     borderWidth: 1,
