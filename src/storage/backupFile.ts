@@ -6,13 +6,13 @@ import {
   type TempFile,
 } from '@/device/files/tempFiles';
 import {
+  BACKUP_LIMITS,
   checkArchiveSize,
   checkFileCount,
   findManifest,
   findPhotoFiles,
 } from '@/rules/backup/backupEntries';
 import { BackupError } from '@/rules/backup/backupError';
-import { BACKUP_LIMITS } from '@/rules/backup/backupLimits';
 import { photosOf } from '@/rules/backup/backupManifest';
 import { MANIFEST_NAME, type Job, type Manifest } from '@/type/backup';
 import { photoPaths, type Photo } from '@/type/logbook';

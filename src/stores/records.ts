@@ -25,7 +25,11 @@ function savingChange(
   assertPhotosAllowed(id, fields.photos, logbook);
   const saved = logbook.records.get(id);
   const createdAt = saved?.createdAt ?? new Date().toISOString();
-  const records = [edited({ ...fields, id, createdAt })];
+  const record = edited({ ...fields, id, createdAt });
+  // A save that changes nothing is no edit, so it must not win a merge.
+  const isUnchanged =
+    saved && dequal(saved, { ...record, updatedAt: saved.updatedAt });
+  const records = isUnchanged ? [] : [record];
   return {
     put: {
       records,

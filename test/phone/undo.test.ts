@@ -91,3 +91,11 @@ test("adding stamps is no edit, so a batch's Undo still removes its records", as
   expect(await stores.undoRecordGames(batch.created)).toBe(0);
   expect(everythingIn(stores).records).toEqual({});
 });
+
+test('saving a record as it was is no edit', async () => {
+  const stores = await installed(LOGBOOK);
+  const [record] = LOGBOOK.records;
+  await stores.saveRecord(record.id, record);
+  expect(everythingIn(stores).records).toEqual({ record });
+  expect(everythingIn(stores).drafts).toEqual({});
+});

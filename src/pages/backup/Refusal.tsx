@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import type { BackupError } from '@/rules/backup/backupError';
-import { BACKUP_LIMITS, MEGABYTE } from '@/rules/backup/backupLimits';
+import { BACKUP_LIMITS, MEGABYTE } from '@/rules/backup/backupEntries';
 
 /** A name in a zip can be thousands of characters long. */
 const MAX_WHERE_LENGTH = 120;

@@ -1,7 +1,14 @@
 import { MANIFEST_NAME, type ArchiveEntry } from '@/type/backup';
 
 import { BackupError } from './backupError';
-import { BACKUP_LIMITS } from './backupLimits';
+
+export const MEGABYTE = 1024 * 1024;
+
+export const BACKUP_LIMITS = {
+  archiveBytes: 32 * 1024 * MEGABYTE,
+  files: 100_000,
+  fileBytes: 32 * MEGABYTE,
+};
 
 // An export is flat, but one that was unzipped and zipped again may sit in a
 // folder, beside Finder's own files, and with Windows's backslashes.
@@ -17,9 +24,9 @@ export function checkArchiveSize(bytes: number): void {
   }
 }
 
-export function checkFileCount(count: number, limit = BACKUP_LIMITS.files) {
-  if (count > limit) {
-    throw new BackupError('tooManyFiles', String(limit));
+export function checkFileCount(count: number): void {
+  if (count > BACKUP_LIMITS.files) {
+    throw new BackupError('tooManyFiles', String(BACKUP_LIMITS.files));
   }
 }
 

@@ -3,8 +3,7 @@ import { EMPTY_LOGBOOK } from '@/rules/records/logbookChange';
 import { settingsSchema } from '@/type/settings';
 
 import { contentOf } from '../../../test/content';
-import { findManifest, findPhotoFiles } from './backupEntries';
-import { BACKUP_LIMITS } from './backupLimits';
+import { BACKUP_LIMITS, findManifest, findPhotoFiles } from './backupEntries';
 import { manifestOf } from './backupManifest';
 
 describe('the manifest', () => {

@@ -9,7 +9,7 @@ import {
 import { sideOf, teamOn } from '@/rules/records/result';
 import { samePairing } from '@/rules/schedule/games';
 import { MAX_CAPTION_LENGTH, type Card } from '@/type/card';
-import type { Draft, GameRecord, Plan, RecordForm } from '@/type/logbook';
+import type { Draft, GameRecord, Plan } from '@/type/logbook';
 
 import { gameKeys } from './pairGames';
 

@@ -69,8 +69,8 @@ export function notesBeyond(notes: Notes, holders: Notes[]): Notes | null {
 }
 
 /** What a draft only copied from its record is dropped on opening, unless the record still has it. */
-export const unsavedNotes = ({ form, base = NO_NOTES }: Draft): Notes =>
-  notesBeyond(form, [base]) ?? NO_NOTES;
+export const unsavedNotes = ({ form, base }: Draft): Notes =>
+  notesBeyond(form, [base ?? NO_NOTES]) ?? NO_NOTES;
 
 /** All of `first`, then as much of `second` as a record has room for. `notesBeyond` finds the rest. */
 export function combineNotes(first: Notes, second: Notes): Notes {

@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { copyText } from '@/device/sharing/share';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { ShowMore } from '@/pages/backup/ShowMore';
 import { readableWords } from '@/rules/backup/readableWords';
 import { damagedLinks, deleteDamage } from '@/stores/damage';
 import { ask } from '@/stores/dialog';
@@ -17,7 +18,6 @@ import { space } from '@/style/tokens';
 import type { Damage } from '@/type/logbook';
 import { todayInJapan } from '@/utils/dates';
 
-import { ShowMore } from '../ShowMore';
 import { OrphanPhotos } from './OrphanPhotos';
 import { useOrphanFiles } from './useOrphanFiles';
 
