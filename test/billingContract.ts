@@ -1,4 +1,5 @@
 import type { Billing, EntitlementStorage } from '../src/billing/billing';
+import { todayInJapan } from '../src/utils/dates';
 
 /** A new fan's phone and store account. A store-backed `Billing` drives its sandbox through the same controls. */
 type BillingRig = {
@@ -32,9 +33,10 @@ export function testBillingContract(makeRig: () => Promise<BillingRig>) {
       'monthly',
       'yearly',
     ]);
-    for (const { price, displayPrice } of products) {
+    for (const { price, displayPrice, displayPricePerMonth } of products) {
       expect(price).toBeGreaterThan(0);
       expect(displayPrice).toMatch(/\d/);
+      expect(displayPricePerMonth).toMatch(/\d/);
     }
   });
 
@@ -75,14 +77,17 @@ export function testBillingContract(makeRig: () => Promise<BillingRig>) {
     },
   );
 
-  test('a cancelled plan runs to its date, then lapses, and can be bought anew', async () => {
+  test('a cancelled plan runs to the end of its last day in Japan, then lapses, and can be bought anew', async () => {
     await buy();
     const { paidUntil } = await held();
     await rig.cancelRenewal();
     expect(await rig.billing.isActive()).toBe(true);
     expect(await held()).toMatchObject({ status: 'cancelled', paidUntil });
 
-    await rig.passTo(paidUntil);
+    const lastDay = todayInJapan(Date.parse(paidUntil));
+    await rig.passTo(`${lastDay}T23:59:59.000+09:00`);
+    expect(await rig.billing.isActive()).toBe(true);
+    await rig.passTo(`${lastDay}T23:59:59.999+09:00`);
     expect(await rig.billing.isActive()).toBe(false);
     expect(await held()).toMatchObject({ status: 'lapsed', paidUntil });
     expect(await rig.billing.restore()).toBe(false);
@@ -97,6 +102,43 @@ export function testBillingContract(makeRig: () => Promise<BillingRig>) {
     await rig.cancelRenewal();
     await buy();
     expect(await held()).toEqual(bought);
+  });
+
+  test.each([
+    ['monthly', 'yearly', 365],
+    ['yearly', 'monthly', 30],
+  ])(
+    'a change from %s to %s starts when the paid time ends',
+    async (from, to, days) => {
+      await buy(from);
+      const { paidUntil } = await held();
+      await buy(to);
+      expect(await held()).toEqual({
+        plan: from,
+        nextPlan: to,
+        status: 'active',
+        paidUntil,
+      });
+
+      await rig.passTo(paidUntil);
+      await rig.billing.isActive();
+      const changed = await held();
+      expect(changed).toMatchObject({ plan: to, nextPlan: null });
+      const added = Date.parse(changed.paidUntil) - Date.parse(paidUntil);
+      expect(Math.abs(added / 86_400_000 - days)).toBeLessThanOrEqual(2);
+    },
+  );
+
+  test('a change of plan is dropped by buying the present plan, and by cancelling', async () => {
+    await buy('monthly');
+    const bought = await held();
+    await buy('yearly');
+    await buy('monthly');
+    expect(await held()).toEqual(bought);
+    await buy('yearly');
+    await rig.cancelRenewal();
+    await rig.billing.isActive();
+    expect(await held()).toEqual({ ...bought, status: 'cancelled' });
   });
 
   test('the store can end a plan early', async () => {

@@ -9,6 +9,7 @@ type PurchaseOutcome = 'purchased' | 'cancelled' | 'refused';
  */
 export type Billing = {
   getProducts(): Promise<Product[]>;
+  /** While a plan is paid for, this only chooses the plan that it renews as. */
   purchase(id: string): Promise<PurchaseOutcome>;
   /** Whether the fan's store account had a running subscription to bring to this phone. */
   restore(): Promise<boolean>;

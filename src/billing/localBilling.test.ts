@@ -74,3 +74,35 @@ test('however long the app was closed, the next renewal is within a month', () =
     ),
     { seed: 4, numRuns: 1000 },
   ));
+
+test('no mix of buying, changing and cancelling shortens the paid time, or lengthens it for nothing', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(
+        fc.tuple(
+          fc.constantFrom('plus.monthly', 'plus.yearly', 'cancel'),
+          fc.oneof(fc.nat(40 * 24), fc.nat(400 * 24)),
+        ),
+      ),
+      async steps => {
+        const { billing, entitlement, passTo, cancelRenewal } = localRig();
+        const paidUntil = async () => {
+          await billing.isActive();
+          return Date.parse((await entitlement.read()).paidUntil);
+        };
+        await billing.purchase('plus.monthly');
+        let now = NOW;
+        for (const [step, hours] of steps) {
+          now += (hours * DAY) / 24 + 1;
+          await passTo(new Date(now).toISOString());
+          const before = await paidUntil();
+          await (step === 'cancel' ? cancelRenewal() : billing.purchase(step));
+          const after = await paidUntil();
+          expect(before > now + 1 ? after === before : after >= before).toBe(
+            true,
+          );
+        }
+      },
+    ),
+    { seed: 5, numRuns: 300 },
+  ));

@@ -8,7 +8,7 @@ import {
   recheckSubscription,
   useSubscription,
 } from '@/stores/subscription';
-import type { WantedCard } from '@/type/navigation';
+import type { RootRoutes } from '@/type/navigation';
 import type { Benefit } from '@/type/subscription';
 
 export const PAYWALL_SLIDE_MS = 250;
@@ -24,11 +24,11 @@ export const useIsSubscriber = (): boolean =>
  */
 export function useGate(): (
   benefit: Benefit,
-  card?: WantedCard,
+  subject?: Omit<NonNullable<RootRoutes['Paywall']>, 'benefit'>,
 ) => Promise<boolean> {
   const navigation = useNavigation();
   return useCallback(
-    async (benefit, card) => {
+    async (benefit, subject) => {
       if (isSubscriber()) {
         return true;
       }
@@ -38,7 +38,7 @@ export function useGate(): (
         // An earlier caller would otherwise wait for ever.
         onPaywallClosed?.();
         onPaywallClosed = resolve;
-        navigation.navigate('Paywall', { benefit, ...card });
+        navigation.navigate('Paywall', { benefit, ...subject });
       });
       // iOS can drop a picker that opens while a screen slides away. A browser
       // must not wait: it opens a file chooser only just after a tap.

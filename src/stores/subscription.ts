@@ -33,10 +33,12 @@ export function assertEntitled(benefit: Benefit): void {
 
 /** An unreadable entitlement must not lock the fan out of the logbook; Restore rewrites it. */
 export const loadSubscription = (): Promise<void> =>
-  storedEntitlement.read().then(
-    entitlement => useSubscription.setState({ entitlement }),
-    () => {},
-  );
+  storedEntitlement
+    .read()
+    .then(
+      entitlement => useSubscription.setState({ entitlement }),
+      logged('subscription.load'),
+    );
 
 const inTurn = pLimit(1);
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 export const BENEFITS = [
-  'photos',
   'layout',
+  'photos',
   'stats',
   'review',
   'backup',
@@ -10,11 +10,13 @@ export const BENEFITS = [
 
 export const planSchema = z.enum(['monthly', 'yearly']);
 
-/** The store's last word on the subscription. It is kept apart from everything that is exported. */
+/** The subscription as the store last reported it. No backup holds it. */
 export const entitlementSchema = z.object({
   plan: planSchema,
   status: z.enum(['active', 'cancelled', 'lapsed']),
   paidUntil: z.iso.datetime(),
+  /** The plan that it renews as, if the fan has changed plans. */
+  nextPlan: planSchema.nullable().default(null),
 });
 
 export type Benefit = (typeof BENEFITS)[number];
@@ -28,4 +30,5 @@ export type Product = {
   price: number;
   /** The price as the store writes it, with its currency. */
   displayPrice: string;
+  displayPricePerMonth: string;
 };

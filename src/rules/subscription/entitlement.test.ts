@@ -6,8 +6,9 @@ import {
   yearlySaving,
 } from './entitlement';
 
-const paidUntil = '2027-02-01T00:00:00.000Z';
-const END = Date.parse(paidUntil);
+/** 08:30 on 7 May in Japan. */
+const paidUntil = '2027-05-06T23:30:00.000Z';
+const END = Date.parse('2027-05-08T00:00:00+09:00');
 
 test.each([
   [null, END, 'free', false],

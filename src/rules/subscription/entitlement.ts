@@ -4,12 +4,20 @@ import type {
   Product,
   SubscriptionState,
 } from '@/type/subscription';
+import { todayInJapan } from '@/utils/dates';
 
 const FREE_PHOTOS = 1;
 
 export const MONTHS_IN_PLAN = { monthly: 1, yearly: 12 };
 
-/** A renewing plan stays active past its date until the store says otherwise: being offline is no lapse. */
+/** The day in Japan on which the plan renews or ends. */
+export const paidUntilDay = ({ paidUntil }: Entitlement): string =>
+  todayInJapan(Date.parse(paidUntil));
+
+/**
+ * A cancelled plan lasts the whole of the day that the fan is shown. A renewing one
+ * stays active past its date until the store says otherwise, so that it works offline.
+ */
 export function subscriptionState(
   entitlement: Entitlement | null,
   now: number,
@@ -17,8 +25,9 @@ export function subscriptionState(
   if (!entitlement) {
     return 'free';
   }
-  const { status, paidUntil } = entitlement;
-  const ranOut = status === 'cancelled' && now >= Date.parse(paidUntil);
+  const { status } = entitlement;
+  const ranOut =
+    status === 'cancelled' && todayInJapan(now) > paidUntilDay(entitlement);
   return ranOut ? 'lapsed' : status;
 }
 
