@@ -102,6 +102,8 @@ export const en = {
     later: 'Move later',
     arrangeHint: 'Tap a photo to move it or make it the cover.',
     full: 'A record holds up to {{limit}} photos. Remove one to add another.',
+    fullAndLapsed:
+      'These {{limit}} photos stay. Adding another needs the subscription, even if you remove one.',
     tooMany:
       'With those added since this draft, there are more than {{limit}} photos. Remove {{extra}} to save.',
     loading: 'Loading the photo…',
@@ -266,6 +268,8 @@ export const ja: Translation<typeof en> = {
     later: '後ろへ移動',
     arrangeHint: '写真をタップすると、並べ替えや表紙の変更ができます。',
     full: '写真は1つの記録に{{limit}}枚までです。追加するには、どれかを外してください。',
+    fullAndLapsed:
+      'この{{limit}}枚はそのまま残ります。1枚外しても、別の写真を追加するにはサブスクリプションが必要です。',
     tooMany:
       '下書きのあとで増えた写真と合わせると、{{limit}}枚を超えます。保存するには{{extra}}枚外してください。',
     loading: '写真を読み込み中…',

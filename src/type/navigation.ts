@@ -19,8 +19,13 @@ export type ScheduleParams = Partial<
   >
 >;
 
-/** The card that a fan was making when a lock opened the paywall, and the theme or size that they tapped. */
-export type WantedCard = { record: string; theme?: CardTheme; size?: CardSize };
+/** What a lock was on, for the paywall to show. `record` is the id of a record, a draft or a plan. */
+export type PaywallSubject = {
+  record?: string;
+  theme?: CardTheme;
+  size?: CardSize;
+  season?: string;
+};
 
 export type TabRoutes = {
   Records: undefined;
@@ -32,7 +37,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Paywall: ({ benefit: Benefit } & Partial<WantedCard>) | undefined;
+  Paywall: ({ benefit: Benefit } & PaywallSubject) | undefined;
   Stats: undefined;
   StatsGames: { row: StatsRow } | undefined;
   /** Without a season, all time. */
@@ -50,6 +55,7 @@ export type RootRoutes = {
   /** The id of a badge that asks for a set of arenas. */
   ArenasToVisit: { goal: string };
   Privacy: undefined;
+  Terms: undefined;
   Credits: undefined;
 };
 

@@ -102,7 +102,7 @@ function FindAction({ find }: { find: Find }) {
     );
 
   async function attach(id: string) {
-    if (!locked || (await gate('photos'))) {
+    if (!locked || (await gate('photos', { record: id }))) {
       await report(attachFind(find, id), t('discovery.attached'));
     }
   }

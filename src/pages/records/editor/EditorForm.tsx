@@ -26,7 +26,7 @@ export function EditorForm({ id, form, base, notice }: Props) {
   const [isPlan] = useState(() => useLogbook.getState().plans.has(id));
   const { anchor, reveal, scroller, content } = useReveal();
   const handle = useRecordForm(form);
-  const photos = useFormPhotos(handle, base !== undefined);
+  const photos = useFormPhotos(id, handle, base !== undefined);
   const draft = useDraftKeeping(id, handle, base);
   const { failure, ...actions } = useSaveRecord({
     id,

@@ -23,12 +23,17 @@ export type PhotoProblem = {
     | 'uncopied'
     | 'busy'
     | 'full'
+    | 'fullAndLapsed'
     | 'lapsed';
   /** Which of several picked photos it is about, counted from 1. */
   about?: { place: number; picked: number };
 };
 
-export function useFormPhotos(handle: FormHandle, isSaved: boolean) {
+export function useFormPhotos(
+  id: string,
+  handle: FormHandle,
+  isSaved: boolean,
+) {
   const { dateBy, undatedId } = usePhotoDating(handle, isSaved);
   const gate = useGate();
   const [phase, setPhase] = useState<'idle' | 'loading' | 'holdsSave'>('idle');
@@ -138,8 +143,8 @@ export function useFormPhotos(handle: FormHandle, isSaved: boolean) {
 
   async function add() {
     if (photos().length >= MAX_PHOTOS) {
-      setProblems([{ reason: 'full' }]);
-    } else if (room() > 0 || (await gate('photos'))) {
+      setProblems([{ reason: isSubscriber() ? 'full' : 'fullAndLapsed' }]);
+    } else if (room() > 0 || (await gate('photos', { record: id }))) {
       await pick();
     }
   }
