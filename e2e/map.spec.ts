@@ -1,9 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 
+import { aRecord } from '../test/builders';
 import { contentOf } from '../test/content';
 import { jpegPhoto } from '../test/photos';
-import { button, logGame, openTab } from './support/fan';
+import { button, goOffline, logGame, openTab } from './support/fan';
+import { seedLogbook } from './support/seed';
 import { expect, test } from './support/test';
 
 const AKITA = 'akita-city-gymnasium';
@@ -27,6 +29,24 @@ async function centreOf(element: Locator) {
     )
     .toBe(true);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+async function pinch(page: Page, { x, y }) {
+  const touch = await page.context().newCDPSession(page);
+  for (let apart = 30; apart <= 90; apart += 5) {
+    await touch.send('Input.dispatchTouchEvent', {
+      type: apart === 30 ? 'touchStart' : 'touchMove',
+      touchPoints: [-apart, apart].map((dx, id) => ({
+        id,
+        x: x + dx,
+        y,
+      })),
+    });
+  }
+  await touch.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
 }
 
 async function expectAccessible(page: Page, testId: string) {
@@ -128,21 +148,7 @@ test('the map follows the wheel, a drag, a pinch and its buttons, and markers ke
   expect((await centreOf(marker)).x).toBeLessThan(start.x - 70);
   await expect(page).toHaveURL('/map');
 
-  const touch = await page.context().newCDPSession(page);
-  for (let apart = 30; apart <= 90; apart += 5) {
-    await touch.send('Input.dispatchTouchEvent', {
-      type: apart === 30 ? 'touchStart' : 'touchMove',
-      touchPoints: [-apart, apart].map((dx, id) => ({
-        id,
-        x: 190 + dx,
-        y: 360,
-      })),
-    });
-  }
-  await touch.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
+  await pinch(page, { x: 190, y: 360 });
   expect(await zoom()).toBeGreaterThan(6);
 
   await button(page, 'Show all of Japan').click();
@@ -152,11 +158,77 @@ test('the map follows the wheel, a drag, a pinch and its buttons, and markers ke
   await expect.poll(zoom).toBeCloseTo(1, 1);
 });
 
+test('a cluster zooms in and then lists its arenas', async ({ page }) => {
+  const ids = ['yoyogi-first-gymnasium', 'yoyogi-second-gymnasium'];
+  await seedLogbook(page, {
+    records: ids.map(id => aRecord({ id, arenaId: id, scheduleGameId: null })),
+  });
+  await page.goto('/map');
+  const cluster = page.getByTestId('visited-cluster');
+  await expect(cluster).toHaveText('2');
+  for (let taps = 0; taps < 3; taps++) {
+    await cluster.tap();
+    // Sooner, the next tap would be half of a double tap.
+    await page.waitForTimeout(450);
+  }
+  await page.getByTestId(`arena-row-${ids[1]}`).tap();
+  await expect(page).toHaveURL(`/arenas/${ids[1]}`);
+});
+
+test('every arena is on land, a pinch stays on Tokyo, and + ends at a named arena', async ({
+  page,
+}) => {
+  await page.goto('/map');
+  const tokyo = page.getByTestId('dot-yoyogi-first-gymnasium');
+  const before = await centreOf(tokyo);
+  const atSea = await tokyo.evaluate((first: SVGElement) => {
+    const map = first.ownerSVGElement;
+    const land = [...map.querySelectorAll('path')];
+    const toLand = land[0].getScreenCTM().inverse();
+    return [...map.querySelectorAll('circle')].filter(dot => {
+      const centre = new DOMPoint(dot.cx.baseVal.value, dot.cy.baseVal.value)
+        .matrixTransform(dot.getScreenCTM())
+        .matrixTransform(toLand);
+      return !land.some(path => path.isPointInFill(centre));
+    }).length;
+  });
+  expect.soft(atSea).toBe(0);
+
+  await pinch(page, before);
+  const after = await centreOf(tokyo);
+  expect
+    .soft(Math.hypot(after.x - before.x, after.y - before.y))
+    .toBeLessThan(15);
+
+  await button(page, 'Show all of Japan').click();
+  await expect(button(page, 'Zoom out')).toBeDisabled();
+  for (let taps = 0; taps < 6; taps++) {
+    await button(page, 'Zoom in').click();
+  }
+  await expect(button(page, 'Zoom in')).toBeDisabled();
+  await expect(
+    page.getByTestId('outline-map').getByText(/\w/).first(),
+  ).toBeInViewport();
+});
+
+test('offline on a small phone, the button to try again is whole', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await goOffline(page);
+  await page.goto('/map');
+  await expect(button(page, 'Try again')).toBeInViewport({ ratio: 1 });
+});
+
 test('arena pages, the disclaimer, privacy and credits give their facts', async ({
   page,
 }) => {
   const unknown = (await arenasInJapan()).find(
-    arena => !arena.capacity && !arena.parking && !arena.barrierFree.length,
+    arena =>
+      arena.website &&
+      !arena.capacity &&
+      !arena.parking &&
+      !arena.barrierFree.length,
   );
 
   await page.goto('/arenas');
@@ -178,12 +250,17 @@ test('arena pages, the disclaimer, privacy and credits give their facts', async 
   await expect(page.getByText(/^No arenas found/)).toBeVisible();
   await search.fill(unknown.name);
   await page.getByTestId(`arena-row-${unknown.id}`).click();
-  for (const fact of ['capacity', 'parking', 'barrierFree']) {
-    await expect(page.getByTestId(`arena-${fact}`)).toContainText(
-      'No information',
-    );
-  }
+  await expect(page.getByTestId('arena-unknown')).toContainText(
+    'No information on capacity, parking, barrier-free facilities.',
+  );
+  await expect(
+    detail.getByRole('link', { name: /^No information/ }),
+  ).toBeVisible();
   await back(page);
+  await search.fill('Uber');
+  await expect(page.getByTestId('arena-row-uber-arena-berlin')).toContainText(
+    'Berlin, Germany',
+  );
 
   await openTab(page, 'Settings');
   await expect(page.getByTestId('settings')).toContainText(

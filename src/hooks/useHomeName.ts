@@ -12,7 +12,5 @@ export function useHomeName(): string | null {
   const language = useLanguage();
   const home = useSettings(settings => settings.home);
   const arenas = useContent(state => state.catalog.arenas);
-  return (
-    home && (homeName(home, arenas, language) || t('settings.home.located'))
-  );
+  return home && (homeName(home, arenas, language) || t('map.home.located'));
 }

@@ -1,16 +1,13 @@
 import { isIos, phonePart } from './state';
 
-const HITBOX = 44;
-/** The world's width in points at zoom 0. */
-const WORLD = 512;
-
 const state = phonePart('mapbox', () => ({
   /** What the app has done to the library, in order. */
   calls: [] as string[],
   hasToken: false,
   tilesArrive: true,
   zoom: 3.5,
-  source: null,
+  map: null,
+  shapes: {},
 }));
 
 function buildNativeMap() {
@@ -26,9 +23,9 @@ export function load() {
   state.calls.push('load');
   state.hasToken = false;
 
-  function MapView({ ref, children, ...props }) {
+  function MapView({ children, ...props }) {
     buildNativeMap();
-    React.useImperativeHandle(ref, () => ({ getZoom: async () => state.zoom }));
+    state.map = props;
     const first = React.useRef(props);
     React.useEffect(() => {
       state.calls.push('map');
@@ -45,7 +42,13 @@ export function load() {
 
   function Camera({ ref }) {
     React.useImperativeHandle(ref, () => ({
-      setCamera: ({ zoomLevel }) => (state.zoom = zoomLevel),
+      setCamera({ centerCoordinate: center, zoomLevel }) {
+        // An animation reports each frame, and can end a rounding error short.
+        for (const zoom of [(state.zoom + zoomLevel) / 2, zoomLevel - 1e-9]) {
+          state.zoom = zoom;
+          state.map.onCameraChanged({ properties: { center, zoom } });
+        }
+      },
     }));
     return null;
   }
@@ -54,8 +57,9 @@ export function load() {
     MapView,
     Camera,
     CircleLayer: () => null,
-    ShapeSource(props) {
-      state.source = props;
+    SymbolLayer: () => null,
+    ShapeSource({ id, shape }) {
+      state.shapes[id] = shape;
       return null;
     },
     MarkerView: props =>
@@ -84,25 +88,18 @@ export const mapbox = {
   },
   /** `[lon, lat]` of each dot. */
   get dots() {
-    return state.source.shape.features.map(dot => dot.geometry.coordinates);
+    return state.shapes['arena-dots'].features.map(
+      dot => dot.geometry.coordinates,
+    );
   },
   setTilesArrive(arrive: boolean) {
     state.tilesArrive = arrive;
   },
-  /** Reports every dot in the hitbox, in the source's order. */
-  async tap({ lat, lon }) {
-    const reach = (HITBOX / 2) * (360 / (WORLD * 2 ** state.zoom));
-    const features = state.source.shape.features.filter(
-      ({ geometry: { coordinates } }) =>
-        Math.abs(coordinates[0] - lon) <= reach &&
-        Math.abs(coordinates[1] - lat) <=
-          reach * Math.cos((lat * Math.PI) / 180),
-    );
-    if (features.length > 0) {
-      await state.source.onPress({
-        features,
-        coordinates: { latitude: lat, longitude: lon },
-      });
-    }
+  /** A tap outside any marker. */
+  tap({ lat, lon }) {
+    state.map.onPress({
+      type: 'Feature',
+      geometry: { type: 'Point', coordinates: [lon, lat] },
+    });
   },
 };

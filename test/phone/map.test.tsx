@@ -1,3 +1,6 @@
+import { pointOnMap } from '@/rules/map/japanMap';
+import { onScreen, wholeJapan } from '@/rules/map/mapCamera';
+
 import { aRecord } from '../builders';
 import { network } from '../fakes/network';
 import { phone } from '../fakes/phone';
@@ -7,6 +10,7 @@ import { openGame, saveAndShow } from './editor';
 import { settle } from './stores';
 
 const AKITA = 'akita-city-gymnasium';
+const YOYOGI = ['yoyogi-first-gymnasium', 'yoyogi-second-gymnasium'];
 const MAP = { width: 390, height: 560 };
 const STARTED = ['load', 'token pk.test', 'telemetry false', 'map'];
 
@@ -17,16 +21,23 @@ const store = (app: App, fields) =>
     require('@/stores/records').saveRecord(fields.arenaId, aRecord(fields)),
   );
 
-async function layOutOutlineMap(app: App) {
-  const map = await app.screen.findByTestId(
-    'outline-map',
-    {},
-    { timeout: 30_000 },
-  );
-  app.fireEvent(map, 'layout', {
+async function layOut(app: App, testID = 'outline-map') {
+  app.fireEvent(await app.screen.findByTestId(testID), 'layout', {
     nativeEvent: { layout: MAP },
   });
 }
+
+const inWholeJapan = position =>
+  onScreen(pointOnMap(position), wholeJapan(MAP), MAP);
+
+const pressMap = (app: App, { x, y }) =>
+  app.act(async () =>
+    app.fireEvent.press(app.screen.getByTestId('map-surface'), {
+      nativeEvent: { locationX: x, locationY: y },
+    }),
+  );
+
+const zoomSettles = () => new Promise(resolve => setTimeout(resolve, 410));
 
 async function arenasInJapan() {
   return (await fixtureContent).arenas.filter(arena => arena.region);
@@ -43,11 +54,12 @@ test('checks 4 and 5: a record stars its arena until it is deleted, and with no 
   await app.waitFor(() => expect(phone.files.documents()).toHaveLength(2));
   await saveAndShow(app);
   expect(screen.getByTestId('badge-earned')).toHaveTextContent(/First game/);
+  expect(screen.getByTestId('first-visit')).toHaveTextContent(/Arena no. 1/);
   expect(screen.getByTestId('toast')).toHaveTextContent(/Saved/);
 
   await app.tap('Back');
   await app.tap('Map', 'tab');
-  await layOutOutlineMap(app);
+  await layOut(app);
   const marker = await screen.findByTestId(`marker-${AKITA}`);
   expect(marker.findAll(node => node.props.fill === '#ffd23f')).not.toEqual([]);
   expect(
@@ -91,13 +103,11 @@ test('the built-in map follows a drag and a pinch, and a tap opens the dot under
     );
   }
   await app.tap('Map', 'tab');
-  await layOutOutlineMap(app);
-  const { onScreen, wholeJapan } = require('@/rules/map/mapCamera');
+  await layOut(app);
   const okinawa = (await arenasInJapan()).find(
     ({ id }) => id === 'okinawa-arena',
   );
-  const point = require('@/rules/map/japanMap').pointOnMap(okinawa);
-  const { x, y } = onScreen(point, wholeJapan(MAP), MAP);
+  const { x, y } = inWholeJapan(okinawa);
 
   const focus = { focalX: x, focalY: y };
   await perform('map-pinch', ...[1, 4, 20].map(scale => ({ ...focus, scale })));
@@ -105,9 +115,9 @@ test('the built-in map follows a drag and a pinch, and a tap opens the dot under
     'map-pan',
     ...[0, 40, 100].map(by => ({ translationX: by, translationY: -by })),
   );
-  await perform('map-tap', { x, y });
+  await pressMap(app, { x, y });
   expect(app.screen.queryByTestId('arena-detail')).toBeNull();
-  await perform('map-tap', { x: x + 100, y: y - 100 });
+  await pressMap(app, { x: x + 100, y: y - 100 });
   expect(
     app.screen.getByRole('heading', { name: okinawa.nameEn }),
   ).toBeVisible();
@@ -123,22 +133,37 @@ test('with a token, Mapbox starts when the tab opens, and reaches both Yoyogi ha
   expect(phone.mapbox.calls).toEqual([]);
 
   await app.tap('Map', 'tab');
+  await layOut(app, 'street-map');
   expect((await app.screen.findByTestId('mapbox-marker')).props).toMatchObject({
-    coordinate: [arena(AKITA).lon, arena(AKITA).lat],
+    coordinate: [
+      expect.closeTo(arena(AKITA).lon, 6),
+      expect.closeTo(arena(AKITA).lat, 6),
+    ],
     allowOverlap: true,
   });
   await app.waitFor(() => expect(phone.mapbox.calls).toEqual(STARTED));
   expect(phone.mapbox.dots).toHaveLength(arenas.length - 1);
 
-  for (const id of ['yoyogi-second-gymnasium', 'yoyogi-first-gymnasium']) {
-    for (let taps = 0; taps < 8; taps++) {
-      if (!app.screen.queryByTestId('arena-detail')) {
-        await app.act(() => phone.mapbox.tap(arena(id)));
-      }
-    }
+  const tapOn = id => app.act(async () => phone.mapbox.tap(arena(id)));
+  for (let zooms = 0; zooms < 2; zooms++) {
+    // The second half of a double tap does nothing.
+    await tapOn(YOYOGI[0]);
+    await tapOn(YOYOGI[0]);
+    await zoomSettles();
+  }
+  expect(app.screen.queryByTestId('arena-detail')).toBeNull();
+  for (const id of YOYOGI) {
+    await tapOn(id);
     expect(app.screen.getByText(arena(id).nameEn)).toBeVisible();
     await app.tap('Back');
   }
+  for (const arenaId of YOYOGI) {
+    await store(app, { arenaId, scheduleGameId: null });
+  }
+  await app.tapId('visited-cluster');
+  await app.tapId(`arena-row-${YOYOGI[1]}`);
+  expect(app.screen.getByTestId(`record-row-${YOYOGI[1]}`)).toBeVisible();
+  await app.tap('Back');
   expect(phone.mapbox.zoom).toBeGreaterThan(12);
   expect(phone.mapbox.calls).toEqual(STARTED);
 
@@ -153,17 +178,22 @@ test('when Mapbox never finishes loading, the built-in map takes over until a re
   const app = await launchApp();
   await app.contentLoaded();
   await store(app, { arenaId: AKITA });
+  const timers = jest.spyOn(globalThis, 'setTimeout');
   await app.tap('Map', 'tab');
-  await app.screen.findByTestId('mapbox');
+  await layOut(app, 'street-map');
+  expect(app.screen.getByTestId('mapbox')).toBeVisible();
   expect(app.screen.getByTestId(`visited-${AKITA}`)).toBeVisible();
 
-  await layOutOutlineMap(app);
+  const [giveUp] = timers.mock.calls.find(([, ms]) => ms === 6000);
+  timers.mockRestore();
+  await app.act(async () => giveUp());
+  await layOut(app);
   expect(app.screen.queryByTestId('mapbox')).toBeNull();
   expect(app.screen.getByTestId(`marker-${AKITA}`)).toBeVisible();
 
   phone.mapbox.setTilesArrive(true);
   await app.tap('Try again');
-  await app.screen.findByTestId('mapbox');
+  await layOut(app, 'street-map');
   expect(app.screen.queryByTestId('outline-map')).toBeNull();
   expect(app.screen.queryByLabelText('Loading')).toBeNull();
 });
@@ -180,4 +210,62 @@ test('before the first download the visited list works, and Mapbox waits', async
     /You typed this name in.*2024\.11\.03/,
   );
   expect(phone.mapbox.calls).toEqual([]);
+});
+
+test('a bar leads to its missing arenas, and an arena to its games and the map app', async () => {
+  const app = await launchApp();
+  const { screen } = app;
+  await app.contentLoaded();
+  await store(app, { arenaId: 'saga-arena', scheduleGameId: null });
+  await app.tap('Map', 'tab');
+  await app.tapId('map-counter');
+  expect(screen.getByTestId('badge-first-game')).toHaveTextContent(
+    /2024\.11\.03/,
+  );
+  await app.tapId('region-kyushu');
+  expect(
+    await screen.findByTestId('arena-row-okinawa-arena'),
+  ).toHaveTextContent(/Next game 2027\.02\.13/);
+
+  await app.tapId('arena-row-okinawa-arena');
+  expect(screen.getByTestId('arena-detail')).toHaveTextContent(
+    /Formerly Okinawa Arena.*Home of Ryukyu Golden Kings/,
+  );
+  const { openURL } = require('react-native').Linking;
+  openURL.mockRejectedValueOnce(new Error('No Activity found'));
+  await app.tap('Open in Maps', 'link');
+  expect(openURL).toHaveBeenCalledWith(
+    expect.stringMatching(/26\.33\d+,127\.78/),
+  );
+  expect(await screen.findByTestId('toast')).toHaveTextContent(/map app/);
+  await app.tap('Record this game');
+  expect(await screen.findByTestId('plan-to-go')).toBeVisible();
+});
+
+test('a place that is not known leads to a pin, which is stored under its name', async () => {
+  const shinjuku = { lat: 35.6938, lon: 139.7036 };
+  const app = await launchApp();
+  await app.tap('Settings', 'tab');
+  await app.tapId('home-location');
+  await app.type('search', '新宿区');
+  await app.tap('Place a pin on the map');
+  await layOut(app, 'home-map');
+  const save = () => app.screen.getByRole('button', { name: 'Save' });
+  expect(save()).toBeDisabled();
+  await pressMap(app, inWholeJapan(shinjuku));
+  expect(app.screen.getByTestId('home-pin-name').props.defaultValue).toBe(
+    '新宿区',
+  );
+  await app.type('home-pin-name', 'あ'.repeat(101));
+  expect(save()).toBeDisabled();
+  await app.type('home-pin-name', ' うち ');
+  await app.tap('Save');
+  await app.waitFor(() =>
+    expect(app.screen.getByTestId('home-location')).toHaveTextContent(/うち/),
+  );
+  expect(JSON.parse(phone.storage.values.get('settings')).home).toEqual({
+    label: 'うち',
+    lat: expect.closeTo(shinjuku.lat, 4),
+    lon: expect.closeTo(shinjuku.lon, 4),
+  });
 });

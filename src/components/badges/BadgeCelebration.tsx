@@ -7,79 +7,119 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StickyNote } from '@/components/ui/StickyNote';
 import { Text } from '@/components/ui/Text';
 import { useBadgeText } from '@/hooks/useBadgeText';
-import { goalsOf, type Goal } from '@/rules/map/badges';
+import { useNames } from '@/hooks/useNames';
+import { goalsOf } from '@/rules/map/badges';
+import { celebrationAfter, type Celebration } from '@/rules/map/celebration';
+import { firstVisits } from '@/rules/map/visits';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
-import { space } from '@/style/tokens';
+import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
 import { Medal } from './Medal';
+import { VisitedStar } from './VisitedStar';
 
 const SHOWN_MS = 4000;
 /** Clears the tab bar, the schedule's Undo above it, and a screen's bottom buttons. */
-const LIFT = 132;
+const LIFT = 140;
 
-/** Announces new badges. Toasts keep the top of the screen, and taps pass through. */
+/** Announces first visits and new badges. Toasts keep the top of the screen, and taps pass through. */
 export function BadgeCelebration() {
-  const [earned, setEarned] = useState<Goal[]>([]);
-
-  useEffect(
-    () =>
-      useLogbook.subscribe((after, before) => {
-        // Badges that an import brings back are no news.
-        if (
-          after.badges !== before.badges &&
-          after.imports === before.imports
-        ) {
-          setEarned(shown =>
-            goalsOf(after, useContent.getState().catalog).filter(
-              ({ id }) =>
-                after.badges.has(id) &&
-                (!before.badges.has(id) || shown.some(goal => goal.id === id)),
-            ),
-          );
-        }
-      }),
-    [],
-  );
+  const [celebration, setCelebration] = useState<Celebration | null>(null);
 
   useEffect(() => {
-    if (earned.length > 0) {
-      const timer = setTimeout(() => setEarned([]), SHOWN_MS);
+    let changedAt = new Date().toISOString();
+    return useLogbook.subscribe((after, before) => {
+      if (after.records !== before.records) {
+        const since = changedAt;
+        changedAt = new Date().toISOString();
+        setCelebration(shown => celebrationAfter(shown, before, after, since));
+      }
+    });
+  }, []);
+
+  useEffect(() => {
+    if (celebration) {
+      const timer = setTimeout(() => setCelebration(null), SHOWN_MS);
       return () => clearTimeout(timer);
     }
-  }, [earned]);
+  }, [celebration]);
 
-  const hardest = earned.at(-1);
-  return hardest ? <Note goal={hardest} others={earned.length - 1} /> : null;
+  return celebration && <Note {...celebration} />;
 }
 
-function Note({ goal, others }: { goal: Goal; others: number }) {
+function Note({ arenaIds, badgeIds }: Celebration) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const { title } = useBadgeText()(goal);
-  const heading = t('map.badges.earned');
-  const names =
-    others > 0 ? t('map.badges.andOthers', { title, others }) : title;
-
-  useEffect(() => {
-    // Queued, so that it does not cut off "Saved". Only iOS has a queue; a browser reads the alert.
-    AccessibilityInfo.announceForAccessibilityWithOptions?.(
-      `${heading} ${names}`,
-      { queue: true },
-    );
-  }, [heading, names]);
+  const names = useNames();
+  const badgeText = useBadgeText();
+  const logbook = useLogbook();
+  const catalog = useContent(content => content.catalog);
+  const hardest = goalsOf(logbook, catalog).findLast(({ id }) =>
+    badgeIds.includes(id),
+  );
+  const [arenaId] = arenaIds;
+  // In playing order, as on the game's card.
+  const number =
+    [...firstVisits(logbook.records).keys()]
+      .filter(id => names.directory.arena(id).region !== null)
+      .findIndex(id => id === arenaId) + 1;
+  const andOthers = (name: string, { length }: string[]) =>
+    length > 1 ? t('map.andOthers', { name, others: length - 1 }) : name;
 
   return (
-    <View style={[styles.place, { bottom: bottom + LIFT }]}>
+    <View
+      testID="celebration"
+      style={[styles.place, { bottom: bottom + LIFT }]}>
       <Animated.View entering={FadeInDown}>
-        <StickyNote testID="badge-earned" tilt={-2} style={styles.note}>
-          <Medal goal={goal} />
-          <View role="alert" style={styles.words}>
-            <Text variant="hand">{heading}</Text>
-            <Text variant="strong">{names}</Text>
+        <StickyNote tilt={-2} style={styles.note}>
+          <View>
+            {hardest ? <Medal goal={hardest} /> : <VisitedStar size={40} />}
+          </View>
+          <View style={styles.words}>
+            {arenaId !== undefined && (
+              <News
+                testID="first-visit"
+                heading={
+                  number > 0 && arenaIds.length === 1
+                    ? t('map.firstVisit.numbered', { number })
+                    : t('map.firstVisit.heading')
+                }
+                text={andOthers(names.arena(arenaId), arenaIds)}
+              />
+            )}
+            {hardest && (
+              <News
+                testID="badge-earned"
+                heading={t('map.badges.earned')}
+                text={andOthers(badgeText(hardest).title, badgeIds)}
+              />
+            )}
           </View>
         </StickyNote>
       </Animated.View>
+    </View>
+  );
+}
+
+type NewsProps = { heading: string; text: string; testID: string };
+
+function News({ heading, text, testID }: NewsProps) {
+  useEffect(() => {
+    // Queued, so that it does not cut off "Saved". Only iOS has a queue; a browser reads the alert.
+    AccessibilityInfo.announceForAccessibilityWithOptions?.(
+      `${heading} ${text}`,
+      { queue: true },
+    );
+  }, [heading, text]);
+
+  return (
+    <View testID={testID} role="alert">
+      <Text variant="hand" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+        {heading}
+      </Text>
+      <Text variant="strong" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+        {text}
+      </Text>
     </View>
   );
 }
@@ -99,5 +139,5 @@ const styles = StyleSheet.create({
     maxWidth: 288,
     paddingVertical: space.sm,
   },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, gap: space.xs },
 });

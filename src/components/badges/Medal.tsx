@@ -1,6 +1,9 @@
 import Crown from 'lucide-react-native/icons/crown';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Lock from 'lucide-react-native/icons/lock';
+import MapIcon from 'lucide-react-native/icons/map';
 import Ticket from 'lucide-react-native/icons/ticket';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -11,6 +14,12 @@ import { radius, shadow } from '@/style/tokens';
 import { RegionShape } from './RegionShape';
 
 type Props = { goal: Goal; locked?: boolean };
+
+const COUNTED = {
+  gameCount: Ticket,
+  arenaCount: Landmark,
+  prefectureCount: MapIcon,
+};
 
 /** A round sticker, or the dashed place that is kept for one. */
 export function Medal({ goal, locked }: Props) {
@@ -37,16 +46,24 @@ function Emblem({ goal, colour }: { goal: Goal; colour: string }) {
       return <Crown size={34} color={colour} strokeWidth={1.5} />;
     case 'region':
       return <RegionShape region={goal.region} size={46} colour={colour} />;
-    case 'arenaCount':
+    case 'topDivision':
+      return <Trophy size={34} color={colour} strokeWidth={1.5} />;
+    default: {
+      const Glyph = COUNTED[goal.kind];
       return (
-        <Text
-          aria-hidden
-          variant="title"
-          colour={colour}
-          allowFontScaling={false}>
-          {goal.needed}
-        </Text>
+        <>
+          <Glyph size={18} color={colour} strokeWidth={1.8} />
+          <Text
+            aria-hidden
+            variant="count"
+            colour={colour}
+            allowFontScaling={false}
+            style={styles.number}>
+            {goal.needed}
+          </Text>
+        </>
       );
+    }
   }
 }
 
@@ -64,6 +81,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  number: { paddingHorizontal: 3, fontSize: 26, lineHeight: 30 },
   lock: {
     position: 'absolute',
     right: -2,

@@ -6,37 +6,53 @@ import {
   setAccessToken,
   setTelemetryEnabled,
   ShapeSource,
+  SymbolLayer,
+  type CircleLayerStyle,
+  type SymbolLayerStyle,
 } from '@rnmapbox/maps';
-import { useMemo, useRef, type ComponentProps, type ReactElement } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import { JAPAN_BOUNDS } from '@/rules/map/mapCamera';
+import { LABEL_TYPE, LABELS_FROM_ZOOM } from '@/rules/map/mapLabels';
+import { DOT_SIZE, STACK_SIZE } from '@/rules/map/mapLayout';
 import { palette } from '@/style/palette';
 import type { Language } from '@/type/settings';
-import { haversineKm, type Position } from '@/utils/geo';
+import type { Position } from '@/utils/geo';
 
-type Place = Position & { id: string };
+export type MapboxCamera = { moveTo: (centre: Position, zoom: number) => void };
 
 type Props = {
+  ref: Ref<MapboxCamera>;
   language: Language;
-  dots: Place[];
-
-  markers: (Place & { view: ReactElement })[];
-  onPressDot: (id: string) => void;
+  dots: Position[];
+  stacks: (Position & { text: string })[];
+  /** `size` is that of the thing named, in screen points. */
+  labels: (Position & { text: string; size: number })[];
+  markers: (Position & { id: string; view: ReactElement })[];
+  onPress: (position: Position) => void;
+  onZoom: (zoom: number) => void;
   onLoaded: () => void;
 };
 
-type DotPress = Parameters<
-  NonNullable<ComponentProps<typeof ShapeSource>['onPress']>
->[0];
-
 // A classic style: the Standard one ignores `localizeLabels`.
 const STYLE_URL = 'mapbox://styles/mapbox/light-v11';
-/** Neighbouring buildings are a finger apart here. */
-const STREET_ZOOM = 15;
-const ZOOM_INTO_CROWD = 2;
 
 const coordinateOf = ({ lat, lon }: Position): [number, number] => [lon, lat];
+
+const shapeOf = (places: Position[]): GeoJSON.FeatureCollection => ({
+  type: 'FeatureCollection',
+  features: places.map(place => ({
+    type: 'Feature',
+    properties: place,
+    geometry: { type: 'Point', coordinates: coordinateOf(place) },
+  })),
+});
 
 const OPENING_VIEW = {
   bounds: {
@@ -45,11 +61,35 @@ const OPENING_VIEW = {
   },
 };
 
-const DOT = {
-  circleRadius: 5,
+const DOT: CircleLayerStyle = {
+  circleRadius: DOT_SIZE / 2,
   circleColor: palette.dot,
-  circleStrokeWidth: 1.5,
+  circleStrokeWidth: 1,
   circleStrokeColor: palette.white,
+};
+
+const STACK: CircleLayerStyle = {
+  circleRadius: STACK_SIZE / 2 - 1,
+  circleColor: palette.mist,
+  circleStrokeWidth: 1,
+  circleStrokeColor: palette.dot,
+};
+
+const TEXT: SymbolLayerStyle = {
+  textField: ['get', 'text'],
+  textSize: LABEL_TYPE.fontSize,
+  textColor: palette.ink,
+};
+
+const STACK_COUNT: SymbolLayerStyle = { ...TEXT, textAllowOverlap: true };
+
+const LABEL: SymbolLayerStyle = {
+  ...TEXT,
+  textHaloColor: palette.white,
+  textHaloWidth: 1,
+  textVariableAnchor: ['top', 'bottom', 'left', 'right'],
+  // In ems.
+  textRadialOffset: ['/', ['get', 'size'], 2 * LABEL_TYPE.fontSize],
 };
 
 export async function configure(token: string): Promise<void> {
@@ -60,54 +100,30 @@ export async function configure(token: string): Promise<void> {
 
 /** Importing this file loads Mapbox, so only `startMapbox` may. */
 export function MapboxView({
+  ref,
   language,
   dots,
+  stacks,
+  labels,
   markers,
-  onPressDot,
+  onPress,
+  onZoom,
   onLoaded,
 }: Props) {
-  const map = useRef<MapView>(null);
   const camera = useRef<Camera>(null);
-  const shape = useMemo(
-    (): GeoJSON.FeatureCollection => ({
-      type: 'FeatureCollection',
-      features: dots.map(dot => ({
-        type: 'Feature',
-        properties: { arenaId: dot.id },
-        geometry: { type: 'Point', coordinates: coordinateOf(dot) },
-      })),
-    }),
-    [dots],
-  );
-
-  // `features` holds every dot under the finger, in no useful order.
-  async function pressDots({ features, coordinates }: DotPress) {
-    const finger = { lat: coordinates.latitude, lon: coordinates.longitude };
-    const [nearest, next] = dots
-      .filter(({ id }) => features.some(hit => hit.properties?.arenaId === id))
-      .sort(
-        (first, second) =>
-          haversineKm(finger, first) - haversineKm(finger, second),
-      );
-    if (!nearest) {
-      return;
-    }
-    const zoom = next && (await map.current?.getZoom());
-    if (zoom === undefined || zoom >= STREET_ZOOM) {
-      onPressDot(nearest.id);
-    } else {
+  useImperativeHandle(ref, () => ({
+    moveTo: (centre, zoomLevel) =>
       camera.current?.setCamera({
-        centerCoordinate: coordinateOf(nearest),
-        zoomLevel: zoom + ZOOM_INTO_CROWD,
+        centerCoordinate: coordinateOf(centre),
+        zoomLevel,
+        animationMode: 'easeTo',
         animationDuration: 300,
-      });
-    }
-  }
+      }),
+  }));
 
   // The logo and the attribution button stay: Mapbox's terms require both.
   return (
     <MapView
-      ref={map}
       testID="mapbox"
       style={StyleSheet.absoluteFill}
       styleURL={STYLE_URL}
@@ -116,10 +132,26 @@ export function MapboxView({
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
+      onPress={({ geometry }) => {
+        const [lon = 0, lat = 0] = geometry.coordinates;
+        onPress({ lat, lon });
+      }}
+      onCameraChanged={({ properties }) => onZoom(properties.zoom)}
       onDidFinishLoadingMap={onLoaded}>
       <Camera ref={camera} defaultSettings={OPENING_VIEW} />
-      <ShapeSource id="arenas" shape={shape} onPress={pressDots}>
-        <CircleLayer id="arena-dots" style={DOT} />
+      <ShapeSource id="arena-dots" shape={shapeOf(dots)}>
+        <CircleLayer id="arena-dot" style={DOT} />
+      </ShapeSource>
+      <ShapeSource id="arena-stacks" shape={shapeOf(stacks)}>
+        <CircleLayer id="arena-stack" style={STACK} />
+        <SymbolLayer id="arena-stack-count" style={STACK_COUNT} />
+      </ShapeSource>
+      <ShapeSource id="arena-labels" shape={shapeOf(labels)}>
+        <SymbolLayer
+          id="arena-label"
+          minZoomLevel={LABELS_FROM_ZOOM}
+          style={LABEL}
+        />
       </ShapeSource>
       {markers.map(marker => (
         <MarkerView

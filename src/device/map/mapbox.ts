@@ -3,6 +3,7 @@ import { mapboxToken } from '@/device/system/config';
 import type * as Library from './MapboxView';
 
 export type MapboxView = typeof Library.MapboxView;
+export type MapboxCamera = Library.MapboxCamera;
 
 const starterFor = (token: string) => async (): Promise<MapboxView> => {
   const library: typeof Library = require('./MapboxView');

@@ -1,68 +1,74 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Armchair from 'lucide-react-native/icons/armchair';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Arena } from '@contract/content';
 
-import { Button } from '@/components/ui/Button';
 import { StickyNote } from '@/components/ui/StickyNote';
+import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { inLanguage } from '@/rules/content/directory';
-import { reportFailure } from '@/stores/reportFailure';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
-import type { Icon } from '@/type/icon';
 
-export function ArenaFacts({ arena }: { arena: Arena }) {
+const FACTS = [
+  { name: 'capacity', Glyph: Armchair },
+  { name: 'access', Glyph: TrainFront },
+  { name: 'parking', Glyph: SquareParking },
+  { name: 'barrierFree', Glyph: Accessibility },
+] as const;
+
+type Props = { arena: Arena; onOpenWebsite: (() => unknown) | undefined };
+
+export function ArenaFacts({ arena, onOpenWebsite }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { capacity, website } = arena;
   const facilityNames: Partial<Record<string, string>> = t(
     'arenas.facilities',
-    {
-      returnObjects: true,
-    },
+    { returnObjects: true },
   );
+  const seats = arena.capacity?.toLocaleString('en-US');
+  // Empty when unknown, which is not the same as none.
+  const texts = {
+    capacity: seats && t('arenas.seats', { seats }),
+    access: inLanguage(language, arena.access, arena.accessEn),
+    parking: inLanguage(language, arena.parking, arena.parkingEn),
+    barrierFree: arena.barrierFree
+      .map(code => facilityNames[code] ?? code)
+      .join(t('arenas.listSeparator')),
+  };
+  const unknown = FACTS.filter(({ name }) => !texts[name])
+    .map(({ name }) => t(`arenas.${name}`).toLowerCase())
+    .join(t('arenas.listSeparator'));
   const inEnglish = language === 'en' && arena.tipsEn.length > 0;
   const tips = inEnglish ? arena.tipsEn : arena.tips;
   return (
     <>
-      <Fact
-        icon={Armchair}
-        name="capacity"
-        text={
-          capacity === null
-            ? ''
-            : t('arenas.seats', { seats: capacity.toLocaleString('en-US') })
-        }
-      />
-      <Fact
-        icon={TrainFront}
-        name="access"
-        text={inLanguage(language, arena.access, arena.accessEn)}
-      />
-      <Fact
-        icon={SquareParking}
-        name="parking"
-        text={inLanguage(language, arena.parking, arena.parkingEn)}
-      />
-      <Fact
-        icon={Accessibility}
-        name="barrierFree"
-        text={arena.barrierFree
-          .map(code => facilityNames[code] ?? code)
-          .join(t('arenas.listSeparator'))}
-        caveat={t('arenas.maybeMoreFacilities')}
-      />
-      {tips.length === 0 ? (
-        <Fact icon={Lightbulb} name="tips" text="" />
-      ) : (
+      {FACTS.filter(({ name }) => texts[name]).map(({ name, Glyph }) => (
+        <View key={name} testID={`arena-${name}`} style={styles.fact}>
+          <View style={styles.disc}>
+            <Glyph size={20} color={palette.link} strokeWidth={1.8} />
+          </View>
+          <View style={styles.words}>
+            <Text role="heading" variant="label">
+              {t(`arenas.${name}`)}
+            </Text>
+            <Text selectable>{texts[name]}</Text>
+            {name === 'barrierFree' && (
+              <Text variant="caption">{t('arenas.maybeMoreFacilities')}</Text>
+            )}
+          </View>
+        </View>
+      ))}
+      {unknown !== '' && (
+        <Unknown facts={unknown} onOpenWebsite={onOpenWebsite} />
+      )}
+      {tips.length > 0 && (
         <StickyNote testID="arena-tips" tilt={-0.8} style={styles.tips}>
           <Text role="heading" variant="label">
             {t('arenas.tips')}
@@ -74,48 +80,33 @@ export function ArenaFacts({ arena }: { arena: Arena }) {
           ))}
         </StickyNote>
       )}
-      {website !== null && (
-        <Button
-          role="link"
-          kind="outline"
-          icon={ExternalLink}
-          label={t('arenas.website')}
-          onPress={() =>
-            Linking.openURL(website).catch(error =>
-              reportFailure('arena.website', error, t('arenas.websiteFailed')),
-            )
-          }
-        />
-      )}
     </>
   );
 }
 
-type FactProps = {
-  icon: Icon;
-  name: 'capacity' | 'access' | 'parking' | 'barrierFree' | 'tips';
-  /** Empty when unknown, which is not the same as none. */
-  text: string;
-  caveat?: string;
-};
-
-function Fact({ icon: Glyph, name, text, caveat }: FactProps) {
+function Unknown({
+  facts,
+  onOpenWebsite,
+}: Omit<Props, 'arena'> & { facts: string }) {
   const { t } = useTranslation();
-  return (
-    <View testID={`arena-${name}`} style={styles.fact}>
-      <View style={styles.disc}>
-        <Glyph size={20} color={palette.link} strokeWidth={1.8} />
-      </View>
-      <View style={styles.words}>
-        <Text role="heading" variant="label">
-          {t(`arenas.${name}`)}
+  const line = (
+    <Text testID="arena-unknown" variant="secondary">
+      {t('arenas.unknown', { facts })}{' '}
+      {onOpenWebsite ? (
+        <Text variant="label" colour={palette.link} style={styles.link}>
+          {t('arenas.seeWebsite')}
         </Text>
-        <Text selectable colour={text ? undefined : palette.muted}>
-          {text || t('arenas.unknown')}
-        </Text>
-        {text && caveat ? <Text variant="caption">{caveat}</Text> : null}
-      </View>
-    </View>
+      ) : (
+        t('arenas.askOrganiser')
+      )}
+    </Text>
+  );
+  return onOpenWebsite ? (
+    <Tap role="link" onPress={onOpenWebsite} style={styles.unknown}>
+      {line}
+    </Tap>
+  ) : (
+    line
   );
 }
 
@@ -127,5 +118,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.mint,
   },
   words: { flex: 1 },
+  unknown: { justifyContent: 'center' },
+  link: { textDecorationLine: 'underline' },
   tips: { gap: space.sm, marginVertical: space.xs },
 });

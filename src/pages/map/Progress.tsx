@@ -1,46 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Medal } from '@/components/badges/Medal';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { StickyNote } from '@/components/ui/StickyNote';
+import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { useBadgeText } from '@/hooks/useBadgeText';
+import { useAccent } from '@/hooks/useAccent';
 import { useProgress } from '@/hooks/useProgress';
-import { goalsOf, type Goal } from '@/rules/map/badges';
 import type { Tally } from '@/rules/map/progress';
 import { useContent } from '@/stores/content';
-import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
-import { radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
-import type { EarnedBadge } from '@/type/logbook';
-import { dottedDay, todayInJapan } from '@/utils/dates';
+import { radius, space } from '@/style/tokens';
+
+import { BadgeGrid } from './BadgeGrid';
 
 export function Progress() {
   const { t } = useTranslation();
-  const { arenas, visited, regions } = useProgress();
-  const { catalog, status } = useContent();
-  const logbook = useLogbook(whole => whole);
+  const navigation = useNavigation();
+  const { arenas, visited, regions, topDivision } = useProgress();
+  const status = useContent(content => content.status);
   return (
     <Screen scroll testID="progress" title={t('map.progress')}>
       {status === 'missing' && <Notice message={t('content.connectOnce')} />}
       {status === 'ready' && (
         <>
-          <StickyNote tilt={-2} style={styles.note}>
-            <Text centred variant="hand">
-              <Text variant="handLarge">{visited.length}</Text>
-              {t('map.ofAllArenas', { total: arenas.length })}
-            </Text>
-          </StickyNote>
-          <Text role="heading" variant="heading">
-            {t('map.byRegion')}
-          </Text>
+          <View style={styles.top}>
+            <StickyNote accessible tilt={-1.5} style={styles.note}>
+              <Text variant="count">{visited.length} </Text>
+              <Text variant="hand">
+                {t('map.ofAllArenas', { total: arenas.length })}
+              </Text>
+            </StickyNote>
+            <Button
+              compact
+              testID="progress-collection-card"
+              icon={Share}
+              label={t('map.share')}
+              onPress={() => navigation.navigate('CollectionCard')}
+              style={styles.share}
+            />
+          </View>
+          <Bar
+            goal="top-division"
+            name={t('map.topDivision')}
+            {...topDivision}
+          />
           <View style={styles.bars}>
+            <Text role="heading" variant="heading">
+              {t('map.byRegion')}
+            </Text>
             {regions.map(({ region, ...tally }) => (
               <Bar
                 key={region}
-                testID={`region-${region}`}
+                goal={`region-${region}`}
                 name={t(`arenas.regions.${region}`)}
                 {...tally}
               />
@@ -52,103 +69,65 @@ export function Progress() {
       <Text role="heading" variant="heading">
         {t('map.badges.heading')}
       </Text>
-      <View style={styles.grid}>
-        {goalsOf(logbook, catalog).map(goal => (
-          <Badge
-            key={goal.id}
-            goal={goal}
-            earned={logbook.badges.get(goal.id)}
-          />
-        ))}
-      </View>
+      <BadgeGrid />
     </Screen>
   );
 }
 
-type BarProps = Tally & { name: string; testID: string };
+type BarProps = Tally & { goal: string; name: string };
 
-function Bar({ name, arenas, visited, testID }: BarProps) {
-  const count = `${visited.length} / ${arenas.length}`;
+function Bar({ goal, name, arenas, visited }: BarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const backgroundColor = useAccent();
   return (
-    <View
-      accessible
-      testID={testID}
-      role="progressbar"
-      aria-label={name}
-      aria-valuemin={0}
-      aria-valuemax={arenas.length}
-      aria-valuenow={visited.length}
-      aria-valuetext={count}>
+    <Tap
+      testID={goal}
+      accessibilityHint={t('map.toVisit.hint')}
+      onPress={() => navigation.navigate('ArenasToVisit', { goal })}>
       <View style={styles.barWords}>
-        <Text variant="label">{name}</Text>
-        <Text variant="secondary">{count}</Text>
+        <Text variant="label" style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="figure">{`${visited.length} / ${arenas.length}`}</Text>
+        <ChevronRight size={18} color={palette.muted} />
       </View>
       <View style={styles.track}>
-        <View style={[styles.filled, { flexGrow: visited.length }]} />
+        <View
+          style={[styles.filled, { backgroundColor, flexGrow: visited.length }]}
+        />
         <View style={{ flexGrow: arenas.length - visited.length }} />
       </View>
-    </View>
-  );
-}
-
-type BadgeProps = { goal: Goal; earned: EarnedBadge | undefined };
-
-function Badge({ goal, earned }: BadgeProps) {
-  const { t } = useTranslation();
-  const { title, condition } = useBadgeText()(goal);
-  return (
-    <View
-      accessible
-      tabIndex={0}
-      testID={`badge-${goal.id}`}
-      style={styles.badge}>
-      <View
-        role="img"
-        aria-label={t(earned ? 'map.badges.unlocked' : 'map.badges.locked')}>
-        <Medal goal={goal} locked={!earned} />
-      </View>
-      <Text centred variant="label" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
-        {title}
-      </Text>
-      <Text centred variant="caption" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
-        {condition}
-      </Text>
-      <Text
-        centred
-        variant="caption"
-        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-        colour={earned && palette.link}>
-        {earned
-          ? dottedDay(todayInJapan(Date.parse(earned.unlockedAt)))
-          : goal.needed > 0 && `${goal.reached} / ${goal.needed}`}
-      </Text>
-    </View>
+    </Tap>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { alignSelf: 'center', paddingHorizontal: space.xl },
-  bars: { gap: space.md },
-  barWords: { flexDirection: 'row', justifyContent: 'space-between' },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.md,
+  },
+  note: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
+  share: { flexGrow: 1 },
+  bars: { gap: space.sm },
+  barWords: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flex: 1 },
   track: {
     flexDirection: 'row',
     height: 10,
-    marginTop: space.xs,
+    marginTop: 2,
     borderRadius: radius.pill,
     backgroundColor: palette.mist,
   },
-  filled: { borderRadius: radius.pill, backgroundColor: palette.green },
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    rowGap: space.xl,
-    marginHorizontal: -space.sm,
-  },
-  badge: {
-    width: '33.3%',
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: space.xs,
-  },
+  filled: { borderRadius: radius.pill },
 });

@@ -1,26 +1,34 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { MapFrame } from '@/components/map/MapFrame';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import type { MapboxView } from '@/device/map/mapbox';
+import type { MapboxCamera, MapboxView } from '@/device/map/mapbox';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useNames } from '@/hooks/useNames';
+import { pointOnMap, positionAt, zoomAt } from '@/rules/map/japanMap';
+import { wholeJapan } from '@/rules/map/mapCamera';
+import { landmarksOf } from '@/rules/map/mapLabels';
+import { arenasAt, layoutZoom } from '@/rules/map/mapLayout';
 import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';
+import type { Size } from '@/utils/geometry';
+import { logError } from '@/utils/logger';
 
-import { OutlineMap } from './OutlineMap';
-import { useMapArenas } from './useMapArenas';
+import { BuiltInMap } from './BuiltInMap';
+import { useArenaMap, type MapProps } from './useArenaMap';
 import { VisitedMarker } from './VisitedMarker';
 
 /** Android never reports a map that fails to load, so only a timer can tell. */
 const PATIENCE_MS = 6000;
 
-type Props = { start: () => Promise<MapboxView> };
+type Props = MapProps & { start: () => Promise<MapboxView> };
 
 /** Mapbox's map, or the built-in one when that does not load. */
-export function StreetMap({ start }: Props) {
+export function StreetMap({ start, onList }: Props) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const [mapbox, setMapbox] = useState<{ View: MapboxView }>();
@@ -34,7 +42,13 @@ export function StreetMap({ start }: Props) {
       return;
     }
     const giveUp = () => setStatus('failed');
-    start().then(started => setMapbox({ View: started }), giveUp);
+    start().then(
+      started => setMapbox({ View: started }),
+      error => {
+        logError('map.start', error);
+        giveUp();
+      },
+    );
     const timer = setTimeout(giveUp, PATIENCE_MS);
     return () => clearTimeout(timer);
   }, [start, status, focused]);
@@ -53,14 +67,23 @@ export function StreetMap({ start }: Props) {
             onPress={() => setStatus('loading')}
           />
         </View>
-        <OutlineMap />
+        <BuiltInMap onList={onList} />
       </>
     );
   }
   return (
     <>
       {mapbox && (
-        <Arenas Streets={mapbox.View} onLoaded={() => setStatus('loaded')} />
+        <MapFrame testID="street-map">
+          {size => (
+            <Arenas
+              Streets={mapbox.View}
+              size={size}
+              onList={onList}
+              onLoaded={() => setStatus('loaded')}
+            />
+          )}
+        </MapFrame>
       )}
       {status === 'loading' && (
         <ActivityIndicator
@@ -73,32 +96,50 @@ export function StreetMap({ start }: Props) {
   );
 }
 
-type ArenasProps = { Streets: MapboxView; onLoaded: () => void };
+type ArenasProps = MapProps & {
+  Streets: MapboxView;
+  size: Size;
+  onLoaded: () => void;
+};
 
-function Arenas({ Streets, onLoaded }: ArenasProps) {
+function Arenas({ Streets, size, onList, onLoaded }: ArenasProps) {
   const language = useLanguage();
-  const { arenas, visits, openArena } = useMapArenas();
-  const dots = useMemo(
-    () => arenas.filter(arena => !visits.has(arena.id)),
-    [arenas, visits],
-  );
-  const markers = arenas.flatMap(({ id, lat, lon }) => {
-    const visit = visits.get(id);
-    return visit
-      ? {
-          id,
-          lat,
-          lon,
-          view: <VisitedMarker visit={visit} onPress={openArena} />,
-        }
-      : [];
+  const names = useNames();
+  const camera = useRef<MapboxCamera>(null);
+  const [zoom, setZoom] = useState(zoomAt(wholeJapan(size).scale));
+  const { layout, choose } = useArenaMap({
+    zoom,
+    size,
+    moveTo: to => camera.current?.moveTo(positionAt(to), zoomAt(to.scale)),
+    onList,
   });
   return (
     <Streets
+      ref={camera}
       language={language}
-      dots={dots}
-      markers={markers}
-      onPressDot={openArena}
+      dots={layout.dots.map(positionAt)}
+      stacks={layout.stacks.map(stack => ({
+        ...positionAt(stack),
+        text: `+${stack.arenaIds.length}`,
+      }))}
+      labels={landmarksOf(layout, names.arena).map(landmark => ({
+        ...positionAt(landmark),
+        text: landmark.names.join('\n'),
+        size: landmark.size,
+      }))}
+      markers={layout.markers.map(marker => ({
+        ...positionAt(marker),
+        id: marker.id,
+        view: (
+          <VisitedMarker
+            marker={marker}
+            onPress={() => choose(marker.arenaIds)}
+          />
+        ),
+      }))}
+      onPress={position => choose(arenasAt(layout, pointOnMap(position)))}
+      // Mapbox reports every frame; rounding renders only when the layout changes.
+      onZoom={reached => setZoom(layoutZoom(reached))}
       onLoaded={onLoaded}
     />
   );

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Polaroid } from '@/components/records/Polaroid';
+import { Button, TightButtons } from '@/components/ui/Button';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
 import { visitedArenas, type VisitedArena } from '@/rules/map/visits';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
-import { space, TAB_BAR_OVERLAP } from '@/style/tokens';
+import { space, TAB_BAR_OVERLAP, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
 /** Drawn from the records alone, so it needs neither the content nor a map. */
 export function VisitedList() {
@@ -17,15 +19,30 @@ export function VisitedList() {
   const visited = useLogbook(logbook => visitedArenas(logbook.records));
   return (
     <View testID="visited-list" style={styles.shelf}>
-      <Text
-        role="heading"
-        variant="label"
-        colour={palette.muted}
-        style={styles.inset}>
-        {t('map.visited')}
-      </Text>
+      <View style={styles.heading}>
+        <Text
+          role="heading"
+          variant="label"
+          colour={palette.muted}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          style={styles.title}>
+          {t('map.visited')}
+        </Text>
+        {visited.length > 0 && (
+          <TightButtons>
+            <Button
+              compact
+              kind="text"
+              testID="collection-card-open"
+              icon={Share}
+              label={t('map.share')}
+              onPress={() => navigation.navigate('CollectionCard')}
+            />
+          </TightButtons>
+        )}
+      </View>
       {visited.length === 0 ? (
-        <Text variant="secondary" style={[styles.inset, styles.empty]}>
+        <Text variant="secondary" style={styles.empty}>
           {t('map.noneVisited')}
         </Text>
       ) : (
@@ -63,7 +80,7 @@ function Visited({ visit, tilt }: { visit: VisitedArena; tilt: number }) {
         <Text variant="label" numberOfLines={2}>
           {names.arena(id)}
         </Text>
-        <Text variant="hand">{t('arenas.games', { count: games })}</Text>
+        <Text variant="secondary">{t('arenas.games', { count: games })}</Text>
         {offMap && <Text variant="caption">{t('map.offMap')}</Text>}
       </View>
     </Tap>
@@ -71,16 +88,22 @@ function Visited({ visit, tilt }: { visit: VisitedArena; tilt: number }) {
 }
 
 const styles = StyleSheet.create({
-  shelf: { paddingTop: space.sm, paddingBottom: TAB_BAR_OVERLAP },
-  inset: { paddingHorizontal: space.lg },
-  empty: { paddingBottom: space.md },
+  shelf: { paddingBottom: TAB_BAR_OVERLAP },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  title: { flex: 1, paddingVertical: space.sm },
+  empty: { paddingHorizontal: space.lg, paddingBottom: space.md },
   row: { gap: space.md, paddingHorizontal: space.lg },
   visit: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingTop: space.sm,
-    paddingBottom: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
   },
   words: { maxWidth: 168 },
 });

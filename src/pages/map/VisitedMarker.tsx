@@ -3,53 +3,96 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { VisitedStar } from '@/components/badges/VisitedStar';
+import { Court } from '@/components/cards/Court';
 import { StoredPhoto } from '@/components/records/StoredPhoto';
 import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
-import type { VisitedArena } from '@/rules/map/visits';
+import { MARKER_SIZE, type Marker } from '@/rules/map/mapLayout';
+import { visitedArenas } from '@/rules/map/visits';
+import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
-import { radius, shadow, TOUCH_TARGET } from '@/style/tokens';
+import { radius, shadow } from '@/style/tokens';
 
-type Props = { visit: VisitedArena; onPress: (arenaId: string) => void };
+type Props = { marker: Marker; onPress: () => void };
 
-/** The fan's photo in a circle, or the home team's colour, with a star. */
-export const VisitedMarker = memo(function Marker({ visit, onPress }: Props) {
+/** A starred photo circle for a visited arena, or for several with their count. */
+export function VisitedMarker({ marker, onPress }: Props) {
   const { t } = useTranslation();
-  const names = useNames();
-  const { id, photo, latest } = visit;
-  const backgroundColor = names.team(latest.homeTeamId).colour;
+  const name = useNames().arena(marker.id);
+  const others = marker.visitedIds.length - 1;
   return (
     <Tap
-      testID={`marker-${id}`}
-      aria-label={t('map.visitedMarker', { name: names.arena(id) })}
-      onPress={() => onPress(id)}
+      testID={others > 0 ? 'visited-cluster' : `marker-${marker.id}`}
+      aria-label={
+        others > 0
+          ? t('map.visitedCluster', { name, others })
+          : t('map.visitedMarker', { name })
+      }
+      onPress={onPress}
       style={styles.marker}>
-      <View style={styles.rim}>
-        <View style={[styles.picture, { backgroundColor }]}>
-          {photo && <StoredPhoto path={photo.thumbnailUri} />}
-        </View>
+      <Face arenaIds={marker.visitedIds} />
+    </Tap>
+  );
+}
+
+const Face = memo(function Picture({ arenaIds }: { arenaIds: string[] }) {
+  const names = useNames();
+  const visits = useLogbook(({ records }) => visitedArenas(records)).filter(
+    ({ id }) => arenaIds.includes(id),
+  );
+  const visit = visits.find(({ photo }) => photo) ?? visits[0];
+  const court = visit && (
+    <Court thumbnail colour={names.team(visit.latest.homeTeamId).colour} />
+  );
+  return (
+    <>
+      <View style={styles.picture}>
+        {visit?.photo ? (
+          <StoredPhoto path={visit.photo.thumbnailUri} fallback={court} />
+        ) : (
+          court
+        )}
       </View>
       <View style={styles.star}>
         <VisitedStar size={18} />
       </View>
-    </Tap>
+      {arenaIds.length > 1 && (
+        <View style={styles.count}>
+          <Text
+            centred
+            variant="figure"
+            allowFontScaling={false}
+            style={styles.digits}>
+            {arenaIds.length}
+          </Text>
+        </View>
+      )}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
   marker: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    padding: 4,
-    borderRadius: radius.pill,
-  },
-  rim: {
-    flex: 1,
-    padding: 2,
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    padding: 2.5,
     borderRadius: radius.pill,
     backgroundColor: palette.white,
     boxShadow: shadow.paper,
   },
   picture: { flex: 1, overflow: 'hidden', borderRadius: radius.pill },
-  star: { position: 'absolute', top: 0, right: 0 },
+  star: { position: 'absolute', top: -2, right: -2 },
+  count: {
+    position: 'absolute',
+    right: -2,
+    bottom: -2,
+    minWidth: 21,
+    paddingHorizontal: 4,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: palette.white,
+    backgroundColor: palette.ink,
+  },
+  digits: { fontSize: 14, lineHeight: 18, color: palette.white },
 });

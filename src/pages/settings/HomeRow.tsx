@@ -13,7 +13,7 @@ export function HomeRow() {
     <>
       <ListRow
         testID="home-location"
-        label={t('settings.home.title')}
+        label={t('map.home.title')}
         detail={name ?? t('settings.notSet')}
         onPress={() => setPicking(true)}
       />

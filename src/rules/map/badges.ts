@@ -1,33 +1,42 @@
 import { dequal } from 'dequal/lite';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Region } from '@contract/content';
 
 import type { Catalog } from '@/rules/content/catalog';
 import { directoryOf } from '@/rules/content/directory';
 import { applyChange } from '@/rules/records/logbookChange';
-import { recordsByArena } from '@/rules/records/records';
+import { newestFirst } from '@/rules/records/records';
 import type { EarnedBadge, Logbook, LogbookChange } from '@/type/logbook';
 
 import { progressOf, type Tally } from './progress';
+import { firstVisits } from './visits';
 
+const GAME_COUNTS = [10, 50, 100];
 const ARENA_COUNTS = [5, 10, 25];
+const PREFECTURE_COUNTS = [10, 20, 30];
 
 /** A badge, and how far the fan is from it. */
 export type Goal = {
   id: string;
   reached: number;
   needed: number;
-  /** The arenas that a collection asks for today. */
+  /** The day of the game that brought `reached` up to `needed`. */
+  reachedOn: string | undefined;
+  /** The arenas that a collection asks for today, or that gave a count of prefectures. */
   arenaIds: string[];
 } & (
-  | { kind: 'firstGame' | 'arenaCount' | 'everyArena' }
+  | { kind: 'firstGame' | 'topDivision' | 'everyArena' }
+  | { kind: 'gameCount' | 'arenaCount' | 'prefectureCount' }
   | { kind: 'region'; region: Region }
 );
 
-const collecting = ({ arenas, visited }: Tally) => ({
-  reached: visited.length,
-  needed: arenas.length,
-  arenaIds: arenas.map(arena => arena.id),
+/** `days` has the day of each step taken, oldest first. */
+const counting = (days: string[], needed: number, arenaIds: string[] = []) => ({
+  reached: days.length,
+  needed,
+  reachedOn: days[needed - 1],
+  arenaIds,
 });
 
 /** Every badge, in the order shown. */
@@ -36,25 +45,42 @@ export function goalsOf(
   catalog: Catalog,
 ): Goal[] {
   const progress = progressOf(catalog, logbook.records);
+  const games = newestFirst(logbook.records)
+    .map(record => record.gameDate)
+    .reverse();
+  const firstDays = firstVisits(logbook.records);
+  const visited = [...firstDays.keys()];
+  const daysOf = (ids: string[]) =>
+    ids.flatMap(id => firstDays.get(id) ?? []).sort();
   // The logbook's own copies answer here too, so a count needs no content and outlives a withdrawn arena.
   const { arena } = directoryOf(catalog, logbook);
-  const arenasInJapan = [...recordsByArena(logbook.records).keys()].filter(
-    id => arena(id).region !== null,
-  ).length;
+  const inJapan = daysOf(visited.filter(id => arena(id).region !== null));
+  const prefectureOf = (id: string) => catalog.arenas.get(id)?.prefecture;
+  const firstInPrefecture = uniqBy(visited.filter(prefectureOf), prefectureOf);
+  function collecting({ arenas }: Tally) {
+    const ids = arenas.map(({ id }) => id);
+    return counting(daysOf(ids), ids.length, ids);
+  }
   return [
-    {
-      id: 'first-game',
-      kind: 'firstGame',
-      reached: logbook.records.size,
-      needed: 1,
-      arenaIds: [],
-    },
+    { id: 'first-game', kind: 'firstGame', ...counting(games, 1) },
+    ...GAME_COUNTS.map((needed): Goal => ({
+      id: `games-${needed}`,
+      kind: 'gameCount',
+      ...counting(games, needed),
+    })),
     ...ARENA_COUNTS.map((needed): Goal => ({
       id: `arenas-${needed}`,
       kind: 'arenaCount',
-      reached: arenasInJapan,
-      needed,
-      arenaIds: [],
+      ...counting(inJapan, needed),
+    })),
+    ...PREFECTURE_COUNTS.map((needed): Goal => ({
+      id: `prefectures-${needed}`,
+      kind: 'prefectureCount',
+      ...counting(
+        daysOf(firstInPrefecture),
+        needed,
+        firstInPrefecture.slice(0, needed),
+      ),
     })),
     ...progress.regions.map((tally): Goal => ({
       id: `region-${tally.region}`,
@@ -62,8 +88,30 @@ export function goalsOf(
       region: tally.region,
       ...collecting(tally),
     })),
+    {
+      id: 'top-division',
+      kind: 'topDivision',
+      ...collecting(progress.topDivision),
+    },
     { id: 'every-arena', kind: 'everyArena', ...collecting(progress) },
   ];
+}
+
+/**
+ * The day of the game that earned a badge which the fan holds. It is read from the
+ * records, since the stored `unlockedAt` is only when the last of them was entered.
+ */
+export function earnedOn(
+  { id, reachedOn }: Goal,
+  { records, badges }: Pick<Logbook, 'records' | 'badges'>,
+): string | undefined {
+  // A collection may have been finished before it grew.
+  const finishedOn = badges
+    .get(id)
+    ?.arenaIds.map(arenaId => firstVisits(records).get(arenaId))
+    .sort()
+    .at(-1);
+  return [reachedOn, finishedOn].sort()[0];
 }
 
 function badgeDue(
@@ -72,7 +120,7 @@ function badgeDue(
   now: string,
 ): EarnedBadge | undefined {
   const held = badges.get(id);
-  const visits = recordsByArena(records);
+  const visits = firstVisits(records);
   if (held?.arenaIds.length && held.arenaIds.every(at => visits.has(at))) {
     return held;
   }

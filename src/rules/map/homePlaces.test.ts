@@ -1,7 +1,9 @@
+import fc from 'fast-check';
+
 import { byId } from '@/utils/collections';
 
 import { contentOf } from '../../../test/content';
-import { findHomePlaces, homeAt, homeName } from './homePlaces';
+import { areaAround, findHomePlaces, homeAt, homeName } from './homePlaces';
 import { pointOnMap, PREFECTURE_OUTLINES } from './japanMap';
 
 let arenas;
@@ -57,20 +59,37 @@ test.each([
   ['ＣＨＩＢＡ', '千葉県'],
   ['Tōkyō', '東京都'],
   ['船橋', '千葉県船橋市'],
-  ['千葉県船橋市浜町2-1-1', '千葉県船橋市'],
-  ['〒273-0012 千葉県船橋市浜町', '千葉県船橋市'],
-  ['横浜市港北区', '神奈川県横浜市'],
-  ['東京都府中市', '東京都'],
-  ['Matsudo, Chiba', '千葉県'],
+  ['よこはま', '神奈川県横浜市'],
+  ['よこはまし', '神奈川県横浜市'],
+  ['コウベ', '兵庫県神戸市'],
+  ['Sapporo', '北海道札幌市'],
+  ['Shibuya-ku', '東京都渋谷区'],
+  ['Chiba City', '千葉県千葉市'],
   ['Chiba Prefecture', '千葉県'],
   ['lala arena', 'LaLa arena TOKYO-BAY'],
-  ['Atlantis', undefined],
-  ['Narashino', undefined],
-  ['Sagamihara', undefined],
-  ['Sagamihara, Kanagawa', '神奈川県'],
 ])('"%s" finds %s first', (query, name) => {
   expect(findHomePlaces(arenas, query)[0]?.name).toBe(name);
 });
+
+test.each([
+  ['東京都新宿区西新宿2-8-1', '東京都'],
+  ['千葉県船橋市浜町2-1-1', '千葉県船橋市'],
+  ['〒273-0012 千葉県船橋市浜町', '千葉県船橋市'],
+  ['横浜市港北区', '神奈川県横浜市'],
+  ['Matsudo, Chiba', '千葉県'],
+  ['Sagamihara, Kanagawa', '神奈川県'],
+  ['Kohoku, Yokohama', '神奈川県横浜市'],
+  ['新宿区', undefined],
+  ['市川市', undefined],
+  ['Narashino', undefined],
+  ['Sagamihara', undefined],
+])(
+  '"%s" is offered no far-off stand-in, and the map for its pin opens on %s',
+  (query, name) => {
+    expect(findHomePlaces(arenas, query)).toEqual([]);
+    expect(areaAround(arenas, query)?.name).toBe(name);
+  },
+);
 
 test('a city lies among its arenas', () => {
   const [city] = findHomePlaces(arenas, '秋田市');
@@ -82,4 +101,15 @@ test('a home is named in the language of the day', () => {
   const home = homeAt(findHomePlaces(arenas, 'chiba')[0]);
   expect(homeName(home, arenas, 'en')).toBe('Chiba');
   expect(homeName(home, arenas, 'ja')).toBe('千葉県');
+});
+
+test('any text can be searched for', () => {
+  fc.assert(
+    fc.property(fc.fullUnicodeString(), query => {
+      const places = findHomePlaces(arenas, query);
+      expect(new Set(places).size).toBe(places.length);
+      expect(areaAround(arenas, query)?.kind).not.toBe('arena');
+    }),
+    { seed: 6 },
+  );
 });

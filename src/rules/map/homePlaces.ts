@@ -1,9 +1,21 @@
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { toRomaji } from 'wanakana';
+
 import type { Arena } from '@contract/content';
 
 import { inLanguage } from '@/rules/content/directory';
 import { PREFECTURE_CENTRES } from '@/rules/content/prefectureCentres';
 import { placeOf, PREFECTURES } from '@/rules/content/prefectures';
-import { fold, searchTextOf, wordsOf } from '@/rules/search/search';
+import {
+  containing,
+  fold,
+  namesOf,
+  placeNamesOf,
+  spellingOf,
+  wordsOf,
+  type Spelling,
+} from '@/rules/search/search';
+import { MAX_QUERY_LENGTH } from '@/rules/search/terms';
 import type { Home, Language } from '@/type/settings';
 import { groupBy, memoized } from '@/utils/collections';
 import type { Position } from '@/utils/geo';
@@ -15,87 +27,109 @@ type HomePlace = Position & {
   kind: 'prefecture' | 'city' | 'arena';
   name: string;
   nameEn: string;
-  /** Folded, as `addressStarts` are. */
-  searchText: string;
-  /** How an address in this place can begin. */
+  spellings: Spelling[];
+  /** Folded: how a Japanese address in this place can begin. */
   addressStarts: string[];
+  /** The name without its prefecture. */
+  short: { name: string; nameEn: string };
 };
 
 const prefecturePlaces = () =>
-  PREFECTURES.flatMap(({ name, nameEn, reading }): HomePlace[] => {
+  PREFECTURES.flatMap(({ name, nameEn, reading }): HomePlace | [] => {
     const centre = PREFECTURE_CENTRES[nameEn];
-    const spellings = [name, nameEn, reading].map(fold);
-    const searchText = spellings.join('\n');
     return centre
-      ? [
-          {
-            ...centre,
-            kind: 'prefecture',
-            name,
-            nameEn,
-            searchText,
-            addressStarts: [fold(name)],
-          },
-        ]
+      ? {
+          ...centre,
+          kind: 'prefecture',
+          name,
+          nameEn,
+          short: { name, nameEn },
+          spellings: [name, `${nameEn} Prefecture`, reading].map(spellingOf),
+          addressStarts: [fold(name)],
+        }
       : [];
   });
 
 /** The content places a city only by its arenas, so the city is put in their middle. */
-function cityPlace([name, arenas]: [string, Arena[]]): HomePlace {
-  const mean = (axis: keyof Position) =>
-    arenas.reduce((sum, arena) => sum + arena[axis], 0) / arenas.length;
+function cityPlace(arenas: Arena[]): HomePlace[] {
+  return arenas.slice(0, 1).map(arena => {
+    const { city, cityEn = '' } = arena;
+    const name = placeOf(arena, 'ja');
+    const suffixes = cityEn ? ['City', city.endsWith('区') ? 'ku' : 'shi'] : [];
+    return {
+      kind: 'city',
+      name,
+      nameEn: cityEn && placeOf(arena, 'en'),
+      short: { name: city, nameEn: cityEn },
+      lat: meanBy(arenas, ({ lat }) => lat),
+      lon: meanBy(arenas, ({ lon }) => lon),
+      spellings: [
+        ...placeNamesOf(arena),
+        ...suffixes.map(suffix => spellingOf(`${cityEn} ${suffix}`)),
+      ],
+      addressStarts: [name, city].map(fold),
+    };
+  });
+}
+
+function arenaPlace(arena: Arena): HomePlace {
+  const { name, nameEn, lat, lon } = arena;
   return {
-    kind: 'city',
+    kind: 'arena',
     name,
-    nameEn: '',
-    lat: mean('lat'),
-    lon: mean('lon'),
-    searchText: fold(name),
-    addressStarts: [name, ...arenas.map(({ city }) => city)].map(fold),
+    nameEn,
+    short: { name, nameEn },
+    lat,
+    lon,
+    spellings: [...namesOf(arena), ...placeNamesOf(arena)],
+    addressStarts: [],
   };
 }
 
-const arenaPlace = (arena: Arena): HomePlace => ({
-  kind: 'arena',
-  name: arena.name,
-  nameEn: arena.nameEn,
-  lat: arena.lat,
-  lon: arena.lon,
-  searchText: searchTextOf(arena),
-  addressStarts: [],
+/** The prefectures, then the cities that have an arena. */
+export const areasOf = memoized((arenas: Arenas): HomePlace[] => {
+  const inCities = [...arenas.values()].filter(({ city }) => city !== '');
+  const cities = groupBy(inCities, arena => placeOf(arena, 'ja'));
+  return [...prefecturePlaces(), ...[...cities.values()].flatMap(cityPlace)];
 });
 
-const homePlaces = memoized((arenas: Arenas): HomePlace[] => {
-  const all = [...arenas.values()];
-  const inCities = all.filter(({ city }) => city !== '');
-  return [
-    ...prefecturePlaces(),
-    ...[...groupBy(inCities, arena => placeOf(arena, 'ja'))].map(cityPlace),
-    ...all.map(arenaPlace),
-  ];
-});
+const homePlaces = memoized((arenas: Arenas): HomePlace[] => [
+  ...areasOf(arenas),
+  ...[...arenas.values()].map(arenaPlace),
+]);
+
+/** As English writes a place, with no long vowels: こうべ is Kobe. */
+const romanised = (word: string) =>
+  toRomaji(word).replace(/o[ou]/g, 'o').replace(/uu/g, 'u');
+
+/** The places that the query names, or the prefectures for no query. */
+export function findHomePlaces(arenas: Arenas, query: string): HomePlace[] {
+  const tests = wordsOf(query.slice(0, MAX_QUERY_LENGTH)).map(word =>
+    [word, romanised(word)].map(containing),
+  );
+  return homePlaces(arenas).filter(({ kind, spellings }) =>
+    tests.length === 0
+      ? kind === 'prefecture'
+      : tests.every(either => either.some(test => spellings.some(test))),
+  );
+}
 
 const POSTCODE = /^〒?\d{7}/;
 
-/** The prefectures for no query. An address that names no place alone finds the city and prefecture it is in. */
-export function findHomePlaces(arenas: Arenas, query: string): HomePlace[] {
-  const places = homePlaces(arenas);
-  const words = wordsOf(query);
-  if (words.length === 0) {
-    return places.filter(({ kind }) => kind === 'prefecture');
-  }
-  const named = places.filter(({ searchText }) =>
-    words.every(word => searchText.includes(word)),
-  );
+/** The city, or else the prefecture, that an address is in. It is where the map opens, and never a home itself. */
+export function areaAround(
+  arenas: Arenas,
+  address: string,
+): HomePlace | undefined {
+  const words = wordsOf(address.slice(0, MAX_QUERY_LENGTH));
   const parts = [words.join('').replace(POSTCODE, ''), ...words];
-  const around = places.filter(
-    ({ nameEn, addressStarts }) =>
-      // Only as a whole word: Sagamihara is not in Saga.
-      words.includes(fold(nameEn)) ||
+  return (
+    areasOf(arenas).findLast(({ addressStarts }) =>
       addressStarts.some(start => parts.some(part => part.startsWith(start))),
+    ) ??
+    // Only as a whole word: Sagamihara is not in Saga. And Chiba means the prefecture.
+    areasOf(arenas).find(({ short }) => words.includes(fold(short.nameEn)))
   );
-  // A city says more than its prefecture does.
-  return named.length > 0 ? named : around.reverse();
 }
 
 /** The label is the Japanese name, so that it can be shown in either language later. */
@@ -109,6 +143,5 @@ export const homeName = (home: Home, arenas: Arenas, language: Language) =>
   inLanguage(
     language,
     home.label,
-    [...PREFECTURES, ...arenas.values()].find(({ name }) => name === home.label)
-      ?.nameEn,
+    homePlaces(arenas).find(({ name }) => name === home.label)?.nameEn,
   );

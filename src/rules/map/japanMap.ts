@@ -23,3 +23,20 @@ export const pointOnMap = ({ lat, lon }: Position): Point => ({
   x: ORIGIN.x + UNITS_PER_DEGREE.x * lon,
   y: ORIGIN.y - UNITS_PER_DEGREE.y * stretchedLatitude(lat),
 });
+
+export function positionAt({ x, y }: Point): Position {
+  const stretched = (ORIGIN.y - y) / UNITS_PER_DEGREE.y;
+  return {
+    lat: (180 / Math.PI) * Math.atan(Math.sinh((stretched * Math.PI) / 180)),
+    lon: (x - ORIGIN.x) / UNITS_PER_DEGREE.x,
+  };
+}
+
+/** To Mapbox and supercluster, the world is 512 points wide at zoom 0. */
+const SCALE_AT_ZOOM_0 = 512 / 360 / UNITS_PER_DEGREE.x;
+
+/** Screen points for a unit of the outlines. */
+export const scaleAt = (zoom: number): number => SCALE_AT_ZOOM_0 * 2 ** zoom;
+
+export const zoomAt = (scale: number): number =>
+  Math.log2(scale / SCALE_AT_ZOOM_0);

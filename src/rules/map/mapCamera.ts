@@ -1,9 +1,10 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Position } from '@/utils/geo';
 import type { Point, Size } from '@/utils/geometry';
 
-import { MAP_SIZE, pointOnMap } from './japanMap';
+import { MAP_SIZE, pointOnMap, scaleAt } from './japanMap';
 
 /** The point of the outlines at the middle of the view, and screen points per unit of them. */
 export type Camera = Point & { scale: number };
@@ -15,7 +16,7 @@ export const JAPAN_BOUNDS: Record<'southWest' | 'northEast', Position> = {
 };
 
 /** A finger then covers about 600 m. */
-export const MAX_SCALE = 320;
+export const MAX_SCALE = scaleAt(12.25);
 
 export const ZOOM_STEP = 3;
 
@@ -49,6 +50,22 @@ export const onScreen = (point: Point, camera: Camera, size: Size): Point => ({
   y: (point.y - camera.y) * camera.scale + size.height / 2,
 });
 
+export const onOutlines = (
+  point: Point,
+  camera: Camera,
+  size: Size,
+): Point => ({
+  x: (point.x - size.width / 2) / camera.scale + camera.x,
+  y: (point.y - size.height / 2) / camera.scale + camera.y,
+});
+
+export const distance = (from: Point, to: Point): number =>
+  Math.hypot(to.x - from.x, to.y - from.y);
+
+/** How far inside the view a point of the screen is; negative outside it. */
+export const insetOf = ({ x, y }: Point, { width, height }: Size): number =>
+  Math.min(x, y, width - x, height - y);
+
 export const panned = (camera: Camera, by: Point): Camera => ({
   x: camera.x - by.x / camera.scale,
   y: camera.y - by.y / camera.scale,
@@ -69,6 +86,16 @@ export function zoomed(
     y: camera.y + (focus.y - size.height / 2) * drift,
     scale,
   };
+}
+
+/** One step closer. If that would leave the nearest of `places` at the edge or beyond, it goes to that place. */
+export function zoomedIn(camera: Camera, size: Size, places: Point[]): Camera {
+  const closer = zoomed(camera, size, ZOOM_STEP);
+  const { x, y } = minBy(places, place => distance(place, camera)) ?? closer;
+  const inset = insetOf(onScreen({ x, y }, closer, size), size);
+  return inset < Math.min(size.width, size.height) / 4
+    ? { x, y, scale: closer.scale }
+    : closer;
 }
 
 /** A share of the way between two cameras, along which every place moves in a straight line. */

@@ -1,4 +1,6 @@
-import { recordsByArena } from '@/rules/records/records';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
+import { newestFirst, recordsByArena } from '@/rules/records/records';
 import type { GameRecord, Logbook, Photo } from '@/type/logbook';
 import { memoized } from '@/utils/collections';
 
@@ -20,5 +22,15 @@ export const visitedArenas = memoized(
         latest,
         photo: visits.find(visit => visit.photos.length > 0)?.photos[0],
       })),
+    ),
+);
+
+/** The day of the first game at each arena, oldest first. */
+export const firstVisits = memoized(
+  (records: Logbook['records']): ReadonlyMap<string, string> =>
+    new Map(
+      uniqBy([...newestFirst(records)].reverse(), record => record.arenaId).map(
+        record => [record.arenaId, record.gameDate],
+      ),
     ),
 );

@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { watchWheel } from '@/device/map/wheel';
+import { pinchFocus, watchWheel } from '@/device/map/pointer';
 import {
   between,
   confined,
@@ -19,8 +19,8 @@ const GLIDE_MS = 240;
 const CLICK_AFTER_DRAG_MS = 100;
 
 /** The built-in map's camera, moved by dragging, pinching, a wheel over `surface`, or `glideTo`. */
-export function useMapCamera(size: Size) {
-  const [moved, setMoved] = useState<Camera>();
+export function useMapCamera(size: Size, start?: Camera) {
+  const [moved, setMoved] = useState(start);
   const camera = confined(moved ?? wholeJapan(size), size);
   const surface = useRef<View>(null);
   const glide = useRef({ frame: 0, to: camera, until: 0 });
@@ -49,9 +49,11 @@ export function useMapCamera(size: Size) {
     const pinch = Gesture.Pinch()
       .withTestId('map-pinch')
       .runOnJS(true)
-      .onChange(({ scaleChange, focalX: x, focalY: y }) =>
-        zoomAt(scaleChange, { x, y }),
-      );
+      .onChange(({ scaleChange, focalX: x, focalY: y }) => {
+        if (surface.current) {
+          zoomAt(scaleChange, pinchFocus(surface.current, { x, y }));
+        }
+      });
     return { gesture: Gesture.Simultaneous(pan, pinch), zoom: zoomAt };
   }, [size]);
 
@@ -85,5 +87,7 @@ export function useMapCamera(size: Size) {
     [],
   );
 
-  return { camera, surface, gesture, glideTo, justDragged };
+  return { camera, size, surface, gesture, glideTo, justDragged };
 }
+
+export type MapCamera = ReturnType<typeof useMapCamera>;

@@ -10,19 +10,20 @@ import {
   wholeJapan,
   ZOOM_STEP,
   zoomed,
-  type Camera,
+  zoomedIn,
 } from '@/rules/map/mapCamera';
 import { palette } from '@/style/palette';
 import { radius, shadow, space } from '@/style/tokens';
-import type { Size } from '@/utils/geometry';
+import type { Point } from '@/utils/geometry';
 
-type Props = {
-  camera: Camera;
-  size: Size;
-  onMove: (step: (from: Camera) => Camera) => void;
-};
+import type { MapCamera } from './useMapCamera';
 
-export function ZoomButtons({ camera, size, onMove }: Props) {
+type Props = { view: MapCamera; towards: Point[] };
+
+export function ZoomButtons({
+  view: { camera, size, glideTo },
+  towards,
+}: Props) {
   const { t } = useTranslation();
   const showsAll = camera.scale <= wholeJapan(size).scale;
   return (
@@ -31,20 +32,20 @@ export function ZoomButtons({ camera, size, onMove }: Props) {
         <IconButton
           icon={Shrink}
           label={t('map.wholeJapan')}
-          onPress={() => onMove(() => wholeJapan(size))}
+          onPress={() => glideTo(() => wholeJapan(size))}
         />
       )}
       <IconButton
         icon={Plus}
         label={t('map.zoomIn')}
         disabled={camera.scale >= MAX_SCALE}
-        onPress={() => onMove(from => zoomed(from, size, ZOOM_STEP))}
+        onPress={() => glideTo(from => zoomedIn(from, size, towards))}
       />
       <IconButton
         icon={Minus}
         label={t('map.zoomOut')}
         disabled={showsAll}
-        onPress={() => onMove(from => zoomed(from, size, 1 / ZOOM_STEP))}
+        onPress={() => glideTo(from => zoomed(from, size, 1 / ZOOM_STEP))}
       />
     </View>
   );
