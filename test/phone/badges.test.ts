@@ -1,8 +1,14 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { earnedOn, goalsOf } from '@/rules/map/badges';
+
+import { backupZip } from '../backups';
 import { aRecord } from '../builders';
 import { contentOf } from '../content';
 import { network } from '../fakes/network';
 import { phone } from '../fakes/phone';
-import { launchStores } from './stores';
+import { importZip, launchStores, launchSubscribed } from './stores';
 
 const badgesIn = stores =>
   [...stores.useLogbook.getState().badges.keys()].sort();
@@ -36,4 +42,26 @@ test('badges are stored with the change that earns them, or not at all', async (
   stores = await launchStores();
   await stores.deleteRecords([hokkaido[0].id]);
   expect(badgesIn(await launchStores())).toEqual(['first-game']);
+});
+
+test('a badge that was stored with its day of entry shows the day of its game, also after a merge', async () => {
+  network.setOnline(false);
+  const stores = await launchSubscribed();
+  function firstGameDay() {
+    const logbook = stores.useLogbook.getState();
+    const [firstGame] = goalsOf(logbook, stores.useContent.getState().catalog);
+    return earnedOn(firstGame, logbook);
+  }
+  await importZip(
+    stores,
+    readFileSync(path.join(__dirname, '../released/export.zip')),
+  );
+  const { records, badges } = stores.useLogbook.getState();
+  const [oldest] = [...records.values()].map(record => record.gameDate).sort();
+  expect(badges.get('first-game').unlockedAt).toMatch(/^2027-01/);
+  expect(firstGameDay()).toBe(oldest);
+
+  const earlier = aRecord({ gameDate: '1900-01-01', scheduleGameId: null });
+  await importZip(stores, backupZip({ records: [earlier] }));
+  expect(firstGameDay()).toBe(earlier.gameDate);
 });

@@ -269,3 +269,33 @@ test('a place that is not known leads to a pin, which is stored under its name',
     lon: expect.closeTo(shinjuku.lon, 4),
   });
 });
+
+test('one tap on game day is celebrated until its Undo, and so is a whole batch, in one note', async () => {
+  const app = await launchApp();
+  const { screen } = app;
+  await app.contentLoaded();
+  await app.act(() =>
+    require('@/stores/settings').changeSettings({
+      favouriteTeamId: 'chiba-jets',
+      favouriteAsked: true,
+    }),
+  );
+  await app.tapId('game-day-record');
+  expect(await screen.findByTestId('first-visit')).toHaveTextContent(/LaLa/);
+  expect(screen.getByTestId('celebration')).toHaveStyle({
+    pointerEvents: 'none',
+  });
+  await app.tap('Undo');
+  await app.waitFor(() =>
+    expect(screen.queryByTestId('celebration')).not.toBeOnTheScreen(),
+  );
+
+  const forty = (await arenasInJapan()).slice(0, 40);
+  const records = [...forty, ...forty, ...forty].map(({ id }, at) =>
+    aRecord({ id: `${at}`, arenaId: id, updatedAt: new Date().toISOString() }),
+  );
+  await app.act(() =>
+    require('@/stores/logbook').changeLogbook(() => ({ put: { records } })),
+  );
+  expect(screen.getByTestId('first-visit')).toHaveTextContent(/and 39 more$/);
+});

@@ -36,7 +36,7 @@ import { haversineKm, type Position } from '@/utils/geo';
 import type { Point, Size } from '@/utils/geometry';
 
 /** About 130 km across a phone. */
-const PREFECTURE_SCALE = scaleAt(7.5);
+const PREFECTURE_ZOOM = 7.5;
 /** About 35 km across, where a few cities are still in view to go by. */
 const CITY_SCALE = scaleAt(9.5);
 
@@ -62,7 +62,8 @@ export function HomePin({ query, onSave }: Props) {
 
   const area = areaAround(arenas, query);
   const centre = area ?? home;
-  const scale = area?.kind === 'prefecture' ? PREFECTURE_SCALE : CITY_SCALE;
+  const scale =
+    area?.kind === 'prefecture' ? scaleAt(PREFECTURE_ZOOM) : CITY_SCALE;
   const start = centre ? { ...pointOnMap(centre), scale } : undefined;
   const nearest =
     pin && minBy([...arenas.values()], at => haversineKm(pin, at));
@@ -145,7 +146,11 @@ function PinMap({ size, start, pin, onPin }: MapProps) {
   const view = useMapCamera(size, start);
   const zoom = layoutZoom(zoomAt(view.camera.scale));
   const { cities, labels } = useMemo(() => {
-    const landmarks = areas.map(({ kind, name, short, lat, lon }) => ({
+    // Close up, a prefecture's name would be taken for a city's.
+    const named = areas.filter(
+      ({ kind }) => kind === 'city' || zoom < PREFECTURE_ZOOM + 1,
+    );
+    const landmarks = named.map(({ kind, name, short, lat, lon }) => ({
       ...pointOnMap({ lat, lon }),
       id: name,
       size: kind === 'city' ? DOT_SIZE : 0,

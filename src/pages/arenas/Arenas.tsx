@@ -15,6 +15,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { Text } from '@/components/ui/Text';
 import { findArenaRows, type Area } from '@/rules/search/arenaList';
 import { useContent } from '@/stores/content';
+import { palette } from '@/style/palette';
 import { space, TAB_BAR_OVERLAP } from '@/style/tokens';
 
 export function Arenas() {

@@ -74,6 +74,10 @@ function Counter() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { arenas, visited } = useProgress();
+  const text =
+    arenas.length > 0
+      ? t('map.counter', { visited: visited.length, total: arenas.length })
+      : t('map.progress');
   return (
     <Tap
       testID="map-counter"
@@ -81,13 +85,16 @@ function Counter() {
       onPress={() => navigation.navigate('Progress')}
       style={styles.counter}>
       <StickyNote tilt={-1.5} style={styles.note}>
-        <Text variant="hand" maxFontSizeMultiplier={1.1}>
-          {arenas.length > 0
-            ? t('map.counter', {
-                visited: visited.length,
-                total: arenas.length,
-              })
-            : t('map.progress')}
+        <Text variant="hand" maxFontSizeMultiplier={1.1} style={styles.words}>
+          {text.split(/(\d+)/).map((part, at) =>
+            at % 2 ? (
+              <Text key={at} variant="figure" maxFontSizeMultiplier={1.1}>
+                {part}
+              </Text>
+            ) : (
+              part
+            ),
+          )}
         </Text>
         <ChevronRight size={16} color={palette.ink} />
       </StickyNote>
@@ -99,10 +106,11 @@ const styles = StyleSheet.create({
   map: { flex: 1, marginTop: space.sm, overflow: 'hidden' },
   offline: { flexGrow: 1 },
   counter: { justifyContent: 'center', marginRight: space.xs },
+  words: { lineHeight: 28 },
   note: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     paddingLeft: space.sm,
     paddingRight: space.xs,
   },

@@ -30,7 +30,11 @@ function Badge({ goal, day }: { goal: Goal; day: string | undefined }) {
   const dates = useDateFormat();
   const { title, condition } = useBadgeText()(goal);
   return (
-    <View accessible testID={`badge-${goal.id}`} style={styles.badge}>
+    <View
+      accessible
+      tabIndex={0}
+      testID={`badge-${goal.id}`}
+      style={styles.badge}>
       <View
         role="img"
         aria-label={t(day ? 'map.badges.unlocked' : 'map.badges.locked')}>

@@ -16,6 +16,7 @@ import { space, TAB_BAR_OVERLAP, TIGHT_TEXT_SCALE } from '@/style/tokens';
 /** Drawn from the records alone, so it needs neither the content nor a map. */
 export function VisitedList() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const visited = useLogbook(logbook => visitedArenas(logbook.records));
   return (
     <View testID="visited-list" style={styles.shelf}>

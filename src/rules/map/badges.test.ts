@@ -104,7 +104,7 @@ test('while the content is not loaded, only a deletion takes a badge back', () =
   expect(changed(after, {}).badges.size).toBe(17);
 });
 
-test('an imported badge keeps its date, unless the records do not bear it out', () => {
+test('an imported badge is kept, unless the records do not bear it out', () => {
   const badges = ['first-game', 'arenas-25'].map(id => ({
     id,
     unlockedAt: EARLIER,

@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit/array/union';
 import { meanBy } from 'es-toolkit/math/meanBy';
 import { toRomaji } from 'wanakana';
 
@@ -44,7 +45,9 @@ const prefecturePlaces = () =>
           name,
           nameEn,
           short: { name, nameEn },
-          spellings: [name, `${nameEn} Prefecture`, reading].map(spellingOf),
+          spellings: [name, nameEn, `${nameEn} Prefecture`, reading].map(
+            spellingOf,
+          ),
           addressStarts: [fold(name)],
         }
       : [];
@@ -104,14 +107,19 @@ const romanised = (word: string) =>
 
 /** The places that the query names, or the prefectures for no query. */
 export function findHomePlaces(arenas: Arenas, query: string): HomePlace[] {
-  const tests = wordsOf(query.slice(0, MAX_QUERY_LENGTH)).map(word =>
-    [word, romanised(word)].map(containing),
-  );
-  return homePlaces(arenas).filter(({ kind, spellings }) =>
+  const words = wordsOf(query.slice(0, MAX_QUERY_LENGTH));
+  const tests = words.map(word => [word, romanised(word)].map(containing));
+  const found = homePlaces(arenas).filter(({ kind, spellings }) =>
     tests.length === 0
       ? kind === 'prefecture'
       : tests.every(either => either.some(test => spellings.some(test))),
   );
+  // "Chiba City" also fits every other city in Chiba.
+  const whole = words.join('');
+  const exact = found.filter(({ spellings }) =>
+    spellings.some(({ folded }) => folded === whole),
+  );
+  return union(exact, found);
 }
 
 const POSTCODE = /^〒?\d{7}/;

@@ -22,7 +22,7 @@ export const LABEL_TYPE = { fontSize: 11, lineHeight: 14 };
 const MAX_WIDTH = 144;
 const GAP = 2;
 /** Further out, names would hide the country. */
-export const LABELS_FROM_ZOOM = 6;
+export const LABELS_FROM_ZOOM = 6.5;
 const MAX_NAMES_IN_LABEL = 2;
 
 export const squareBox = (size: number): Box => ({

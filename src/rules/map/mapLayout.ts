@@ -45,6 +45,9 @@ const STACK_SIDES = [
 /** A layout serves from its own zoom up to the next, so that a pinch needs few of them. */
 export const LAYOUT_STEP = 0.25;
 
+/** Supercluster knows only whole zooms. By the last step before the next one, this has grown to a marker's width. */
+const CLUSTER_RADIUS = MARKER_SIZE / 2 ** (1 - LAYOUT_STEP);
+
 /** The allowance is for a camera that stops a rounding error short of a step. */
 export const layoutZoom = (zoom: number): number =>
   Math.floor(zoom / LAYOUT_STEP + 0.01) * LAYOUT_STEP;
@@ -77,7 +80,7 @@ function markersAt(index: Supercluster<Pin>, zoom: number): Marker[] {
       (first, second) => second.visitedIds.length - first.visitedIds.length,
     );
 
-  // Supercluster can leave two clusters closer than its radius. The larger takes in the other.
+  // Where two clusters would still overlap, the larger takes in the other.
   const apart: typeof clusters = [];
   const reach = MARKER_SIZE / scaleAt(zoom);
   for (const cluster of clusters) {
@@ -137,7 +140,7 @@ export function clusterArenas(
   arenas: Arena[],
   visited: Arena[],
 ): ClusteredArenas {
-  const index = new Supercluster<Pin>({ radius: MARKER_SIZE }).load(
+  const index = new Supercluster<Pin>({ radius: CLUSTER_RADIUS }).load(
     visited.map(arena => ({
       type: 'Feature',
       properties: { id: arena.id, ...pointOnMap(arena) },
