@@ -19,8 +19,8 @@ const GLIDE_MS = 240;
 const CLICK_AFTER_DRAG_MS = 100;
 
 /** The built-in map's camera, moved by dragging, pinching, a wheel over `surface`, or `glideTo`. */
-export function useMapCamera(size: Size, start?: Camera) {
-  const [moved, setMoved] = useState(start);
+export function useMapCamera(size: Size, opening?: Camera) {
+  const [moved, setMoved] = useState(opening);
   const camera = confined(moved ?? wholeJapan(size), size);
   const surface = useRef<View>(null);
   const glide = useRef({ frame: 0, to: camera, until: 0 });

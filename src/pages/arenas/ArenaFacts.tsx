@@ -1,6 +1,5 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Armchair from 'lucide-react-native/icons/armchair';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import { useTranslation } from 'react-i18next';
