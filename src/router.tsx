@@ -30,6 +30,7 @@ import { CardEditor } from '@/pages/cards/editor/CardEditor';
 import { CardReview } from '@/pages/cards/review/CardReview';
 import { PhotoDiscovery } from '@/pages/discovery/PhotoDiscovery';
 import { ArenaMap } from '@/pages/map/ArenaMap';
+import { ArenasToVisit } from '@/pages/map/ArenasToVisit';
 import { Progress } from '@/pages/map/Progress';
 import { EditRecord, NewRecord } from '@/pages/records/editor/RecordEditor';
 import { RecordDetail } from '@/pages/records/RecordDetail';
@@ -75,6 +76,7 @@ const LINKING: LinkingOptions<RootRoutes> = {
 
       ArenaDetail: 'arenas/:id',
       Progress: 'map/progress',
+      ArenasToVisit: 'map/progress/:goal',
       Privacy: 'settings/privacy',
       Credits: 'settings/credits',
     },
@@ -161,6 +163,7 @@ export function Router() {
 
         <Stack.Screen name="ArenaDetail" getComponent={() => ArenaDetail} />
         <Stack.Screen name="Progress" getComponent={() => Progress} />
+        <Stack.Screen name="ArenasToVisit" getComponent={() => ArenasToVisit} />
         <Stack.Screen name="Privacy" getComponent={() => Privacy} />
         <Stack.Screen name="Credits" getComponent={() => Credits} />
       </Stack.Navigator>

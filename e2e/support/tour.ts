@@ -90,6 +90,9 @@ export async function tour(
   await back();
   await byId('home-location').click();
   await stop('home picker', byId('home-option-北海道'));
+  await byId('home-pin-open').click();
+  await stop('home pin', byId('home-pin-name'));
+  await back();
   await byId('home-option-北海道').click();
 
   await tab('Records');
@@ -167,6 +170,9 @@ export async function tour(
   await stop('map', byId('visited-akita-city-gymnasium'));
   await byId('map-counter').click();
   await stop('progress', byId('progress'));
+  await byId('region-kyushu').click();
+  await stop('arenas to visit', byId('arena-row-okinawa-arena'));
+  await back();
   await back();
   await byId('visited-akita-city-gymnasium').click();
   await stop('arena', byId('arena-access'));

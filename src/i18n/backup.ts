@@ -6,8 +6,6 @@ export const en = {
   done: 'Done',
   madeOn: 'Backup of {{day}}',
   unchanged: 'Your logbook has not been changed.',
-  showMore_one: 'Show {{count}} more',
-  showMore_other: 'Show more ({{count}} left)',
   damage: damage.en,
   status: {
     never_one:
@@ -146,8 +144,6 @@ export const ja: Translation<typeof en> = {
   done: '完了',
   madeOn: '{{day}}のバックアップ',
   unchanged: '観戦帳はそのままです。',
-  showMore_one: 'もっと見る（残り{{count}}件）',
-  showMore_other: 'もっと見る（残り{{count}}件）',
   damage: damage.ja,
   status: {
     never_one: 'この端末ではまだ作成していません（記録{{count}}件）',

@@ -44,8 +44,6 @@ export const weekdayOf = (day: string): number => dayjs.utc(day).day();
 export const isHoliday = (day: string): boolean =>
   isHolidayAt(new Date(day)) !== undefined;
 
-export const dottedDay = (day: string): string => day.replace(/-/g, '.');
-
 const TYPED_DAY =
   /^(\d{4})(?:[-/.年]\s*(\d{1,2})[-/.月]\s*(\d{1,2})日?|(\d{2})(\d{2}))$/;
 

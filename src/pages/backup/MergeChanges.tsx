@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { seasonOf } from '@contract/season';
 
+import { ShowMore } from '@/components/ui/ShowMore';
 import { Text } from '@/components/ui/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -18,8 +19,6 @@ import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';
-
-import { ShowMore } from './ShowMore';
 
 /** Names each record that a merge would change or add. */
 export function MergeChanges({ backup }: { backup: OpenBackup }) {

@@ -101,12 +101,6 @@ export const placeNamesOf = memoized((item: Located): Spelling[] =>
     .map(spellingOf),
 );
 
-/** The folded names and place of a team or arena, a line each. */
-export const searchTextOf = (item: Named): string =>
-  [...namesOf(item), ...placeNamesOf(item)]
-    .map(({ folded }) => folded)
-    .join('\n');
-
 /** The one item with exactly this name or alias; undefined when there is none or several. */
 export function onlyOneNamed<Item extends Named>(
   items: Iterable<Item>,
