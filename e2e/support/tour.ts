@@ -134,6 +134,13 @@ export async function tour(
   // The editor goes back once its draft is deleted, which would abort a `goto`.
   await expect(page).toHaveURL(/\/records$/);
 
+  await page.goto('/records/new?game=t-upcoming');
+  await byId('plan-to-go').click();
+  await byId('records-filter-result').click();
+  await stop('plans and a filter', byId('game-day'));
+  await page.getByTestId(/^outing-/).click();
+  await stop('plan', byId('plan-detail'));
+
   await page.goto('/records/typed');
   await stop('record with a typed arena', byId('record-detail'));
   await page.goto('/records/record');
