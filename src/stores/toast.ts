@@ -1,33 +1,27 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 
 export type ToastAction = { label: string; onPress: () => unknown };
-type ToastKind = 'success' | 'error' | 'info';
 
-let current: { toast: ToastShowParams; until: number } | null = null;
+export type CurrentToast = {
+  kind: 'success' | 'error' | 'info';
+  message: string;
+  action?: ToastAction;
+  hideAt: number;
+};
+
+export const useToast = create<{ toast: CurrentToast | null }>(() => ({
+  toast: null,
+}));
 
 export function showToast(
-  kind: ToastKind,
+  kind: CurrentToast['kind'],
   message: string,
   action?: ToastAction,
 ): void {
-  current = {
-    toast: { type: kind, text1: message, props: { action } },
-    until: Date.now() + (action || kind === 'error' ? 8000 : 3000),
-  };
-  resumeToast();
+  const hideAt = Date.now() + (action || kind === 'error' ? 8000 : 3000);
+  useToast.setState({ toast: { kind, message, action, hideAt } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Shows the current toast for the time that it has left. */
-export function resumeToast(): void {
-  if (current && current.until > Date.now()) {
-    Toast.show({
-      ...current.toast,
-      visibilityTime: current.until - Date.now(),
-      onHide() {
-        current = null;
-      },
-    });
-  }
-}
+export const hideToast = (): void => useToast.setState({ toast: null });

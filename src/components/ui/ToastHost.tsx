@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
-import { resumeToast, type ToastAction } from '@/stores/toast';
+import {
+  hideToast,
+  useToast,
+  type CurrentToast,
+  type ToastAction,
+} from '@/stores/toast';
 import { palette } from '@/style/palette';
 import { radius, shadow, space } from '@/style/tokens';
 
@@ -16,11 +21,20 @@ const HEADER_HEIGHT = 56;
 
 /** The toast moves to whichever window is on top, so that its Undo stays in reach. */
 export function ToastHost({ sheetId }: { sheetId?: string }) {
-  return useIsOnTop(sheetId) && <TopToast />;
+  const toast = useToast(state => state.toast);
+  return useIsOnTop(sheetId) && toast && <TopToast {...toast} />;
 }
 
-function TopToast() {
-  useEffect(resumeToast, []);
+function TopToast({ kind, message, action, hideAt }: CurrentToast) {
+  useEffect(() => {
+    Toast.show({
+      type: kind,
+      text1: message,
+      props: { action },
+      visibilityTime: hideAt - Date.now(),
+      onHide: hideToast,
+    });
+  }, [kind, message, action, hideAt]);
   const { top } = useSafeAreaInsets();
   return <Toast config={LOOKS} topOffset={top + HEADER_HEIGHT} />;
 }
