@@ -91,7 +91,7 @@ async function difference(...pictures: [Buffer, Buffer]) {
 async function expectExportToMatchCanvas(page: Page, height = 1350) {
   const canvas = await page.getByTestId('card-canvas').screenshot({
     style:
-      '[data-testid=card-outline], [data-testid=card-handle], [data-testid=card-safe-area] { display: none }',
+      '[data-testid=card-outline], [data-testid=card-handle], [data-testid=toast] { display: none }',
   });
   const image = await exportedCard(page);
   expect(await sharp(image).metadata()).toMatchObject({
@@ -210,8 +210,6 @@ test('a subscriber drags, pinches, resizes, restacks and undoes by touch', async
   await button(page, 'Backward').click();
   await expectLayout(page, [resized[1], resized[0], ...resized.slice(2)]);
   const onScore = await spotIn(part(page, 'score'));
-  await fingers.tap(await spotIn(page.getByTestId('card-desk'), 0.5, 0.01));
-  await expect(selected).toHaveCount(0);
   await fingers.tap(onScore);
   await expect(selected).toHaveAccessibleName('Photo');
   await fingers.tap(onScore);
@@ -219,6 +217,8 @@ test('a subscriber drags, pinches, resizes, restacks and undoes by touch', async
   await button(page, 'Forward').click();
   await button(page, 'Done').click();
   await expectLayout(page, resized);
+  await fingers.tap(await spotIn(page.getByTestId('card-desk'), 0.5, 0.01));
+  await expect(selected).toHaveCount(0);
 
   const image = await expectExportToMatchCanvas(page);
   // The comparison notices even the smallest part.

@@ -131,7 +131,7 @@ async function seed(page: Page) {
   const cards = CASES.map(({ photos, caption = '', hidden = [] }, at) => ({
     ...hidden.reduce(toggled, withCaption(STANDARD_DESIGN, caption)),
     photoCount: photos?.length ?? 1,
-    milestone: at % 3 ? ('season' as const) : null,
+    milestone: at === 1 || at === 2 ? ('season' as const) : null,
     id: `case-${at}`,
     updatedAt: records[at].updatedAt,
   }));

@@ -82,6 +82,23 @@ test('each size is saved at its exact pixels, and a sticker as a transparent PNG
   ]);
 });
 
+test('an image waits for the stored content, which the map and the counts need', async () => {
+  const app = await launchWith({ records: [aRecord()] });
+  await app.tapId('record-row-record');
+  await app.tap('Make card');
+  const setStatus = status =>
+    app.act(async () =>
+      require('@/stores/content').useContent.setState({ status }),
+    );
+  await setStatus('loading');
+  await app.tap('Share image');
+  await app.act(() => new Promise(done => setTimeout(done, 100)));
+  expect(phone.captures.taken).toHaveLength(0);
+  await setStatus('ready');
+  await idle(app);
+  expect(phone.share.sent).toHaveLength(1);
+});
+
 test('card review is for subscribers, and shares the card that is showing', async () => {
   const days = ['2025-10-05', '2024-11-03', '2024-11-02', '2024-02-10'];
   const app = await launchWith({

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { ALIGN_SHARE, type Box, type BoxSize } from '@/rules/cards/box';
+import { ALIGN_SHARE, clamp, type Box, type BoxSize } from '@/rules/cards/box';
 import type { Drawing, Shade } from '@/rules/cards/drawing';
 import { lineMetrics, widthOf, type Line } from '@/rules/cards/text';
 import { font } from '@/style/tokens';
@@ -47,14 +47,13 @@ export const Artwork = memo(function Painted({ drawing, size, unit }: Props) {
   );
 });
 
-/** How far a shade takes to fade out, in units. */
-const FEATHER = 7;
-
 /** A thin view whose wide, blurred shadow is the shade. */
 function shadeStyle({ x, y, w, h, colour, opacity }: Shade, unit: number) {
   const alpha = Math.round(opacity * 255).toString(16);
   const tint = colour + alpha.padStart(2, '0');
-  const inset = Math.min(FEATHER / 2, w * 0.45, h * 0.45);
+  // How far it takes to fade out.
+  const feather = clamp(h, 3, 7);
+  const inset = Math.min(feather / 2, w * 0.45, h * 0.45);
   const core = {
     x: x + inset,
     y: y + inset,
@@ -63,9 +62,9 @@ function shadeStyle({ x, y, w, h, colour, opacity }: Shade, unit: number) {
   };
   return {
     ...boxStyle(core, unit),
-    borderRadius: FEATHER * unit,
+    borderRadius: feather * unit,
     backgroundColor: tint,
-    boxShadow: `0px 0px ${FEATHER * unit}px ${FEATHER * 0.9 * unit}px ${tint}`,
+    boxShadow: `0px 0px ${feather * unit}px ${feather * 0.9 * unit}px ${tint}`,
   };
 }
 

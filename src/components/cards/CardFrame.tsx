@@ -1,7 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { cardSize } from '@/rules/cards/box';
+import { cardSize, clamp } from '@/rules/cards/box';
 import type { Drawing } from '@/rules/cards/drawing';
 import type { CardSize } from '@/type/card';
 
@@ -19,8 +19,9 @@ type Props = {
   children: ReactNode;
 };
 
-/** Platforms round a font size, so a narrower card is drawn at this width and scaled down. */
-const NARROWEST = 200;
+/** Platforms round font sizes and baselines, so a small card is drawn larger and scaled down. */
+const drawnWidth = (width: number) =>
+  Math.max(width, clamp(2 * width, 200, 360));
 
 const Frame = createContext({ size: 'feed' as CardSize, unit: 1 });
 
@@ -40,7 +41,7 @@ export function CardFrame({
   children,
 }: Props) {
   const shown = cardSize(size, width);
-  const drawn = cardSize(size, Math.max(width, NARROWEST));
+  const drawn = cardSize(size, drawnWidth(width));
   return (
     <View
       testID={testID}

@@ -15,8 +15,8 @@ export type GroundAt = (spot: Point) => Ground;
 
 export type PhotoArea = { frame: Box; turn: number; overlay: PhotoOverlay };
 
-/** How far a picture is darkened under white type, which has a shadow as well. */
-const DIMMED_ENOUGH = 0.45;
+/** How far a picture is darkened under white type, which has a shadow as well. Small type needs more. */
+const dimmingFor = ({ size }: Line) => (size < 2.5 ? 0.56 : 0.45);
 const FAINT_ON_PICTURE = '#d4d4d4';
 
 const solid = (colour: string): Ground => ({
@@ -78,7 +78,7 @@ function inked(line: Line, groundAt: GroundAt): { line: Line; shade?: Shade } {
   const ground = commonest(grounds);
   if (ground === null) {
     const least = Math.min(...grounds.map(({ dimmed }) => dimmed));
-    const opacity = 1 - (1 - DIMMED_ENOUGH) / (1 - least);
+    const opacity = 1 - (1 - dimmingFor(line)) / (1 - least);
     const colour = line.faint ? FAINT_ON_PICTURE : palette.white;
     return {
       line: { ...line, colour, shadow: true },

@@ -147,19 +147,35 @@ function afterVersus(name: Line[], indent: number, align: Align): Line[] {
   return [{ ...DIGITS, text: VERSUS, faint: true, size, x, y }, ...name];
 }
 
-/** With no score, the full names take its room. */
-function matchUp(teams: Pair<CardTeam>, { w, h }: BoxSize, align: Align) {
-  const names = both(teams, ({ full }) => full);
-  if (align === 'center') {
-    const row = Math.min(h * 0.39, w * 0.18);
-    const middle = box(0, h / 2 - row * 0.22, w, row * 0.44);
-    const rooms = both([-1.28, 0.28], top => box(0, h / 2 + top * row, w, row));
+/** With no score, the names take its room: on one line if they are short, or else one under the other. */
+function matchUp(
+  teams: Pair<CardTeam>,
+  { w, h }: BoxSize,
+  align: Align,
+): Line[] {
+  const names = both(teams, ({ short }) => short);
+  const [firstWidth, secondWidth] = both(names, name => widthOf(name, NAME));
+  const gap = 1.3;
+  const width = firstWidth + gap + secondWidth;
+  const size = Math.min((w * 0.96) / width, h * 0.52);
+  const row = Math.min(h * 0.46, w * 0.16);
+  if (size >= row * 0.6) {
+    const x = (w - width * size) * ALIGN_SHARE[align];
+    const y = h / 2 + size * 0.4;
     return [
-      ...fitPair(names, rooms, { ...NAME, align, most: row * 0.72 }).flat(),
-      ...fitText(VERSUS, middle, { ...DIGITS, align, faint: true }),
+      { ...NAME, text: names[0], size, x, y },
+      {
+        ...DIGITS,
+        text: VERSUS,
+        align: 'center',
+        faint: true,
+        size: size * 0.7,
+        x: x + (firstWidth + gap / 2) * size,
+        y: y - size * 0.12,
+      },
+      { ...NAME, text: names[1], size, x: x + (firstWidth + gap) * size, y },
     ];
   }
-  const row = Math.min(h * 0.46, w * 0.16);
   const indent = Math.min(row * 0.7, w * 0.11);
   const [first, second] = fitPair(
     names,

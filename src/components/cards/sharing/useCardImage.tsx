@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { Capture } from '@/components/cards/CardFrame';
 import type { TempFile } from '@/device/files/tempFiles';
 import { captureView, captureWidth } from '@/device/sharing/capture';
+import { useContent } from '@/stores/content';
 import { CARD_PIXELS, type CardSize } from '@/type/card';
 
 const DRAWING_LIMIT_MS = 15_000;
@@ -43,6 +44,9 @@ export function useCardImage() {
 function Stage({ size, draw, transparent, resolve, reject }: Request) {
   const view = useRef<View>(null);
   const [loading, setLoading] = useState(0);
+  // Just after launch the map and the counts are still empty.
+  const hasContent = useContent(({ status }) => status !== 'loading');
+  const isReady = hasContent && loading === 0;
   const startLoading = useCallback(() => {
     setLoading(count => count + 1);
     return () => setLoading(count => count - 1);
@@ -57,7 +61,7 @@ function Stage({ size, draw, transparent, resolve, reject }: Request) {
   }, [reject]);
 
   useEffect(() => {
-    if (loading > 0) {
+    if (!isReady) {
       return;
     }
     // A phone mounts what React has committed on its next frame.
@@ -67,7 +71,7 @@ function Stage({ size, draw, transparent, resolve, reject }: Request) {
       ),
     );
     return () => cancelAnimationFrame(frame);
-  }, [loading, resolve, size, transparent]);
+  }, [isReady, resolve, size, transparent]);
 
   const width = captureWidth(CARD_PIXELS[size].width);
   return (

@@ -70,7 +70,9 @@ function CardOnDesk({
   const { surface, origin } = useMemo(() => {
     const height = area.h - (hasHint ? HINT_HEIGHT : 0);
     const room = { w: area.w - 2 * RIM.x, h: height - 2 * RIM.y };
-    const width = Math.floor(scaleToFit(cardSize(size, 1), room));
+    // A multiple of the size's ratio, so that the height is whole too.
+    const step = size === 'story' ? 9 : 4;
+    const width = step * Math.floor(scaleToFit(cardSize(size, step), room));
     const card = cardSize(size, Math.max(width, NARROWEST));
     return {
       surface: { card, framing },
