@@ -212,12 +212,19 @@ test('every arena is on land, a pinch stays on Tokyo, and + ends at a named aren
 });
 
 test('offline on a small phone, the button to try again is whole', async ({
-  page,
+  newProfile,
 }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+  const page = await newProfile({
+    locale: 'ja-JP',
+    viewport: { width: 320, height: 568 },
+  });
   await goOffline(page);
+  await seedLogbook(page, {
+    records: [aRecord({ arenaId: 'local:町民体育館' })],
+  });
   await page.goto('/map');
-  await expect(button(page, 'Try again')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'もう一度試す')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('町民体育館')).toBeInViewport();
 });
 
 test('arena pages, the disclaimer, privacy and credits give their facts', async ({

@@ -15,7 +15,7 @@ export const textFaults = (page: Page): Promise<string[]> =>
       const text = node.textContent.trim();
       // Cards are pictures, and a toast lies over the screen on purpose.
       const exempt = node.parentElement.closest(
-        '[inert], [aria-hidden=true], [role=img], svg, [data-testid=toast], [data-testid=badge-earned], [data-testid=card-canvas], [data-testid=review-pager]',
+        '[inert], [aria-hidden=true], [role=img], svg, [data-testid=toast], [data-testid=celebration], [data-testid=card-canvas], [data-testid=review-pager]',
       );
       if (
         !text ||

@@ -37,7 +37,7 @@ const pressMap = (app: App, { x, y }) =>
     }),
   );
 
-const zoomSettles = () => new Promise(resolve => setTimeout(resolve, 410));
+const mapSettles = () => new Promise(resolve => setTimeout(resolve, 410));
 
 async function arenasInJapan() {
   return (await fixtureContent).arenas.filter(arena => arena.region);
@@ -115,6 +115,7 @@ test('the built-in map follows a drag and a pinch, and a tap opens the dot under
     'map-pan',
     ...[0, 40, 100].map(by => ({ translationX: by, translationY: -by })),
   );
+  await mapSettles();
   await pressMap(app, { x, y });
   expect(app.screen.queryByTestId('arena-detail')).toBeNull();
   await pressMap(app, { x: x + 100, y: y - 100 });
@@ -149,7 +150,7 @@ test('with a token, Mapbox starts when the tab opens, and reaches both Yoyogi ha
     // The second half of a double tap does nothing.
     await tapOn(YOYOGI[0]);
     await tapOn(YOYOGI[0]);
-    await zoomSettles();
+    await mapSettles();
   }
   expect(app.screen.queryByTestId('arena-detail')).toBeNull();
   for (const id of YOYOGI) {

@@ -65,11 +65,13 @@ function choicesFor({ x, y, size, names }: Landmark): Label[] {
   ];
 }
 
-const overlap = (first: Box, second: Box) =>
-  first.top < second.top + second.height &&
-  second.top < first.top + first.height &&
-  first.left < second.left + second.width &&
-  second.left < first.left + first.width;
+const overlapping =
+  ({ left, top, width, height }: Box) =>
+  (other: Box) =>
+    other.top < top + height &&
+    top < other.top + other.height &&
+    other.left < left + width &&
+    left < other.left + other.width;
 
 /** For the built-in map: labels each landmark on its first free side, earlier ones first. One with no room gets none. */
 export function placeLabels(landmarks: Landmark[], zoom: number): Label[] {
@@ -86,10 +88,9 @@ export function placeLabels(landmarks: Landmark[], zoom: number): Label[] {
   return landmarks
     .filter(({ names }) => names.length > 0)
     .flatMap(landmark => {
-      const label = choicesFor(landmark).find(({ box }) => {
-        const wanted = placed(landmark, box);
-        return !taken.some(other => overlap(wanted, other));
-      });
+      const label = choicesFor(landmark).find(
+        ({ box }) => !taken.some(overlapping(placed(landmark, box))),
+      );
       if (label) {
         taken.push(placed(label, label.box));
       }
