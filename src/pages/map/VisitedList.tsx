@@ -13,6 +13,8 @@ import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { space, TAB_BAR_OVERLAP, TIGHT_TEXT_SCALE } from '@/style/tokens';
 
+const tight = { maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
+
 /** Drawn from the records alone, so it needs neither the content nor a map. */
 export function VisitedList() {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ export function VisitedList() {
           role="heading"
           variant="label"
           colour={palette.muted}
-          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          {...tight}
           style={styles.title}>
           {t('map.visited')}
         </Text>
@@ -78,11 +80,17 @@ function Visited({ visit, tilt }: { visit: VisitedArena; tilt: number }) {
         tilt={tilt}
       />
       <View style={styles.words}>
-        <Text variant="label" numberOfLines={2}>
+        <Text {...tight} variant="label" numberOfLines={2}>
           {names.arena(id)}
         </Text>
-        <Text variant="secondary">{t('arenas.games', { count: games })}</Text>
-        {offMap && <Text variant="caption">{t('map.offMap')}</Text>}
+        <Text {...tight} variant="secondary">
+          {t('arenas.games', { count: games })}
+        </Text>
+        {offMap && (
+          <Text {...tight} variant="caption">
+            {t('map.offMap')}
+          </Text>
+        )}
       </View>
     </Tap>
   );
@@ -106,5 +114,5 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.sm,
   },
-  words: { maxWidth: 168 },
+  words: { maxWidth: 220 },
 });
