@@ -15,6 +15,7 @@ import {
 } from '../test/backups';
 import { aPhoto, aRecord } from '../test/builders';
 import { jpegPhoto } from '../test/photos';
+import { loseDatabase } from './support/damage';
 import { button, goOffline, logGame, openTab } from './support/fan';
 import { chooseBackup, confirmImport, seedLogbook } from './support/seed';
 import { storedFiles } from './support/storedFiles';
@@ -181,15 +182,7 @@ test('a lost database costs no photo, and the fan is told', async ({
 }) => {
   await seedLogbook(page, { records: [aRecord({ photos: [aPhoto()] })] });
   const photos = await storedFiles(page);
-  await page.goto('/favicon.png');
-  // The closed page's worker lets go of the file a moment later.
-  await expect(() =>
-    page.evaluate(async () => {
-      const root = await navigator.storage.getDirectory();
-      await root.removeEntry('expo-sqlite', { recursive: true });
-    }),
-  ).toPass();
-
+  await loseDatabase(page);
   await page.goto('/records');
   await expect(page.getByTestId('damage-notice')).toContainText(
     'Your photos have been kept',

@@ -50,7 +50,7 @@ export const en = {
     save: 'Save to Files',
     share: 'Send to another app',
     notSaved:
-      "The file couldn't be saved there. Check for free space, or choose another place.",
+      "The file couldn't be saved there. Try again, or choose another place.",
     sent: "This app can't tell whether the file arrived, so check in the other app. Only a save counts as your last backup.",
     done: 'Backup exported',
   },
@@ -115,7 +115,7 @@ export const en = {
       "Couldn't write to this phone. Free up some storage and try again.",
     failed: 'Something went wrong. Please try again.',
     unreadable:
-      "The file couldn't be opened. If it is in the cloud, download it first, and check for free storage.",
+      "The file couldn't be opened. If it is in the cloud, download it first.",
     notZip: 'This is not a zip file. Choose one exported from this app.',
     damaged:
       'The file is damaged or incomplete. Copy or download it again, or use another backup.',
@@ -186,7 +186,7 @@ export const ja: Translation<typeof en> = {
     save: 'ファイルに保存',
     share: 'ほかのアプリに送る',
     notSaved:
-      '保存できませんでした。空き容量を確認するか、別の保存先を選んでください。',
+      '保存できませんでした。もう一度試すか、別の保存先を選んでください。',
     sent: 'ファイルが届いたかどうかは、送り先のアプリで確かめてください。前回のバックアップとして数えるのは、ファイルに保存したときだけです。',
     done: 'バックアップを保存しました',
   },
@@ -250,7 +250,7 @@ export const ja: Translation<typeof en> = {
       '端末に書き込めませんでした。空き容量を増やして、もう一度お試しください。',
     failed: 'うまくいきませんでした。もう一度お試しください。',
     unreadable:
-      'ファイルを開けませんでした。クラウド上のファイルは先にダウンロードし、空き容量も確認してください。',
+      'ファイルを開けませんでした。クラウド上のファイルは先にダウンロードしてください。',
     notZip:
       'zipファイルではありません。このアプリで作成したバックアップを選んでください。',
     damaged:

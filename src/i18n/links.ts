@@ -31,7 +31,7 @@ export const en = {
     keep: 'Use the current link',
   },
   failed: {
-    save: "Couldn't save the image. Check your storage and try again.",
+    save: "Couldn't save the image, try again",
     image: "Couldn't share the image, try again",
     link: "Couldn't create link, try again",
     share: "Couldn't share the link, try again",
@@ -105,7 +105,7 @@ export const ja: Translation<typeof en> = {
     keep: '今のリンクを使う',
   },
   failed: {
-    save: '画像を保存できませんでした。空き容量を確認して、もう一度お試しください。',
+    save: '画像を保存できませんでした。もう一度お試しください。',
     image: '画像を共有できませんでした。もう一度お試しください。',
     link: 'リンクを作成できませんでした。もう一度お試しください。',
     share: 'リンクを共有できませんでした。もう一度お試しください。',

@@ -18,7 +18,7 @@ import { MANIFEST_NAME, type Job, type Manifest } from '@/type/backup';
 import { photoPaths, type Photo } from '@/type/logbook';
 import { todayInJapan } from '@/utils/dates';
 
-import { wholePhotoFiles } from './photoFiles';
+import { storedImages } from './photoFiles';
 import { readManifest } from './reader';
 
 export type WrittenBackup = { manifest: Manifest; file: TempFile };
@@ -27,7 +27,8 @@ export type WrittenBackup = { manifest: Manifest; file: TempFile };
 export type CheckedBackup = {
   manifest: Manifest;
   photos: Photo[];
-  holds: (path: string) => boolean;
+  /** 0 for a file that the backup lacks. */
+  sizeOf: (path: string) => number;
   /** Stores a file, once, at a path that is not in use. */
   keep: (path: string, at: string) => Promise<void>;
 };
@@ -42,7 +43,7 @@ export async function writeBackup(
   job: Job,
 ): Promise<WrittenBackup> {
   const wanted = filesOf(contents);
-  const stored = await wholePhotoFiles(wanted);
+  const stored = await storedImages(wanted);
   const paths = wanted.filter(path => stored.has(path));
   const missingFiles = wanted.filter(path => !stored.has(path));
   const manifest = { ...contents, missingFiles };
@@ -93,7 +94,7 @@ async function unpackBackup(uri: string, job: Job): Promise<CheckedBackup> {
   return {
     manifest,
     photos: photosOf(manifest),
-    holds: path => files.has(path),
+    sizeOf: path => files.get(path)?.size ?? 0,
     async keep(path, at) {
       const entry = files.get(path);
       if (!entry) {

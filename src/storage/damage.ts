@@ -13,7 +13,7 @@ import {
 } from '@/type/logbook';
 import { groupBy } from '@/utils/collections';
 
-import { readRow, type StoredRow } from './reader';
+import { readRow, upgradedDrafts, type StoredRow } from './reader';
 
 const PHOTO_PATHS = /photos\/[\w-]+\.jpg/g;
 
@@ -39,7 +39,7 @@ const byTable = <Item extends { table: TableName }, Value>(
     ]),
   );
 
-/** The logbook that the rows hold, and the change that sets the damaged ones aside on disk. */
+/** The logbook that the rows hold, and the change that upgrades them on disk and sets the damaged ones aside. */
 export function sortOutRows(rows: StoredRow[]): {
   logbook: Logbook;
   repair: LogbookChange;
@@ -62,11 +62,14 @@ export function sortOutRows(rows: StoredRow[]): {
       files: [...new Set([...found.files, ...shared.flatMap(photoPaths)])],
     };
   });
+  const opened = applyChange(readable, { put: { damage } });
+  const mended: LogbookChange['put'] = byTable(damaged, ({ value }) => value);
+  const drafts = [...(mended.drafts ?? []), ...upgradedDrafts(opened)];
   return {
-    logbook: applyChange(readable, { put: { damage } }),
+    logbook: applyChange(opened, { put: { drafts } }),
     repair: {
       remove: byTable(damaged, ({ id }) => id),
-      put: { ...byTable(damaged, ({ value }) => value), damage },
+      put: { ...mended, drafts, damage },
     },
   };
 }

@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
 
 import {
+  fileSize,
   keepFile,
   listFiles,
-  readFileStart,
+  readFile,
   removeFile,
 } from '@/device/files/files';
 import { discardTempFile } from '@/device/files/tempFiles';
@@ -45,25 +46,34 @@ export class PhotoError extends Error {
 export const storedPhotoPaths = async () =>
   new Set(await listFiles(PHOTO_FOLDER));
 
-function eachFile<Value>(
-  paths: string[],
-  work: (path: string) => Promise<Value>,
+export function eachFile<File, Value>(
+  files: File[],
+  work: (file: File) => Promise<Value>,
 ) {
   const limit = pLimit(FILES_AT_ONCE);
-  return Promise.all(paths.map(path => limit(work, path)));
+  return Promise.all(files.map(file => limit(work, file)));
 }
 
 /** Those of the paths at which an image is stored. A file can also be there and be empty. */
-export async function wholePhotoFiles(paths: string[]): Promise<Set<string>> {
+export async function storedImages(paths: string[]): Promise<Set<string>> {
   const stored = await storedPhotoPaths();
   const present = [...new Set(paths)].filter(path => stored.has(path));
   const verdicts = await eachFile(present, path =>
-    readFileStart(path, IMAGE_START_BYTES).then(
+    readFile(path, 0, IMAGE_START_BYTES).then(
       startsAsImage,
       logged('photos.check', false),
     ),
   );
   return new Set(present.filter((_path, at) => verdicts[at]));
+}
+
+/** Whether a stored JPEG lacks its closing marker, and a copy of `size` bytes has more of it. */
+export async function isCutShort(path: string, size: number): Promise<boolean> {
+  if ((await fileSize(path)) >= size) {
+    return false;
+  }
+  const [marker, kind] = await readFile(path, -2);
+  return marker !== 0xff || kind !== 0xd9;
 }
 
 export const newPhotoPaths = (name = newId()) => ({

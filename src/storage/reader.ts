@@ -1,7 +1,9 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { BackupError } from '@/rules/backup/backupError';
+import { formOf } from '@/rules/records/recordForm';
 import {
   BACKUP_VERSION,
   manifestHeadSchema,
@@ -11,6 +13,8 @@ import {
 import {
   TABLE_NAMES,
   tableSchemas,
+  type Draft,
+  type Logbook,
   type LogbookChange,
   type Row,
   type TableName,
@@ -83,14 +87,39 @@ export function readStored<Value>(
 /** A row as SQLite holds it. */
 export type StoredRow = { table: TableName; id: string; body: string };
 
+/** A launch checks every row, and a compiled schema is several times faster. */
+const rowSchema = memoize((table: TableName) => z.compile(tableSchemas[table]));
+
 export function readRow({
   table,
   id,
   body,
 }: StoredRow): Reading<Row<TableName>> {
-  const reading = readStored<Row<TableName>>(body, tableSchemas[table]);
+  const reading = readStored<Row<TableName>>(body, rowSchema(table));
   // A row that is stored under another id could never be replaced or deleted.
   return reading.value?.id === id ? reading : { ...reading, damaged: true };
+}
+
+/**
+ * The first release stored an unsaved edit without its base. Only an import or damage can
+ * have changed the record's words and photos since, so without those the record shows it.
+ */
+export function upgradedDrafts({
+  drafts,
+  records,
+  imports,
+  damage,
+}: Logbook): Draft[] {
+  return [...drafts.values()].flatMap(draft => {
+    const record = records.get(draft.id);
+    if (!record || draft.base || imports.size + damage.size > 0) {
+      return [];
+    }
+    const { memo, companions, photos } = record;
+    const game =
+      record.updatedAt > draft.updatedAt ? draft.form : formOf(record);
+    return { ...draft, base: { ...game, memo, companions, photos } };
+  });
 }
 
 /** The change with its rows as they will be read back. It throws for a row that would not be. */

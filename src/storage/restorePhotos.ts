@@ -1,18 +1,21 @@
 import { chunk } from 'es-toolkit/array/chunk';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { removeFile } from '@/device/files/files';
 import { stopIfCancelled } from '@/rules/backup/backupError';
-import type { ImportMode, Job } from '@/type/backup';
+import type { Job } from '@/type/backup';
 import { photoPaths, type Photo } from '@/type/logbook';
 import { byId } from '@/utils/collections';
 
 import type { CheckedBackup } from './backupFile';
 import {
+  eachFile,
   FILES_AT_ONCE,
+  isCutShort,
   markDisposable,
   newPhotoPaths,
+  storedImages,
   storedPhotoPaths,
-  wholePhotoFiles,
 } from './photoFiles';
 
 const FILE_FIELDS = ['localUri', 'thumbnailUri'] as const;
@@ -23,43 +26,43 @@ export type FilePlace = {
   /** Its path in the manifest. */
   from: string;
   to: string;
-  /** A `lost` file belongs to a photo on this phone, and is gone or empty here. */
+  /** A `lost` file belongs to a photo on this phone, and is gone, empty or cut short here. */
   need: 'none' | 'new' | 'lost';
 };
 
-/** Never over a whole file. A merge keeps this phone's copy of a photo that both have. */
+/** Never over a whole file. A photo's files never change, so this phone keeps its copy of one that both have. */
 export async function placeFiles(
   backup: CheckedBackup,
   ownPhotos: Photo[],
-  mode: ImportMode,
 ): Promise<FilePlace[]> {
   const inUse = new Set(ownPhotos.flatMap(photoPaths));
-  const shared = byId(mode === 'merge' ? ownPhotos : []);
-  const whole = await wholePhotoFiles(
+  const shared = byId(ownPhotos);
+  const images = await storedImages(
     backup.photos.flatMap(photo => photoPaths(shared.get(photo.id) ?? photo)),
   );
-  const places = new Map<string, FilePlace>();
-  for (const photo of backup.photos) {
+  const places = backup.photos.flatMap(photo => {
     const own = shared.get(photo.id);
-    const clashes =
-      !own &&
-      photoPaths(photo).some(path => inUse.has(path) && whole.has(path));
+    const clashes = photoPaths(photo).some(
+      path => inUse.has(path) && images.has(path),
+    );
     const target = own ?? (clashes ? newPhotoPaths() : photo);
-    for (const field of FILE_FIELDS) {
+    return FILE_FIELDS.map(field => {
       const from = photo[field];
       // A file that the backup lacks keeps its name, since this phone may still have it.
-      const to = own || backup.holds(from) ? target[field] : from;
-      const isWanted = backup.holds(from) && !whole.has(to);
+      const to = own || backup.sizeOf(from) > 0 ? target[field] : from;
+      return { photoId: photo.id, from, to };
+    });
+  });
+  return eachFile(
+    uniqBy(places, ({ from }) => from),
+    async (place): Promise<FilePlace> => {
+      const { from, to } = place;
+      const size = backup.sizeOf(from);
+      const isWanted = images.has(to) ? await isCutShort(to, size) : size > 0;
       const need = inUse.has(to) ? 'lost' : 'new';
-      places.set(from, {
-        photoId: photo.id,
-        from,
-        to,
-        need: isWanted ? need : 'none',
-      });
-    }
-  }
-  return [...places.values()];
+      return { ...place, need: isWanted ? need : 'none' };
+    },
+  );
 }
 
 export async function restoreFiles(
@@ -67,13 +70,10 @@ export async function restoreFiles(
   places: FilePlace[],
   job: Job,
 ): Promise<void> {
-  const wanted = [
-    ...new Map(
-      places
-        .filter(({ need }) => need !== 'none')
-        .map(place => [place.to, place]),
-    ).values(),
-  ];
+  const wanted = uniqBy(
+    places.filter(({ need }) => need !== 'none'),
+    ({ to }) => to,
+  );
   await markDisposable(
     wanted.filter(({ need }) => need === 'new').map(({ to }) => to),
   );
@@ -83,7 +83,7 @@ export async function restoreFiles(
     stopIfCancelled(job);
     const writes = some.map(async ({ from, to }) => {
       if (stored.has(to)) {
-        // It is no image, and iOS refuses to move a file onto another.
+        // It is damaged, and iOS refuses to move a file onto another.
         await removeFile(to);
       }
       await backup.keep(from, to);

@@ -17,10 +17,9 @@ import {
 import { placeFiles, restoreFiles } from '@/storage/restorePhotos';
 import type { ImportMode, Job, Manifest } from '@/type/backup';
 import { portableSettingsSchema } from '@/type/settings';
-import { logged } from '@/utils/logger';
+import { logError, logged } from '@/utils/logger';
 
 import { useContent } from './content';
-import { finishImport } from './importedSettings';
 import { syncLinks } from './links';
 import {
   changeWithUndo,
@@ -28,6 +27,7 @@ import {
   settledLogbook,
   tidyPhotos,
   updateFromContent,
+  useLogbook,
   type Undo,
 } from './logbook';
 import { changeSettings, useSettings } from './settings';
@@ -104,8 +104,8 @@ export async function deliverBackup(
 /** `lostPhotoIds` are this phone's photos whose files only the backup still has. */
 export type OpenBackup = CheckedBackup & { lostPhotoIds: ReadonlySet<string> };
 
-const placesOf = async (backup: CheckedBackup, mode: ImportMode) =>
-  placeFiles(backup, photosIn(await settledLogbook()), mode);
+const placesOf = async (backup: CheckedBackup) =>
+  placeFiles(backup, photosIn(await settledLogbook()));
 
 export const openBackup = (
   document: PickedDocument,
@@ -113,14 +113,28 @@ export const openBackup = (
 ): Promise<OpenBackup> =>
   step(async () => {
     const backup = await checkBackup(document, job);
-    const lost = (await placesOf(backup, 'merge')).filter(
-      ({ need }) => need === 'lost',
-    );
+    const lost = (await placesOf(backup)).filter(({ need }) => need === 'lost');
     return {
       ...backup,
       lostPhotoIds: new Set(lost.map(({ photoId }) => photoId)),
     };
   });
+
+/**
+ * Takes over the settings that the latest import committed, once. It runs
+ * after the import and again at launch, in case the app was killed in between.
+ */
+export async function finishImport(): Promise<void> {
+  const [latest] = useLogbook.getState().imports.values();
+  if (latest && latest.id !== useSettings.getState().lastImportId) {
+    const change = { ...latest.settings, lastImportId: latest.id };
+    // They are safe in the logbook, so they apply even if they cannot be copied yet.
+    await changeSettings(change).catch(error => {
+      logError('settings.import', error);
+      useSettings.setState(change);
+    });
+  }
+}
 
 async function commit(manifest: Manifest, mode: ImportMode): Promise<Undo> {
   const own = portableSettingsSchema.parse(useSettings.getState());
@@ -155,7 +169,7 @@ export const importBackup = (
   job: Job,
 ): Promise<Undo> =>
   step(async () => {
-    const places = await placesOf(backup, mode);
+    const places = await placesOf(backup);
     const paths = new Map(places.map(({ from, to }) => [from, to]));
     try {
       await restoreFiles(backup, places, job);

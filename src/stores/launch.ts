@@ -1,8 +1,7 @@
 import { logged } from '@/utils/logger';
 
-import { tidyAtLaunch } from './backup';
+import { finishImport, tidyAtLaunch } from './backup';
 import { setSettingsAside } from './damage';
-import { finishImport } from './importedSettings';
 import { loadLogbook } from './logbook';
 import { loadSettings } from './settings';
 import { loadSubscription, recheckSubscription } from './subscription';

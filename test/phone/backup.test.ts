@@ -82,7 +82,8 @@ test('100 records with five photos each, and a manifest of 9 MB, make the round 
 test('a replace keeps drafts and link handles, and never writes over a file in use', async () => {
   const stores = await installed({
     ...ON_PHONE,
-    drafts: [aDraft('both', [aPhoto({ id: 'both' })])],
+    records: [],
+    drafts: [aDraft('both', [{ ...aPhoto({ id: 'both' }), id: 'another' }])],
   });
   await importZip(stores, FILE, 'replace');
 
@@ -126,6 +127,27 @@ test.each([
     await importZip(reinstalled, lacking);
     const { 'photos/own.jpg': lost, ...files } = before.files;
     expect(everythingIn(reinstalled)).toEqual({ ...before, files });
+  },
+);
+
+describe.each(['merge', 'replace'])(
+  'in a %s, a photo that is cut short',
+  mode => {
+    const contents = { records: [aRecord({ photos: [aPhoto()] })] };
+    const cutBy = (bytes: number) => path =>
+      jpegNamed(path).subarray(0, -bytes);
+
+    test.each([
+      ['in the file replaces no whole one', jpegNamed, cutBy(20), jpegNamed],
+      ['on the phone is restored', cutBy(20), jpegNamed, jpegNamed],
+      ['in both stays as long as it can', cutBy(10), cutBy(20), cutBy(10)],
+    ])('%s', async (_name, onPhone, inFile, kept) => {
+      const stores = await installed(contents, onPhone);
+      await importZip(stores, backupZip(contents, inFile), mode);
+      expect(coverOf(await launchStores(), 'record')).toEqual(
+        kept('photos/photo.jpg'),
+      );
+    });
   },
 );
 

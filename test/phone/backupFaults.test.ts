@@ -1,3 +1,4 @@
+import { asRefusal } from '../../src/rules/backup/backupError';
 import {
   backupFiles,
   backupZip,
@@ -10,14 +11,7 @@ import {
 import { aRecord } from '../builders';
 import { phone } from '../fakes/phone';
 import { isIos } from '../fakes/state';
-import {
-  coverOf,
-  FILE,
-  fileBytes,
-  IN_FILE,
-  installed,
-  ON_PHONE,
-} from './backupExample';
+import { coverOf, FILE, IN_FILE, installed, ON_PHONE } from './backupExample';
 import {
   aJob,
   everythingIn,
@@ -53,9 +47,7 @@ describe.each(['merge', 'replace'])('a %s', mode => {
         if (succeeded) {
           expect(after.records.both.memo).toBe('newer');
           expect(after.settings.favouriteTeamId).toBe('chiba-jets');
-          expect(coverOf(next, 'both')).toEqual(
-            (mode === 'merge' ? jpegNamed : fileBytes)('photos/both.jpg'),
-          );
+          expect(coverOf(next, 'both')).toEqual(jpegNamed('photos/both.jpg'));
           expect(Object.keys(after.files)).toHaveLength(
             mode === 'merge' ? 8 : 6,
           );
@@ -137,10 +129,20 @@ test('an export that fills the disk is never offered as a backup', async () => {
   const stores = await installed(ON_PHONE);
   for (const nth of [1, 2]) {
     phone.files.failWrite(nth);
-    await expect(exportZip(stores)).rejects.toThrow(/ENOENT|ENOSPC|open zip/);
+    expect(await exportZip(stores).catch(asRefusal)).toMatchObject({
+      reason: 'storage',
+    });
     expect(phone.files.temporary()).toEqual([]);
   }
   expect(phone.documents.saved).toEqual([]);
+});
+
+test('an import on a full phone blames the storage, not the file', async () => {
+  const stores = await installed();
+  phone.files.fillDisk();
+  expect(await importZip(stores, FILE).catch(asRefusal)).toMatchObject({
+    reason: 'storage',
+  });
 });
 
 test('a bad file is refused with its cause, and changes nothing', async () => {

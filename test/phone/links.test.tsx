@@ -231,6 +231,17 @@ test('deleting a record offers to revoke its link, and a link that is kept can b
   await app.waitFor(() => expect(publicUrls()).toEqual([]));
 });
 
+test('a record that is deleted offline can be brought back, while its link is said to be public', async () => {
+  const app = await openRecord();
+  await createLink(app);
+  network.setOnline(false);
+  await app.tap('Delete');
+  await answer(app, 'Delete and revoke link');
+  await app.screen.findByText(/the card is still public/);
+  await app.tap('Undo');
+  await app.screen.findByTestId('record-row-record');
+});
+
 test('an upload that failed offline is not listed, and is settled when the network returns', async () => {
   const app = await openRecord();
   network.setOnline(false);

@@ -1,11 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { filesIn, VERSION_1_EXPORT } from '../backups';
+import { formOf } from '../../src/rules/records/recordForm';
+import { aDraft, backupZip, filesIn, VERSION_1_EXPORT } from '../backups';
+import { aPhoto, aRecord } from '../builders';
 import { network } from '../fakes/network';
 import { phone } from '../fakes/phone';
 import { launchApp } from './app';
 import { installed } from './backupExample';
+import { openForm } from './model/belongings';
 import {
   everythingIn,
   exportZip,
@@ -88,6 +91,30 @@ test('all of it survives an export by this version, with the records that the ed
   const stores = await installed();
   await importZip(stores, zip);
   expect(everythingIn(stores)).toEqual(before);
+});
+
+describe('an unsaved edit, which the release stored without a base,', () => {
+  const record = aRecord({ memo: 'Grate game', photos: [aPhoto()] });
+  const edit = { memo: 'Great game', photos: [aPhoto({ id: 'better' })] };
+  const contents = {
+    records: [record],
+    drafts: [{ ...aDraft(record.id), form: { ...formOf(record), ...edit } }],
+  };
+
+  test('opens as it was left, also after a merge of its own export', async () => {
+    await installed(contents);
+    const stores = await launchStores();
+    expect(openForm(stores, record.id).form).toMatchObject(edit);
+    await importZip(stores, backupZip(contents));
+    expect(openForm(await launchStores(), record.id).form).toMatchObject(edit);
+  });
+
+  test('removes nothing from a record that an import may have added to', async () => {
+    await importZip(await installed(), backupZip(contents));
+    expect(openForm(await launchStores(), record.id).form.memo).toBe(
+      'Grate game\n\nGreat game',
+    );
+  });
 });
 
 test('its records and its moved card show', async () => {

@@ -1,4 +1,5 @@
-import { aDraft, aLiveLink, aMovedCard } from '../backups';
+import { formOf } from '../../src/rules/records/recordForm';
+import { aDraft, aLiveLink, aMovedCard, backupZip } from '../backups';
 import { aPhoto, aRecord } from '../builders';
 import { contentOf } from '../content';
 import { network } from '../fakes/network';
@@ -8,9 +9,15 @@ import { FILE, installed, ON_PHONE } from './backupExample';
 import { everythingIn, importZip, launchStores } from './stores';
 
 const photos = [aPhoto({ id: 'a' }), aPhoto({ id: 'b' })];
+const RECORD = aRecord({ photos, memo: '逆転' });
 const LOGBOOK = {
-  records: [aRecord({ photos, memo: '逆転' })],
-  drafts: [aDraft('record', [...photos, aPhoto({ id: 'c' })])],
+  records: [RECORD],
+  drafts: [
+    {
+      ...aDraft('record', [...photos, aPhoto({ id: 'c' })]),
+      base: formOf(RECORD),
+    },
+  ],
   cards: [aMovedCard('record')],
   links: [aLiveLink('1', 'record')],
 };
@@ -62,6 +69,17 @@ test('Undo does not overwrite what the fan has saved since', async () => {
   expect(everythingIn(stores).records.record.memo).toBe('later');
 });
 
+test('a deleted draft returns even if its record has been edited since', async () => {
+  const stores = await installed(LOGBOOK);
+  const undo = await stores.deleteDraft('record');
+  await stores.amendRecord('record', record => ({ ...record, memo: 'later' }));
+  await undo();
+  expect(everythingIn(stores)).toMatchObject({
+    records: { record: { memo: 'later' } },
+    drafts: { record: LOGBOOK.drafts[0] },
+  });
+});
+
 test('Undo after Replace brings back the records, photos and settings, and keeps every link handle', async () => {
   const stores = await installed({ ...ON_PHONE, cards: [aMovedCard('own')] });
   const before = everythingIn(stores);
@@ -73,7 +91,7 @@ test('Undo after Replace brings back the records, photos and settings, and keeps
   expect(everythingIn(await launchStores())).toEqual({ ...before, links });
 });
 
-test("adding stamps is no edit, so a batch's Undo still removes its records", async () => {
+async function afterBatch() {
   const stores = await installed();
   network.publish(await contentOf());
   await stores.downloadContent();
@@ -83,6 +101,26 @@ test("adding stamps is no edit, so a batch's Undo still removes its records", as
     favouriteTeamId: null,
     today: '2027-01-06',
   });
+  return { stores, batch };
+}
+
+test.each([
+  ['photo', { records: [aRecord({ photos })] }],
+  ['memo', { records: [aRecord({ memo: '逆転' })] }],
+])(
+  "a batch's Undo leaves a record to which a merge has brought an older %s",
+  async (_name, contents) => {
+    const { stores, batch } = await afterBatch();
+    await importZip(stores, backupZip(contents));
+    await stores.undoRecordGames(batch.created);
+    expect(Object.values(everythingIn(stores).records)).toMatchObject([
+      { scheduleGameId: 't-sunday' },
+    ]);
+  },
+);
+
+test("adding stamps is no edit, so a batch's Undo still removes its records", async () => {
+  const { stores, batch } = await afterBatch();
   await new Promise(resolve => setTimeout(resolve, 2));
   await stores.cheerFor('chiba-jets');
   expect(Object.values(everythingIn(stores).records)).toEqual(

@@ -49,7 +49,7 @@ export type ArchiveContents = {
 type OpenArchive = {
   entries: ArchiveEntry[];
   read: (entry: ArchiveEntry) => Promise<Uint8Array>;
-  /** Proves that these entries are whole images, and readies them for `keep`. */
+  /** Proves that these entries are images, and readies them for `keep`. */
   unpack: (entries: ArchiveEntry[], job: Job) => Promise<void>;
   /** Stores an unpacked entry, once, at a path that is not in use. */
   keep: (entry: ArchiveEntry, path: string) => Promise<void>;
@@ -113,22 +113,19 @@ export async function createArchive(
     () => zip(sources, target, NO_COMPRESSION).catch(rethrowWriteFailure),
   );
   // iOS does not report every failed write.
-  if ((await listContents(target)).length !== sources.length) {
-    throw new BackupError('storage');
+  const written = await listContents(target).catch(rethrowWriteFailure);
+  if (written.length !== sources.length) {
+    await rethrowWriteFailure(new Error('The zip was not written in full.'));
   }
   return uriOfPath(target);
 }
 
-/** Both systems give these causes the same code, and only Android names the compression. */
-function causeIn(message: string) {
-  if (/ENOSPC|No space|failed to write/i.test(message)) {
-    return 'storage';
-  }
-  return /compression method/i.test(message) ? 'compression' : 'damaged';
-}
-
-function unzipFailure(error: unknown): never {
-  throw asBackupError(error, causeIn(String(error)));
+/** Both systems give a full disk and a bad zip the same code, and only Android names the compression. */
+function unzipFailure(error: unknown): Promise<never> {
+  const reason = /compression method/i.test(String(error))
+    ? 'compression'
+    : 'damaged';
+  return rethrowWriteFailure(asBackupError(error, reason));
 }
 
 export async function openArchive(uri: string): Promise<OpenArchive> {
@@ -143,7 +140,7 @@ export async function openArchive(uri: string): Promise<OpenArchive> {
     const { size } = await stat(unpacked(entry)).catch(unzipFailure);
     if (size !== entry.size) {
       // On iOS a disk that fills up can cut a file short without an error.
-      throw new BackupError(size < entry.size ? 'storage' : 'damaged');
+      await rethrowWriteFailure(new BackupError('damaged'));
     }
   }
 

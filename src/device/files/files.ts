@@ -4,6 +4,7 @@ import {
   mkdir,
   moveFile,
   readDir,
+  stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 
@@ -24,10 +25,11 @@ export async function listFiles(folder: string): Promise<string[]> {
     .map(entry => `${folder}/${entry.name}`);
 }
 
-export const readFileStart = (
-  path: string,
-  length: number,
-): Promise<Uint8Array> => readTempFile(uriOfPath(absolute(path)), 0, length);
+export const fileSize = async (path: string): Promise<number> =>
+  (await stat(absolute(path))).size;
+
+export const readFile: typeof readTempFile = (path, start, end) =>
+  readTempFile(uriOfPath(absolute(path)), start, end);
 
 /** Moves a temporary file to a path that is not in use yet. */
 export async function keepFile(tempUri: string, path: string): Promise<void> {

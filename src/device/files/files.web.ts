@@ -23,8 +23,13 @@ export const storeBlob = (blob: Blob, path: string) => set(path, blob, files);
 export const listFiles: typeof Phone.listFiles = async folder =>
   (await keys<string>(files)).filter(path => path.startsWith(`${folder}/`));
 
-export const readFileStart: typeof Phone.readFileStart = async (path, length) =>
-  new Uint8Array(await (await storedBlob(path)).slice(0, length).arrayBuffer());
+export const fileSize: typeof Phone.fileSize = async path =>
+  (await storedBlob(path)).size;
+
+export const readFile: typeof Phone.readFile = async (path, start, end) =>
+  new Uint8Array(
+    await (await storedBlob(path)).slice(start, end).arrayBuffer(),
+  );
 
 export const keepFile: typeof Phone.keepFile = async (tempUri, path) => {
   await storeBlob(tempBlob(tempUri), path);

@@ -1,10 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { asBackupError, type BackupError } from '@/rules/backup/backupError';
+import { asRefusal, type BackupError } from '@/rules/backup/backupError';
 import { closeBackup } from '@/stores/backup';
 import type { Job } from '@/type/backup';
 import { logError } from '@/utils/logger';
-import { isStorageFull } from '@/utils/storageFull';
 
 export type JobName = 'exporting' | 'checking' | 'importing';
 
@@ -57,6 +56,3 @@ export function useBackupJob() {
 
   return { progress, failure, run, cancel };
 }
-
-const asRefusal = (error: unknown) =>
-  asBackupError(error, isStorageFull(error) ? 'storage' : 'failed');

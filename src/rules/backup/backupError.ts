@@ -1,4 +1,5 @@
 import type { Job } from '@/type/backup';
+import { isStorageFull } from '@/utils/storageFull';
 
 type Refusal =
   | 'cancelled'
@@ -38,6 +39,12 @@ export class BackupError extends Error {
 /** Gives `reason` to an error that has none of its own. */
 export const asBackupError = (error: unknown, reason: Refusal): BackupError =>
   error instanceof BackupError ? error : new BackupError(reason, '', error);
+
+/** What the fan is told. A full disk comes first, since it can make a good file look bad. */
+export const asRefusal = (error: unknown): BackupError =>
+  isStorageFull(error)
+    ? new BackupError('storage', '', error)
+    : asBackupError(error, 'failed');
 
 /** Hermes's signals have no `throwIfAborted`. */
 export function stopIfCancelled({ signal }: Job): void {

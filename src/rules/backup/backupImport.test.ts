@@ -206,6 +206,13 @@ describe('the same game under another id', () => {
     },
   );
 
+  test('joins the same one of two records, in whichever order they are read', () => {
+    const records = ['a', 'b'].map(id => aRecord({ id, favouriteSide: null }));
+    const merged = rows =>
+      imported(holding({ records: rows }), { records: [aRecord()] });
+    expect(merged([...records].reverse())).toEqual(merged(records));
+  });
+
   test('a plan on either side ends in the record, with its words', () => {
     const planned = {
       plans: [aPlanFor(aRecord({ id: 'plan', memo: '2階席' }))],
@@ -265,6 +272,37 @@ test('a draft that outlived its record keeps its photo when another version of t
       aPhoto(),
     ]);
   }
+});
+
+test("Replace with a logbook's own export leaves an unsaved edit as it was", () => {
+  const record = aRecord({ memo: 'Grate game' });
+  const base = formOf(record);
+  const drafts = [
+    { ...aDraft('record'), base, form: { ...base, memo: 'Great game' } },
+  ];
+  const contents = { records: [record], drafts };
+  expect(
+    rowsOf(imported(holding(contents), contents, 'replace').drafts),
+  ).toEqual(drafts);
+});
+
+test("a plan's overflow is announced, and never overwrites what the fan made of it", () => {
+  const file = { plans: [aPlanFor(aRecord({ photos: photosNamed('f') }))] };
+  const first = imported(
+    holding({ records: [aRecord({ photos: photosNamed('abcde') })] }),
+    file,
+  );
+  const [draft] = rowsOf(first.drafts);
+  const edited = {
+    ...draft,
+    form: { ...draft.form, memo: '続き', photos: photosNamed('g') },
+  };
+  const second = imported(
+    applyChange(first, { put: { drafts: [edited] } }),
+    file,
+  );
+  expect(rowsOf(second.drafts)).toContainEqual(edited);
+  expect(draft.origin).toBe('merge');
 });
 
 test('a file exported during an upload does not revoke the link that it became', () => {

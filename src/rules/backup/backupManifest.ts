@@ -1,3 +1,4 @@
+import { isLive } from '@/rules/cards/links';
 import type { Catalog } from '@/rules/content/catalog';
 import { applyChange, namesToKeep } from '@/rules/records/logbookChange';
 import { BACKUP_FORMAT, BACKUP_VERSION, type Manifest } from '@/type/backup';
@@ -21,7 +22,7 @@ export function countsOf(manifest: Manifest) {
     photos: files.size - missingPhotos,
     missingPhotos,
     cards: manifest.cards.length,
-    links: manifest.links.length,
+    links: manifest.links.filter(isLive).length,
     drafts: manifest.drafts.length,
     plans: manifest.plans.length,
   };

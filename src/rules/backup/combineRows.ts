@@ -90,7 +90,10 @@ export function combineForms<Row extends Draft | Plan>(
 /** Edits that began from different states have no one base, and a draft without one removes nothing. */
 export function combineDrafts(own: Draft, other: Draft): Draft {
   const { base, ...draft } = combineForms(own, other);
-  return base && dequal(own.base, other.base) ? { ...draft, base } : draft;
+  // An export of the first release has this phone's draft without its base.
+  const isSameEdit =
+    dequal(own.base, other.base) || dequal(own, { ...other, base });
+  return base && isSameEdit ? { ...draft, base } : draft;
 }
 
 /** A card that `isUntouched` only has the layout that its record was given when it was made. */

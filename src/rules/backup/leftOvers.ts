@@ -1,4 +1,5 @@
 import {
+  leftOverId,
   notesBeyond,
   unsavedNotes,
   type Notes,
@@ -26,18 +27,17 @@ export function leftOverDrafts(
     })),
   ]);
   const made = new Map<string, Draft>();
-  const isTaken = (id: string) =>
-    [records, plans, drafts, made].some(rows => rows.has(id));
-  for (const { id, notes, form } of incoming) {
+  for (const { id: sourceId, notes, form } of incoming) {
     const rest = notesBeyond(notes, holdersOf(form));
     if (rest) {
-      // Counted on from the export's time, so that another phone's merge gives other ids.
-      let serial = Date.parse(exportedAt);
-      while (isTaken(leftOverId(id, serial))) {
-        serial += 1;
-      }
-      made.set(leftOverId(id, serial), {
-        id: leftOverId(id, serial),
+      const id = leftOverId(sourceId, exportedAt, [
+        records,
+        plans,
+        drafts,
+        made,
+      ]);
+      made.set(id, {
+        id,
         origin: 'merge',
         form: { ...form, ...rest, companionText: '' },
         updatedAt: exportedAt,
@@ -46,9 +46,3 @@ export function leftOverDrafts(
   }
   return [...made.values()];
 }
-
-/** The id of the row that a left-over draft was split from. */
-export const leftOverSource = (id: string): string => id.replace(/\+\d+$/, '');
-
-const leftOverId = (id: string, serial: number) =>
-  `${leftOverSource(id).slice(0, 150)}+${serial}`;

@@ -51,14 +51,16 @@ const withoutBase = ({ base, ...draft }: Draft): Draft => draft;
 function mergedDrafts(
   logbook: Logbook,
   fileDrafts: Draft[],
-  { records, plans }: Pick<Logbook, 'records' | 'plans'>,
+  records: Logbook['records'],
+  savedForm: (id: string) => RecordForm | undefined,
 ): Map<string, Draft> {
-  const gainsRecord = (id: string) =>
-    (records.has(id) || plans.has(id)) &&
+  const gainsLesserRecord = ({ id, base }: Draft) =>
+    base &&
     !logbook.records.has(id) &&
-    !logbook.plans.has(id);
+    !logbook.plans.has(id) &&
+    notesBeyond(base, [savedForm(id) ?? base]);
   const own = [...logbook.drafts.values()].map(draft =>
-    gainsRecord(draft.id) ? withoutBase(draft) : draft,
+    gainsLesserRecord(draft) ? withoutBase(draft) : draft,
   );
   // A draft older than its record on this phone may have been saved since, so only its notes are kept.
   const isCurrent = ({ id, updatedAt }: Draft) => {
@@ -87,6 +89,10 @@ export function mergeGames(
     follow(combineRecords(follow(own), follow(other))),
   );
   const plans = mergedTable(logbook.plans, file.plans, combineForms);
+  const savedForm = (id: string) => {
+    const record = records.get(id);
+    return record ? formOf(record) : plans.get(id)?.form;
+  };
 
   const inFile = byId(file.records);
   const fileDrafts = file.drafts.map(draft =>
@@ -94,7 +100,7 @@ export function mergeGames(
       ? draft
       : withoutBase(draft),
   );
-  const drafts = mergedDrafts(logbook, fileDrafts, { records, plans });
+  const drafts = mergedDrafts(logbook, fileDrafts, records, savedForm);
 
   const isUntouched = ({ id, updatedAt }: Card) =>
     [logbook.records, inFile].some(
@@ -104,10 +110,6 @@ export function mergeGames(
     combineCards(own, other, isUntouched),
   );
 
-  const savedForm = (id: string) => {
-    const record = records.get(id);
-    return record ? formOf(record) : plans.get(id)?.form;
-  };
   const beyond = (
     id: string,
     notes: Notes | null,

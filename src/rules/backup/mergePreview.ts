@@ -1,13 +1,13 @@
 import { dequal } from 'dequal/lite';
 
 import type { Catalog } from '@/rules/content/catalog';
+import { leftOverSource } from '@/rules/records/combineNotes';
 import { applyChange } from '@/rules/records/logbookChange';
 import { newestFirst } from '@/rules/records/records';
 import type { Manifest } from '@/type/backup';
 import type { GameRecord, Logbook } from '@/type/logbook';
 
 import { importChange } from './backupImport';
-import { leftOverSource } from './leftOvers';
 
 /** The parts of a record that the preview names, and their fields. */
 const PARTS = {

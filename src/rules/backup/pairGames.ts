@@ -4,7 +4,7 @@ import { followContent, followForm } from '@/rules/records/followContent';
 import { teamIdentity, type GameKey } from '@/rules/records/records';
 import type { Manifest } from '@/type/backup';
 import type { GameRecord, Logbook, Plan } from '@/type/logbook';
-import { byId, groupBy } from '@/utils/collections';
+import { byId, compareText, groupBy } from '@/utils/collections';
 
 /** Two rows are of the same game when they share one of these. */
 export function gameKeys(game: GameKey): string[] {
@@ -43,7 +43,10 @@ function pairGames(logbook: Logbook, manifest: Manifest, catalog: Catalog) {
   const inFile = byId(gamesOf(manifest.records, manifest.plans, catalog));
   // Two records of one game in the same logbook were kept on purpose, so each pairs once at most.
   const onlyHere = indexByGame(
-    [...own.values()].filter(({ id }) => !inFile.has(id)),
+    [...own.values()]
+      .filter(({ id }) => !inFile.has(id))
+      // The order of rows changes between launches, and a second merge must pair them alike.
+      .sort((first, second) => compareText(first.id, second.id)),
   );
   const ownIds = new Map<string, string>();
   const paired = new Set<string>();

@@ -87,3 +87,20 @@ export function combineNotes(first: Notes, second: Notes): Notes {
     photos: photos.slice(0, MAX_PHOTOS),
   };
 }
+
+/** The id of the row that a left-over draft was split from. */
+export const leftOverSource = (id: string): string => id.replace(/\+\d+$/, '');
+
+/** A free id for a draft of what did not fit. It counts on from `instant`, so that another phone's differs. */
+export function leftOverId(
+  sourceId: string,
+  instant: string,
+  taken: ReadonlyMap<string, unknown>[],
+): string {
+  for (let serial = Date.parse(instant); ; serial++) {
+    const id = `${leftOverSource(sourceId).slice(0, 150)}+${serial}`;
+    if (!taken.some(rows => rows.has(id))) {
+      return id;
+    }
+  }
+}

@@ -12,8 +12,10 @@ import {
   type TableName,
 } from '@/type/logbook';
 
+import { NO_NOTES } from './combineNotes';
+
 /** Builds a logbook table by table. */
-export const logbookOf = (
+const logbookOf = (
   tableOf: <Name extends TableName>(
     name: Name,
   ) => ReadonlyMap<string, Row<Name>>,
@@ -80,21 +82,31 @@ export type AppliedChange = {
 /** Links and names are never taken back: a link's handle is the only way to revoke its card. */
 const UNDOABLE_TABLES = [...PHOTO_TABLES, 'cards', 'badges'] as const;
 
-const lastEdit = (row: object | undefined) =>
-  row && 'updatedAt' in row ? row.updatedAt : undefined;
+/** What an edit or a merge changes in a row, and a sync or a stamp does not. */
+const FAN_FIELDS = ['updatedAt', 'form', 'caption', ...Object.keys(NO_NOTES)];
 
-/** Takes a change back, except for a game whose record, draft, plan or card the fan has edited since. */
+type AnyRow = Record<string, unknown> | undefined;
+
+const hasSameEdits = (row: AnyRow, other: AnyRow) =>
+  FAN_FIELDS.every(field => dequal(row?.[field], other?.[field]));
+
+/** Takes a change back, except for a game to which an edit or a merge has added since. */
 export function undoChange(
   { before, change, after }: AppliedChange,
   current: Logbook,
 ): LogbookChange {
-  const isUnedited = (id: string) =>
-    UNDOABLE_TABLES.every(
-      name => lastEdit(current[name].get(id)) === lastEdit(after[name].get(id)),
+  const games = new Set([
+    ...idsTouchedBy(change, 'records'),
+    ...idsTouchedBy(change, 'plans'),
+  ]);
+  // A record or plan goes and returns together with its draft and card.
+  const isUnedited = (id: string, table: TableName) =>
+    (games.has(id) ? UNDOABLE_TABLES : [table]).every(name =>
+      hasSameEdits(current[name].get(id), after[name].get(id)),
     );
   const unedited = UNDOABLE_TABLES.map(name => ({
     name,
-    ids: idsTouchedBy(change, name).filter(isUnedited),
+    ids: idsTouchedBy(change, name).filter(id => isUnedited(id, name)),
   }));
   return {
     remove: Object.fromEntries(unedited.map(({ name, ids }) => [name, ids])),
