@@ -59,7 +59,7 @@ export const en = {
   drafted: 'Draft added to Records',
   attached: 'Photo added to the record',
   unreadable:
-    "Couldn't copy this photo. Check your storage and, if it is kept in the cloud, your connection.",
+    "Couldn't copy this photo. If it is kept in the cloud, check your connection.",
 };
 
 export const ja: Translation<typeof en> = {
@@ -118,5 +118,5 @@ export const ja: Translation<typeof en> = {
   drafted: '下書きを作成しました',
   attached: '記録に写真を追加しました',
   unreadable:
-    '写真を取り込めませんでした。空き容量と、クラウド上の写真の場合は通信状況を確認してください。',
+    '写真を取り込めませんでした。クラウド上の写真の場合は、通信状況を確認してください。',
 };

@@ -2,7 +2,12 @@ import { t } from 'i18next';
 
 import type { Undo } from './logbook';
 import { trySave } from './reportFailure';
-import { showToast } from './toast';
+import { showToast, type ToastAction } from './toast';
+
+export const undoAction = (undo: Undo, where: string): ToastAction => ({
+  label: t('records.undo'),
+  onPress: () => trySave(undo(), `${where}.undo`),
+});
 
 /** `trySave` for a write that can be taken back: once it is stored, says `done` and offers Undo. */
 export const trySaveWithUndo = (
@@ -11,11 +16,6 @@ export const trySaveWithUndo = (
   where: string,
 ): Promise<boolean> =>
   trySave(
-    write.then(undo =>
-      showToast('success', done, {
-        label: t('records.undo'),
-        onPress: () => trySave(undo(), `${where}.undo`),
-      }),
-    ),
+    write.then(undo => showToast('success', done, undoAction(undo, where))),
     where,
   );

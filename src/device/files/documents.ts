@@ -6,7 +6,7 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 
-import type { TempFile } from './tempFiles';
+import { rethrowWriteFailure, type TempFile } from './tempFiles';
 
 // The fan's own files, outside the app's folders.
 
@@ -38,10 +38,9 @@ export async function pickDocument(): Promise<PickedDocument | null> {
         files: [{ uri, fileName: 'picked' }],
         destination: 'cachesDirectory',
       });
-      if (copy.status === 'error') {
-        throw new Error(copy.copyError);
-      }
-      return copy.localUri;
+      return copy.status === 'error'
+        ? rethrowWriteFailure(new Error(copy.copyError))
+        : copy.localUri;
     },
   };
 }

@@ -8,7 +8,7 @@ import { revokeLinks } from '@/stores/links';
 import { useLogbook } from '@/stores/logbook';
 import { deleteRecords } from '@/stores/records';
 import { showToast } from '@/stores/toast';
-import { trySaveWithUndo } from '@/stores/undoOffer';
+import { trySaveWithUndo, undoAction } from '@/stores/undoOffer';
 
 export function useDeleteRecord(id: string) {
   const { t } = useTranslation();
@@ -63,9 +63,14 @@ export function useDeleteRecord(id: string) {
     const revoked = revokeLinks(answer === 'keepLink' ? [] : publicLinks());
     leave();
     const done = t('records.deletion.done');
-    await trySaveWithUndo(deleteRecords([id]), done, 'records.delete');
+    const deleting = deleteRecords([id]);
+    const deleted = await trySaveWithUndo(deleting, done, 'records.delete');
     if (!(await revoked)) {
-      showToast('error', t('links.revoke.unconfirmed'));
+      // This toast takes the place of the one that offered Undo.
+      const undo = deleted
+        ? undoAction(await deleting, 'records.delete')
+        : undefined;
+      showToast('error', t('links.revoke.unconfirmed'), undo);
     }
   };
 }

@@ -128,6 +128,13 @@ describe('a draft changes only what was changed in it', () => {
     });
   });
 
+  test('a title that was merged in since stays beside its own', () => {
+    const edit = form => ({ ...form, title: 'Opener' });
+    expect(reopened(aRecord(), edit, aRecord({ title: 'Round 7' })).title).toBe(
+      'Round 7 / Opener',
+    );
+  });
+
   test('one that kept no base removes nothing', () => {
     const draft = draftOf({
       ...formOf(TYPED),

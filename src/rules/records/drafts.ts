@@ -44,15 +44,20 @@ function mergeLists<Item>(
 }
 
 /** Where both were changed, both are kept. Save refuses a result that is too long. */
-function mergeMemos(base: string, edited: string, current: string): string {
+function mergeTexts(
+  base: string,
+  edited: string,
+  current: string,
+  separator: string,
+): string {
   if (edited === base || current === base) {
     return edited === base ? current : edited;
   }
-  const joined = base + SEPARATORS.paragraph;
+  const joined = base + separator;
   const [first, second] = current.startsWith(joined)
     ? [edited, current.slice(joined.length)]
     : [current, edited];
-  return combineText(first, second, SEPARATORS.paragraph, Infinity).text;
+  return combineText(first, second, separator, Infinity).text;
 }
 
 /** Makes in `current` the changes that turned `base` into `edited`, and no others. */
@@ -76,9 +81,10 @@ export function applyEdit(
       fields.filter(field => differ(from, field)),
     );
   const notes = {
-    ...pick(current, ['title', 'companionText']),
-    ...changed('title', 'companionText'),
-    memo: mergeMemos(from.memo, to.memo, current.memo),
+    companionText: current.companionText,
+    ...changed('companionText'),
+    title: mergeTexts(from.title, to.title, current.title, SEPARATORS.line),
+    memo: mergeTexts(from.memo, to.memo, current.memo, SEPARATORS.paragraph),
     companions: mergeLists(
       from.companions,
       to.companions,
@@ -170,8 +176,6 @@ export function withEntries(earlier: RecordForm, second: RecordForm) {
   };
   return {
     ...applyEdit(unentered, withCompanion(second), earlier),
-    title: combineText(earlier.title, second.title, SEPARATORS.line, Infinity)
-      .text,
     photos: uniqBy([...earlier.photos, ...second.photos], ({ id }) => id),
   };
 }

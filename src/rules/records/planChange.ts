@@ -14,6 +14,7 @@ import { byId } from '@/utils/collections';
 import {
   combineNotes,
   combineText,
+  leftOverId,
   notesBeyond,
   SEPARATORS,
   unsavedNotes,
@@ -84,7 +85,8 @@ export function withPlansRecorded(
       SEPARATORS.line,
       MAX_CAPTION_LENGTH,
     );
-    const design = logbook.cards.has(heirId) ? own : card;
+    const isUntouched = own.updatedAt === after.records.get(heirId)?.createdAt;
+    const design = isUntouched ? card : own;
     cards.set(heirId, { ...design, id: heirId, caption: text });
     return leftOver;
   }
@@ -102,10 +104,11 @@ export function withPlansRecorded(
     const leftOver = notesBeyond({ ...form, memo }, [taken, ...drafted]);
     if (leftOver) {
       const isTaken = heirId === plan.id || after.drafts.has(plan.id);
-      const id = isTaken ? `${plan.id}+${Date.parse(plan.updatedAt)}` : plan.id;
       const { updatedAt } = plan;
+      const rows = [after.records, after.plans, after.drafts, drafts];
+      const id = isTaken ? leftOverId(heirId, updatedAt, rows) : plan.id;
       const rest = { ...form, ...leftOver };
-      drafts.set(id, { id, origin: 'editor', form: rest, updatedAt });
+      drafts.set(id, { id, origin: 'merge', form: rest, updatedAt });
     }
   }
 
