@@ -1,3 +1,4 @@
+import * as terms from './terms';
 import type { Translation } from './translation';
 
 export const en = {
@@ -5,40 +6,64 @@ export const en = {
   locked: 'This comes with the subscription',
   seePlans: 'See plans',
   close: 'Close',
-  headline: 'Get more from\nevery game',
   benefits: {
-    photos: {
-      headline: 'Keep more of\ngame day',
-      title: 'Up to 5 photos',
-      detail: 'For every game',
-    },
     layout: {
-      headline: 'Make this\ncard yours',
-      title: 'Arrange your cards',
-      detail: 'Drag, resize and reorder parts',
+      headline: 'Make this game look its best',
+      title: 'Every card theme, size and layout',
+      detail: 'Four more themes, collages, and parts that you can move',
+    },
+    photos: {
+      headline: 'Keep more of game day',
+      title: 'Up to 5 photos a game',
+      detail: 'Up to 5 photos for every game',
     },
     stats: {
-      headline: 'See how far\nyou have come',
-      title: 'Your stats',
-      detail: 'Distance, win rate and trends',
+      headline: 'Show off your season',
+      title: 'Your stats and season recap',
+      detail: 'Your win rate, distance and streaks, and a recap to share',
     },
     review: {
-      headline: 'Relive\nevery game',
+      headline: 'Relive every game',
       title: 'Card review',
-      detail: 'Swipe through every game',
+      detail: 'Swipe through every game, with its memo and photos',
     },
     backup: {
-      headline: 'Keep your\nlogbook safe',
+      headline: 'Keep your logbook safe',
       title: 'Export and restore',
       detail: 'Records and photos in one file',
     },
   },
+  showcase: {
+    firstCard: 'Turn every game into a card',
+    blank: 'Your first record fills this in.',
+    yourTeam: 'Your team',
+    opponent: 'Opponent',
+    arena: 'Your next arena',
+    winRate: 'win rate',
+    distance: 'travelled',
+    oneFile: 'All in one file, ready for your next phone.',
+    records_one: 'record',
+    records_other: 'records',
+    photos_one: 'photo',
+    photos_other: 'photos',
+    newPhone: 'Records,\nphotos\nand cards',
+    photoIdeas: {
+      game: 'Best shot',
+      arena: 'Arena',
+      food: 'Food',
+      ticket: 'Ticket',
+      friends: 'Friends',
+    },
+  },
+  choosePlan: 'Plan',
   plans: { monthly: 'Monthly', yearly: 'Yearly' },
+  perMonth: '{{price}} a month',
   saving: 'Save {{percent}}%',
-  terms: {
+  renews: {
     monthly: 'Renews at {{price}} a month until you cancel.',
     yearly: 'Renews at {{price}} a year until you cancel.',
   },
+  terms: terms.en,
   subscribe: 'Subscribe',
   restore: 'Restore purchases',
   staysYours: 'Your records stay yours if you stop.',
@@ -51,21 +76,38 @@ export const en = {
   states: {
     free: 'Unlimited records, with one photo each. The subscription adds:',
     active: 'Renews on {{day}}',
-    cancelled: 'Cancelled. Ends on {{day}}',
+    cancelled: 'Cancelled. Works until the end of {{day}}, Japan time',
     lapsed:
       'Your plan ended on {{day}}. All your records, photos and cards are still here.',
   },
-  lastExport: 'Last export: {{day}}',
-  neverExported: 'Last export: none yet',
+  change: {
+    confirm: 'Change plan',
+    monthly: {
+      action: 'Change to monthly',
+      title: 'Change to the monthly plan?',
+      message:
+        'You keep the time that you have paid for. The monthly plan starts on {{day}}, at {{price}} a month.',
+      waiting: 'Changes to the monthly plan on {{day}}',
+      undo: 'Keep the yearly plan',
+    },
+    yearly: {
+      action: 'Change to yearly',
+      title: 'Change to the yearly plan?',
+      message:
+        'You keep the time that you have paid for. The yearly plan starts on {{day}}, at {{price}} a year ({{perMonth}} a month).',
+      waiting: 'Changes to the yearly plan on {{day}}',
+      undo: 'Keep the monthly plan',
+    },
+  },
   exportBefore:
-    'Export your logbook before {{day}}. It stays on this phone, but exporting needs the subscription.',
+    'Export your logbook by {{day}}. It stays on this phone, but exporting needs the subscription.',
   exportNow: 'Export now',
   resume: 'Resume renewal',
   cancel: {
     action: 'Cancel subscription',
     title: 'Cancel the subscription?',
     message:
-      'Everything works until {{day}}. After that, all your records, photos and cards stay.',
+      'Everything works until the end of {{day}}, Japan time. After that, all your records, photos and cards stay.',
     keep: 'Keep it',
   },
   testStore: {
@@ -96,6 +138,7 @@ export const en = {
   done: {
     purchased: 'You are subscribed',
     restored: 'Your subscription is restored',
+    updated: 'Your subscription is updated',
   },
   problems: {
     products: "Couldn't load the plans. Check your connection and try again.",
@@ -103,7 +146,7 @@ export const en = {
       'The store refused the purchase, so you have not been charged. Check your payment method and try again.',
     nothingToRestore: 'There is no running subscription to restore.',
     failed:
-      "Couldn't finish with the store. Check your connection and free storage, then try again.",
+      "Couldn't finish with the store. Check your connection and try again.",
   },
 };
 
@@ -112,40 +155,64 @@ export const ja: Translation<typeof en> = {
   locked: 'サブスクリプション限定の機能です',
   seePlans: 'プランを見る',
   close: '閉じる',
-  headline: '観戦の記録を\nもっと楽しく',
   benefits: {
-    photos: {
-      headline: 'あの日の写真を\nもっと残そう',
-      title: '写真を5枚まで',
-      detail: 'すべての記録に追加できます',
-    },
     layout: {
-      headline: '自分だけの\nカードにしよう',
-      title: 'カードを自由に編集',
-      detail: 'パーツの位置・大きさ・重なり順',
+      headline: 'この試合を、もっとかっこよく',
+      title: 'デザイン・サイズ・配置を自由に',
+      detail: '4つのデザインとコラージュが加わり、配置も自由になります',
+    },
+    photos: {
+      headline: 'あの日の写真を、もっと残そう',
+      title: '写真を1試合5枚まで',
+      detail: 'どの試合にも、写真を5枚まで残せます',
     },
     stats: {
-      headline: '応援の歩みを\n数字で見よう',
-      title: '観戦データ',
-      detail: '移動距離・勝率・月ごとの推移',
+      headline: '応援したシーズンを、一枚に',
+      title: '観戦データとシーズンのまとめ',
+      detail: '勝率や遠征の距離がわかり、まとめを共有できます',
     },
     review: {
-      headline: 'あの試合を\nもう一度',
+      headline: 'あの試合を、もう一度',
       title: 'カードで振り返る',
-      detail: 'すべての試合をスワイプで',
+      detail: 'メモや写真と一緒に、これまでの試合を振り返れます',
     },
     backup: {
-      headline: '大切な記録を\nずっと手元に',
-      title: 'エクスポートと復元',
-      detail: '記録と写真を1つのファイルに',
+      headline: '大切な記録を、ずっと手元に',
+      title: 'バックアップと復元',
+      detail: '記録と写真を1つのファイルに保存できます',
     },
   },
-  plans: { monthly: '月額プラン', yearly: '年額プラン' },
+  showcase: {
+    firstCard: '観た試合が、こんなカードに',
+    blank: '試合を記録すると、ここに入ります。',
+    yourTeam: '応援チーム',
+    opponent: '対戦相手',
+    arena: '次に行くアリーナ',
+    winRate: '観戦勝率',
+    distance: '移動距離',
+    oneFile: 'まるごと1つのファイルに。機種変更も安心です。',
+    records_one: '試合の記録',
+    records_other: '試合の記録',
+    photos_one: '枚の写真',
+    photos_other: '枚の写真',
+    newPhone: '記録も、\n写真も、\nカードも',
+    photoIdeas: {
+      game: 'この日の一枚',
+      arena: 'アリーナ',
+      food: 'グルメ',
+      ticket: 'チケット',
+      friends: 'みんなで',
+    },
+  },
+  choosePlan: 'プラン',
+  plans: { monthly: '月額', yearly: '年額' },
+  perMonth: '月あたり{{price}}',
   saving: '{{percent}}%お得',
-  terms: {
+  renews: {
     monthly: '解約するまで毎月{{price}}で自動更新されます。',
     yearly: '解約するまで毎年{{price}}で自動更新されます。',
   },
+  terms: terms.ja,
   subscribe: '登録する',
   restore: '購入を復元',
   staysYours: '解約しても、記録や写真は消えません。',
@@ -154,21 +221,38 @@ export const ja: Translation<typeof en> = {
   states: {
     free: '記録は無制限、写真は各1枚です。登録すると次の機能が使えます。',
     active: '次回更新日：{{day}}',
-    cancelled: '解約済み（{{day}}に終了）',
+    cancelled: '解約済み。{{day}}の23:59（日本時間）まで使えます',
     lapsed:
       'プランは{{day}}に終了しました。記録・写真・カードはすべて残っています。',
   },
-  lastExport: '前回のエクスポート：{{day}}',
-  neverExported: '前回のエクスポート：なし',
+  change: {
+    confirm: '変更する',
+    monthly: {
+      action: '月額プランに変更',
+      title: '月額プランに変更しますか？',
+      message:
+        'お支払い済みの期間はそのまま使えます。{{day}}から、毎月{{price}}の月額プランになります。',
+      waiting: '{{day}}から月額プランになります',
+      undo: '年額プランを続ける',
+    },
+    yearly: {
+      action: '年額プランに変更',
+      title: '年額プランに変更しますか？',
+      message:
+        'お支払い済みの期間はそのまま使えます。{{day}}から、毎年{{price}}（月あたり{{perMonth}}）の年額プランになります。',
+      waiting: '{{day}}から年額プランになります',
+      undo: '月額プランを続ける',
+    },
+  },
   exportBefore:
-    '{{day}}までのエクスポートをおすすめします。終了後も記録は端末に残りますが、エクスポートはできなくなります。',
-  exportNow: '今すぐエクスポート',
+    '{{day}}までにバックアップを作っておくと安心です。終了後も記録は端末に残りますが、バックアップは作れなくなります。',
+  exportNow: '今すぐバックアップ',
   resume: '自動更新を再開',
   cancel: {
     action: '解約する',
     title: 'サブスクリプションを解約しますか？',
     message:
-      '{{day}}まではすべての機能を使えます。その後も記録・写真・カードは消えません。',
+      '{{day}}の23:59（日本時間）まで、すべての機能を使えます。その後も記録・写真・カードは消えません。',
     keep: '解約しない',
   },
   testStore: {
@@ -199,6 +283,7 @@ export const ja: Translation<typeof en> = {
   done: {
     purchased: 'サブスクリプションに登録しました',
     restored: '購入を復元しました',
+    updated: '登録内容を変更しました',
   },
   problems: {
     products:
@@ -207,6 +292,6 @@ export const ja: Translation<typeof en> = {
       '購入が承認されませんでした。料金は発生していません。お支払い方法を確認して、もう一度お試しください。',
     nothingToRestore: '復元できるサブスクリプションはありません。',
     failed:
-      'ストアでの手続きを完了できませんでした。通信環境と空き容量を確認して、もう一度お試しください。',
+      'ストアでの手続きを完了できませんでした。通信環境を確認して、もう一度お試しください。',
   },
 };

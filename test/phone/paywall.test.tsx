@@ -1,7 +1,9 @@
+import { aPhoto, aRecord } from '../builders';
 import { phone } from '../fakes/phone';
 import { jpegPhoto } from '../photos';
 import { launchApp, type App } from './app';
 import { openGame, saveAndShow, savedRecords } from './editor';
+import { launchWith } from './sharing';
 import { simulateOnPhone, subscribeOnPhone } from './subscription';
 
 const SUNDAY = ['2024-11-03', 'akita-northern-happinets'] as const;
@@ -38,6 +40,7 @@ test('check 6: a second photo opens the paywall, and a purchase carries on with 
   await simulateOnPhone('reconnect');
   await app.tap('Try again');
   await app.screen.findByText('Save 33%');
+  await app.screen.findByText('¥200 a month');
   await app.tap('Restore purchases');
   await app.screen.findByText(/no running subscription/);
   await simulateOnPhone('refuseNextPurchase');
@@ -144,4 +147,63 @@ test('a save that needs the subscription opens the paywall, and goes through onl
   await app.tapId('subscribe');
   await app.screen.findByTestId('record-detail');
   expect(savedRecords(app)).toMatchObject([{ memo: 'Overtime' }]);
+});
+
+/** The cards on the paywall that is open, from left to right. */
+async function cardsShown(app: App) {
+  const picture = await app.screen.findByTestId('paywall-card');
+  return picture
+    .findAllByType(require('@/components/cards/CardFace').CardFace)
+    .map(({ props: { facts, design } }) => [design.theme, facts.home.score]);
+}
+
+test('each lock shows the fan’s own records', async () => {
+  const photos = [...'abc'].map(id => aPhoto({ id }));
+  const later = { gameDate: '2025-01-01', scheduleGameId: null, homeScore: 99 };
+  const app = await launchWith({
+    records: [aRecord({ photos }), aRecord({ id: 'later', ...later })],
+  });
+  await app.tap('Card review');
+  expect(await cardsShown(app)).toEqual([
+    ['paper', 81],
+    ['paper', 99],
+    ['paper', null],
+  ]);
+  await app.tap('Close');
+
+  await app.tap('Settings', 'tab');
+  await app.tapId('export');
+  expect(await app.screen.findByTestId('paywall-card')).toHaveTextContent(
+    /2 records.*3 photos/,
+  );
+  await app.tap('Close');
+
+  await app.tap('Records', 'tab');
+  await app.tapId('record-row-record');
+  await app.tap('Make card');
+  await app.tapId('card-themes');
+  await app.tapId('card-theme-ticket');
+  expect(await cardsShown(app)).toEqual([
+    ['club', 81],
+    ['ticket', 81],
+    ['photo', 81],
+  ]);
+});
+
+test('with no records the paywall shows no score, and reading the terms does not lose what was tapped', async () => {
+  const app = await launchApp();
+  await app.tap('Card review');
+  expect((await cardsShown(app)).map(([, score]) => score)).toEqual([
+    null,
+    null,
+    null,
+  ]);
+  await app.tap('Terms');
+  await app.screen.findByText(/The store in this version is simulated/);
+  await app.tap('Back');
+  await app.tap('Privacy');
+  await app.screen.findByTestId('privacy');
+  await app.tap('Back');
+  await app.tapId('subscribe');
+  await app.screen.findByTestId('card-review');
 });

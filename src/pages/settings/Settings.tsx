@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SettingsSection } from '@/components/ui/SettingsSection';
 import { Text } from '@/components/ui/Text';
 import { useAccent } from '@/hooks/useAccent';
+import { useIsSubscriber } from '@/hooks/useGate';
 import { BackupSection } from '@/pages/backup/BackupSection';
 import { SubscriptionSection } from '@/pages/subscription/SubscriptionSection';
 import { palette } from '@/style/palette';
@@ -23,6 +24,9 @@ export function Settings() {
   const { t } = useTranslation();
   const backgroundColor = useAccent();
   const { top } = useSafeAreaInsets();
+  const subscribed = useIsSubscriber();
+  // The key keeps its state when a purchase moves it, so that the tapped sheet still opens.
+  const backup = <BackupSection key="backup" />;
   return (
     <View testID="settings" style={styles.screen}>
       {useIsFocused() && <StatusBar barStyle="light-content" />}
@@ -34,6 +38,8 @@ export function Settings() {
           </Text>
         </View>
         <View style={styles.panel}>
+          {subscribed && backup}
+
           <SettingsSection title={t('settings.you')}>
             <FavouriteTeamRow />
             <HomeRow />
@@ -42,7 +48,7 @@ export function Settings() {
 
           <SubscriptionSection />
 
-          <BackupSection />
+          {!subscribed && backup}
 
           <SharedLinks />
 

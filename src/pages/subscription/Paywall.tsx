@@ -1,32 +1,34 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useAccent } from '@/hooks/useAccent';
 import { useAnswerGateOnClose, useIsSubscriber } from '@/hooks/useGate';
+import { NIGHT } from '@/rules/cards/colours';
 import { palette } from '@/style/palette';
-import { shadow, space } from '@/style/tokens';
+import { radius, space } from '@/style/tokens';
+import { CARD_SIZES, CARD_THEMES } from '@/type/card';
 import type { RootRoutes } from '@/type/navigation';
 import { BENEFITS } from '@/type/subscription';
 
 import { BenefitList } from './BenefitList';
 import { Checkout } from './Checkout';
-import { PaywallHeader } from './PaywallHeader';
-
-const PANEL_OVERLAP = 28;
+import { Showcase } from './showcase/Showcase';
 
 type Props = NativeStackScreenProps<RootRoutes, 'Paywall'>;
 
-export function Paywall({ navigation, route }: Props) {
+export function Paywall({ navigation, route: { params } }: Props) {
   const { t } = useTranslation();
-  const backgroundColor = useAccent();
   const { top, bottom } = useSafeAreaInsets();
   // In a browser the address can name anything.
-  const benefit = BENEFITS.find(known => known === route.params?.benefit);
+  const benefit = BENEFITS.find(known => known === params?.benefit);
+  const theme = CARD_THEMES.find(known => known === params?.theme);
+  const size = CARD_SIZES.find(known => known === params?.size);
   const subscribed = useIsSubscriber();
   const focused = useIsFocused();
 
@@ -38,35 +40,47 @@ export function Paywall({ navigation, route }: Props) {
   }, [subscribed, focused, navigation]);
 
   return (
-    <View testID="paywall" style={styles.screen}>
-      <StatusBar barStyle="light-content" />
-      <View style={{ height: top, backgroundColor }} />
-      <ScrollView contentContainerStyle={{ paddingBottom: bottom + space.lg }}>
-        <View style={[styles.header, { backgroundColor }]}>
-          <PaywallHeader benefit={benefit} />
-        </View>
-        <View style={styles.panel}>
-          <BenefitList highlighted={benefit} />
-        </View>
-        <Checkout />
-        <Text centred variant="caption" style={styles.smallPrint}>
+    <View testID="paywall" style={[styles.screen, { paddingBottom: bottom }]}>
+      {focused && <StatusBar barStyle="light-content" />}
+      <View style={{ height: top, backgroundColor: NIGHT }} />
+      <IconButton
+        icon={X}
+        label={t('subscription.close')}
+        colour={palette.white}
+        onPress={navigation.goBack}
+        style={[styles.close, { top }]}
+      />
+      <ScrollView
+        tabIndex={0}
+        bounces={false}
+        contentContainerStyle={styles.scrolled}>
+        <Showcase
+          {...params}
+          benefit={benefit ?? 'layout'}
+          theme={theme}
+          size={size}
+        />
+        <BenefitList tapped={benefit} />
+        <Text variant="caption" style={styles.smallPrint}>
           {t('subscription.staysYours')}
           {'\n'}
           {t('subscription.noMoney')}
         </Text>
       </ScrollView>
+      <Checkout />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  smallPrint: { paddingHorizontal: space.lg },
-  header: { padding: space.lg, paddingBottom: PANEL_OVERLAP + space.lg },
-  panel: {
-    marginHorizontal: space.lg,
-    marginTop: -PANEL_OVERLAP,
-    backgroundColor: palette.white,
-    boxShadow: shadow.panel,
+  scrolled: { flexGrow: 1 },
+  close: {
+    position: 'absolute',
+    zIndex: 1,
+    margin: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: NIGHT,
   },
+  smallPrint: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });

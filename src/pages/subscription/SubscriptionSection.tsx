@@ -10,46 +10,30 @@ import { Text } from '@/components/ui/Text';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useGate } from '@/hooks/useGate';
 import { ExportSheet } from '@/pages/backup/ExportSheet';
-import { subscriptionState } from '@/rules/subscription/entitlement';
-import { ask } from '@/stores/dialog';
-import { useSettings } from '@/stores/settings';
+import {
+  paidUntilDay,
+  subscriptionState,
+} from '@/rules/subscription/entitlement';
 import { useSubscription } from '@/stores/subscription';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
-import { todayInJapan } from '@/utils/dates';
+import type { Entitlement } from '@/type/subscription';
 
 import { BenefitList } from './BenefitList';
 import { TestStore } from './TestStore';
-import { useCheckout } from './useCheckout';
+import { useCheckout, type CheckoutActions } from './useCheckout';
 
 export function SubscriptionSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDateFormat();
   const { entitlement } = useSubscription();
-  const lastExportAt = useSettings(settings => settings.lastExportAt);
-  const { task, message, resume, stopRenewal, restore } = useCheckout();
+  const checkout = useCheckout();
 
   const state = subscriptionState(entitlement, Date.now());
   const running =
     state === 'active' || state === 'cancelled' ? entitlement : null;
-  const dayOf = (instant: string) =>
-    dates.long(todayInJapan(Date.parse(instant)));
-  const day = entitlement ? dayOf(entitlement.paidUntil) : '';
-
-  async function cancel() {
-    const answer = await ask({
-      title: t('subscription.cancel.title'),
-      message: t('subscription.cancel.message', { day }),
-      choices: [
-        { id: 'stop', label: t('subscription.cancel.action'), kind: 'danger' },
-      ],
-      dismissLabel: t('subscription.cancel.keep'),
-    });
-    if (answer) {
-      await stopRenewal();
-    }
-  }
+  const day = entitlement ? dates.long(paidUntilDay(entitlement)) : '';
 
   return (
     <SettingsSection title={t('subscription.title')}>
@@ -61,50 +45,81 @@ export function SubscriptionSection() {
             {t(`subscription.current.${running?.plan ?? 'free'}`)}
           </Text>
           <Text variant="secondary">
-            {t(`subscription.states.${state}`, { day })}
+            {running?.nextPlan
+              ? t(`subscription.change.${running.nextPlan}.waiting`, { day })
+              : t(`subscription.states.${state}`, { day })}
           </Text>
-          {(running || lastExportAt) && (
-            <Text variant="secondary">
-              {lastExportAt
-                ? t('subscription.lastExport', { day: dayOf(lastExportAt) })
-                : t('subscription.neverExported')}
-            </Text>
-          )}
         </View>
         {state === 'cancelled' && <ExportReminder day={day} />}
       </View>
-      <BenefitList />
+      {!running && <BenefitList />}
       <View style={styles.block}>
-        {!running ? (
+        {running ? (
+          <PlanButtons entitlement={running} day={day} checkout={checkout} />
+        ) : (
           <Button
             label={t('subscription.seePlans')}
             onPress={() => navigation.navigate('Paywall')}
           />
-        ) : state === 'cancelled' ? (
-          <Button
-            kind="outline"
-            label={t('subscription.resume')}
-            busy={task === 'purchase'}
-            onPress={() => resume(running.plan)}
-          />
-        ) : (
-          <Button
-            kind="outline"
-            label={t('subscription.cancel.action')}
-            busy={task === 'cancel'}
-            onPress={cancel}
-          />
         )}
-        {message && <Notice isError message={message} />}
+        {checkout.problem && <Notice isError message={checkout.problem} />}
         <Button
           kind="text"
           label={t('subscription.restore')}
-          busy={task === 'restore'}
-          onPress={restore}
+          busy={checkout.task === 'restore'}
+          onPress={checkout.restore}
         />
       </View>
       <TestStore />
     </SettingsSection>
+  );
+}
+
+type PlanButtonsProps = {
+  entitlement: Entitlement;
+  day: string;
+  checkout: CheckoutActions;
+};
+
+function PlanButtons({
+  entitlement: { plan, nextPlan, status },
+  day,
+  checkout: { task, keepPlan, changePlan, cancel },
+}: PlanButtonsProps) {
+  const { t } = useTranslation();
+  const other = plan === 'monthly' ? 'yearly' : 'monthly';
+  const isCancelled = status === 'cancelled';
+  return (
+    <>
+      {(isCancelled || nextPlan) && (
+        <Button
+          kind="outline"
+          label={t(
+            nextPlan
+              ? `subscription.change.${nextPlan}.undo`
+              : 'subscription.resume',
+          )}
+          busy={task === 'purchase'}
+          onPress={() => keepPlan(plan)}
+        />
+      )}
+      {!nextPlan && (
+        <Button
+          kind="outline"
+          label={t(`subscription.change.${other}.action`)}
+          busy={task === 'change'}
+          onPress={() => changePlan(other, day)}
+        />
+      )}
+      {!isCancelled && (
+        <Button
+          kind="outline"
+          label={t('subscription.cancel.action')}
+          busy={task === 'cancel'}
+          onPress={() => cancel(day)}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,41 +1,46 @@
-import { memo, useCallback, useMemo, useState, type Ref } from 'react';
+import { useState, type RefObject } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
-import { RecordCard } from '@/components/cards/RecordCard';
 import { cardSize, scaleToFit } from '@/rules/cards/box';
-import { useLogbook } from '@/stores/logbook';
-import { shadow, space } from '@/style/tokens';
+import { space } from '@/style/tokens';
 import type { GameRecord } from '@/type/logbook';
+
+import { CardButton } from './CardButton';
+import { useOneCardSwipe } from './useOneCardSwipe';
 
 const SIDE_MARGIN = 28;
 const NEIGHBOUR_SCALE = 0.9;
-/** A flick carries on for this long at its speed. */
-const FLICK_SECONDS = 0.2;
-const SLIDE = { type: 'timing', duration: 260 } as const;
+const SLIDE = {
+  type: 'timing',
+  duration: 260,
+  easing: Easing.out(Easing.quad),
+} as const;
 
 /** The carousel counts the centred card in it, so this draws one on each side. */
 const WINDOW = 2;
 
+/** A swipe has begun by then, so it does not dim the card. */
+const PRESS_DELAY_MS = 120;
+
 type Props = {
-  ref: Ref<CarouselRef>;
+  ref: RefObject<CarouselRef | null>;
   records: GameRecord[];
+  index: number;
   /** Follows the card nearest the centre, also during a swipe: that is the one to share. */
   onCentre: (index: number) => void;
+  onOpen: (record: GameRecord) => void;
 };
 
-const idOf = (id: string) => id;
+const idOf = (record: GameRecord) => record.id;
 
-export const CardPager = memo(function Pager({
-  ref,
-  records,
-  onCentre,
-}: Props) {
+export function CardPager({ ref, records, index, onCentre, onOpen }: Props) {
   const [area, setArea] = useState<LayoutRectangle>();
-  const ids = useMemo(() => records.map(record => record.id), [records]);
-  const follow = useCallback(
-    (progress: number) => onCentre(Math.round(progress)),
-    [onCentre],
+  const { isSwiping, carouselProps } = useOneCardSwipe(
+    ref,
+    onCentre,
+    records.length,
   );
 
   function carousel({ width, height }: LayoutRectangle) {
@@ -43,14 +48,13 @@ export const CardPager = memo(function Pager({
     const cardWidth = Math.floor(scaleToFit(cardSize('feed', 1), room));
     return (
       <Carousel
+        {...carouselProps}
         ref={ref}
         testID="review-carousel"
-        data={ids}
+        data={records}
+        defaultIndex={index}
         keyExtractor={idOf}
         renderWindowSize={WINDOW}
-        // The default mode springs back from a long drag if the finger rests before lifting.
-        snapMode="nearest"
-        snapMomentum={FLICK_SECONDS}
         overscrollEnabled={false}
         animation={SLIDE}
         layout={{
@@ -59,9 +63,21 @@ export const CardPager = memo(function Pager({
           adjacentScale: NEIGHBOUR_SCALE,
           offset: width - cardWidth,
         }}
-        onProgressChange={follow}
-        renderItem={({ item }) => (
-          <Slide id={item} width={cardWidth} maxHeight={room.h} />
+        renderItem={({ item, index: at }) => (
+          // Taking the touch ends the card's pressed look, which a browser would keep.
+          <View
+            onMoveShouldSetResponderCapture={isSwiping}
+            style={styles.slide}>
+            <CardButton
+              testID={`review-card-${item.id}`}
+              record={item}
+              width={cardWidth}
+              maxHeight={room.h}
+              tabIndex={at === index ? 0 : -1}
+              unstable_pressDelay={PRESS_DELAY_MS}
+              onPress={() => isSwiping() || onOpen(item)}
+            />
+          </View>
         )}
         style={{ width, height }}
       />
@@ -76,28 +92,9 @@ export const CardPager = memo(function Pager({
       {area && area.height > 0 && carousel(area)}
     </View>
   );
-});
-
-function Slide({
-  id,
-  ...size
-}: {
-  id: string;
-  width: number;
-  maxHeight: number;
-}) {
-  const record = useLogbook(({ records }) => records.get(id));
-  return (
-    <View style={styles.slide}>
-      <View style={styles.card}>
-        {record && <RecordCard record={record} {...size} />}
-      </View>
-    </View>
-  );
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, overflow: 'hidden' },
+  area: { flex: 5, overflow: 'hidden' },
   slide: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  card: { boxShadow: shadow.paper },
 });

@@ -25,9 +25,10 @@ export function SeasonChips({ records, current, onJump }: Props) {
   );
   const row = useRef<ScrollView>(null);
   const lefts = useRef(new Map<string, number>());
-  useEffect(() => {
-    const left = lefts.current.get(current) ?? 0;
+  const reveal = (left = 0) =>
     row.current?.scrollTo({ x: Math.max(0, left - KEPT_IN_VIEW) });
+  useEffect(() => {
+    reveal(lefts.current.get(current));
   }, [current]);
 
   return (
@@ -43,9 +44,12 @@ export function SeasonChips({ records, current, onJump }: Props) {
           label={season}
           selected={season === current}
           aria-current={season === current}
-          onLayout={({ nativeEvent }) =>
-            lefts.current.set(season, nativeEvent.layout.x)
-          }
+          onLayout={({ nativeEvent: { layout } }) => {
+            lefts.current.set(season, layout.x);
+            if (season === current) {
+              reveal(layout.x);
+            }
+          }}
           onPress={() =>
             onJump(
               records.findIndex(
