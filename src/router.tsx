@@ -41,6 +41,7 @@ import { Privacy } from '@/pages/settings/about/Privacy';
 import { Settings } from '@/pages/settings/Settings';
 import { Stats } from '@/pages/stats/Stats';
 import { Paywall } from '@/pages/subscription/Paywall';
+import { Terms } from '@/pages/subscription/Terms';
 import { palette } from '@/style/palette';
 import type { Icon } from '@/type/icon';
 import type { RootRoutes, TabRoutes } from '@/type/navigation';
@@ -78,6 +79,7 @@ const LINKING: LinkingOptions<RootRoutes> = {
       Progress: 'map/progress',
       ArenasToVisit: 'map/progress/:goal',
       Privacy: 'settings/privacy',
+      Terms: 'settings/terms',
       Credits: 'settings/credits',
     },
   },
@@ -165,6 +167,7 @@ export function Router() {
         <Stack.Screen name="Progress" getComponent={() => Progress} />
         <Stack.Screen name="ArenasToVisit" getComponent={() => ArenasToVisit} />
         <Stack.Screen name="Privacy" getComponent={() => Privacy} />
+        <Stack.Screen name="Terms" getComponent={() => Terms} />
         <Stack.Screen name="Credits" getComponent={() => Credits} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -28,6 +28,11 @@ export function AboutSection() {
         onPress={() => navigation.navigate('Privacy')}
       />
       <ListRow
+        label={t('subscription.terms.title')}
+        detail={t('subscription.terms.detail')}
+        onPress={() => navigation.navigate('Terms')}
+      />
+      <ListRow
         label={t('about.credits')}
         detail={t('about.creditsDetail')}
         onPress={() => navigation.navigate('Credits')}
