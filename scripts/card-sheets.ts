@@ -84,7 +84,7 @@ function arenaPhoto(stands: string, trim: string) {
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }
 
-async function seed(page: Page) {
+async function seedCases(page: Page) {
   const { games } = await contentOf(contentDirs);
   const played = games
     .filter(game => game.status === 'final' && game.arenaId)
@@ -204,7 +204,7 @@ async function main() {
       viewport: { width: WIDTH + 32, height: 1200 },
       deviceScaleFactor: 2,
     });
-    await seed(page);
+    await seedCases(page);
     const cards = await drawCards(page);
     await mkdir(folder, { recursive: true });
     for (const theme of CARD_THEMES) {

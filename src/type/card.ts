@@ -38,7 +38,7 @@ export const MILESTONES = [
 ] as const;
 
 export const MAX_ZOOM = 4;
-export const MAX_COLLAGE = 5;
+const MAX_COLLAGE = 5;
 export const MAX_CAPTION_LENGTH = 40;
 
 /** Fractions that differ by less are the same place. */

@@ -145,8 +145,7 @@ describe('the card editor', () => {
       canvas.queryByText(/秘密|ゆうき/, { includeHiddenElements: true }),
     ).toBeNull();
 
-    const { onTouchesDown, onTouchesMove, onTouchesUp, onFinalize } =
-      gestureHandlers(app);
+    const { onTouchesDown, onTouchesMove, onFinalize } = gestureHandlers(app);
 
     // The system may end a gesture with no touch-up.
     phone.haptics.length = 0;

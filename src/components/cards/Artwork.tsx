@@ -52,7 +52,7 @@ function shadeStyle({ x, y, w, h, colour, opacity }: Shade, unit: number) {
   const alpha = Math.round(opacity * 255).toString(16);
   const tint = colour + alpha.padStart(2, '0');
   // How far it takes to fade out.
-  const feather = clamp(h, 3, 7);
+  const feather = clamp(h, 4, 7);
   const inset = Math.min(feather / 2, w * 0.45, h * 0.45);
   const core = {
     x: x + inset,

@@ -22,7 +22,7 @@ export const captureView: typeof Phone.captureView = async (
     ...size,
     type,
     quality: 0.92,
-    // Left to itself, the library downloads all of a Japanese font's 120 slices.
+    // Left to itself, the library downloads all of a Japanese font's 120 slices, which takes seconds.
     font: { cssText: await embeddedFontRules(node) },
   });
   return { uri: tempUriOf(image), name: `arena-logbook.${format}`, type };

@@ -78,7 +78,7 @@ const outlinesAt = memoize((detail: number) =>
   })),
 );
 
-export type MapStyle = {
+type MapStyle = {
   /** The visited ones, as the content spells them: 千葉県. */
   prefectures: readonly string[];
   /** Gets a pin. */

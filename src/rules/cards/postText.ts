@@ -3,7 +3,7 @@ import type { CardPart } from '@/type/card';
 import type { CardFacts } from './facts';
 
 /** Words typed with or without # or ＃, as hashtags, each once. */
-export const hashtagsOf = (typed: string): string =>
+const hashtagsOf = (typed: string): string =>
   [...new Set(typed.split(/[\s,、#＃]+/).filter(Boolean))]
     .map(word => `#${word}`)
     .join(' ');

@@ -16,7 +16,7 @@ export type GroundAt = (spot: Point) => Ground;
 export type PhotoArea = { frame: Box; turn: number; overlay: PhotoOverlay };
 
 /** How far a picture is darkened under white type, which has a shadow as well. Small type needs more. */
-const dimmingFor = ({ size }: Line) => (size < 2.5 ? 0.56 : 0.45);
+const dimmingFor = ({ size }: Line) => (size < 2.5 ? 0.62 : 0.45);
 const FAINT_ON_PICTURE = '#d4d4d4';
 
 const solid = (colour: string): Ground => ({
@@ -54,10 +54,8 @@ export function groundOnCard(
 }
 
 const groundsUnder = ({ x, y, w, h }: Box, groundAt: GroundAt) =>
-  [0.02, 0.25, 0.5, 0.75, 0.98].flatMap(across =>
-    [0.05, 0.5, 0.95].map(down =>
-      groundAt({ x: x + w * across, y: y + h * down }),
-    ),
+  [0, 0.25, 0.5, 0.75, 1].flatMap(across =>
+    [0, 0.5, 1].map(down => groundAt({ x: x + w * across, y: y + h * down })),
   );
 
 const commonest = (grounds: Ground[]) =>

@@ -180,7 +180,7 @@ export function onBaseline(lines: Line[], baseline: number): Line[] {
   return lines.map(line => ({ ...line, y: line.y + by }));
 }
 
-export type FigureStyle = Omit<TextStyle, 'face'> & {
+type FigureStyle = Omit<TextStyle, 'face'> & {
   face?: Face;
   /** The unit's font size over the number's. */
   unitScale?: number;

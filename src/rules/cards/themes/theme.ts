@@ -28,7 +28,7 @@ export type PhotoOverlay = {
   wedge?: { rise: number; colour: string };
 };
 
-export type ThemeProps = {
+type ThemeProps = {
   size: CardSize;
   /** The club's colour, fit to carry text. */
   club: string;
