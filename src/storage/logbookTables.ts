@@ -61,7 +61,7 @@ async function openFile(number: number, damaged?: Database): Promise<Database> {
 
 let database: Database | undefined;
 
-/** Damaged rows that could not be set aside yet. The next write does it first, so that it overwrites none. */
+/** What the launch could not write back yet. The next write does it first, so that it overwrites no damaged row. */
 let unsavedRepair: LogbookChange = {};
 
 const inTurn = pLimit(1);

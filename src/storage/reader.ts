@@ -102,7 +102,7 @@ export function readRow({
 
 /**
  * The first release stored an unsaved edit without its base. Only an import or damage can
- * have changed the record's words and photos since, so without those the record shows it.
+ * have changed the record's words and photos since, so without those the record is the base.
  */
 export function upgradedDrafts({
   drafts,

@@ -16,7 +16,9 @@ export async function setSettingsAside(text: string): Promise<void> {
   await changeLogbook(() => ({
     put: { damage: [damageTo('settings', text)] },
   }));
-  await changeSettings({});
+  // Without its id, the last import's settings would be applied again.
+  const [lastImportId = null] = (await settledLogbook()).imports.keys();
+  await changeSettings({ lastImportId });
 }
 
 export const markDamageSeen = (): Promise<void> =>

@@ -2,7 +2,7 @@ import { aDraft, aLiveLink, filePathsOf, filesIn } from '../backups';
 import { aPhoto, aRecord } from '../builders';
 import { network } from '../fakes/network';
 import { phone } from '../fakes/phone';
-import { installed, ON_PHONE } from './backupExample';
+import { FILE, installed, ON_PHONE } from './backupExample';
 import {
   everythingIn,
   exportZip,
@@ -49,6 +49,16 @@ describe('settings', () => {
       expect(damageIn(stores)).toMatchObject([{ source: 'settings', text }]);
     },
   );
+
+  test('do not go back to those of an import that was undone', async () => {
+    const undo = await importZip(await installed(ON_PHONE), FILE, 'replace');
+    await undo();
+    phone.storage.values.set('settings', '');
+    await launchStores();
+    expect(
+      everythingIn(await launchStores()).settings.favouriteTeamId,
+    ).toBeNull();
+  });
 
   test('lose only the field that is bad', async () => {
     await installed();

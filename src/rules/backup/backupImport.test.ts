@@ -267,6 +267,10 @@ test('a draft that outlived its record keeps its photo when another version of t
   for (const after of [
     imported(holding(drafted), recorded),
     imported(holding(recorded), drafted),
+    imported(holding(recorded), {
+      ...drafted,
+      records: [aRecord({ id: 'twin' })],
+    }),
   ]) {
     expect(openForm('record', after, EMPTY_CATALOG).form.photos).toEqual([
       aPhoto(),

@@ -8,7 +8,7 @@ import type { Logbook, LogbookChange } from '@/type/logbook';
 import { portableSettingsSchema, type PortableSettings } from '@/type/settings';
 
 import { isLater } from './combineRows';
-import { mergeGames } from './mergeGames';
+import { mergeGames, withoutStaleBases } from './mergeGames';
 import { withOwnIds } from './pairGames';
 
 const absentFrom = <Row extends { id: string }>(
@@ -34,7 +34,7 @@ function mergeChange(
   manifest: Manifest,
   catalog: Catalog,
 ): LogbookChange {
-  const file = withOwnIds(logbook, manifest, catalog);
+  const file = withOwnIds(logbook, withoutStaleBases(manifest), catalog);
   const { put, remove } = mergeGames(logbook, file, catalog);
   return {
     remove,

@@ -78,6 +78,17 @@ function mergedDrafts(
   );
 }
 
+/** Drops the base of each draft that has no record, before `withOwnIds` can give a record its id. */
+export function withoutStaleBases(manifest: Manifest): Manifest {
+  const saved = byId([...manifest.records, ...manifest.plans]);
+  return {
+    ...manifest,
+    drafts: manifest.drafts.map(draft =>
+      saved.has(draft.id) ? draft : withoutBase(draft),
+    ),
+  };
+}
+
 /** Merges the records, plans, drafts and cards of a manifest that has been through `withOwnIds`. */
 export function mergeGames(
   logbook: Logbook,
@@ -95,12 +106,7 @@ export function mergeGames(
   };
 
   const inFile = byId(file.records);
-  const fileDrafts = file.drafts.map(draft =>
-    inFile.has(draft.id) || file.plans.some(({ id }) => id === draft.id)
-      ? draft
-      : withoutBase(draft),
-  );
-  const drafts = mergedDrafts(logbook, fileDrafts, records, savedForm);
+  const drafts = mergedDrafts(logbook, file.drafts, records, savedForm);
 
   const isUntouched = ({ id, updatedAt }: Card) =>
     [logbook.records, inFile].some(
@@ -131,7 +137,7 @@ export function mergeGames(
       .flatMap(({ id, caption }) =>
         beyond(id, { ...NO_NOTES, memo: caption }, savedForm(id)),
       ),
-    ...fileDrafts.flatMap(({ id, form, base }) => {
+    ...file.drafts.flatMap(({ id, form, base }) => {
       const kept = drafts.get(id)?.form;
       const unsaved = notesBeyond(form, [base ?? NO_NOTES, kept ?? NO_NOTES]);
       return beyond(id, unsaved, savedForm(id) ?? kept);
