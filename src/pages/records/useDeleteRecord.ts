@@ -65,12 +65,13 @@ export function useDeleteRecord(id: string) {
     const done = t('records.deletion.done');
     const deleting = deleteRecords([id]);
     const deleted = await trySaveWithUndo(deleting, done, 'records.delete');
-    if (!(await revoked)) {
+    if (deleted && !(await revoked)) {
       // This toast takes the place of the one that offered Undo.
-      const undo = deleted
-        ? undoAction(await deleting, 'records.delete')
-        : undefined;
-      showToast('error', t('links.revoke.unconfirmed'), undo);
+      showToast(
+        'error',
+        `${done}\n${t('links.revoke.unconfirmed')}`,
+        undoAction(await deleting, 'records.delete'),
+      );
     }
   };
 }
