@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button, TightButtons } from '@/components/ui/Button';
 import type { CardFacts } from '@/rules/cards/facts';
 import type { Look } from '@/rules/cards/layouts';
 import { space } from '@/style/tokens';
@@ -30,7 +30,7 @@ type Props = {
 export function Panel({ children, beside, onDone }: Props) {
   const { t } = useTranslation();
   return (
-    <>
+    <TightButtons>
       {children}
       <View style={styles.row}>
         <View style={styles.beside}>{beside}</View>
@@ -42,7 +42,7 @@ export function Panel({ children, beside, onDone }: Props) {
           style={styles.done}
         />
       </View>
-    </>
+    </TightButtons>
   );
 }
 
@@ -57,7 +57,8 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    flexWrap: 'wrap',
+    columnGap: space.sm,
   },
   done: { minWidth: 64 },
 });
