@@ -208,6 +208,19 @@ describe('Android', () => {
     );
   });
 
+  test('lays text out as React Native measures it, which Android 15 would not', async () => {
+    const { Resources, Styles } = AndroidConfig;
+    const styles = await Resources.readResourcesXMLAsync({
+      path: `${MAIN}/res/values/styles.xml`,
+    });
+    expect(
+      Styles.getStylesGroupAsObject(styles, { name: 'AppTheme' }),
+    ).toMatchObject({
+      'android:useBoundsForWidth': 'false',
+      'android:useLocalePreferredLineHeightForMinimum': 'false',
+    });
+  });
+
   test('without discovery, keeps no permission to read photos', async () => {
     const media = permissionsOf(await manifestIn(MAIN)).filter(name =>
       name.includes('MEDIA'),

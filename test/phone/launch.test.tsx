@@ -28,3 +28,15 @@ test('launch deletes the shared copies of earlier runs', async () => {
   const app = await launchApp();
   await app.waitFor(() => expect(phone.files.read(copy)).toBeUndefined());
 });
+
+test('a screen goes back only from its edge, where iOS 26 would take any swipe', async () => {
+  const app = await launchApp();
+  await app.tap('Settings', 'tab');
+  await app.tap(/^Privacy/);
+  const { ScreenStackItem } = require('react-native-screens');
+  expect(
+    app.screen
+      .UNSAFE_getAllByType(ScreenStackItem)
+      .map(({ props }) => props.fullScreenSwipeEnabled),
+  ).toEqual([false, false]);
+});

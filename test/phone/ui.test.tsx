@@ -2,6 +2,7 @@ import {
   act,
   fireEvent,
   render,
+  renderHook,
   screen,
   within,
 } from '@testing-library/react-native';
@@ -9,6 +10,7 @@ import {
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Input } from '@/components/ui/Input';
+import { usePresentation } from '@/components/ui/modals';
 import { Sheet } from '@/components/ui/Sheet';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { startTranslations } from '@/i18n/start';
@@ -123,6 +125,16 @@ test('a sheet and a dialog that iOS refuses appear once it can present them', as
   const shown = screen.getByTestId('sheet');
   await wait(5000);
   expect(shown).toBeOnTheScreen();
+});
+
+test('a modal whose onShow reaches a busy app just after its retry is due is not mounted again', async () => {
+  const { result } = renderHook(() => usePresentation(600));
+  act(() => {
+    jest.advanceTimersByTime(600);
+    result.current.onShow();
+  });
+  await wait(2000);
+  expect(result.current.attempt).toBe(0);
 });
 
 test('a form keeps its caret clear of the keyboard and of the footer that rides on it', () => {

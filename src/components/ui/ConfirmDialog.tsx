@@ -52,7 +52,9 @@ function Dialog({ question, answer }: Omit<OpenQuestion, 'key'>) {
       onBackButtonPress={() => choose(null)}
       {...{ [whenGone]: () => answer(chosen?.id ?? null) }}>
       <View testID="dialog" style={styles.panel}>
-        <ScrollView contentContainerStyle={styles.body}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}>
           <Text role="heading" variant="heading">
             {question.title}
           </Text>

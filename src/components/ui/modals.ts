@@ -1,4 +1,4 @@
-import { useEffect, useId, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useId, useLayoutEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
@@ -27,17 +27,15 @@ export const useIsOnTop = (sheetId: string | undefined): boolean =>
  * until its `onShow` comes.
  */
 export function usePresentation(retryMs: number) {
-  const [attempt, setAttempt] = useState(0);
-  const shown = useRef(false);
+  const [retries, setRetries] = useState(0);
+  // A busy app can get `onShow` together with the retry, and then keeps the modal that showed.
+  const [shownAttempt, setShownAttempt] = useState<number>();
   useEffect(() => {
-    if (Platform.OS === 'ios') {
-      const retry = () => shown.current || setAttempt(attempt + 1);
-      const timer = setTimeout(retry, retryMs);
+    if (Platform.OS === 'ios' && shownAttempt === undefined) {
+      const timer = setTimeout(() => setRetries(retries + 1), retryMs);
       return () => clearTimeout(timer);
     }
-  }, [attempt, retryMs]);
-  const onShow = () => {
-    shown.current = true;
-  };
-  return { attempt, onShow };
+  }, [retries, shownAttempt, retryMs]);
+  const attempt = shownAttempt ?? retries;
+  return { attempt, onShow: () => setShownAttempt(attempt) };
 }

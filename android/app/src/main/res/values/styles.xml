@@ -8,6 +8,9 @@
     <item name="android:navigationBarColor">@android:color/transparent</item>
     <item name="android:windowLightStatusBar">true</item>
     <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
+    <!-- React Native measures text without these. With them, a last letter that overhangs wraps out of sight, and a Japanese field's line outgrows its box. -->
+    <item name="android:useBoundsForWidth" tools:targetApi="35">false</item>
+    <item name="android:useLocalePreferredLineHeightForMinimum" tools:targetApi="35">false</item>
   </style>
 
   <style name="LaunchTheme" parent="AppTheme">
