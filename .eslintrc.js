@@ -73,6 +73,12 @@ const BANNED_SYNTAX = [
       'CatchClause[param=null], CallExpression[callee.property.name="catch"] > :function[params.length=0]',
     message: 'Pass the error to @/utils/logger or @/stores/reportFailure.',
   },
+  {
+    selector:
+      'JSXOpeningElement[name.name="ScrollView"]:not(:has(JSXAttribute[name.name=/^(horizontal|keyboardShouldPersistTaps)$/]))',
+    message:
+      'Set keyboardShouldPersistTaps="handled", or a phone spends the first tap on closing the keyboard, even in a Sheet rendered inside.',
+  },
 ];
 
 const TESTS = ['**/*.test.{js,ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];

@@ -55,6 +55,7 @@ function Emblem({ goal, colour }: { goal: Goal; colour: string }) {
           <Glyph size={18} color={colour} strokeWidth={1.8} />
           <Text
             aria-hidden
+            centred
             variant="count"
             colour={colour}
             allowFontScaling={false}
@@ -81,7 +82,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  number: { paddingHorizontal: 3, fontSize: 26, lineHeight: 30 },
+  // A phone cuts off an italic's overhang where a text is only as wide as its letters.
+  number: { alignSelf: 'stretch', fontSize: 26, lineHeight: 30 },
   lock: {
     position: 'absolute',
     right: -2,

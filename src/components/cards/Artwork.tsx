@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { ALIGN_SHARE, clamp, type Box, type BoxSize } from '@/rules/cards/box';
 import type { Drawing, Shade } from '@/rules/cards/drawing';
-import { lineMetrics, widthOf, type Line } from '@/rules/cards/text';
+import { lineBox, lineMetrics, widthOf, type Line } from '@/rules/cards/text';
 import { font } from '@/style/tokens';
 
 /** `unit` is the points in one of the drawing's units. */
@@ -69,15 +69,19 @@ function shadeStyle({ x, y, w, h, colour, opacity }: Shade, unit: number) {
 }
 
 function TextLine({ line, unit }: { line: Line; unit: number }) {
-  const { text, face, align = 'left', tracking = 0 } = line;
+  const { text, face, tracking = 0 } = line;
+  // Android would cut an italic's overhang at the edge that it is aligned to.
+  const align = face === 'score' ? 'center' : (line.align ?? 'left');
+  const letters = lineBox(line);
   const fontSize = line.size * unit;
   const { ascent, height } = lineMetrics(face);
   // Wider than the text, so that no platform's rounding can break or cut it.
   const width = (widthOf(text, line) * 1.3 + 1) * fontSize;
-  // Room for a shadow, and for the overhang of italics.
+  const spare = width - letters.w * unit;
+  // Room for a shadow.
   const padding = fontSize / 2;
   const frame = {
-    x: line.x * unit - width * ALIGN_SHARE[align] - padding,
+    x: letters.x * unit - spare * ALIGN_SHARE[align] - padding,
     y: line.y * unit - ascent * fontSize - padding,
     w: width + 2 * padding,
     h: 3 * fontSize,

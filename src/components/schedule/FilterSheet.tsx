@@ -83,7 +83,10 @@ export function FilterSheet(props: Props) {
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <ScrollView role="radiogroup" aria-label={title}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        role="radiogroup"
+        aria-label={title}>
         {row(null, all)}
         {name === 'season' && seasons.map(([season]) => row(season, season))}
         {name === 'side' &&

@@ -39,7 +39,9 @@ export function ArenaMap() {
     <Page testID="map" title={t('tabs.Map')} actions={<Counter />}>
       {isMissing ? (
         // A small phone has no room for both the offline message and the list.
-        <ScrollView contentContainerStyle={styles.offline}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.offline}>
           {map}
           <VisitedList />
         </ScrollView>

@@ -18,7 +18,9 @@ export function NoRecords({ onRestore }: { onRestore: () => void }) {
   const navigation = useNavigation();
   const welcome = useWelcome();
   return (
-    <ScrollView contentContainerStyle={styles.page}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.page}>
       <View style={styles.top}>
         {welcome.isOpen && (
           <Welcome onClose={welcome.close} onRestore={onRestore} />

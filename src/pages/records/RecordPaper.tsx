@@ -51,7 +51,8 @@ function TeamLine({ record, side }: { record: GameRecord; side: Side }) {
         colour={lost ? palette.muted : undefined}
         maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         style={styles.score}>
-        {record[`${side}Score`]}
+        {/* Without the space, a phone cuts off the last italic digit's overhang. */}
+        {record[`${side}Score`]}{' '}
       </Text>
     </View>
   );
@@ -73,6 +74,5 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: 'wrap', alignContent: 'center' },
   team: { flex: 1, minWidth: 0 },
-  // A phone clips an italic digit that leans out of its box.
-  score: { fontSize: 40, lineHeight: 46, paddingRight: space.xs },
+  score: { fontSize: 40, lineHeight: 46 },
 });

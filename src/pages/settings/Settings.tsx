@@ -31,7 +31,9 @@ export function Settings() {
     <View testID="settings" style={styles.screen}>
       {useIsFocused() && <StatusBar barStyle="light-content" />}
       <View style={{ height: top, backgroundColor }} />
-      <ScrollView contentContainerStyle={styles.scrolled}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrolled}>
         <View style={[styles.header, { backgroundColor }]}>
           <Text role="heading" variant="title" colour={palette.white}>
             {t('tabs.Settings')}

@@ -72,7 +72,10 @@ function ByPeriod() {
           ))}
         </ScrollView>
       </View>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.figures}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={styles.figures}>
         <Figures
           records={chosen?.records ?? records}
           seasons={chosen ? [chosen] : seasons}

@@ -51,6 +51,7 @@ export function Paywall({ navigation, route: { params } }: Props) {
         style={[styles.close, { top }]}
       />
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         tabIndex={0}
         bounces={false}
         contentContainerStyle={styles.scrolled}>

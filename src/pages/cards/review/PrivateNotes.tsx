@@ -37,7 +37,10 @@ export function PrivateNotes({ record, onPress }: Props) {
   const names = record.companions.join(t('records.nameSeparator'));
   const hasExtras = photos.length > 0 || names !== '';
   return (
-    <ScrollView style={styles.paper} contentContainerStyle={styles.fill}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.paper}
+      contentContainerStyle={styles.fill}>
       <Tap
         testID="review-notes"
         onPress={onPress}

@@ -105,7 +105,9 @@ export function GameSuggestion({ form, onPick }: Props) {
         <Sheet
           title={dates.long(likeliest.date)}
           onClose={() => setListing(false)}>
-          <ScrollView>{games.map(game => rowOf(game))}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            {games.map(game => rowOf(game))}
+          </ScrollView>
         </Sheet>
       )}
     </StickyNote>
