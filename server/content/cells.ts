@@ -32,9 +32,8 @@ export const asList: CellParser<string[]> = text =>
   text.split('|').flatMap(item => item.trim() || []);
 
 export const asCode: CellParser<string> = text =>
-  /^[a-z0-9]+([._-][a-z0-9]+)*$/.test(fold(text))
-    ? fold(text)
-    : refuse(text, 'is not a code: use a-z and 0-9, joined by "-", "_" or "."');
+  /^[a-z0-9]+([._-][a-z0-9]+)*$/.exec(fold(text))?.[0] ??
+  refuse(text, 'is not a code: use a-z and 0-9, joined by "-", "_" or "."');
 
 export const asId: CellParser<string> = text => {
   const id = text.normalize('NFKC');
@@ -100,9 +99,13 @@ export const asWebsite: CellParser<string> = text =>
 
 export const asOneOf =
   <T extends string>(choices: readonly T[]): CellParser<T> =>
-  text =>
-    choices.find(choice => choice === fold(text)) ??
-    refuse(text, `is not one of ${choices.join(', ')}`);
+  text => {
+    const folded = fold(text);
+    return (
+      choices.find(choice => choice === folded) ??
+      refuse(text, `is not one of ${choices.join(', ')}`)
+    );
+  };
 
 /** Also takes the words that stand for a value, such as 終了 for `final`. */
 export function withWords<T>(
@@ -119,7 +122,7 @@ export function withWords<T>(
 
 /** Empty, or a stand-in for what is not known yet. */
 export const isUndecided = (text: string): boolean =>
-  /未定|調整中|^(tb[ad]|vs\.?|-*)$/.test(foldFigures(text));
+  /未\s*定|調整中|^(tb[ad]|vs\.?|[-‐-―−ー\s]*)$/i.test(text.normalize('NFKC'));
 
 /** Reads 未定, and the like, as an empty cell. */
 export const orUndecided =

@@ -1,4 +1,4 @@
-import { groupBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import { type Game, KNOWN_COMPETITIONS } from '../../contract/content';
 import { dayInJapan } from './dates';
@@ -6,21 +6,25 @@ import type { Finding, Place } from './findings';
 import type { GameCells } from './games';
 import type { Sourced } from './load';
 
-export const isFutureResult = (game: GameCells): boolean =>
-  game.status === 'final' && game.date > dayInJapan(Date.now());
+export const isFutureResult = (
+  game: GameCells,
+  today = dayInJapan(Date.now()),
+): boolean => game.status === 'final' && game.date > today;
 
-export const futureResults = (games: Iterable<Sourced<GameCells>>): Finding[] =>
-  [...games]
-    .filter(({ value }) => isFutureResult(value))
+export function futureResults(games: Iterable<Sourced<GameCells>>): Finding[] {
+  const today = dayInJapan(Date.now());
+  return [...games]
+    .filter(({ value }) => isFutureResult(value, today))
     .map(({ value, place }) => ({
       ...place,
       column: 'homeScore',
       cause: `${value.date} is in the future, so ${value.homeScore}-${value.awayScore} cannot be its result: leave both scores empty, or correct the date`,
     }));
+}
 
 /** Two teams meet at most once a day. */
-export const meetingOf = (date: string, ...teams: string[]): string =>
-  `${date} ${teams.sort()}`;
+export const meetingOf = (date: string, home: string, away: string): string =>
+  home < away ? `${date} ${home} ${away}` : `${date} ${away} ${home}`;
 
 /** Notes on games that are valid, but more often a slip. */
 export function likelySlips(
@@ -37,10 +41,11 @@ export function likelySlips(
       game.status === 'final' &&
       game.homeScore === game.awayScore,
   );
-  const meetings = groupBy(
-    games.filter(game => game.status !== 'postponed'),
-    game => meetingOf(game.date, game.homeTeamId, game.awayTeamId),
-  );
+  const meetings = new Map<string, Game[]>();
+  for (const game of games.filter(({ status }) => status !== 'postponed')) {
+    const meeting = meetingOf(game.date, game.homeTeamId, game.awayTeamId);
+    meetings.set(meeting, [...(meetings.get(meeting) ?? []), game]);
+  }
   const hidden = games.filter(
     game => !KNOWN_COMPETITIONS.has(game.competition),
   );
@@ -52,7 +57,7 @@ export function likelySlips(
         `${game.id} is tied at ${game.homeScore}, but a league game always has a winner`,
       ),
     ),
-    ...Object.values(meetings)
+    ...[...meetings.values()]
       .filter(same => same.length > 1)
       .flatMap(same => {
         const ids = same.map(game => game.id).join(' and ');

@@ -10,7 +10,13 @@ export const dayInJapan = (now: number): string =>
 const TIME =
   /^(午前|午後|am|pm)?(\d{1,2})(?::(\d{2})(?::00)?|時(?:(\d{1,2})分?(?:0?0秒)?)?|(?=[ap]m))(午前|午後|am|pm)?(?:[~-]|(?:試合)?開始|tip-?off)?$/;
 
+/** A time as Excel holds it, which a cell shows once it loses its format. */
+const DAY_FRACTION = /^0\.\d+$/;
+
 export const asTime: CellParser<string> = text => {
+  if (DAY_FRACTION.test(text)) {
+    return spreadsheetMoment(Number(text) * DAY_MS).slice(-5);
+  }
   const [, before, hours, minutes, kanjiMinutes, after] =
     TIME.exec(foldFigures(text).replace('時半', '時30分')) ?? [];
   const half = before ?? after;
@@ -28,9 +34,9 @@ export const asTime: CellParser<string> = text => {
 
 /** The year before each era's first. */
 const ERAS: Record<string, number> = {
-  令和: 2018,
+  令: 2018,
   r: 2018,
-  平成: 1988,
+  平: 1988,
   h: 1988,
 };
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
@@ -45,7 +51,7 @@ const TRAILING_TIME =
 const DAY_FORMS = [
   /^(?<year>\d{4})[-/.年](?<month>\d{1,2})[-/.月](?<day>\d{1,2})日?$/,
   /^(?<year>(?:19|20)\d{2})(?<month>\d{2})(?<day>\d{2})$/,
-  /^(?<era>令和|平成|[rh])(?<year>\d{1,2})[-/.年](?<month>\d{1,2})[-/.月](?<day>\d{1,2})日?$/,
+  /^(?<era>[令平rh])[和成]?(?<year>\d{1,2})[-/.年](?<month>\d{1,2})[-/.月](?<day>\d{1,2})日?$/,
   /^(?<day>\d{1,2})-?(?<name>[a-z]{3})[a-z]*[-.,]?(?<year>\d{4})$/,
   /^(?<name>[a-z]{3})[a-z]*\.?(?<day>\d{1,2}),(?<year>\d{4})$/,
 ];
@@ -103,6 +109,7 @@ export const asDateAndTime: CellParser<{
       spreadsheetMoment((Number(days) - SERIAL_OF_1970) * DAY_MS),
     )
     .replace(WEEKDAY, ' ')
+    .replace(/(時間|時刻)?未定$/, '')
     .replace('元年', '1年');
   const [, timePart] = TRAILING_TIME.exec(plain) ?? [];
   const date = readDay(foldFigures(plain.replace(TRAILING_TIME, '')), text);

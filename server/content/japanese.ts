@@ -1,22 +1,24 @@
 // The headers and values that a spreadsheet kept in Japanese has.
 
 const HOME = '(ホーム|home)(チーム|クラブ|team)?';
-const AWAY = '(アウェ[イー]|アウエー|ビジター|away)(チーム|クラブ|team)?';
-const POINTS = '(得点|スコア|点数?|score|points)';
+const AWAY = '(アウ[ェエ][イー]|ビジター|away)(チーム|クラブ|team)?';
+const POINTS = '(得点|スコア|点数?|score|points|pts)';
 
 const header = (pattern: string) => new RegExp(`^(${pattern})$`);
 
 export const GAME_HEADERS = {
-  id: header('試合(id|番号|コード)|gameid'),
+  id: header('試合(id|番号|コード|no\\.?)|gameid'),
   season: header('シーズン'),
-  date: header('日付|日程|日時|年月日|(試合|開催)(日時?|年月日)'),
-  time: header('((試合)?開始|ティップオフ|tipoff)(時刻|時間)?|時刻|時間'),
+  date: header('日付|日にち|日程|日時|年月日|(試合|開催)(日時?|年月日)'),
+  time: header(
+    '((試合)?開始|ティップオフ|tipoff)(時刻|時間)?|(試合)?(時刻|時間)',
+  ),
   arena: header('(試合|開催)?(会場|アリーナ|場所)名?|venue'),
   home: header(`${HOME}名?`),
   away: header(`${AWAY}名?`),
   status: header('(試合|開催)?(状態|状況|ステータス)'),
-  homeScore: header(`${HOME}の?${POINTS}|${POINTS}${HOME}`),
-  awayScore: header(`${AWAY}の?${POINTS}|${POINTS}${AWAY}`),
+  homeScore: header(`(${HOME}|h)の?${POINTS}|${POINTS}${HOME}`),
+  awayScore: header(`(${AWAY}|a)の?${POINTS}|${POINTS}${AWAY}`),
   score: header('(最終)?スコア'),
   competition: header('(大会|試合)?種別|大会区分'),
   division: header('ディビジョン'),

@@ -30,6 +30,35 @@ export function withGameNumbers(games: Game[]): Game[] {
   );
 }
 
+const pairOf = ({ season, home, away }: GameCells) =>
+  `${season} ${[home, away].sort()}`;
+
+const winnerOf = (game: GameCells) =>
+  Number(game.homeScore) > Number(game.awayScore) ? game.home : game.away;
+
+/**
+ * The fixtures, dated before `day`, that follow the last game of a series which
+ * one club has won. A feed lists every game that a series may need, and cancels none.
+ */
+export function unneededGames(games: GameCells[], day: string): GameCells[] {
+  const series = groupBy(
+    games.filter(
+      game => game.status === 'final' && PLAYOFF_STAGES.has(game.stage),
+    ),
+    pairOf,
+  );
+  return games.filter(game => {
+    if (game.status !== 'scheduled' || game.date >= day) return false;
+    const played = series[pairOf(game)] ?? [];
+    const wins = played.filter(each => winnerOf(each) === game.home).length;
+    return (
+      played.length >= 2 &&
+      wins !== played.length / 2 &&
+      played.every(each => each.date < game.date)
+    );
+  });
+}
+
 /**
  * Names the rounds of one division's play-offs, which a feed calls all `playoff`.
  * They stay so unless they form a bracket of eight, as does the series for third place.
@@ -39,7 +68,6 @@ export function withRounds(games: GameCells[]): GameCells[] {
     games.filter(game => game.stage === 'playoff'),
     ['date'],
   );
-  const pairOf = (game: GameCells) => String([game.home, game.away].sort());
   /** How many series each club has won, or NaN once it has lost one. */
   const won = new Map<string, number>();
   const rounds = new Map<string, string | undefined>();
@@ -48,7 +76,7 @@ export function withRounds(games: GameCells[]): GameCells[] {
     const { home, away } = decider;
     const round = Math.min(won.get(home) ?? 0, won.get(away) ?? 0);
     rounds.set(pair, ROUNDS[round]);
-    const homeWon = Number(decider.homeScore) > Number(decider.awayScore);
+    const homeWon = winnerOf(decider) === home;
     won
       .set(home, homeWon ? round + 1 : NaN)
       .set(away, homeWon ? NaN : round + 1);

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import path from 'node:path';
 
 import type { GameCells } from './games';
@@ -28,10 +28,7 @@ const DIGESTS_KEPT = 1_000;
 const BUNDLED_CONTENT = path.join(__dirname, '../../content');
 
 const digestOf = (value: unknown) =>
-  createHash('sha256')
-    .update(JSON.stringify(value))
-    .digest('base64url')
-    .slice(0, 11);
+  hash('sha256', JSON.stringify(value), 'base64url').slice(0, 11);
 
 export function folderHistory(
   { folders }: Loaded,
@@ -66,6 +63,9 @@ export function folderHistory(
 export const rowDigests = ({ games }: Loaded): Sources['rows'] =>
   [...games.values()].map(({ value, place }) => ({
     id: value.id,
-    digest: digestOf([place.file.split(path.sep).slice(-3), value]),
+    digest: digestOf([
+      place.file.split(path.sep).slice(-3),
+      Object.values(value),
+    ]),
     gameNumber: value.gameNumber,
   }));

@@ -37,7 +37,7 @@ const MAX_TITLE_ROWS = 20;
 
 /** What a wrong encoding, a failed formula or a narrow column leaves in a cell. */
 const DAMAGE =
-  /\ufffd|(?![\t\n])\p{Cc}|^#(N\/A|(NAME|REF|VALUE|NUM|DIV\/0|ERROR)[?!]|#{3,})$/u;
+  /\ufffd|(?![\t\n])\p{Cc}|^#(N\/A|(NAME|REF|VALUE|NUM|NULL|SPILL|CALC|DIV\/0|ERROR)[?!]|#{3,})$/u;
 
 /** Shift_JIS saves a character that it lacks as an ASCII question mark, which Japanese seldom has. */
 const LOST_CHARACTER = /\?[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}]/u;
@@ -45,7 +45,10 @@ const LOST_CHARACTER = /\?[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Han}]/u;
 const headerKey = (cell: string) => fold(cell).replace(/[_\-・()]/g, '');
 
 const cleanCell = (cell: string) =>
+  cell &&
   cell.trim().replaceAll('\u00a0', ' ').replace(/\r\n?/g, '\n').normalize();
+
+const isBlankOrFootnote = (cell: string) => cell === '' || cell.startsWith('※');
 
 /** The one table of a text file, or those of a workbook's sheets. */
 export async function readTables<Column extends string>(
@@ -131,13 +134,15 @@ function toTable<Column extends string>(
   const grid = sheet.grid.map(cells => cells.map(cleanCell));
   const positions = readHeader({ file, grid, headerIndex }, layout, findings);
   const rows = grid.flatMap((cells, index) => {
-    if (index <= headerIndex || cells.every(cell => cell === '')) return [];
+    if (index <= headerIndex || cells.every(isBlankOrFootnote)) return [];
     const textOf = (column: Column) => cells[positions.get(column) ?? -1] ?? '';
     const row = new Row({ file, row: index + 1 }, textOf, findings.faults);
     for (const column of positions.keys()) {
-      const [damage] = DAMAGE.exec(textOf(column)) ?? [];
+      const text = textOf(column);
+      if (text === '') continue;
+      const damage = DAMAGE.exec(text)?.[0];
       if (damage) row.fault(column, `holds ${quote(damage)}: type it again`);
-      if (LOST_CHARACTER.test(textOf(column))) {
+      if (LOST_CHARACTER.test(text)) {
         const cause =
           'a "?" may stand for a character that Shift_JIS lacks: type it again, and save as "CSV UTF-8"';
         findings.notes.push({ ...row.place, column, cause });

@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit';
+
 import { InputError, messageOf } from '../errors';
 import { spreadsheetMoment } from './dates';
 
@@ -7,10 +9,10 @@ export const isWorkbook = (bytes: Buffer): boolean =>
 
 /** Each sheet's cells, as the text that a CSV file would hold. */
 export async function readWorkbook(bytes: Buffer) {
-  // Most installations have no workbook, and need not load the library.
+  // Most installations have no workbook, and need not load the libraries.
   const readExcelFile: typeof import('read-excel-file/node').default = require('read-excel-file/node');
   try {
-    const sheets = await readExcelFile(bytes);
+    const sheets = await readExcelFile(withErrorsAsText(bytes));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       grid: data.map(cells => cells.map(cellText)),
@@ -20,6 +22,18 @@ export async function readWorkbook(bytes: Buffer) {
       `cannot be read as a workbook (${messageOf(error)}): save it as .xlsx with no password, or as CSV`,
     );
   }
+}
+
+/** read-excel-file reads a failed formula as an empty cell, which would pass as "unknown". */
+function withErrorsAsText(workbook: Buffer): Buffer {
+  const { unzipSync, zipSync }: typeof import('fflate') = require('fflate');
+  const parts = unzipSync(workbook, {
+    filter: ({ name }) => /\.(xml|rels)$/.test(name),
+  });
+  const retyped = mapValues(parts, xml =>
+    Buffer.from(String(Buffer.from(xml)).replaceAll(' t="e"', ' t="str"')),
+  );
+  return Buffer.from(zipSync(retyped, { level: 0 }));
 }
 
 function cellText(value: unknown): string {

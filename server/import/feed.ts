@@ -47,11 +47,19 @@ const feedSchema = z.union([
       scheduleKeys: entries,
       upcomingGames: entries,
       cancelledGames: entries,
+      // Forfeits, and games with no box score. The results file lacks them.
+      resultOnlyGames: z.array(z.looseObject({})),
     })
     .partial()
     .refine(feed => feed.upcomingGames ?? feed.scheduleKeys)
     .transform(feed => ({
-      games: feed.upcomingGames ?? [],
+      games: [
+        ...(feed.upcomingGames ?? []),
+        ...(feed.resultOnlyGames ?? []).map(game => ({
+          ...game,
+          gameEndedFlg: true,
+        })),
+      ],
       cancelled: feed.cancelledGames ?? [],
     })),
 ]);

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { seasonOf } from '../../contract/season';
 
-/** The data set's site. Its repository no longer holds the results files, which are built for the site. */
+/** The data set's site. The results files are built for it, and are not in the repository. */
 export const PUBLIC_RESULTS_URL =
   'https://maccheroni8.github.io/bleague-stats/data';
 

@@ -1,3 +1,5 @@
+import { inspect } from 'node:util';
+
 import type { Game } from '../../contract/content';
 import type { HealthReply } from '../../contract/health';
 import { type BlobStore, StoreError } from '../blobs/store';
@@ -94,14 +96,15 @@ export function followResults(
   }
 
   async function apply(files: Fetched[]): Promise<string[]> {
-    // Another publication may have added a missing team, or restored older content.
-    const version = `${await latestVersion(store)} ${files.map(file => file.name)}`;
+    const yesterday = dayInJapan(Date.now() - DAY_MS);
+    // The same files can give other games on a later day, or after another publication.
+    const version = `${await latestVersion(store)} ${yesterday} ${files.map(file => file.name)}`;
     if (applied?.version === version) return applied.problems;
     let read = { problems: [] as string[], notes: [] as string[] };
     const { content, changed, report } = await publish(store, last => {
       const { incoming, ...findings } = readFiles(files, last.content);
       read = findings;
-      return withNewResults(last, incoming);
+      return withNewResults(last, incoming, yesterday);
     });
     for (const note of read.notes.filter(each => !printedNotes.has(each))) {
       printedNotes.add(note);
@@ -129,9 +132,11 @@ export function followResults(
     try {
       return [...problems, ...(await apply(files))];
     } catch (error) {
-      const expected =
-        error instanceof InputError || error instanceof StoreError;
-      return [expected ? error.message : `internal error (${codeOf(error)})`];
+      if (error instanceof InputError || error instanceof StoreError) {
+        return [error.message];
+      }
+      log(inspect(error));
+      return [`internal error (${codeOf(error)})`];
     }
   }
 

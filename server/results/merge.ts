@@ -5,6 +5,7 @@ import { meetingOf } from '../content/checks';
 import { type GameCells, toCells } from '../content/games';
 import { type Content, type Loaded, withGames } from '../content/load';
 import type { Publication } from '../content/publish';
+import { unneededGames } from '../content/series';
 import type { Sources } from '../content/sources';
 import { mergeGame } from '../import/merge';
 
@@ -65,10 +66,14 @@ export function followFeed(
 const meeting = ({ date, home, away }: GameCells) =>
   meetingOf(date, home, away);
 
-/** The publication with the feed's games. One that has left the feed stays, since records may refer to it. */
+/**
+ * The publication with the feed's games. One that has left the feed stays, since
+ * records may refer to it. A result is awaited for games from `awaitedFrom` on.
+ */
 export function withNewResults(
   { content, sources }: Publication,
   incoming: GameCells[],
+  awaitedFrom: string,
 ): Publication {
   const games = publishedCells({ content, sources });
   const feed = new Map(sources.feed.map(({ id, game }) => [id, game]));
@@ -83,7 +88,7 @@ export function withNewResults(
       .map(game => [meeting(game), game.id]),
   );
 
-  for (const entry of incoming) {
+  function apply(entry: GameCells) {
     const id =
       publishedIds.get(entry.id) ??
       games.get(entry.id)?.id ??
@@ -94,6 +99,12 @@ export function withNewResults(
     const game = games.get(id);
     games.set(id, game ? followFeed(game, before, now) : { ...now, id });
     feed.set(id, now);
+    publishedIds.set(entry.id, id);
+  }
+
+  incoming.forEach(apply);
+  for (const game of unneededGames([...feed.values()], awaitedFrom)) {
+    apply({ ...game, status: 'cancelled' });
   }
   return {
     content: withGames(content, [...games.values()]),

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { healthReplySchema } from '../../contract/health';
 import { seasonOf } from '../../contract/season';
 import { memoryStore } from '../blobs/memory';
-import { dayInJapan } from '../content/dates';
+import { DAY_MS, dayInJapan } from '../content/dates';
 import { readLatest } from '../content/editions';
 import { GAME_FIELDS } from '../content/games';
 import { loadContent } from '../content/load';
@@ -263,6 +263,63 @@ test("a feed's play-offs get their rounds and game numbers", async () => {
     'final 1',
     'final 2',
   ]);
+});
+
+describe('a play-off game that was not needed', () => {
+  const won = (key, date, homeScore = 80) =>
+    result(key, homeScore, 70, { date, gameType: 'playoff' });
+  const third = date => ({ upcomingGames: [entry('3', { date })] });
+  const gameThree = async games =>
+    (await games()).find(game => game.id === 'bl-3');
+
+  test.each([
+    ['leaves the feed', { upcomingGames: [] }],
+    ['stays in it', third('2025-05-12')],
+  ])('is cancelled if it %s, until a result comes', async (_how, fixtures) => {
+    const { files, poll, publish, games } = await setUp({
+      [FIXTURES]: third('2025-05-12'),
+    });
+    await poll();
+    files[FIXTURES] = fixtures;
+    files[RESULTS] = [won('1', '2025-05-10'), won('2', '2025-05-11')];
+    await poll();
+    await publish();
+    await poll();
+    expect(await gameThree(games)).toMatchObject({ cancelled: true });
+
+    files[RESULTS].push(won('3', '2025-05-12'));
+    await poll();
+    expect(await gameThree(games)).toMatchObject({ status: 'final' });
+  });
+
+  test.each([
+    ['the series is level', 60, '2025-05-12'],
+    ['its result may still come, in a series of five', 80, TODAY],
+  ])('is not assumed while %s', async (_why, secondScore, date) => {
+    const { poll, games } = await setUp({
+      [FIXTURES]: third(date),
+      [RESULTS]: [2, 1].map(days =>
+        won(
+          `${days}`,
+          dayInJapan(Date.parse(date) - days * DAY_MS),
+          days === 1 ? secondScore : 80,
+        ),
+      ),
+    });
+    await poll();
+    expect(await gameThree(games)).toMatchObject({ status: 'scheduled' });
+  });
+});
+
+test('a result that has no box score, and so stands among the fixtures, is applied', async () => {
+  const { poll, games } = await setUp({
+    [FIXTURES]: {
+      upcomingGames: [],
+      resultOnlyGames: [entry('1', { homeScore: 72, awayScore: 65 })],
+    },
+  });
+  await poll();
+  expect(await games()).toMatchObject([{ status: 'final', homeScore: 72 }]);
 });
 
 test('replicas that poll together publish once', async () => {

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import AdmZip from 'adm-zip';
 import fc from 'fast-check';
 import { encode } from 'iconv-lite';
 import writeExcelFile from 'write-excel-file/node';
@@ -78,6 +79,19 @@ const workbookOf = (...sheets) =>
 describe('equals the clean file, with no option', () => {
   test.each([
     ['Japanese headers and values', 'a.csv', () => JAPANESE],
+    [
+      'abbreviations, a time that lost its format, and a footnote',
+      'a.csv',
+      () =>
+        lines(
+          '試合No.,日にち,試合時間,会場,ホーム,アウエイ,状態,H得点,Away Pts',
+          'g1,令6.11.3,0.628472222,cna,秋田,ジェッツ,終了,72,65',
+          'g2,45600,0.625,,秋田,ジェッツ,予定,,',
+          'g3,2024/11/5 時間未定,,cna,秋田,ジェッツ,延期,,',
+          'g4,2024/11/6,12:05,cna,秋田,ジェッツ,中止,,',
+          '※日程は変更になる場合があります,,,,,,,,',
+        ),
+    ],
     ['Shift_JIS', 'a.csv', () => encode(JAPANESE, 'cp932')],
     [
       'Shift_JIS with one word of Japanese',
@@ -231,6 +245,21 @@ test.each([
 ])('%s is refused, not half read (%#)', async (name, bytes, cause) => {
   await expect(gamesIn(bytes, name)).rejects.toThrow(cause);
 });
+
+test.each(['#N/A', '#REF!', '#SPILL!'])(
+  'the failed formula %s in a workbook is a fault, not an empty cell',
+  async error => {
+    const zip = new AdmZip(await workbookOf(SHEET));
+    const name = 'xl/worksheets/sheet1.xml';
+    const xml = zip
+      .readAsText(name)
+      .replace(/<c r="D2".*?<\/c>/, `<c r="D2" t="e"><v>${error}</v></c>`);
+    zip.updateFile(name, Buffer.from(xml));
+    await expect(gamesIn(zip.toBuffer(), 'a.xlsx')).rejects.toThrow(
+      `row 2, column arena: holds "${error}"`,
+    );
+  },
+);
 
 test('every way that Japanese and English print a moment reads the same', () => {
   const afternoon = fc
