@@ -12,8 +12,6 @@ export const PREVIEW = { width: 1200, height: 630 };
 
 /** The tallest size, 9:16. */
 const CARD = { width: 1080, height: 1920 };
-/** The preview's backdrop is blurred at this fraction of its size, which costs far less. */
-const BACKDROP_SCALE = 1 / 10;
 /** Optimised coding would more than double the encoding time, to save a few bytes in a hundred. */
 const JPEG = { quality: 88, optimiseCoding: false };
 
@@ -92,23 +90,40 @@ async function draw(image: Sharp): Promise<CardImages> {
   const front = await pixelsOf(
     imageOf(pixels).resize({ ...PREVIEW, fit: 'inside', kernel: 'cubic' }),
   );
-  const backdrop = await (channels === 4 ? court() : blurred(front));
-  const preview = await imageOf(backdrop)
-    .resize({ ...PREVIEW, kernel: 'linear' })
-    .composite([front])
-    .jpeg(JPEG)
-    .toBuffer();
-  return { width, height, card, preview };
+  const framed =
+    channels === 4
+      ? imageOf(await court()).composite([front])
+      : imageOf(centredOn(await blurred(front), front));
+  return { width, height, card, preview: await framed.jpeg(JPEG).toBuffer() };
 }
 
-/** Blurred until its figures cannot be misread as part of the score. */
-const blurred = (card: Pixels) =>
-  pixelsOf(
-    imageOf(card)
-      .resize(PREVIEW.width * BACKDROP_SCALE, PREVIEW.height * BACKDROP_SCALE)
-      .blur(5)
-      .linear(0.7),
+const previewDividedBy = (divisor: number) => ({
+  width: PREVIEW.width / divisor,
+  height: PREVIEW.height / divisor,
+});
+
+/** Blurred until its figures cannot be misread as part of the score. Blurring and smoothing cost far less while it is small. */
+async function blurred(card: Pixels): Promise<Pixels> {
+  const small = await pixelsOf(
+    imageOf(card).resize(previewDividedBy(10)).blur(5).linear(0.7),
   );
+  const smooth = await pixelsOf(
+    imageOf(small).resize({ ...previewDividedBy(2), kernel: 'linear' }),
+  );
+  return pixelsOf(imageOf(smooth).resize({ ...PREVIEW, kernel: 'nearest' }));
+}
+
+/** Copies an opaque picture into the backdrop. sharp's `composite` blends every pixel, which doubles the preview's cost. */
+function centredOn(backdrop: Pixels, { input, raw }: Pixels): Pixels {
+  const left = Math.floor((backdrop.raw.width - raw.width) / 2);
+  const top = Math.floor((backdrop.raw.height - raw.height) / 2);
+  const rowBytes = raw.width * raw.channels;
+  for (let row = 0; row < raw.height; row++) {
+    const at = ((top + row) * backdrop.raw.width + left) * raw.channels;
+    input.copy(backdrop.input, at, row * rowBytes, (row + 1) * rowBytes);
+  }
+  return backdrop;
+}
 
 /** A sticker has no colours of its own to fill the frame with, so it lies on a court with the lights down. */
 const court = once(() =>
