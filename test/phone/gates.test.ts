@@ -1,10 +1,17 @@
+import {
+  reset,
+  restyled,
+  toggled,
+  withCaption,
+} from '../../src/rules/cards/design';
+import { STANDARD_DESIGN } from '../../src/rules/cards/layouts';
 import { aPhoto, aRecord } from '../builders';
 import { phone } from '../fakes/phone';
 import { jpegPhoto } from '../photos';
 import { forgetApp } from './forgetApp';
 import { simulateOnPhone, subscribeOnPhone } from './subscription';
 
-// The actions, with no screen in front of them. e2e/subscription.spec.ts has the same table for the buttons.
+// Actions and screens, reached without their buttons. e2e/subscription.spec.ts has the same table for the buttons.
 
 const records = () => require('@/stores/records');
 const subscription = () => require('@/stores/subscription');
@@ -24,8 +31,30 @@ function changeCard(change) {
 }
 const job = () => ({ signal: new AbortController().signal, onProgress() {} });
 
+/** Opens a screen directly, as an address does, and tells whether it shows its lock. */
+async function openScreen(component, testID: string) {
+  const { createElement } = require('react');
+  const { NavigationContainer } = require('@react-navigation/native');
+  const { renderAsync } = require('@testing-library/react-native/pure');
+  const Stack =
+    require('@react-navigation/native-stack').createNativeStackNavigator();
+  const page = createElement(Stack.Screen, { name: 'Page', component });
+  const screen = await renderAsync(
+    createElement(
+      NavigationContainer,
+      null,
+      createElement(Stack.Navigator, null, page),
+    ),
+  );
+  const shown = ['locked', testID].filter(id => screen.queryByTestId(id));
+  await screen.unmountAsync();
+  expect(shown).toHaveLength(1);
+  return shown[0];
+}
+
 beforeEach(async () => {
   forgetApp();
+  require('@/i18n/start').startTranslations('en');
   await logbook().loadLogbook();
   await logbook().changeLogbook(() => ({
     put: { records: [recordWith('abc')] },
@@ -62,16 +91,34 @@ const PAID = {
     records().amendRecord('record', () => recordWith('abcd')),
   'restacking a card': () =>
     changeCard(design => ({ ...design, layout: [...design.layout].reverse() })),
-  stats: async () => subscription().assertEntitled('stats'),
-  review: async () => subscription().assertEntitled('review'),
+  'planning with two photos': () =>
+    require('@/stores/plans').savePlan('plan', draftWith(photos('pq')).form),
+  ...Object.fromEntries(
+    ['club', 'photo', 'ticket', 'sticker'].map(theme => [
+      `the ${theme} theme`,
+      () => changeCard(design => restyled(design, { theme })),
+    ]),
+  ),
+  'the square size': () =>
+    changeCard(design => restyled(design, { size: 'square' })),
+  'a collage': () => changeCard(design => ({ ...design, photoCount: 3 })),
+  'a design for new cards': () =>
+    require('@/stores/cards').setNewCardDesign(STANDARD_DESIGN),
+  stats: () => openScreen(require('@/pages/stats/Stats').Stats, 'stats'),
+  review: () =>
+    openScreen(
+      require('@/pages/cards/review/CardReview').CardReview,
+      'card-review',
+    ),
   export: () => require('@/stores/backup').exportBackup(job()),
 };
 
 const FREE = {
-  'hiding a card’s part': () =>
-    changeCard(design =>
-      require('@/rules/cards/design').toggled(design, 'map'),
-    ),
+  'hiding a card’s part': () => changeCard(design => toggled(design, 'map')),
+  'Paper as a story': () =>
+    changeCard(design => restyled(design, { theme: 'paper', size: 'story' })),
+  'a caption': () => changeCard(design => withCaption(design, 'What a game')),
+  'resetting a card': () => changeCard(reset),
   'saving one photo': () => records().saveRecord('one', recordWith('z')),
   'reordering and trimming': () =>
     records().saveRecord('record', recordWith('ca')),
@@ -83,7 +130,7 @@ async function outcomes(actions) {
   const found = {};
   for (const [name, action] of Object.entries(actions)) {
     found[name] = await action().then(
-      () => 'allowed',
+      result => (result === 'locked' ? 'locked' : 'allowed'),
       error =>
         error instanceof subscription().NotEntitledError ? 'locked' : error,
     );
