@@ -52,8 +52,10 @@ test('check 3: a finished game fills in the teams, arena and score, and saving p
 
 test('check 11: in airplane mode the cached list shows with its last-updated time', async () => {
   let app = await openSchedule();
-  const updated = app.screen.getByText(/^Last updated . Jan 2027 \d\d:\d\d$/)
-    .props.children;
+  const clock = app.screen
+    .getByText(/^Last updated \d\d:\d\d$/)
+    .props.children.slice(-5);
+  const updated = new RegExp(`^Last updated . Jan 2027 ${clock}$`);
   await app.tap("Don't ask again");
   await app.waitFor(() =>
     expect(app.screen.queryByTestId('favourite-question')).toBeNull(),
@@ -144,7 +146,7 @@ test("rows and days mark plans, unvisited arenas and unplayed records, and Selec
   await app.tapId('filter-side');
   await app.tap('Away', 'radio');
   await app.tapId('team-option-chiba-jets');
-  expect(await row(app, 't-upcoming')).toHaveTextContent(/AWAY.*Not visited/);
+  expect(await row(app, 't-upcoming')).toHaveTextContent(/AWAY.*☆/);
   expect(app.screen.queryByTestId('game-row-t-today')).toBeNull();
 
   const { BLANK_FORM, withGame } = require('@/rules/records/recordForm');
@@ -170,7 +172,7 @@ test("rows and days mark plans, unvisited arenas and unplayed records, and Selec
   await saveAndShow(app);
   await app.tap('Back');
   expect(await row(app, 't-upcoming')).toHaveTextContent(
-    /ArenaNot played yetRecorded/,
+    /Not played yet.*ArenaRecorded/,
   );
   await app.tapId('filter-unvisited');
   await app.tap('Show home and away');

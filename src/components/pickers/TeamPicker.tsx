@@ -134,7 +134,8 @@ function TeamTile({ id, day, selectedId, onPick }: Props & { id: string }) {
           centred
           variant="caption"
           colour={palette.ink}
-          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          style={styles.name}>
           {team.short}
         </Text>
       </Tap>
@@ -157,5 +158,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: palette.divider,
   },
+  name: { alignSelf: 'stretch' },
   selected: { backgroundColor: palette.softGreen, borderColor: palette.link },
 });

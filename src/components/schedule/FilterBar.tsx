@@ -110,7 +110,8 @@ export function FilterBar({ browsing, viewInHeader }: Props) {
           testID="filter-unvisited"
           role="checkbox"
           aria-checked={unvisited}
-          label={t('schedule.unvisited')}
+          aria-label={t('schedule.unvisited')}
+          label={`☆ ${t('schedule.unvisited')}`}
           selected={unvisited}
           onPress={() => choose({ arena: unvisited ? null : UNVISITED })}
         />

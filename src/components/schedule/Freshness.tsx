@@ -15,10 +15,14 @@ import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 export function LastUpdated() {
   const { t } = useTranslation();
   const dates = useDateFormat();
-  const { refresh, refreshing } = useContentRefresh();
+  const { refresh, refreshing, failure } = useContentRefresh();
   // A moment in the fan's own day, so this one time is on the phone's clock.
   const synced = dayjs(useContent(state => state.cached?.syncedAt));
-  const time = `${dates.long(synced.format('YYYY-MM-DD'))} ${synced.format('HH:mm')}`;
+  const clock = synced.format('HH:mm');
+  const isCurrent = !failure && synced.isSame(dayjs(), 'day');
+  const time = isCurrent
+    ? clock
+    : `${dates.long(synced.format('YYYY-MM-DD'))} ${clock}`;
   return (
     <View style={styles.row}>
       <Text

@@ -12,6 +12,7 @@ import { useNames } from '@/hooks/useNames';
 import { resultFor, sideOf } from '@/rules/records/result';
 import { calledOff, officialScore, tipoffClock } from '@/rules/schedule/games';
 import { useContent } from '@/stores/content';
+import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { font, radius, space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { Side } from '@/type/logbook';
@@ -70,28 +71,29 @@ export const GameFacts = memo(function Facts(props: Props) {
       </View>
       <View style={styles.what}>
         {title !== '' && (
-          <Text variant="caption" colour={palette.ball}>
+          <Text {...tight} variant="caption" colour={palette.ball}>
             {title}
           </Text>
         )}
-        <Matchup game={game} opponent={side === 'home' ? 'away' : 'home'} />
         <View style={styles.line}>
-          <Text variant="caption" style={styles.shrinks}>
-            {where.filter(Boolean).join(' · ')}
-          </Text>
-          {unvisited && (
-            <Text
-              variant="caption"
-              colour={game.date < today ? undefined : palette.ball}>
-              ☆{t('schedule.unvisited')}
-            </Text>
-          )}
+          <Matchup game={game} opponent={side === 'home' ? 'away' : 'home'} />
           <States {...props} />
         </View>
+        <Text {...tight} variant="caption">
+          {where.filter(Boolean).join(' · ')}
+          {unvisited && <Unvisited upcoming={game.date >= today} />}
+        </Text>
       </View>
     </View>
   );
 });
+
+/** The star is spelled out only where it helps to plan a trip. To a new fan, every arena is new. */
+function Unvisited({ upcoming }: { upcoming: boolean }) {
+  const { t } = useTranslation();
+  const hasRecords = useLogbook(({ records }) => records.size > 0);
+  return upcoming && hasRecords ? ` ☆${t('schedule.unvisited')}` : '\u00a0☆';
+}
 
 /** `Akita 72 – 65 Chiba J`, after a dot in the opponent's colour. */
 function Matchup({ game, opponent }: { game: Game; opponent: Side }) {
@@ -114,7 +116,7 @@ function Matchup({ game, opponent }: { game: Game; opponent: Side }) {
       </Text>
     );
   return (
-    <View style={styles.line}>
+    <>
       <View style={styles.pair}>
         <TeamDot colour={team(opponent).colour} />
         {name('home')}
@@ -133,7 +135,7 @@ function Matchup({ game, opponent }: { game: Game; opponent: Side }) {
         )}
       </Text>
       {name('away')}
-    </View>
+    </>
   );
 }
 
@@ -195,8 +197,8 @@ const styles = StyleSheet.create({
     columnGap: 5,
   },
   pair: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 5 },
-  shrinks: { flexShrink: 1 },
-  name: { flexShrink: 1, fontSize: 15 },
+  shrinks: { flexShrink: 1, minWidth: 0 },
+  name: { flexShrink: 1, minWidth: 0, fontSize: 15 },
   score: { lineHeight: 24 },
   versus: { fontSize: 16 },
   badge: {

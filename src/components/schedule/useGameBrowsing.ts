@@ -8,6 +8,7 @@ import {
   UNVISITED,
   type GameQuery,
 } from '@/rules/schedule/findGames';
+import { gameIndex } from '@/rules/schedule/gameDays';
 import { suggestGames } from '@/rules/schedule/rankGames';
 import {
   firstGame,
@@ -37,10 +38,11 @@ export function useGameBrowsing(
   const text = (search ?? '').trim();
   const terms = useMemo(() => readGameSearch(text, catalog), [text, catalog]);
   const searching = search !== null;
-  // The names are folded while the keyboard rises, so that the first keystroke is quick.
+  // The search is prepared while the keyboard rises, so that the first keystroke is quick.
   useEffect(() => {
     if (searching) {
       gameSubjects(catalog);
+      gameIndex(catalog);
     }
   }, [searching, catalog]);
   // The list follows a search to its games, until the fan picks a view or a month.

@@ -87,7 +87,9 @@ export function MissingArenas({ plan, selection }: Props) {
               key={game.id}
               testID={`arena-for-${game.id}`}
               label={
-                arenaId ? names.arena(arenaId) : t('schedule.arenas.choose')
+                arenaId
+                  ? names.arena(arenaId, game.date)
+                  : t('schedule.arenas.choose')
               }
               detail={`${dates.short(game.date)}\n${words.ofGame(game)}`}
               onPress={() => setChoosingFor([game])}

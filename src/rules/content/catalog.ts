@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
 import {
   KNOWN_COMPETITIONS,
   type Arena,
@@ -20,12 +22,14 @@ export type Catalog = {
 
 export const NO_CONTENT: Content = { teams: [], arenas: [], games: [] };
 
-const byTipoff = (first: Game, second: Game) =>
-  Number(second.timeKnown) - Number(first.timeKnown) ||
-  Date.parse(first.tipoff) - Date.parse(second.tipoff) ||
-  compareText(first.id, second.id);
-
 export function buildCatalog({ teams, arenas, games }: Content): Catalog {
+  // Many games share a tip-off, and a sort asks for each several times.
+  const timeOf = memoize(Date.parse);
+  const byTipoff = (first: Game, second: Game) =>
+    Number(second.timeKnown) - Number(first.timeKnown) ||
+    (first.tipoff !== second.tipoff &&
+      timeOf(first.tipoff) - timeOf(second.tipoff)) ||
+    compareText(first.id, second.id);
   const days = groupBy(
     games.filter(game => KNOWN_COMPETITIONS.has(game.competition)),
     game => game.date,

@@ -7,6 +7,7 @@ import { gameTest, meaningsOf, type GameTerm } from '@/rules/search/gameSearch';
 import type { Side } from '@/type/logbook';
 import { memoized } from '@/utils/collections';
 
+import { daysToSearch, teamGamesByDay } from './gameDays';
 import { officialScore } from './games';
 
 export const VIEWS = ['upcoming', 'finished'] as const;
@@ -41,22 +42,7 @@ export type GameQuery = GameFilters & {
   selecting?: boolean;
 };
 
-const daysOf = memoized((catalog: Catalog) => {
-  const forwards = [...catalog.gamesByDay].map(([day, games]) => ({
-    day,
-    games,
-  }));
-  return { forwards, backwards: [...forwards].reverse() };
-});
-
-function dayTest({ view, month, today, terms = [] }: GameQuery) {
-  const periods = meaningsOf(terms, 'period');
-  return (day: string) =>
-    (view !== 'upcoming' || day >= today) &&
-    (view !== 'finished' || day <= today) &&
-    (!month || day.startsWith(month)) &&
-    (periods.length === 0 || periods.every(includes => includes(day)));
-}
+const latestFirst = memoized((days: string[]) => [...days].reverse());
 
 /** One test for each filter that is set, and each term but the dates. */
 function gameTests(query: GameQuery): ((game: Game) => unknown)[] {
@@ -93,22 +79,26 @@ export function findGames(
   enough = Infinity,
 ): { games: Game[]; more: boolean } {
   const found: Game[] = [];
-  if (query.terms?.some(({ subjects }) => subjects.length === 0)) {
-    return { games: found, more: false };
-  }
-  const finished = query.view === 'finished';
-  const wantsDay = dayTest(query);
+  const { view, month, team, terms, today } = query;
+  const finished = view === 'finished';
+  const days = daysToSearch(catalog, terms);
+  // Only a search has built the index of each team's games.
+  const gamesByDay =
+    team && terms?.length ? teamGamesByDay(catalog, team) : catalog.gamesByDay;
   const tests = gameTests(query);
-  for (const { day, games } of daysOf(catalog)[
-    finished ? 'backwards' : 'forwards'
-  ]) {
-    if (!wantsDay(day)) {
+  for (const day of finished ? latestFirst(days) : days) {
+    const games = gamesByDay.get(day);
+    if (
+      !games ||
+      (finished ? day > today : view && day < today) ||
+      (month && !day.startsWith(month))
+    ) {
       continue;
     }
     if (found.length >= enough) {
       return { games: found, more: true };
     }
-    const unfinished = finished && day === query.today && !query.selecting;
+    const unfinished = finished && day === today && !query.selecting;
     found.push(
       ...tests.reduce(
         (left: Game[], test) => left.filter(test),

@@ -30,6 +30,7 @@ test.each([
   ['Shiga', 'shiga-lakes'],
   ['shig', 'shiga-lakes'],
   ['phoenix', 'san-en-neophoenix'],
+  ['山形ワイバンズ', 'yamagata-wyverns'],
   ['長﨑', 'nagasaki-velca'],
   ['シ－ホ－ス', 'seahorses-mikawa'],
   ['ブレイブサンダーズ', 'kawasaki-brave-thunders'],
@@ -55,7 +56,7 @@ test.each([
   ['キングス', ['沖縄サントリーアリーナ']],
   ['秋田', ['CNAアリーナ★あきた', 'ナイスアリーナ']],
   ['Toyota', ['TOYOTA ARENA TOKYO', 'スカイホール豊田']],
-  ['南船橋', ['LaLa arena TOKYO-BAY']],
+  ['南船橋駅', ['LaLa arena TOKYO-BAY']],
 ])('the arena search "%s" finds just %j', async (query, names) => {
   expect((await findArenas(query)).items.map(arena => arena.name)).toEqual(
     names,
@@ -75,9 +76,24 @@ test.each([
   expect(ids(await findArenas(query)).sort()).toEqual(ids({ items }).sort());
 });
 
+test.each([
+  ['a keyboard', 'ち ちｂ ちば ちばｊ ちばじぇ ちばじぇｔ ちばじぇっｔ じぇｔ'],
+  ['a keypad', 'ち ちは ちば ちばし ちばじ ちばじえ ちばじぇ じぇつ'],
+  ['conversion', '千葉 千葉じ 千葉じえ 千葉ふ 千葉ふな'],
+])('the club stays in view at each keystroke of %s', async (_, steps) => {
+  const { teams } = await content;
+  expect(
+    steps
+      .split(' ')
+      .filter(typed => !ids(searchTeams(teams, typed)).includes('chiba-jets')),
+  ).toEqual([]);
+});
+
 test('a slip finds the nearest name, and says so', async () => {
   const { teams } = await content;
-  expect(searchTeams(teams, 'Hanaryz').nearest).toEqual(['Kyoto Hannaryz']);
+  expect(searchTeams(teams, 'Hanaryz').nearest).toEqual([
+    { name: '京都ハンナリーズ', nameEn: 'Kyoto Hannaryz' },
+  ]);
   expect(searchTeams(teams, 'Hannaryz').nearest).toEqual([]);
   expect(searchTeams(teams, 'qwxzy')).toEqual({ items: [], nearest: [] });
 });

@@ -12,15 +12,15 @@ const LATIN_ACCENTS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA = 0x60;
 const DASH_AFTER_KANA = /([ぁ-ゖ])[-‐–—―−~〜]/g;
-const SEPARATORS = /[\s・·\-‐–—―−_.,、'’()|/=★☆]+/g;
+const SEPARATORS = /[\s・·\-‐–—―−_.,、'’()「」|/=★☆]+/g;
 
-/** Each pair is a variant spelling, then the one that it folds to. */
+/** Each pair is a variant spelling, then the letter that it folds to. */
 const VARIANTS = new Map(
-  '﨑崎 嵜崎 髙高 濱浜 濵浜 澤沢 嶋島 廣広 國国 舘館 德徳 繩縄 邊辺 邉辺 ゖけ ゕけ'
+  '﨑崎 嵜崎 髙高 濱浜 濵浜 澤沢 嶋島 廣広 國国 舘館 德徳 繩縄 邊辺 邉辺 ゖけ ゕけ ゔぁば ゔぃび ゔぇべ ゔぉぼ'
     .split(' ')
-    .map(pair => [pair.charAt(0), pair.charAt(1)]),
+    .map(pair => [pair.slice(0, -1), pair.slice(-1)]),
 );
-const VARIANT = new RegExp(`[${[...VARIANTS.keys()].join('')}]`, 'g');
+const VARIANT = new RegExp([...VARIANTS.keys()].join('|'), 'g');
 
 /** As `fold`, but with one space between words. */
 const foldWords = (text: string): string =>
@@ -42,11 +42,28 @@ const foldWords = (text: string): string =>
 /** One spelling for kana of either kind, any width, any case, variant kanji, and with or without accents and separators. */
 export const fold = (text: string): string => spellingOf(text).folded;
 
-export type Spelling = { written: string; words: string; folded: string };
+export type BilingualName = { name: string; nameEn?: string };
+
+export type Spelling = {
+  written: string;
+  words: string;
+  folded: string;
+  /** What it is a name of. */
+  of?: BilingualName;
+};
 
 export function spellingOf(written: string): Spelling {
   const words = foldWords(written);
   return { written, words, folded: words.replace(/ /g, '') };
+}
+
+/** The names of one thing: the Japanese, the English, then any others. */
+export function spellingsOf(names: string[]): Spelling[] {
+  const [name = '', nameEn] = names;
+  const of = { name, nameEn };
+  return [...new Set(names)]
+    .map(written => ({ ...spellingOf(written), of }))
+    .filter(({ folded }) => folded !== '');
 }
 
 /** Tests for a folded word: Japanese anywhere, Latin letters and digits only from the start of a word. */
@@ -80,25 +97,23 @@ type Names = { name: string; nameEn: string } & Partial<
 
 /** Every name of a team or arena, today's first: both languages, earlier names and nicknames. */
 export const namesOf = memoized((item: Named): Spelling[] =>
-  [
-    ...new Set([
-      ...[item, ...(item.formerNames ?? [])].flatMap((names: Names) => [
-        names.name,
-        names.nameEn,
-        names.shortName ?? '',
-        names.shortNameEn ?? '',
-      ]),
-      ...(item.aliases ?? []),
+  spellingsOf([
+    ...[item, ...(item.formerNames ?? [])].flatMap((names: Names) => [
+      names.name,
+      names.nameEn,
+      names.shortName ?? '',
+      names.shortNameEn ?? '',
     ]),
-  ]
-    .map(spellingOf)
-    .filter(({ folded }) => folded !== ''),
+    ...(item.aliases ?? []),
+  ]),
 );
 
 export const placeNamesOf = memoized((item: Located): Spelling[] =>
-  [placeOf(item, 'ja'), placeOf(item, 'en'), prefectureOf(item)?.reading ?? '']
-    .filter(Boolean)
-    .map(spellingOf),
+  spellingsOf([
+    placeOf(item, 'ja'),
+    placeOf(item, 'en'),
+    prefectureOf(item)?.reading ?? '',
+  ]),
 );
 
 /** The one item with exactly this name or alias; undefined when there is none or several. */

@@ -10,21 +10,25 @@ import {
   namesOf,
   placeNamesOf,
   spellingOf,
+  spellingsOf,
+  type BilingualName,
   type Named,
   type Spelling,
 } from './search';
-import { nearestNames, readTerms, subjectOf, type Subject } from './terms';
+import { nearestNames, readTerms } from './terms';
+import { subjectOf, type Subject } from './vocabulary';
 
 export type Found<Item> = {
   items: Item[];
   /** The names that were searched for in place of a word that matched nothing. */
-  nearest: string[];
+  nearest: BilingualName[];
 };
 
 /** A reading is shown as the name that it reads. */
-const readingOf = (written: string, kana: string): Spelling => ({
+const readingOf = (of: BilingualName, kana: string): Spelling => ({
   ...spellingOf(kana),
-  written,
+  written: of.name,
+  of,
 });
 
 /** A team or arena, by its names and their readings, or by where it is. */
@@ -36,9 +40,12 @@ export const namedSubject = memoized((item: Named): Subject<string> => {
   ];
   const names = [
     ...namesOf(item).filter(({ written }) => !readings.includes(written)),
-    ...readings.map(kana => readingOf(item.name, kana)),
+    ...readings.map(kana => readingOf(item, kana)),
   ];
-  const city = readingOf(item.city ?? '', toHiragana(item.cityEn ?? ''));
+  const city = readingOf(
+    { name: item.city ?? '', nameEn: item.cityEn },
+    toHiragana(item.cityEn ?? ''),
+  );
   return subjectOf(item.id, names, [...names, ...placeNamesOf(item), city]);
 });
 
@@ -70,7 +77,13 @@ export const searchTeams = <Team extends Named>(teams: Team[], query: string) =>
   search(teams, query, () => teams.map(namedSubject));
 
 const OTHER_REGION_NAMES: Record<string, string[]> = {
-  kinki: ['関西', 'Kansai'],
+  tohoku: ['とうほく'],
+  kanto: ['かんとう'],
+  chubu: ['ちゅうぶ'],
+  kinki: ['きんき', '関西', 'かんさい', 'Kansai'],
+  chugoku: ['ちゅうごく'],
+  shikoku: ['しこく'],
+  kyushu: ['きゅうしゅう'],
 };
 
 /** In a list of arenas, one is also found by its region and by the clubs whose home it is. */
@@ -92,11 +105,11 @@ const arenaSubjects = memoized(({ arenas, teams }: Catalog) => {
   );
   return [...arenas.values()].map(arena => {
     const area = arena.region ?? 'abroad';
-    const region = [
+    const region = spellingsOf([
       arenaStrings.ja.regions[area],
       arenaStrings.en.regions[area],
       ...(OTHER_REGION_NAMES[area] ?? []),
-    ].map(spellingOf);
+    ]);
     const clubs = arena.homeOf.flatMap(id => teams.get(id) ?? []);
     const names = [arena, ...clubs]
       .map(namedSubject)

@@ -58,6 +58,8 @@ test.each([
   ['2024/11/3', [], ['memo', 'friends']],
   ['佐賀', [], []],
   ['絶対', ['memo'], []],
+  ['対戦', [], []],
+  ['たかはｓ', ['friends'], []],
   ['引退', ['aichi'], []],
   ['秋田戦 ひろし', ['memo', 'friends'], []],
   ['中村', [], ['hiroshima']],
@@ -98,6 +100,6 @@ test('a slip finds the nearest name', () => {
   const { others, nearest } = search('Dragonflys');
   expect([ids(others), nearest]).toEqual([
     ['hiroshima'],
-    ['Hiroshima Dragonflies'],
+    [{ name: '広島ドラゴンフライズ', nameEn: 'Hiroshima Dragonflies' }],
   ]);
 });

@@ -1,10 +1,24 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
 import type { Catalog } from '@/rules/content/catalog';
 import type { Directory } from '@/rules/content/directory';
 import type { GameRecord } from '@/type/logbook';
 import { memoized } from '@/utils/collections';
 
-import { meaningsOf, readGameSearch, type GameTerm } from './gameSearch';
-import { containing, fold, namesOf, spellingOf, type Spelling } from './search';
+import {
+  isBetween,
+  meaningsOf,
+  readGameSearch,
+  type GameTerm,
+} from './gameSearch';
+import {
+  containing,
+  fold,
+  namesOf,
+  spellingOf,
+  type BilingualName,
+  type Spelling,
+} from './search';
 import { nearestNames } from './terms';
 
 /** Why a record matched: in the fan's own words, its game's title, or a name or place of its teams and arena. */
@@ -21,7 +35,7 @@ export type FoundRecords = {
   own: Match[];
   others: Match[];
   /** The names that were searched for in place of a word that matched nothing. */
-  nearest: string[];
+  nearest: BilingualName[];
 };
 
 /** How much of a memo an excerpt keeps before the word. */
@@ -34,7 +48,7 @@ const ownWordsOf = memoized((record: GameRecord) =>
     ['memo', record.memo] as const,
   ]
     .filter(([, text]) => text)
-    .map(([kind, text]) => ({ kind, ...spellingOf(text) })),
+    .map(([kind, text]) => ({ kind, record, ...spellingOf(text) })),
 );
 
 /** The memo on one line, from just before the word. Folding moves letters, so their place is found by halving. */
@@ -54,24 +68,34 @@ function excerptOf(memo: string, word: string): string {
   return (start > 0 ? '…' : '') + letters.slice(start).join('').trim();
 }
 
+/** What is worked out once for a list of records, and not at each keystroke. */
+const indexOf = memoized((records: GameRecord[]) => ({
+  teamIds: [
+    ...new Set(records.flatMap(row => [row.homeTeamId, row.awayTeamId])),
+  ],
+  arenaIds: [...new Set(records.map(row => row.arenaId))],
+  ownWords: records.flatMap(ownWordsOf),
+  ownText: records
+    .flatMap(ownWordsOf)
+    .map(({ folded }) => folded)
+    .join('\n'),
+}));
+
 /** The names of the records' teams and arenas that are typed, or no longer published. */
 function unpublishedNames(
   records: GameRecord[],
   { teams, arenas }: Catalog,
   directory: Directory,
 ) {
-  const names = new Map<string, Spelling[]>();
-  for (const { homeTeamId, awayTeamId, arenaId } of records) {
-    for (const id of [homeTeamId, awayTeamId]) {
-      if (!teams.has(id) && !names.has(id)) {
-        names.set(id, namesOf(directory.team(id)));
-      }
-    }
-    if (!arenas.has(arenaId) && !names.has(arenaId)) {
-      names.set(arenaId, namesOf(directory.arena(arenaId)));
-    }
-  }
-  return names;
+  const { teamIds, arenaIds } = indexOf(records);
+  return new Map([
+    ...teamIds
+      .filter(id => !teams.has(id))
+      .map(id => [id, namesOf(directory.team(id))] as const),
+    ...arenaIds
+      .filter(id => !arenas.has(id))
+      .map(id => [id, namesOf(directory.arena(id))] as const),
+  ]);
 }
 
 type Hit = { own: boolean; reason: Reason | null };
@@ -79,6 +103,7 @@ type Hit = { own: boolean; reason: Reason | null };
 /** Gives how a record meets a term, if it does. */
 function recordTest(
   term: GameTerm,
+  ownWords: ReturnType<typeof ownWordsOf>,
   namedTeams: string[],
   unpublished: Map<string, Spelling[]>,
   catalog: Catalog,
@@ -100,9 +125,13 @@ function recordTest(
   const facts = term.subjects
     .filter(({ meaning }) => !meaning.team && !meaning.arena)
     .map(({ meaning, texts }) => ({ ...meaning, hit: hitIn('title', texts) }));
+  // Reversed, so that each record keeps its first.
+  const ownByRecord = new Map(
+    ownWords.map(own => [own.record, own] as const).reverse(),
+  );
 
   return record => {
-    const own = ownWordsOf(record).find(hasWord);
+    const own = ownByRecord.get(record);
     if (own) {
       const { kind, written } = own;
       const reason = {
@@ -114,20 +143,22 @@ function recordTest(
       };
       return { own: true, reason };
     }
-    const game = catalog.games.get(record.scheduleGameId ?? '');
-    return (
+    const named =
       byId.get(record.homeTeamId) ??
       byId.get(record.awayTeamId) ??
-      byId.get(record.arenaId) ??
-      facts.find(({ period, games, side }) => {
-        if (!side) {
-          return period?.(record.gameDate) || (game && games?.has(game));
-        }
-        return namedTeams.length > 0
-          ? namedTeams.includes(record[`${side}TeamId`])
-          : record.favouriteSide === side;
-      })?.hit
-    );
+      byId.get(record.arenaId);
+    if (named || facts.length === 0) {
+      return named && isBetween(term, record) ? named : undefined;
+    }
+    const game = catalog.games.get(record.scheduleGameId ?? '');
+    return facts.find(({ period, games, side }) => {
+      if (!side) {
+        return period?.(record.gameDate) || (game && games?.has(game));
+      }
+      return namedTeams.length > 0
+        ? namedTeams.includes(record[`${side}TeamId`])
+        : record.favouriteSide === side;
+    })?.hit;
   };
 }
 
@@ -138,20 +169,25 @@ export function findRecords(
   catalog: Catalog,
   directory: Directory,
 ): FoundRecords {
-  const unpublished = unpublishedNames(
-    query ? records : [],
-    catalog,
-    directory,
+  if (query.trim() === '') {
+    const all = records.map(record => ({ record, reason: null }));
+    return { own: [], others: all, nearest: [] };
+  }
+  const unpublished = unpublishedNames(records, catalog, directory);
+  const { ownText, ownWords } = indexOf(records);
+  const ownWordsWith = memoize((word: string) =>
+    ownText.includes(word) ? ownWords.filter(containing(word)) : [],
   );
-  const terms = readGameSearch(query, catalog, word => {
-    const hasWord = containing(word);
-    return [...records.map(ownWordsOf), ...unpublished.values()].some(texts =>
-      texts.some(hasWord),
-    );
-  });
+  const terms = readGameSearch(
+    query,
+    catalog,
+    word =>
+      ownWordsWith(word).length > 0 ||
+      [...unpublished.values()].flat().some(containing(word)),
+  );
   const namedTeams = meaningsOf(terms, 'team');
   const tests = terms.map(term =>
-    recordTest(term, namedTeams, unpublished, catalog),
+    recordTest(term, ownWordsWith(term.word), namedTeams, unpublished, catalog),
   );
   const whole = fold(query);
   const [withCompanion, own, others]: [Match[], Match[], Match[]] = [
