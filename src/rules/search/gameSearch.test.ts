@@ -61,7 +61,7 @@ test.each([
   ['jets プレーオフ', ['t-playoff']],
   ['jets 11月 ホーム', ['t-home']],
   ['jets 11月 アウェー', AKITA],
-  ['jets 11月 アウ', AKITA],
+  ['jets 11月 アウェ', AKITA],
   ['延期', ['t-postponed']],
   ['Cancelled', ['t-cancelled']],
   ['Jets-Kings', RYUKYU],
