@@ -259,9 +259,11 @@ test('arena pages, the disclaimer, privacy and credits give their facts', async 
   await expect(page.getByText(/^No arenas found/)).toBeVisible();
   await search.fill(unknown.name);
   await page.getByTestId(`arena-row-${unknown.id}`).click();
-  await expect(page.getByTestId('arena-unknown')).toContainText(
-    'No information on capacity, parking, barrier-free facilities.',
-  );
+  for (const fact of ['capacity', 'parking', 'barrierFree']) {
+    await expect(page.getByTestId(`arena-${fact}`)).toContainText(
+      'No information on capacity, parking, barrier-free facilities.',
+    );
+  }
   await expect(
     detail.getByRole('link', { name: /^No information/ }),
   ).toBeVisible();

@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { earnedOn, goalsOf } from '@/rules/map/badges';
-
 import { aRecord } from '../builders';
 import { contentOf } from '../content';
 import { network } from '../fakes/network';
@@ -43,19 +41,16 @@ test('badges are stored with the change that earns them, or not at all', async (
   expect(badgesIn(await launchStores())).toEqual(['first-game']);
 });
 
-test('a badge that was stored with its day of entry shows the day of its game, also after a merge', async () => {
+test('a badge is stored with the day of its game, also one that an export dates by its day of entry', async () => {
   network.setOnline(false);
   const stores = await launchSubscribed();
-  function firstGameDay() {
-    const logbook = stores.useLogbook.getState();
-    const [firstGame] = goalsOf(logbook, stores.useContent.getState().catalog);
-    return earnedOn(firstGame, logbook);
-  }
+  const unlockedAt = id =>
+    stores.useLogbook.getState().badges.get(id).unlockedAt;
   await stores.saveRecord(
     'own',
     aRecord({ gameDate: '2024-12-01', scheduleGameId: null }),
   );
-  expect(firstGameDay()).toBe('2024-12-01');
+  expect(unlockedAt('first-game')).toBe('2024-12-01T00:00:00.000Z');
 
   await importZip(
     stores,
@@ -66,5 +61,7 @@ test('a badge that was stored with its day of entry shows the day of its game, a
     ({ gameDate }) => gameDate === '0224-11-03',
   );
   await stores.deleteRecords([mistyped.id]);
-  expect(firstGameDay()).toBe('2024-11-03');
+  expect(['first-game', 'region-tohoku'].map(unlockedAt)).toEqual(
+    Array(2).fill('2024-11-03T00:00:00.000Z'),
+  );
 });

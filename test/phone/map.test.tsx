@@ -213,6 +213,28 @@ test('before the first download the visited list works, and Mapbox waits', async
   expect(phone.mapbox.calls).toEqual([]);
 });
 
+test('a count of games says which of them have not been played', async () => {
+  const app = await launchApp();
+  await app.contentLoaded();
+  await app.tap('Map', 'tab');
+  await store(app, {
+    arenaId: AKITA,
+    gameDate: '2027-02-13',
+    scheduleGameId: 'to-come',
+  });
+  const visit = () => app.screen.getByTestId(`visited-${AKITA}`);
+  expect(visit()).toHaveTextContent(/1 gameNot played yet$/);
+  await app.act(() =>
+    require('@/stores/records').saveRecord('played', aRecord()),
+  );
+  expect(visit()).toHaveTextContent(/2 games1 not played$/);
+  await app.tap('Arenas', 'tab');
+  await app.type('search', 'CNA');
+  expect(await app.screen.findByTestId(`arena-row-${AKITA}`)).toHaveTextContent(
+    /2 games1 not played$/,
+  );
+});
+
 test('a bar leads to its missing arenas, and an arena to its games and the map app', async () => {
   const app = await launchApp();
   const { screen } = app;
@@ -254,6 +276,8 @@ test('a place that is not known leads to a pin, which is stored under its name',
   const save = () => app.screen.getByRole('button', { name: 'Save' });
   expect(save()).toBeDisabled();
   await pressMap(app, inWholeJapan(shinjuku));
+  // TalkBack and the Enter key press the map at no point.
+  await pressMap(app, { x: undefined, y: undefined });
   expect(app.screen.getByTestId('home-pin-name').props.defaultValue).toBe(
     '新宿区',
   );

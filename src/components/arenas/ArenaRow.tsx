@@ -15,6 +15,7 @@ import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { space } from '@/style/tokens';
 
+import { NotPlayedMark } from './NotPlayedMark';
 import { useArenaPlace } from './useArenaPlace';
 
 type Props = {
@@ -30,9 +31,7 @@ export function ArenaRow({ arena, note, onOpen }: Props) {
   const language = useLanguage();
   const place = useArenaPlace(arena);
   const { id } = arena;
-  const count = useLogbook(
-    ({ records }) => recordsByArena(records).get(id)?.length ?? 0,
-  );
+  const visits = useLogbook(({ records }) => recordsByArena(records).get(id));
   return (
     <ListRow
       testID={`arena-row-${id}`}
@@ -43,12 +42,17 @@ export function ArenaRow({ arena, note, onOpen }: Props) {
         navigation.navigate('ArenaDetail', { id });
       }}
       trailing={
-        <View style={styles.trailing}>
-          {count > 0 && (
-            <>
-              <VisitedStar size={18} />
-              <Text variant="caption">{t('arenas.games', { count })}</Text>
-            </>
+        <View style={styles.line}>
+          {visits && (
+            <View style={styles.visits}>
+              <View style={styles.line}>
+                <VisitedStar size={18} />
+                <Text variant="caption">
+                  {t('arenas.games', { count: visits.length })}
+                </Text>
+              </View>
+              <NotPlayedMark records={visits} />
+            </View>
           )}
           <ChevronRight size={20} color={palette.muted} />
         </View>
@@ -58,5 +62,6 @@ export function ArenaRow({ arena, note, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  visits: { alignItems: 'flex-end', maxWidth: 104 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

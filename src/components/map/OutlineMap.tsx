@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type ViewProps,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Tap } from '@/components/ui/Tap';
@@ -31,6 +36,15 @@ type Props = {
 export function OutlineMap(props: Props) {
   const { view, description, dots, labels, zoomTowards, onPress } = props;
   const { camera, size } = view;
+
+  function press(event: GestureResponderEvent) {
+    const point = pressPoint(event);
+    // TalkBack and the Enter key press at no point.
+    if (Number.isFinite(point.x) && !view.justDragged()) {
+      onPress(onOutlines(point, camera, size));
+    }
+  }
+
   return (
     <>
       <GestureDetector gesture={view.gesture}>
@@ -45,10 +59,7 @@ export function OutlineMap(props: Props) {
             role="img"
             aria-label={description}
             tabIndex={-1}
-            onPress={event =>
-              view.justDragged() ||
-              onPress(onOutlines(pressPoint(event), camera, size))
-            }
+            onPress={press}
             style={StyleSheet.absoluteFill}
           />
           {labels.map(({ text, side, box, ...point }) => (

@@ -22,6 +22,8 @@ const FACTS = [
   { name: 'barrierFree', Glyph: Accessibility },
 ] as const;
 
+type Fact = (typeof FACTS)[number]['name'];
+
 type Props = { arena: Arena; onOpenWebsite: (() => unknown) | undefined };
 
 export function ArenaFacts({ arena, onOpenWebsite }: Props) {
@@ -41,9 +43,7 @@ export function ArenaFacts({ arena, onOpenWebsite }: Props) {
       .map(code => facilityNames[code] ?? code)
       .join(t('arenas.listSeparator')),
   };
-  const unknown = FACTS.filter(({ name }) => !texts[name])
-    .map(({ name }) => t(`arenas.${name}`).toLowerCase())
-    .join(t('arenas.listSeparator'));
+  const unknown = FACTS.map(({ name }) => name).filter(name => !texts[name]);
   const inEnglish = language === 'en' && arena.tipsEn.length > 0;
   const tips = inEnglish ? arena.tipsEn : arena.tips;
   return (
@@ -64,7 +64,7 @@ export function ArenaFacts({ arena, onOpenWebsite }: Props) {
           </View>
         </View>
       ))}
-      {unknown !== '' && (
+      {unknown.length > 0 && (
         <Unknown facts={unknown} onOpenWebsite={onOpenWebsite} />
       )}
       {tips.length > 0 && (
@@ -86,11 +86,14 @@ export function ArenaFacts({ arena, onOpenWebsite }: Props) {
 function Unknown({
   facts,
   onOpenWebsite,
-}: Omit<Props, 'arena'> & { facts: string }) {
+}: Omit<Props, 'arena'> & { facts: Fact[] }) {
   const { t } = useTranslation();
-  const line = (
+  const names = facts
+    .map(fact => t(`arenas.${fact}`).toLowerCase())
+    .join(t('arenas.listSeparator'));
+  const text = (
     <Text testID="arena-unknown" variant="secondary">
-      {t('arenas.unknown', { facts })}{' '}
+      {t('arenas.unknown', { facts: names })}{' '}
       {onOpenWebsite ? (
         <Text variant="label" colour={palette.link} style={styles.link}>
           {t('arenas.seeWebsite')}
@@ -99,6 +102,11 @@ function Unknown({
         t('arenas.askOrganiser')
       )}
     </Text>
+  );
+  // A fact has the same testID whether it is known or not.
+  const line = facts.reduce(
+    (inner, fact) => <View testID={`arena-${fact}`}>{inner}</View>,
+    text,
   );
   return onOpenWebsite ? (
     <Tap role="link" onPress={onOpenWebsite} style={styles.unknown}>

@@ -10,6 +10,7 @@ import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { palette } from '@/style/palette';
 import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
+import type { EarnedBadge } from '@/type/logbook';
 
 export function BadgeGrid() {
   const catalog = useContent(content => content.catalog);
@@ -17,7 +18,7 @@ export function BadgeGrid() {
   return (
     <View style={styles.grid}>
       {goalsOf(logbook, catalog).map(goal => (
-        <Badge key={goal.id} goal={goal} day={earnedOn(goal, logbook)} />
+        <Badge key={goal.id} goal={goal} earned={logbook.badges.get(goal.id)} />
       ))}
     </View>
   );
@@ -25,10 +26,13 @@ export function BadgeGrid() {
 
 const tight = { centred: true, maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
 
-function Badge({ goal, day }: { goal: Goal; day: string | undefined }) {
+type BadgeProps = { goal: Goal; earned: EarnedBadge | undefined };
+
+function Badge({ goal, earned }: BadgeProps) {
   const { t } = useTranslation();
   const dates = useDateFormat();
   const { title, condition } = useBadgeText()(goal);
+  const day = earned && earnedOn(earned);
   return (
     <View
       accessible

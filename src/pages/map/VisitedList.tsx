@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { NotPlayedMark } from '@/components/arenas/NotPlayedMark';
 import { Polaroid } from '@/components/records/Polaroid';
 import { Button, TightButtons } from '@/components/ui/Button';
 import { Tap } from '@/components/ui/Tap';
@@ -67,7 +68,7 @@ function Visited({ visit, tilt }: { visit: VisitedArena; tilt: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const names = useNames();
-  const { id, games, latest, photo } = visit;
+  const { id, records, latest, photo } = visit;
   const offMap = names.directory.arena(id).region === null;
   return (
     <Tap
@@ -83,14 +84,17 @@ function Visited({ visit, tilt }: { visit: VisitedArena; tilt: number }) {
         <Text {...tight} variant="label" numberOfLines={2}>
           {names.arena(id)}
         </Text>
-        <Text {...tight} variant="secondary">
-          {t('arenas.games', { count: games })}
-        </Text>
-        {offMap && (
-          <Text {...tight} variant="caption">
-            {t('map.offMap')}
+        <View style={styles.facts}>
+          <Text {...tight} variant="secondary">
+            {t('arenas.games', { count: records.length })}
           </Text>
-        )}
+          <NotPlayedMark records={records} />
+          {offMap && (
+            <Text {...tight} variant="caption">
+              {t('map.offMap')}
+            </Text>
+          )}
+        </View>
       </View>
     </Tap>
   );
@@ -115,4 +119,10 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   words: { maxWidth: 220 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
 });

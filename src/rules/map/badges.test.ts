@@ -15,7 +15,6 @@ import { celebrationAfter } from './celebration';
 import { progressOf } from './progress';
 import { arenasToVisit } from './upcomingGames';
 
-const EARLIER = '2025-01-01T00:00:00.000Z';
 const LATER = '2026-01-01T00:00:00.000Z';
 
 let content, catalog;
@@ -32,8 +31,8 @@ const visits = ids => ({
   put: { records: ids.map(id => aRecord({ id, arenaId: id })) },
 });
 const deletion = ids => ({ remove: { records: ids } });
-const changed = (logbook, change, within = catalog, now = EARLIER) =>
-  withBadges(withNames(change, logbook, within), logbook, within, now).after;
+const changed = (logbook, change, within = catalog) =>
+  withBadges(withNames(change, logbook, within), logbook, within).after;
 const having = ids => changed(EMPTY_LOGBOOK, visits(ids));
 const badgesOf = logbook => [...logbook.badges.keys()].sort();
 const withArenas = arenas => buildCatalog({ ...content, arenas });
@@ -80,9 +79,9 @@ test('a newly published arena takes nothing back, but a deletion still can', () 
     ...content.arenas,
     { ...catalog.arenas.get(hokkaido[0]), id: 'new' },
   ]);
-  let logbook = changed(having(hokkaido), visits(['new']), grown, LATER);
-  logbook = changed(logbook, deletion(['new']), grown, LATER);
-  expect(logbook.badges.get('region-hokkaido').unlockedAt).toBe(EARLIER);
+  let logbook = changed(having(hokkaido), visits(['new']), grown);
+  logbook = changed(logbook, deletion(['new']), grown);
+  expect(badgesOf(logbook)).toContain('region-hokkaido');
   logbook = changed(logbook, deletion([hokkaido[0]]), grown);
   expect(badgesOf(logbook)).toEqual(['first-game']);
 });
@@ -97,27 +96,26 @@ test('a withdrawn arena leaves the count and takes no badge back', () => {
 
 test('while the content is not loaded, only a deletion takes a badge back', () => {
   const all = having(inJapan());
-  const edited = changed(all, visits(['local:Gym']), EMPTY_CATALOG, LATER);
+  const edited = changed(all, visits(['local:Gym']), EMPTY_CATALOG);
   expect(edited.badges).toBe(all.badges);
   const after = changed(all, deletion(['okinawa-arena']), EMPTY_CATALOG);
   expect(badgesOf(after)).not.toContain('region-kyushu');
   expect(changed(after, {}).badges.size).toBe(17);
 });
 
-test('an imported badge is kept, unless the records do not bear it out', () => {
+test('an imported badge takes the day of its game, unless the records do not bear it out', () => {
   const badges = ['first-game', 'arenas-25'].map(id => ({
     id,
-    unlockedAt: EARLIER,
+    unlockedAt: LATER,
     arenaIds: [],
   }));
   const { change } = withBadges(
     { put: { records: [aRecord()], badges } },
     EMPTY_LOGBOOK,
     catalog,
-    LATER,
   );
   expect([...applyChange(EMPTY_LOGBOOK, change).badges.values()]).toEqual([
-    badges[0],
+    { ...badges[0], unlockedAt: '2024-11-03T00:00:00.000Z' },
   ]);
 });
 
@@ -128,21 +126,14 @@ test('after any saves and deletions, the stored badges are those of the records 
     fc.property(fc.array(step, { maxLength: 8 }), steps => {
       let logbook = EMPTY_LOGBOOK;
       for (const planned of steps) {
-        const { change, after } = withBadges(
-          planned,
-          logbook,
-          catalog,
-          EARLIER,
-        );
+        const { change, after } = withBadges(planned, logbook, catalog);
         expect(applyChange(logbook, change)).toEqual(after);
         logbook = after;
       }
       expect(badgesOf(logbook)).toEqual(
         badgesOf(having([...logbook.records.keys()])),
       );
-      expect(
-        isEmptyChange(withBadges({}, logbook, catalog, LATER).change),
-      ).toBe(true);
+      expect(isEmptyChange(withBadges({}, logbook, catalog).change)).toBe(true);
     }),
     { seed: 6, numRuns: 60 },
   );
@@ -155,16 +146,12 @@ const games = (...days) => ({
     ),
   },
 });
-const dayOf = (id, logbook, within = catalog) =>
-  earnedOn(
-    goalsOf(logbook, within).find(goal => goal.id === id),
-    logbook,
-  );
+const dayOf = (id, { badges }) => badges.get(id) && earnedOn(badges.get(id));
 
 test('a badge has the day of its game, and follows an older game entered later', () => {
-  let logbook = changed(EMPTY_LOGBOOK, games(['2024-11-03']), catalog, LATER);
+  let logbook = changed(EMPTY_LOGBOOK, games(['2024-11-03']), catalog);
   expect(dayOf('first-game', logbook)).toBe('2024-11-03');
-  logbook = changed(logbook, games(['2023-10-07']), catalog, LATER);
+  logbook = changed(logbook, games(['2023-10-07']), catalog);
   expect(dayOf('first-game', logbook)).toBe('2023-10-07');
   logbook = changed(logbook, deletion(['2023-10-07saga-arena']));
   expect(dayOf('first-game', logbook)).toBe('2024-11-03');
@@ -187,7 +174,7 @@ test('each badge is dated by the first day on which the games so far earn it', (
         );
       }
       for (const goal of goalsOf(whole, catalog)) {
-        expect(earnedOn(goal, whole)).toBe(earned[goal.id]);
+        expect(dayOf(goal.id, whole)).toBe(earned[goal.id]);
       }
     }),
     { seed: 6, numRuns: 15 },
@@ -203,9 +190,9 @@ test('a finished region keeps its day when it grows, and with no content', () =>
   const finished = having(hokkaido);
   const again = changed(finished, games(['2026-05-01', 'new']), grown);
   expect([
-    dayOf('region-hokkaido', finished, grown),
-    dayOf('region-hokkaido', again, grown),
-    dayOf('region-hokkaido', again, EMPTY_CATALOG),
+    dayOf('region-hokkaido', changed(finished, {}, grown)),
+    dayOf('region-hokkaido', again),
+    dayOf('region-hokkaido', changed(again, {}, EMPTY_CATALOG)),
   ]).toEqual(Array(3).fill('2024-11-03'));
 });
 

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal/lite';
+import { compact } from 'es-toolkit/array/compact';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { Region } from '@contract/content';
@@ -97,51 +98,41 @@ export function goalsOf(
   ];
 }
 
-/**
- * The day of the game that earned a badge which the fan holds. It is read from the
- * records, since the stored `unlockedAt` is only when the last of them was entered.
- */
-export function earnedOn(
-  { id, reachedOn }: Goal,
-  { records, badges }: Pick<Logbook, 'records' | 'badges'>,
-): string | undefined {
-  // A collection may have been finished before it grew.
-  const finishedOn = badges
-    .get(id)
-    ?.arenaIds.map(arenaId => firstVisits(records).get(arenaId))
-    .sort()
-    .at(-1);
-  return [reachedOn, finishedOn].sort()[0];
-}
+/** The day of the game that earned a badge. */
+export const earnedOn = (badge: EarnedBadge): string =>
+  badge.unlockedAt.slice(0, 10);
 
 function badgeDue(
-  { id, reached, needed, arenaIds }: Goal,
+  { id, reachedOn, arenaIds }: Goal,
   { records, badges }: Logbook,
-  now: string,
 ): EarnedBadge | undefined {
-  const held = badges.get(id);
-  const visits = firstVisits(records);
-  if (held?.arenaIds.length && held.arenaIds.every(at => visits.has(at))) {
-    return held;
-  }
-  return needed > 0 && reached >= needed
-    ? { id, unlockedAt: held?.unlockedAt ?? now, arenaIds }
-    : undefined;
+  // A collection may have been finished before it grew.
+  const heldIds = badges.get(id)?.arenaIds ?? [];
+  const days = heldIds.flatMap(at => firstVisits(records).get(at) ?? []).sort();
+  const finishedOn = days[heldIds.length - 1];
+  const [day] = compact([reachedOn, finishedOn]).sort();
+  return day === undefined
+    ? undefined
+    : {
+        id,
+        // Midnight in UTC falls on the same day in Japan.
+        unlockedAt: `${day}T00:00:00.000Z`,
+        arenaIds: day === finishedOn ? heldIds : arenaIds,
+      };
 }
 
-/** The logbook after a change, and the change, both with the badges that it earns and takes back. */
+/** The logbook after a change, and the change, both with the badges that it earns, redates and takes back. */
 export function withBadges(
   change: LogbookChange,
   before: Logbook,
   catalog: Catalog,
-  now: string,
 ): { change: LogbookChange; after: Logbook } {
   const changed = applyChange(before, change);
   const earned: EarnedBadge[] = [];
   const lost: string[] = [];
   for (const goal of goalsOf(changed, catalog)) {
     const held = changed.badges.get(goal.id);
-    const due = badgeDue(goal, changed, now);
+    const due = badgeDue(goal, changed);
     if (due && !dequal(due, held)) {
       earned.push(due);
     } else if (!due && held) {

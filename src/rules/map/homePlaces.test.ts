@@ -66,6 +66,9 @@ test.each([
   ['Shibuya-ku', '東京都渋谷区'],
   ['Chiba City', '千葉県千葉市'],
   ['Chiba Prefecture', '千葉県'],
+  ['京都', '京都府'],
+  ['きょうと', '京都府'],
+  ['中央区', '東京都中央区'],
   ['lala arena', 'LaLa arena TOKYO-BAY'],
 ])('"%s" finds %s first', (query, name) => {
   expect(findHomePlaces(arenas, query)[0]?.name).toBe(name);
@@ -76,6 +79,7 @@ test.each([
   ['千葉県船橋市浜町2-1-1', '千葉県船橋市'],
   ['〒273-0012 千葉県船橋市浜町', '千葉県船橋市'],
   ['横浜市港北区', '神奈川県横浜市'],
+  ['札幌市 中央区', '北海道札幌市'],
   ['Matsudo, Chiba', '千葉県'],
   ['Sagamihara, Kanagawa', '神奈川県'],
   ['Kohoku, Yokohama', '神奈川県横浜市'],

@@ -67,6 +67,7 @@ function cityPlace(arenas: Arena[]): HomePlace[] {
       lat: meanBy(arenas, ({ lat }) => lat),
       lon: meanBy(arenas, ({ lon }) => lon),
       spellings: [
+        spellingOf(city),
         ...placeNamesOf(arena),
         ...suffixes.map(suffix => spellingOf(`${cityEn} ${suffix}`)),
       ],
@@ -131,10 +132,13 @@ export function areaAround(
 ): HomePlace | undefined {
   const words = wordsOf(address.slice(0, MAX_QUERY_LENGTH));
   const parts = [words.join('').replace(POSTCODE, ''), ...words];
-  return (
+  const areaStarting = (part: string) =>
     areasOf(arenas).findLast(({ addressStarts }) =>
-      addressStarts.some(start => parts.some(part => part.startsWith(start))),
-    ) ??
+      addressStarts.some(start => part.startsWith(start)),
+    );
+  return (
+    // The earliest part decides: many cities have a 中央区.
+    parts.map(areaStarting).find(Boolean) ??
     // Only as a whole word: Sagamihara is not in Saga. And Chiba means the prefecture.
     areasOf(arenas).find(({ short }) => words.includes(fold(short.nameEn)))
   );

@@ -6,7 +6,8 @@ import { memoized } from '@/utils/collections';
 
 export type VisitedArena = {
   id: string;
-  games: number;
+  /** Newest first. */
+  records: GameRecord[];
   latest: GameRecord;
   /** The cover of the newest record that has one. */
   photo: Photo | undefined;
@@ -18,7 +19,7 @@ export const visitedArenas = memoized(
     [...recordsByArena(records)].flatMap(([id, visits]) =>
       visits.slice(0, 1).map(latest => ({
         id,
-        games: visits.length,
+        records: visits,
         latest,
         photo: visits.find(visit => visit.photos.length > 0)?.photos[0],
       })),
