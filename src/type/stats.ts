@@ -9,7 +9,6 @@ export type StatsRow = {
     | 'opponents'
     | 'arenas'
     | 'companions'
-    | 'months'
     | 'seasons';
   id: string;
   title: string;

@@ -1,88 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
-import {
-  favouritesOf,
-  teamRecordOf,
-  travelOf,
-  type Ranking,
-  type Season,
-} from '@/rules/stats/stats';
+import { useStats } from '@/hooks/useStats';
 import { useSettings } from '@/stores/settings';
-import { space } from '@/style/tokens';
-import type { GameRecord } from '@/type/logbook';
+import { palette } from '@/style/palette';
+import { radius, space } from '@/style/tokens';
 
-import { BarList } from './BarList';
-import { DistanceNote, WinRateNote } from './HeadlineNotes';
+import { Breakdown, Row } from './Breakdown';
+import { HeadlineNotes } from './HeadlineNotes';
+import { Highlights } from './Highlights';
 import { MonthlyTrend } from './MonthlyTrend';
-import { TeamSection } from './TeamSection';
-import { TravelSection } from './TravelSection';
-
-type Props = { records: GameRecord[]; seasons: Season[] };
+import type { PartProps } from './StatsSection';
+import { WinRatePanel } from './WinRatePanel';
 
 /** Everything that Stats says of one period. */
-export function Figures({ records, seasons }: Props) {
+export function Figures({ season }: { season: string | null }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const names = useNames();
-  const home = useSettings(settings => settings.home);
   const teamId = useSettings(settings => settings.favouriteTeamId);
-
-  const travel = home && travelOf(records, home, names.directory.arena);
-  const team = teamId
-    ? { name: names.team(teamId).short, ...teamRecordOf(records, teamId) }
-    : null;
-  const { arenas, companions, alone } = favouritesOf(records);
-  const named = (ranking: Ranking, nameOf: (id: string) => string) =>
-    ranking.map(row => ({ ...row, label: nameOf(row.id) }));
+  const team = teamId === null ? null : names.team(teamId).short;
+  const part: PartProps = {
+    stats: useStats(season),
+    open: row => navigation.navigate('StatsGames', { row: { ...row, season } }),
+  };
 
   return (
     <>
-      <View style={styles.notes}>
-        <DistanceNote travel={travel} />
-        <WinRateNote team={team} />
-      </View>
-      <BarList
-        testID="stats-seasons"
-        title={t('stats.perSeason')}
-        rows={seasons.map(({ season, records: { length } }) => ({
-          id: season,
-          label: season,
-          count: length,
-        }))}
-      />
-      <MonthlyTrend seasons={seasons} teamName={team?.name} />
-      {team && <TeamSection team={team} />}
-      {travel && <TravelSection travel={travel} />}
-      {team && (
-        <BarList
-          testID="stats-opponents"
-          title={t('stats.opponents')}
-          rows={named(team.opponents, id => names.team(id).full)}
-          notes={[
-            team.otherTeams > 0 &&
-              t('stats.leftOut.otherTeams', {
-                count: team.otherTeams,
-                team: team.name,
-              }),
-          ]}
+      <View style={styles.headlines}>
+        <Unplayed {...part} />
+        <WinRatePanel {...part} team={team} />
+        <HeadlineNotes stats={part.stats} />
+        <Button
+          testID="stats-recap"
+          icon={Sparkles}
+          label={
+            season
+              ? t('stats.recap.openSeason', { season })
+              : t('stats.recap.openAllTime')
+          }
+          onPress={() => navigation.navigate('Recap', season ? { season } : {})}
         />
-      )}
-      <BarList
-        testID="stats-arenas"
+      </View>
+      <Highlights {...part} />
+      {team !== null && <Sides {...part} team={team} />}
+      <Breakdown
+        {...part}
+        list="opponents"
+        title={t('stats.opponents')}
+        nameOf={id => names.team(id).full}
+      />
+      <Breakdown
+        {...part}
+        list="arenas"
         title={t('stats.arenas')}
-        rows={named(arenas, names.arena)}
+        nameOf={names.arena}
       />
-      <BarList
-        testID="stats-companions"
-        title={t('stats.companions')}
-        rows={named(companions, name => name)}
-        notes={[alone > 0 && t('stats.leftOut.alone', { count: alone })]}
-      />
+      <Breakdown {...part} list="companions" title={t('stats.companions')} />
+      <MonthlyTrend stats={part.stats} team={team} />
+      <Breakdown {...part} list="seasons" title={t('stats.perSeason')} />
     </>
   );
 }
 
+function Unplayed({ stats, open }: PartProps) {
+  const { t } = useTranslation();
+  const { id, records } = stats.totals.unplayed;
+  return records.length === 0 ? null : (
+    <Row
+      testID="stats-unplayed"
+      onPress={() =>
+        open({ list: 'totals', id, title: t('stats.unplayedTitle') })
+      }
+      style={styles.unplayed}>
+      <Text variant="secondary" colour={palette.ink} style={styles.wide}>
+        {t('stats.unplayed', { count: records.length })}
+      </Text>
+    </Row>
+  );
+}
+
+function Sides({ team, ...part }: PartProps & { team: string }) {
+  const { t } = useTranslation();
+  const { leftOut, highlights } = part.stats;
+  const { unscored, otherTeams } = leftOut;
+  const streak = highlights.latestStreak;
+  const title = t('stats.streak');
+  return (
+    <Breakdown
+      {...part}
+      testID="stats-team"
+      list="sides"
+      title={t('stats.sides')}
+      nameOf={side => t(side === 'home' ? 'stats.atHome' : 'stats.away')}
+      notes={[
+        t('stats.winRateRule', { team }),
+        unscored > 0 && t('stats.leftOut.unscored', { count: unscored }),
+        otherTeams > 0 &&
+          t('stats.leftOut.otherTeams', { count: otherTeams, team }),
+      ]}>
+      {streak && (
+        <Row
+          onPress={() =>
+            part.open({ list: 'highlights', id: streak.id, title })
+          }>
+          <Text style={styles.wide}>{title}</Text>
+          <Text variant="strong" style={styles.value}>
+            {streak.records.length > 1
+              ? t(`stats.run.${streak.result}`, {
+                  length: streak.records.length,
+                })
+              : t(`stats.single.${streak.result}`)}
+          </Text>
+        </Row>
+      )}
+    </Breakdown>
+  );
+}
+
 const styles = StyleSheet.create({
-  notes: { flexDirection: 'row', gap: space.md },
+  headlines: { gap: 14 },
+  unplayed: {
+    paddingHorizontal: space.md,
+    borderBottomWidth: 0,
+    borderRadius: radius.button,
+    backgroundColor: palette.paper,
+  },
+  wide: { flex: 1 },
+  value: { flex: 1, textAlign: 'right' },
 });

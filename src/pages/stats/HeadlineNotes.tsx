@@ -1,60 +1,62 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FavouriteTeamPicker } from '@/components/pickers/FavouriteTeamPicker';
 import { HomePicker } from '@/components/pickers/HomePicker';
 import { Button } from '@/components/ui/Button';
 import { StickyNote } from '@/components/ui/StickyNote';
 import { Text } from '@/components/ui/Text';
-import type { TeamRecord, Travel } from '@/rules/stats/stats';
+import { countText, kmText, lapsOf } from '@/rules/stats/numberText';
+import type { Stats } from '@/rules/stats/stats';
+import { useSettings } from '@/stores/settings';
 import { space } from '@/style/tokens';
 
-import { useNumberFormat } from './useNumberFormat';
+import { Figure } from './StatsSection';
 
-export function DistanceNote({ travel }: { travel: Travel | null }) {
+/** Games and distance, on two sticky notes. */
+export function HeadlineNotes({ stats }: { stats: Stats }) {
   const { t } = useTranslation();
-  const words = useNumberFormat();
+  const hasHome = useSettings(settings => settings.home !== null);
   const [picking, setPicking] = useState(false);
+  const { travel, arenas, totals } = stats;
+  const count = totals.games.records.length;
+  const laps = lapsOf(travel?.km ?? 0);
   return (
-    <>
-      <Note testID="stats-distance" tilt={-1.5} title={t('stats.distance')}>
-        {!travel ? (
-          <Offer label={t('stats.setHome')} onPress={() => setPicking(true)} />
-        ) : travel.km === null ? (
-          <Remark>{t('stats.noPositions')}</Remark>
-        ) : (
-          <>
-            <Figure value={words.km(travel.km)} unit=" km" />
-            <Remark>{t('stats.trips', { count: travel.trips })}</Remark>
-          </>
+    <View style={styles.notes}>
+      <Note
+        testID="stats-count"
+        tilt={-1.5}
+        title={t('stats.attended')}
+        remark={t('stats.arenaCount', { count: arenas.length })}>
+        <Figure
+          value={countText(count)}
+          unit={t('stats.units.games', { count })}
+        />
+      </Note>
+      <Note
+        testID="stats-distance"
+        tilt={1.5}
+        title={t('stats.distance')}
+        remark={
+          !travel
+            ? hasHome && t('stats.noPositions')
+            : laps > 0
+              ? t('stats.laps', { laps })
+              : t('stats.trips', { count: travel.trips })
+        }>
+        {travel && <Figure value={kmText(travel.km)} unit="km" />}
+        {!hasHome && (
+          <Button
+            compact
+            kind="outline"
+            label={t('stats.setHome')}
+            onPress={() => setPicking(true)}
+            style={styles.offer}
+          />
         )}
       </Note>
       {picking && <HomePicker onClose={() => setPicking(false)} />}
-    </>
-  );
-}
-
-export function WinRateNote({ team }: { team: TeamRecord | null }) {
-  const { t } = useTranslation();
-  const words = useNumberFormat();
-  const [picking, setPicking] = useState(false);
-  return (
-    <>
-      <Note testID="stats-win-rate" tilt={1.5} title={t('stats.winRate')}>
-        {!team ? (
-          <Offer label={t('stats.setTeam')} onPress={() => setPicking(true)} />
-        ) : team.winRate === null ? (
-          <Remark>{t('stats.noScores')}</Remark>
-        ) : (
-          <>
-            <Figure value={(100 * team.winRate).toFixed(1)} unit="%" />
-            <Remark>{words.tally(team.overall)}</Remark>
-          </>
-        )}
-      </Note>
-      {picking && <FavouriteTeamPicker onClose={() => setPicking(false)} />}
-    </>
+    </View>
   );
 }
 
@@ -62,54 +64,28 @@ type NoteProps = {
   testID: string;
   tilt: number;
   title: string;
+  remark: string | false;
   children: ReactNode;
 };
 
-function Note({ title, children, ...note }: NoteProps) {
+function Note({ title, remark, children, ...note }: NoteProps) {
   return (
     <StickyNote {...note} style={styles.note}>
       <Text centred variant="hand">
         {title}
       </Text>
       {children}
+      {remark !== false && (
+        <Text centred variant="caption">
+          {remark}
+        </Text>
+      )}
     </StickyNote>
   );
 }
 
-const LONG_FIGURE = 5;
-
-function Figure({ value, unit }: { value: string; unit: string }) {
-  return (
-    <Text
-      centred
-      variant="handLarge"
-      maxFontSizeMultiplier={1}
-      style={value.length > LONG_FIGURE && styles.long}>
-      {value}
-      <Text variant="hand">{unit}</Text>
-    </Text>
-  );
-}
-
-function Remark({ children }: { children: string }) {
-  return (
-    <Text centred variant="secondary">
-      {children}
-    </Text>
-  );
-}
-
-function Offer(props: { label: string; onPress: () => void }) {
-  return <Button compact {...props} style={styles.offer} />;
-}
-
 const styles = StyleSheet.create({
-  note: {
-    flex: 1,
-    minHeight: 120,
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-  },
-  long: { fontSize: 26 },
+  notes: { flexDirection: 'row', gap: space.md },
+  note: { flex: 1, alignItems: 'center', padding: space.sm },
   offer: { marginTop: space.sm },
 });

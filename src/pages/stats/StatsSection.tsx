@@ -1,23 +1,36 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { palette } from '@/style/palette';
+import type { Stats } from '@/rules/stats/stats';
+import type { Tally } from '@/rules/stats/tally';
 import { space } from '@/style/tokens';
+import type { StatsRow } from '@/type/stats';
+
+/** What each part of the Stats screen is given. `open` lists the games of a row. */
+export type PartProps = {
+  stats: Stats;
+  open: (row: Omit<StatsRow, 'season'>) => void;
+};
 
 export type SectionProps = {
   testID: string;
   title: string;
   /** How the figures are counted and what they leave out. False is skipped. */
   notes?: (string | false)[];
+  children?: ReactNode;
 };
+
+/** Grey, so that it differs from any team's colour, to colour-blind eyes too. */
+export const NOT_WON = '#bdbab2';
 
 export function StatsSection({
   testID,
   title,
   notes = [],
   children,
-}: SectionProps & { children: ReactNode }) {
+}: SectionProps) {
   const small = notes.filter(Boolean).join('\n');
   return (
     <View testID={testID} style={styles.section}>
@@ -30,26 +43,32 @@ export function StatsSection({
   );
 }
 
-export function Fact({ label, value }: { label: string; value: string }) {
+const LONG_FIGURE = 7;
+
+/** A large number with a small unit. */
+export function Figure({ value, unit }: { value: string; unit: string }) {
   return (
-    <View accessible style={styles.fact}>
-      <Text variant="secondary">{label}</Text>
-      <Text variant="strong" style={styles.value}>
-        {value}
+    <Text
+      variant="count"
+      maxFontSizeMultiplier={1}
+      style={value.length < LONG_FIGURE ? styles.figure : styles.longFigure}>
+      {value}
+      <Text variant="label" maxFontSizeMultiplier={1}>
+        {` ${unit}`}
       </Text>
-    </View>
+    </Text>
   );
+}
+
+/** `16 won, 6 lost`. */
+export function useTallyWords() {
+  const { t } = useTranslation();
+  return (tally: Tally) =>
+    t(tally.draw > 0 ? 'stats.tallyWithDraws' : 'stats.tally', tally);
 }
 
 const styles = StyleSheet.create({
   section: { gap: space.sm },
-  fact: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingBottom: space.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: palette.divider,
-  },
-  value: { flex: 1, textAlign: 'right' },
+  figure: { fontSize: 36, lineHeight: 46 },
+  longFigure: { fontSize: 28, lineHeight: 46 },
 });

@@ -1,122 +1,214 @@
-import { monthsOfSeason, seasonOf } from '@contract/season';
+import { seasonOf } from '@contract/season';
 
+import type { Catalog } from '@/rules/content/catalog';
 import type { Directory } from '@/rules/content/directory';
+import { notPlayed } from '@/rules/records/plans';
 import { resultFor, sideOf, type Result } from '@/rules/records/result';
 import type { GameRecord, Side } from '@/type/logbook';
+import type { StatsRow } from '@/type/stats';
 import { groupBy } from '@/utils/collections';
 import { monthOf } from '@/utils/dates';
 import { hasPosition, haversineKm, type Position } from '@/utils/geo';
 
-// Every function here takes records newest first.
+import { luckOf } from './luck';
+import { emptyTally, sumOfTallies, type Tally } from './tally';
+
+// Every list of records here is newest first. Every result is the favourite team's,
+// whichever side the fan cheered for.
 
 /** Stands in for a route: roads and rails are longer than the straight line. */
 export const ROUTE_FACTOR = 1.3;
 
-const RANKING_LENGTH = 5;
+export type StatsContext = {
+  teamId: string | null;
+  home: Position | null;
+  catalog: Catalog;
+  directory: Directory;
+  today: string;
+};
 
-export type Tally = Record<Result, number>;
-export type Ranking = { id: string; count: number }[];
+export type Group = { id: string; records: GameRecord[]; tally: Tally };
 
-const noGames = (): Tally => ({ win: 0, loss: 0, draw: 0 });
+/** A best figure, and every game that has it. */
+export type Highlight = {
+  id: string;
+  value: number;
+  records: GameRecord[];
+  latest: GameRecord;
+};
 
-/** The most frequent first; of two as frequent, the one seen last. */
-const rankingOf = (ids: string[]): Ranking =>
-  [...groupBy(ids, id => id)]
-    .map(([id, same]) => ({ id, count: same.length }))
-    .sort((first, second) => second.count - first.count)
-    .slice(0, RANKING_LENGTH);
+type Seen = { record: GameRecord; side: Side | null; result: Result | null };
 
-/** There and back for every record. Both figures are null when no arena has a position. */
-export function travelOf(
+/** A game joins each group that `idsOf` names, once. */
+function groupsOf(games: Seen[], idsOf: (game: Seen) => string[]): Group[] {
+  const groups = new Map<string, Group>();
+  games.forEach(game =>
+    idsOf(game).forEach((id, at, ids) => {
+      let group = groups.get(id);
+      if (!group) {
+        group = { id, records: [], tally: emptyTally() };
+        groups.set(id, group);
+      }
+      if (ids.indexOf(id) === at) {
+        group.records.push(game.record);
+        if (game.result) {
+          group.tally[game.result] += 1;
+        }
+      }
+    }),
+  );
+  return [...groups.values()];
+}
+
+/** Most games first; of two with as many, the one seen last. */
+const ranked = (groups: Group[]) =>
+  groups.sort((first, second) => second.records.length - first.records.length);
+
+function highlight(
+  id: string,
+  value: number,
   records: GameRecord[],
-  home: Position,
-  arenaOf: Directory['arena'],
-) {
+): Highlight | null {
+  const [latest] = records;
+  return latest ? { id, value, records, latest } : null;
+}
+
+const marginOf = ({ homeScore, awayScore }: GameRecord) =>
+  Math.abs((homeScore ?? 0) - (awayScore ?? 0));
+
+function byMargin(id: string, scored: GameRecord[], pick: typeof Math.max) {
+  const margins = scored.map(marginOf);
+  const best = margins.reduce((a, b) => pick(a, b), margins[0] ?? 0);
+  return highlight(
+    id,
+    best,
+    scored.filter((_, at) => margins[at] === best),
+  );
+}
+
+function streaksOf(scored: Seen[]) {
+  const runs: { result: Result; records: GameRecord[] }[] = [];
+  for (const { record, result } of scored) {
+    const run = runs.at(-1);
+    if (run?.result === result) {
+      run.records.push(record);
+    } else if (result) {
+      runs.push({ result, records: [record] });
+    }
+  }
+  const longest = runs.reduce<GameRecord[]>(
+    (most, { result, records }) =>
+      result === 'win' && records.length > most.length ? records : most,
+    [],
+  );
+  return {
+    latestStreak: runs[0] ? { id: 'latestStreak', ...runs[0] } : null,
+    longestStreak:
+      longest.length > 1
+        ? highlight('longestStreak', longest.length, longest)
+        : null,
+  };
+}
+
+/** There and back for every record. Null when no arena has a position. */
+function travelOf(arenas: Group[], home: Position, directory: Directory) {
   let km = 0;
-  let leftOut = 0;
-  let longest: { arenaId: string; km: number } | null = null;
-  for (const [arenaId, visits] of groupBy(records, ({ arenaId: id }) => id)) {
-    const arena = arenaOf(arenaId);
+  let trips = 0;
+  let farthest: Highlight | null = null;
+  for (const { id, records } of arenas) {
+    const arena = directory.arena(id);
     if (hasPosition(arena)) {
       const trip = 2 * ROUTE_FACTOR * haversineKm(home, arena);
-      km += trip * visits.length;
-      if (!longest || trip > longest.km) {
-        longest = { arenaId, km: trip };
+      km += trip * records.length;
+      trips += records.length;
+      if (!farthest || trip > farthest.value) {
+        farthest = highlight('farthestTrip', trip, records);
       }
-    } else {
-      leftOut += visits.length;
     }
   }
-  const trips = records.length - leftOut;
-  return { km: longest && km, longest, trips, leftOut };
+  return farthest && { km, trips, farthest };
 }
 
-function streaksOf(results: Result[]) {
-  const [latest] = results;
-  const broken = results.findIndex(result => result !== latest);
-  let run = 0;
-  let mostWins = 0;
-  for (const result of results) {
-    run = result === 'win' ? run + 1 : 0;
-    mostWins = Math.max(mostWins, run);
-  }
-  const length = broken < 0 ? results.length : broken;
-  return { streak: latest ? { result: latest, length } : null, mostWins };
-}
+const opponentIn = ({ record, side }: Seen) =>
+  side ? [side === 'home' ? record.awayTeamId : record.homeTeamId] : [];
 
-/** How a team did. The side that the fan cheered for plays no part, and a draw is not a win. */
-export function teamRecordOf(records: GameRecord[], teamId: string) {
-  const overall = noGames();
-  const bySide: Record<Side, Tally> = { home: noGames(), away: noGames() };
-  const results: Result[] = [];
-  const opponents: string[] = [];
-  for (const record of records) {
+/** Null is all time. */
+export const inSeason = (records: GameRecord[], season: string | null) =>
+  season
+    ? records.filter(({ gameDate }) => seasonOf(gameDate) === season)
+    : records;
+
+/** Each season that has a record, newest first. */
+export const seasonsOf = (records: GameRecord[]): string[] => [
+  ...new Set(records.map(({ gameDate }) => seasonOf(gameDate))),
+];
+
+/** Every figure of Stats for one period's records. */
+export function statsOf(records: GameRecord[], context: StatsContext) {
+  const { teamId, home, catalog, directory, today } = context;
+  const games = records.map((record): Seen => {
     const side = sideOf(record, teamId);
-    if (side) {
-      opponents.push(side === 'home' ? record.awayTeamId : record.homeTeamId);
-      const result = resultFor(record, side);
-      if (result) {
-        overall[result] += 1;
-        bySide[side][result] += 1;
-        results.push(result);
-      }
-    }
-  }
-  return {
-    winRate: results.length > 0 ? overall.win / results.length : null,
-    overall,
-    ...bySide,
-    ...streaksOf(results),
-    opponents: rankingOf(opponents),
-    unscored: opponents.length - results.length,
-    otherTeams: records.length - opponents.length,
-  };
-}
+    return { record, side, result: resultFor(record, side) };
+  });
+  const scored = games.filter(({ result }) => result);
+  const wins = scored.filter(({ result }) => result === 'win');
+  const recordsOf = (some: Seen[]) => some.map(({ record }) => record);
 
-export function favouritesOf(records: GameRecord[]) {
-  return {
-    arenas: rankingOf(records.map(record => record.arenaId)),
-    companions: rankingOf(records.flatMap(record => record.companions)),
-    alone: records.filter(record => record.companions.length === 0).length,
-  };
-}
-
-/** Each season that has a record, newest first, with all twelve of its months. */
-export function seasonsOf(records: GameRecord[], teamId: string | null) {
-  const byMonth = groupBy(records, record => monthOf(record.gameDate));
-  const isWin = (record: GameRecord) =>
-    resultFor(record, sideOf(record, teamId)) === 'win';
-
-  return [...groupBy(byMonth.keys(), seasonOf)].map(([season, held]) => ({
-    season,
-    records: held.flatMap(month => byMonth.get(month) ?? []),
-    months: monthsOfSeason(season).map(month => {
-      const games = byMonth.get(month) ?? [];
-      return { month, games: games.length, wins: games.filter(isWin).length };
+  const sides = groupsOf(games, ({ side }) => (side ? [side] : []));
+  const arenas = groupsOf(games, ({ record }) => [record.arenaId]);
+  const months = groupsOf(games, ({ record }) => [monthOf(record.gameDate)]);
+  const seasons = [...groupBy(months, ({ id }) => seasonOf(id))].map(
+    ([id, held]): Group => ({
+      id,
+      records: held.flatMap(month => month.records),
+      tally: sumOfTallies(held.map(month => month.tally)),
     }),
-  }));
+  );
+  const travel = home && travelOf(arenas, home, directory);
+  const ofTeam = sides.reduce((sum, side) => sum + side.records.length, 0);
+
+  return {
+    tally: sumOfTallies(sides.map(side => side.tally)),
+    luck: teamId ? luckOf(seasons, catalog, teamId, today) : null,
+    travel,
+    leftOut: {
+      unscored: ofTeam - scored.length,
+      otherTeams: records.length - ofTeam,
+      noPosition: travel ? records.length - travel.trips : 0,
+    },
+    totals: {
+      games: { id: 'games', records },
+      scored: { id: 'scored', records: recordsOf(scored) },
+      unplayed: {
+        id: 'unplayed',
+        records: records.filter(record => notPlayed(record, catalog, today)),
+      },
+    },
+    highlights: {
+      biggestWin: byMargin('biggestWin', recordsOf(wins), Math.max),
+      closestGame: byMargin(
+        'closestGame',
+        records.filter(({ homeScore }) => homeScore !== null),
+        Math.min,
+      ),
+      ...streaksOf(scored),
+      farthestTrip: travel?.farthest ?? null,
+    },
+    sides: sides[0]?.id === 'away' ? sides.reverse() : sides,
+    opponents: ranked(groupsOf(games, opponentIn)),
+    arenas: ranked(arenas),
+    companions: ranked(groupsOf(games, ({ record }) => record.companions)),
+    months,
+    seasons,
+  };
 }
 
-export type Season = ReturnType<typeof seasonsOf>[number];
-export type Travel = ReturnType<typeof travelOf>;
-export type TeamRecord = ReturnType<typeof teamRecordOf>;
+export type Stats = ReturnType<typeof statsOf>;
+
+export const gamesOfRow = (
+  stats: Stats,
+  { list, id }: Pick<StatsRow, 'list' | 'id'>,
+): GameRecord[] =>
+  Object.values<Pick<Group, 'id' | 'records'> | null>(stats[list]).find(
+    row => row?.id === id,
+  )?.records ?? [];
