@@ -58,7 +58,8 @@ function Offer({ season }: { season: string }) {
         testID="recap-offer-open"
         label={t('stats.recap.openSeason', { season })}
         onPress={async () =>
-          (await gate('stats')) && navigation.navigate('Recap', { season })
+          (await gate('stats', { season })) &&
+          navigation.navigate('Recap', { season })
         }
         style={styles.open}
       />

@@ -18,7 +18,10 @@ export function Stats() {
     <NeedsFigures {...screen}>
       <Screen {...screen}>
         <PeriodChips {...period} onChange={setWanted} />
-        <ScrollView tabIndex={0} contentContainerStyle={styles.figures}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          contentContainerStyle={styles.figures}>
           <Figures season={period.season} />
         </ScrollView>
       </Screen>

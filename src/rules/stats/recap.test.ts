@@ -65,7 +65,7 @@ test('a season’s recap has the figures worked out by hand', () => {
     ),
     travel: expect.stringMatching(/3,180 km .* Farthest trip Far$/),
     places: expect.stringMatching(
-      /3 arenas 2 \/ 47 prefectures 2 first visits Far Gym$/,
+      /2 first visits Far Gym 3 arenas 2 \/ 47 prefectures$/,
     ),
     bestGame: expect.stringMatching(/us 90 a 70 2024\.10\.06 \(Sun\) Near$/),
     album: '2024-25 us From my seat',
