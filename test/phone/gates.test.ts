@@ -105,6 +105,9 @@ const PAID = {
   'a design for new cards': () =>
     require('@/stores/cards').setNewCardDesign(STANDARD_DESIGN),
   stats: () => openScreen(require('@/pages/stats/Stats').Stats, 'stats'),
+  'the games behind a figure': () =>
+    openScreen(require('@/pages/stats/StatsGames').StatsGames, 'stats-games'),
+  recap: () => openScreen(require('@/pages/stats/recap/Recap').Recap, 'recap'),
   review: () =>
     openScreen(
       require('@/pages/cards/review/CardReview').CardReview,
@@ -114,6 +117,11 @@ const PAID = {
 };
 
 const FREE = {
+  'the collection card': () =>
+    openScreen(
+      require('@/pages/stats/recap/CollectionCard').CollectionCard,
+      'collection',
+    ),
   'hiding a card’s part': () => changeCard(design => toggled(design, 'map')),
   'Paper as a story': () =>
     changeCard(design => restyled(design, { theme: 'paper', size: 'story' })),

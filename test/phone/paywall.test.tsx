@@ -171,6 +171,11 @@ test('each lock shows the fan’s own records', async () => {
   ]);
   await app.tap('Close');
 
+  await app.tap('Stats');
+  const recap = await app.screen.findByTestId('recap-preview-cover');
+  expect(recap).toHaveAccessibleName(/2024-25.*2 games/);
+  await app.tap('Close');
+
   await app.tap('Settings', 'tab');
   await app.tapId('export');
   expect(await app.screen.findByTestId('paywall-card')).toHaveTextContent(

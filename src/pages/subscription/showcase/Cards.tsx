@@ -1,8 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { seasonOf } from '@contract/season';
+
 import { CardFace } from '@/components/cards/CardFace';
 import { RecordCard } from '@/components/cards/RecordCard';
+import { RecapPreview } from '@/components/stats/RecapPreview';
 import { useNames } from '@/hooks/useNames';
 import { cardSize } from '@/rules/cards/box';
 import { restyled, toggled } from '@/rules/cards/design';
@@ -17,7 +20,7 @@ import { Spread } from './Spread';
 
 const SHOWN_THEMES = ['club', 'photo', 'ticket'] as const;
 
-export const feedWidth = (height: number) =>
+const feedWidth = (height: number) =>
   Math.round(height / cardSize('feed', 1).h);
 
 type CardProps = Partial<Look> & { record?: GameRecord; height: number };
@@ -37,6 +40,21 @@ export function LatestCards({
 }) {
   return (
     <Spread renderItem={at => <Card record={records[at]} height={height} />} />
+  );
+}
+
+type RecapProps = { records: GameRecord[]; season?: string; height: number };
+
+/** The first cards of the wanted season's recap, or of the latest. */
+export function RecapCards({ records, season, height }: RecapProps) {
+  const seasons = records.map(record => seasonOf(record.gameDate));
+  const shown = seasons.find(one => one === season) ?? seasons[0];
+  return (
+    <Spread
+      renderItem={page => (
+        <RecapPreview season={shown} page={page} width={feedWidth(height)} />
+      )}
+    />
   );
 }
 

@@ -12,7 +12,7 @@ import { space, TIGHT_TEXT_SCALE, TOUCH_TARGET } from '@/style/tokens';
 import type { PaywallSubject } from '@/type/navigation';
 import type { Benefit } from '@/type/subscription';
 
-import { LatestCards, ThemeCards } from './Cards';
+import { LatestCards, RecapCards, ThemeCards } from './Cards';
 import { BackupNote, BlankStatsNote } from './Notes';
 import { FivePhotos } from './FivePhotos';
 
@@ -23,7 +23,7 @@ const CAPTION_HEIGHT = 22;
 type Props = PaywallSubject & { benefit: Benefit };
 
 /** The top of the paywall: the locked thing, made from the fan's own records. */
-export function Showcase({ benefit, record: id, theme, size }: Props) {
+export function Showcase({ benefit, record: id, theme, size, season }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const room = useWindowDimensions().height - top - bottom - OTHER_CONTENT;
@@ -40,7 +40,11 @@ export function Showcase({ benefit, record: id, theme, size }: Props) {
   const pictures = {
     layout: <ThemeCards {...{ record, theme, size, height }} />,
     photos: <FivePhotos id={id ?? record?.id} height={height} />,
-    stats: <BlankStatsNote height={height} />,
+    stats: record ? (
+      <RecapCards {...{ records, season, height }} />
+    ) : (
+      <BlankStatsNote height={height} />
+    ),
     review: <LatestCards records={records} height={height} />,
     backup: <BackupNote records={records} height={height} />,
   };
