@@ -1,5 +1,8 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
 import type { Catalog } from '@/rules/content/catalog';
 import { resultFor, sideOf } from '@/rules/records/result';
+import { memoized } from '@/utils/collections';
 
 import {
   emptyTally,
@@ -12,6 +15,23 @@ import {
 /** A league season has over 50 games. A few finals or imported rows are not the club's results. */
 const FEWEST_LISTED = 20;
 
+/** A club's league games, by season. */
+const leagueGamesIn = memoized((catalog: Catalog) =>
+  memoize(
+    (teamId: string) =>
+      new Map(
+        [...catalog.gamesBySeason].map(([season, games]) => [
+          season,
+          games.filter(
+            game =>
+              (game.homeTeamId === teamId || game.awayTeamId === teamId) &&
+              game.competition === 'league',
+          ),
+        ]),
+      ),
+  ),
+);
+
 /** A club's league results in a season, or null where the content does not hold them. */
 function clubTally(
   catalog: Catalog,
@@ -19,11 +39,7 @@ function clubTally(
   teamId: string,
   today: string,
 ) {
-  const games = (catalog.gamesBySeason.get(season) ?? []).filter(
-    game =>
-      (game.homeTeamId === teamId || game.awayTeamId === teamId) &&
-      game.competition === 'league',
-  );
+  const games = leagueGamesIn(catalog)(teamId).get(season) ?? [];
   const tally = emptyTally();
   let overdue = 0;
   for (const game of games) {

@@ -4,7 +4,6 @@ import { circlePath, rectPath, type Shape } from '@/rules/cards/drawing';
 import type { Result } from '@/rules/records/result';
 import { mixed } from '@/style/contrast';
 import { palette } from '@/style/palette';
-import type { Point } from '@/utils/geometry';
 
 import { CONTENT_WIDTH, words, type Block, type Paint } from './summaryLayout';
 
@@ -19,8 +18,12 @@ function dotGrid(count: number, w: number, h: number, widest: number) {
   return { pitch, columns: Math.ceil(count / rows), h: rows * pitch };
 }
 
-const trianglePath = ({ x, y }: Point, r: number) =>
-  `M${x} ${y - r}l${r} ${1.85 * r}h${-2 * r}Z`;
+/** In a cell 40 units wide. */
+const CELL = 40;
+const MARKS = {
+  dot: 'm4 20a14 14 0 1 0 28 0a14 14 0 1 0-28 0Z',
+  triangle: 'm18 6l14 26h-28Z',
+};
 
 /** A mark for each result. As in Japanese score tables, a win is white on any ground and a draw is a triangle. */
 export function runShapes(
@@ -31,24 +34,23 @@ export function runShapes(
 ): Shape[] {
   const { pitch, columns, h } = dotGrid(run.length, room.w, room.h, widest);
   const top = room.y + (room.h - h) / 2;
-  const centre = (at: number) => ({
-    x: room.x + ((at % columns) + 0.45) * pitch,
-    y: top + (Math.floor(at / columns) + 0.5) * pitch,
-  });
-  const marks = (wanted: Result, path: typeof circlePath, fill = 'none') => ({
+  const marks = (wanted: Result, mark: string, fill = 'none') => ({
     d: run
       .map((result, at) =>
-        result === wanted ? path(centre(at), pitch * 0.35) : '',
+        result === wanted
+          ? `M${(at % columns) * CELL} ${Math.floor(at / columns) * CELL}${mark}`
+          : '',
       )
       .join(''),
     fill,
     stroke: ink,
-    strokeWidth: pitch * 0.075,
+    strokeWidth: 3,
+    transform: `translate(${room.x} ${top.toFixed(3)}) scale(${pitch / CELL})`,
   });
   return [
-    marks('win', circlePath, palette.white),
-    marks('loss', circlePath, ink === palette.white ? undefined : ink),
-    marks('draw', trianglePath),
+    marks('win', MARKS.dot, palette.white),
+    marks('loss', MARKS.dot, ink === palette.white ? undefined : ink),
+    marks('draw', MARKS.triangle),
   ].filter(({ d }) => d);
 }
 

@@ -39,24 +39,35 @@ export type Highlight = {
 
 type Seen = { record: GameRecord; side: Side | null; result: Result | null };
 
-/** A game joins each group that `idsOf` names, once. */
-function groupsOf(games: Seen[], idsOf: (game: Seen) => string[]): Group[] {
+/** Adds a game to a group, once however often its record names the group. */
+function addTo(groups: Map<string, Group>, id: string, game: Seen) {
+  let group = groups.get(id);
+  if (!group) {
+    group = { id, records: [], tally: emptyTally() };
+    groups.set(id, group);
+  }
+  if (group.records.at(-1) !== game.record) {
+    group.records.push(game.record);
+    if (game.result) {
+      group.tally[game.result] += 1;
+    }
+  }
+}
+
+/** `idsOf` names a game's group, several of them, or none. */
+function groupsOf(
+  games: Seen[],
+  idsOf: (game: Seen) => string | string[] | null,
+): Group[] {
   const groups = new Map<string, Group>();
-  games.forEach(game =>
-    idsOf(game).forEach((id, at, ids) => {
-      let group = groups.get(id);
-      if (!group) {
-        group = { id, records: [], tally: emptyTally() };
-        groups.set(id, group);
-      }
-      if (ids.indexOf(id) === at) {
-        group.records.push(game.record);
-        if (game.result) {
-          group.tally[game.result] += 1;
-        }
-      }
-    }),
-  );
+  games.forEach(game => {
+    const ids = idsOf(game);
+    if (typeof ids === 'string') {
+      addTo(groups, ids, game);
+    } else {
+      ids?.forEach(id => addTo(groups, id, game));
+    }
+  });
   return [...groups.values()];
 }
 
@@ -130,7 +141,7 @@ function travelOf(arenas: Group[], home: Position, directory: Directory) {
 }
 
 const opponentIn = ({ record, side }: Seen) =>
-  side ? [side === 'home' ? record.awayTeamId : record.homeTeamId] : [];
+  side && (side === 'home' ? record.awayTeamId : record.homeTeamId);
 
 /** Null is all time. */
 export const inSeason = (records: GameRecord[], season: string | null) =>
@@ -154,9 +165,9 @@ export function statsOf(records: GameRecord[], context: StatsContext) {
   const wins = scored.filter(({ result }) => result === 'win');
   const recordsOf = (some: Seen[]) => some.map(({ record }) => record);
 
-  const sides = groupsOf(games, ({ side }) => (side ? [side] : []));
-  const arenas = groupsOf(games, ({ record }) => [record.arenaId]);
-  const months = groupsOf(games, ({ record }) => [monthOf(record.gameDate)]);
+  const sides = groupsOf(games, ({ side }) => side);
+  const arenas = groupsOf(games, ({ record }) => record.arenaId);
+  const months = groupsOf(games, ({ record }) => monthOf(record.gameDate));
   const seasons = [...groupBy(months, ({ id }) => seasonOf(id))].map(
     ([id, held]): Group => ({
       id,

@@ -8,6 +8,7 @@ import { useRecap } from '@/components/stats/useRecap';
 import { Button, TightButtons } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Pager } from '@/components/ui/Pager';
+import { Text } from '@/components/ui/Text';
 import { NeedsFigures } from '@/pages/stats/NeedsFigures';
 import { ChipStrip, PeriodChips, usePeriod } from '@/pages/stats/PeriodChips';
 import { Stepper } from '@/pages/stats/Stepper';
@@ -16,7 +17,7 @@ import { recapPages, type RecapPage } from '@/rules/stats/recapPages';
 import { trySave } from '@/stores/reportFailure';
 import { changeSettings, useSettings } from '@/stores/settings';
 import { palette } from '@/style/palette';
-import { space } from '@/style/tokens';
+import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import type { RootRoutes } from '@/type/navigation';
 import {
   RECAP_FIGURES,
@@ -54,6 +55,7 @@ function Cards({ route, navigation }: Props) {
     [facts, hidden, size, t],
   );
   const page = pages.find(({ id }) => id === pageId) ?? pages[0];
+  const unplayed = recap.stats.totals.unplayed.records.length;
   const at = pages.indexOf(page);
   const turnTo = (index: number) => setPageId(pages[index]?.id);
 
@@ -75,6 +77,14 @@ function Cards({ route, navigation }: Props) {
         {...period}
         onChange={season => navigation.replaceParams(season ? { season } : {})}
       />
+      {unplayed > 0 && (
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          style={styles.unplayed}>
+          {t('stats.unplayed', { count: unplayed })}
+        </Text>
+      )}
       <View style={styles.cards}>
         <Pager
           testID="recap-pager"
@@ -141,6 +151,7 @@ function Cards({ route, navigation }: Props) {
 }
 
 const styles = StyleSheet.create({
+  unplayed: { paddingHorizontal: space.lg, paddingBottom: space.xs },
   cards: { flex: 1, backgroundColor: palette.backdrop },
   steps: { marginBottom: -space.xs },
   change: { position: 'absolute', right: space.xs },
