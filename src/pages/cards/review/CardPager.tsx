@@ -1,6 +1,5 @@
 import { useState, type RefObject } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { Easing } from 'react-native-reanimated';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { cardSize, scaleToFit } from '@/rules/cards/box';
@@ -12,11 +11,8 @@ import { useOneCardSwipe } from './useOneCardSwipe';
 
 const SIDE_MARGIN = 28;
 const NEIGHBOUR_SCALE = 0.9;
-const SLIDE = {
-  type: 'timing',
-  duration: 260,
-  easing: Easing.out(Easing.quad),
-} as const;
+// An ease-out can step backwards on its first frame, and at either end the carousel then cancels the turn.
+const SLIDE = { type: 'timing', duration: 260 } as const;
 
 /** The carousel counts the centred card in it, so this draws one on each side. */
 const WINDOW = 2;
