@@ -60,7 +60,7 @@ export const en = {
     ties: 'and {{more}} more',
     since: 'From {{day}}',
     until: 'to {{day}}',
-    from: 'Round trip. From: {{home}}',
+    from: 'Round trip ({{home}})',
   },
   perSeason: 'Games per season',
   trend: 'Month by month',

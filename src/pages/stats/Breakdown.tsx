@@ -102,7 +102,8 @@ function GroupRow({ name, records, tally, most, onPress }: GroupProps) {
         variant="count"
         maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         style={styles.tally}>
-        {hasResults && tallyText(tally)}
+        {/* Without the space, a phone cuts off the last italic digit's overhang. */}
+        {hasResults && `${tallyText(tally)}\u00a0`}
       </Text>
     </Row>
   );
@@ -148,10 +149,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: NOT_WON,
   },
-  // Italic digits lean out of their box, and Android would cut them.
   tally: {
     minWidth: 68,
-    paddingRight: 2,
     fontSize: 26,
     lineHeight: 34,
     textAlign: 'right',

@@ -129,7 +129,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
-  rate: { paddingRight: space.xs, fontSize: 64, lineHeight: 78 },
+  // Wider than its text, or a phone would cut off the italic's overhang.
+  rate: { flexGrow: 1, fontSize: 64, lineHeight: 78 },
   words: { flexShrink: 1 },
   whose: { flex: 1 },
   seasons: { marginTop: 6 },

@@ -27,13 +27,15 @@ type Props = {
   children: ReactNode;
 };
 
+const imageOf = (scene: SummaryScene) => ({
+  size: scene.size,
+  draw: (width: number) => <SummaryCard scene={scene} width={width} />,
+});
+
 /** A screen with a choice of size above a summary card, and Save and Share below. */
 export function SummaryScreen({ scene, onSize, ...screen }: Props) {
   const { t } = useTranslation();
-  const sharing = useImageSharing(() => ({
-    size: scene.size,
-    draw: (width: number) => <SummaryCard scene={scene} width={width} />,
-  }));
+  const sharing = useImageSharing(() => imageOf(scene));
   return (
     <Screen
       {...screen}
