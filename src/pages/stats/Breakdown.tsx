@@ -140,7 +140,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: space.sm,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   bar: {
     flexDirection: 'row',
     height: 6,

@@ -1,5 +1,7 @@
 import { memoize } from 'es-toolkit/function/memoize';
 
+import type { Game } from '@contract/content';
+
 import type { Catalog } from '@/rules/content/catalog';
 import { resultFor, sideOf } from '@/rules/records/result';
 import { memoized } from '@/utils/collections';
@@ -15,21 +17,25 @@ import {
 /** A league season has over 50 games. A few finals or imported rows are not the club's results. */
 const FEWEST_LISTED = 20;
 
-/** A club's league games, by season. */
-const leagueGamesIn = memoized((catalog: Catalog) =>
-  memoize(
-    (teamId: string) =>
-      new Map(
-        [...catalog.gamesBySeason].map(([season, games]) => [
-          season,
-          games.filter(
-            game =>
-              (game.homeTeamId === teamId || game.awayTeamId === teamId) &&
-              game.competition === 'league',
-          ),
-        ]),
-      ),
-  ),
+function leagueSeason(season: Game[], teamId: string) {
+  const games = season.filter(
+    game =>
+      (game.homeTeamId === teamId || game.awayTeamId === teamId) &&
+      game.competition === 'league',
+  );
+  const tally = emptyTally();
+  for (const game of games) {
+    const result = resultFor(game, sideOf(game, teamId));
+    if (game.status === 'final' && result) {
+      tally[result] += 1;
+    }
+  }
+  const awaited = games.filter(game => game.status === 'scheduled');
+  return { listed: games.length, tally, awaited };
+}
+
+const leagueSeasonIn = memoized((season: Game[]) =>
+  memoize((teamId: string) => leagueSeason(season, teamId)),
 );
 
 /** A club's league results in a season, or null where the content does not hold them. */
@@ -39,20 +45,10 @@ function clubTally(
   teamId: string,
   today: string,
 ) {
-  const games = leagueGamesIn(catalog)(teamId).get(season) ?? [];
-  const tally = emptyTally();
-  let overdue = 0;
-  for (const game of games) {
-    const result = resultFor(game, sideOf(game, teamId));
-    if (game.status === 'final' && result) {
-      tally[result] += 1;
-    } else if (game.status === 'scheduled' && game.date < today) {
-      overdue += 1;
-    }
-  }
-  return games.length >= FEWEST_LISTED && gamesIn(tally) > overdue
-    ? tally
-    : null;
+  const games = catalog.gamesBySeason.get(season) ?? [];
+  const { listed, tally, awaited } = leagueSeasonIn(games)(teamId);
+  const overdue = awaited.filter(game => game.date < today).length;
+  return listed >= FEWEST_LISTED && gamesIn(tally) > overdue ? tally : null;
 }
 
 /** The fan's results beside the club's, over the seasons that have both. */

@@ -39,18 +39,15 @@ export type Highlight = {
 
 type Seen = { record: GameRecord; side: Side | null; result: Result | null };
 
-/** Adds a game to a group, once however often its record names the group. */
 function addTo(groups: Map<string, Group>, id: string, game: Seen) {
   let group = groups.get(id);
   if (!group) {
     group = { id, records: [], tally: emptyTally() };
     groups.set(id, group);
   }
-  if (group.records.at(-1) !== game.record) {
-    group.records.push(game.record);
-    if (game.result) {
-      group.tally[game.result] += 1;
-    }
+  group.records.push(game.record);
+  if (game.result) {
+    group.tally[game.result] += 1;
   }
 }
 
@@ -65,7 +62,10 @@ function groupsOf(
     if (typeof ids === 'string') {
       addTo(groups, ids, game);
     } else {
-      ids?.forEach(id => addTo(groups, id, game));
+      // A stored record can name a companion twice.
+      ids?.forEach(
+        (id, at) => ids.indexOf(id) === at && addTo(groups, id, game),
+      );
     }
   });
   return [...groups.values()];
