@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { ALIGN_SHARE, clamp, type Box, type BoxSize } from '@/rules/cards/box';
-import type { Drawing, Shade } from '@/rules/cards/drawing';
+import { ALIGN_SHARE, type Box, type BoxSize } from '@/rules/cards/box';
+import type { Drawing } from '@/rules/cards/drawing';
 import { lineBox, lineMetrics, widthOf, type Line } from '@/rules/cards/text';
 import { font } from '@/style/tokens';
 
@@ -21,12 +21,9 @@ export const boxStyle = ({ x, y, w, h }: Box, unit = 1) =>
 
 /** Paints a drawing from its parent's top left corner. */
 export const Artwork = memo(function Painted({ drawing, size, unit }: Props) {
-  const { shades = [], shapes = [], lines = [] } = drawing;
+  const { shapes = [], outlines = [], lines = [] } = drawing;
   return (
     <>
-      {shades.map(shade => (
-        <View key={shade.colour} style={shadeStyle(shade, unit)} />
-      ))}
       {shapes.length > 0 && (
         <View style={boxStyle({ ...size, x: 0, y: 0 }, unit)}>
           <Svg
@@ -40,33 +37,12 @@ export const Artwork = memo(function Painted({ drawing, size, unit }: Props) {
           </Svg>
         </View>
       )}
-      {lines.map((line, at) => (
+      {[...outlines, ...lines].map((line, at) => (
         <TextLine key={at} line={line} unit={unit} />
       ))}
     </>
   );
 });
-
-/** A thin view whose wide, blurred shadow is the shade. */
-function shadeStyle({ x, y, w, h, colour, opacity }: Shade, unit: number) {
-  const alpha = Math.round(opacity * 255).toString(16);
-  const tint = colour + alpha.padStart(2, '0');
-  // How far it takes to fade out.
-  const feather = clamp(h, 4, 7);
-  const inset = Math.min(feather / 2, w * 0.45, h * 0.45);
-  const core = {
-    x: x + inset,
-    y: y + inset,
-    w: w - 2 * inset,
-    h: h - 2 * inset,
-  };
-  return {
-    ...boxStyle(core, unit),
-    borderRadius: feather * unit,
-    backgroundColor: tint,
-    boxShadow: `0px 0px ${feather * unit}px ${feather * 0.9 * unit}px ${tint}`,
-  };
-}
 
 function TextLine({ line, unit }: { line: Line; unit: number }) {
   const { text, face, tracking = 0 } = line;

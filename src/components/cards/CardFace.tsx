@@ -55,7 +55,7 @@ export function ThemedFrame({
 }
 
 function Part({
-  part: { placement, frame, drawing, shades, layer },
+  part: { placement, frame, drawing },
   scene,
   facts,
   design,
@@ -67,30 +67,23 @@ function Part({
     transform: [{ rotate: `${placement.turn}deg` }],
   };
   return (
-    <>
-      {shades.length > 0 && (
-        <View style={[place, { zIndex: layer - 1 }]}>
-          <Artwork drawing={{ shades }} size={frame} unit={unit} />
-        </View>
+    <View style={place}>
+      {placement.part === 'photo' ? (
+        <>
+          {collageCells(photos.length || 1, frame).map((cell, at) => (
+            <CardPhoto
+              key={at}
+              box={cell}
+              photo={photos[at]?.photo}
+              crop={photos[at]?.crop}
+              colour={facts.home.colour}
+            />
+          ))}
+          <PhotoOverlay {...scene.photoOverlay} />
+        </>
+      ) : (
+        <Artwork drawing={drawing} size={frame} unit={unit} />
       )}
-      <View style={[place, { zIndex: layer }]}>
-        {placement.part === 'photo' ? (
-          <>
-            {collageCells(photos.length || 1, frame).map((cell, at) => (
-              <CardPhoto
-                key={at}
-                box={cell}
-                photo={photos[at]?.photo}
-                crop={photos[at]?.crop}
-                colour={facts.home.colour}
-              />
-            ))}
-            <PhotoOverlay {...scene.photoOverlay} />
-          </>
-        ) : (
-          <Artwork drawing={drawing} size={frame} unit={unit} />
-        )}
-      </View>
-    </>
+    </View>
   );
 }

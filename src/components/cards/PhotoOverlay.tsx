@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import type { PhotoOverlay as Overlay } from '@/rules/cards/themes/theme';
+import type { Scene } from '@/rules/cards/scene';
 
 const STRETCHED = {
   width: '100%',
@@ -11,17 +11,17 @@ const STRETCHED = {
   preserveAspectRatio: 'none',
 };
 
-/** What a theme lays over the photo. It stretches with the photo's frame. */
-export function PhotoOverlay({ gradient, wedge }: Overlay) {
+/** The shade behind writing, and the theme's wedge. They stretch with the photo's frame. */
+export function PhotoOverlay({ shade, wedge }: Scene['photoOverlay']) {
   const id = useId();
   return (
     <>
-      {gradient && (
+      {shade.length > 0 && (
         <View style={StyleSheet.absoluteFill}>
           <Svg {...STRETCHED}>
             <Defs>
               <LinearGradient id={id} x1={0} y1={0} x2={0} y2={1}>
-                {gradient.map(({ offset, opacity }) => (
+                {shade.map(({ offset, opacity }) => (
                   <Stop
                     key={offset}
                     offset={offset}

@@ -99,12 +99,17 @@ export function overlapArea(first: Box, second: Box): number {
   return Math.max(w, 0) * Math.max(h, 0);
 }
 
-/** The smallest box around all of these. */
-export function boundsOf(boxes: Box[]): Box {
+export const cornersOf = ({ x, y, w, h }: Box): Point[] =>
+  [x, x + w].flatMap(across =>
+    [y, y + h].map(down => ({ x: across, y: down })),
+  );
+
+/** The smallest box around these boxes or points. */
+export function boundsOf(boxes: (Point & Partial<BoxSize>)[]): Box {
   const left = Math.min(...boxes.map(({ x }) => x));
   const top = Math.min(...boxes.map(({ y }) => y));
-  const right = Math.max(...boxes.map(({ x, w }) => x + w));
-  const bottom = Math.max(...boxes.map(({ y, h }) => y + h));
+  const right = Math.max(...boxes.map(({ x, w = 0 }) => x + w));
+  const bottom = Math.max(...boxes.map(({ y, h = 0 }) => y + h));
   return box(left, top, right - left, bottom - top);
 }
 

@@ -39,7 +39,7 @@ export const withPhotos = (design: Design, framed: Framed[]): Design => ({
   photoCount: Math.max(framed.length, 1),
 });
 
-/** For a wide frame: each column's share of the width, and how many photos it holds. */
+/** Each column's or row's share of the frame, and how many photos it holds. */
 const COLLAGES: [share: number, photos: number][][] = [
   [[1, 1]],
   [
@@ -60,13 +60,11 @@ const COLLAGES: [share: number, photos: number][][] = [
   ],
 ];
 
-/** Where each of `count` photos lies in a frame. A tall frame has rows in place of columns. */
-export function collageCells(count: number, frame: BoxSize): Box[] {
+function cellsIn(count: number, frame: BoxSize, inColumns: boolean): Box[] {
   'worklet';
-  const isWide = frame.w >= frame.h;
   const gap = Math.min(frame.w, frame.h) * 0.008;
-  const along = Math.max(frame.w, frame.h) + gap;
-  const across = Math.min(frame.w, frame.h) + gap;
+  const along = (inColumns ? frame.w : frame.h) + gap;
+  const across = (inColumns ? frame.h : frame.w) + gap;
   const cells: Box[] = [];
   let x = 0;
   for (const [share, photos] of COLLAGES[count - 1] ?? []) {
@@ -74,11 +72,22 @@ export function collageCells(count: number, frame: BoxSize): Box[] {
     const h = across / photos - gap;
     for (let at = 0; at < photos; at++) {
       const y = at * (h + gap);
-      cells.push(isWide ? { x, y, w, h } : { x: y, y: x, w: h, h: w });
+      cells.push(inColumns ? { x, y, w, h } : { x: y, y: x, w: h, h: w });
     }
     x += w + gap;
   }
   return cells;
+}
+
+/** Where each of `count` photos lies in a frame: in columns or in rows, whichever makes no thin strips. */
+export function collageCells(count: number, frame: BoxSize): Box[] {
+  'worklet';
+  const thinness = (cells: Box[]) =>
+    Math.max(...cells.map(({ w, h }) => Math.max(w / h, h / w)));
+  const columns = cellsIn(count, frame, true);
+  const rows = cellsIn(count, frame, false);
+  // The margin keeps rounding from choosing differently for the screen and the image.
+  return thinness(rows) < thinness(columns) - 0.01 ? rows : columns;
 }
 
 /** Where the whole picture lies, measured from its cell, which it always covers. */

@@ -14,11 +14,8 @@ export type Shape = {
   transform?: string;
 };
 
-/** A soft, see-through cloud that keeps writing readable on a picture. */
-export type Shade = Box & { colour: string; opacity: number };
-
-/** Anything on a card but a photo. Shades are drawn first and lines last. */
-export type Drawing = { shades?: Shade[]; shapes?: Shape[]; lines?: Line[] };
+/** Anything on a card but a photo, bottom first. */
+export type Drawing = { shapes?: Shape[]; outlines?: Line[]; lines?: Line[] };
 
 export function rectPath({ x, y, w, h }: Box, radius = 0): string {
   const corner = (dx: number, dy: number) =>

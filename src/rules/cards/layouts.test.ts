@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { CARD_PARTS, cardSchema, layoutSchema, MAIN_PARTS } from '@/type/card';
 
 import { aPhoto, aRecord } from '../../../test/builders';
-import { LOOKS } from '../../../test/cards';
+import { LOOKS, someFacts } from '../../../test/cards';
 import RELEASED from '../../../test/releasedCards.json';
 import { cardSize, placementOf } from './box';
 import { overlaps } from './clearPlace';
@@ -24,7 +24,7 @@ import {
   switchedOn,
 } from './layouts';
 import { afterAction } from './nudge';
-import { snapshotOf } from './snapshot';
+import { isSameSnapshot, snapshotOf } from './snapshot';
 
 const drawn = design => drawnLayout(design, true);
 const dragged = (design, part, x, y, hasResult = true) =>
@@ -73,6 +73,8 @@ describe('a stored layout', () => {
 // Each is the snapshot that version 1.0 stored with a link. It ends with the card's layout and crop.
 describe('a card of version 1.0', () => {
   const record = aRecord({ photos: [aPhoto()] });
+  const keepsLink = (name, cards) =>
+    isSameSnapshot(RELEASED[name], snapshotOf(record, cards, someFacts()));
   function opened(name) {
     const [layout, crop] = JSON.parse(RELEASED[name]).slice(-2);
     const card = cardSchema.parse({
@@ -100,7 +102,7 @@ describe('a card of version 1.0', () => {
           coveredBy(design, part).filter(under => under !== 'photo'),
         ]),
       ).toEqual(name.includes('-score') ? [] : [['stamp', []]]);
-      expect(snapshotOf(record, cards)).toBe(RELEASED[name]);
+      expect(keepsLink(name, cards)).toBe(true);
     },
   );
 
@@ -108,7 +110,7 @@ describe('a card of version 1.0', () => {
     expect(boxes(drawn(STANDARD_DESIGN))).toEqual(
       boxes(opened('standard').layout),
     );
-    expect(snapshotOf(record, new Map())).toBe(RELEASED.standard);
+    expect(keepsLink('standard', new Map())).toBe(true);
   });
 
   it('reads as edited after any change that shows', () => {
@@ -123,11 +125,29 @@ describe('a card of version 1.0', () => {
       { ...STANDARD_DESIGN, milestone: 'total' },
     ];
     const snapshots = designs.map(design =>
-      snapshotOf(record, new Map([['record', design]])),
+      snapshotOf(record, new Map([['record', design]]), someFacts()),
     );
     expect(new Set(snapshots).size).toBe(designs.length);
   });
 });
+
+it.each([
+  ['map', { spoken: { ...someFacts().spoken, map: '3 arenas' } }],
+  ['map', { map: { ...someFacts().map, prefectures: ['沖縄県'] } }],
+  ['milestone', { milestones: { ...someFacts().milestones, firstVisit: '' } }],
+] as const)(
+  'a link is out of date after a change to its %s, if that is shown',
+  (part, change) => {
+    const isUpToDate = design => {
+      const [before, after] = [someFacts(), someFacts(change as object)].map(
+        facts => snapshotOf(aRecord(), new Map([['record', design]]), facts),
+      );
+      return isSameSnapshot(before, after);
+    };
+    expect(isUpToDate(STANDARD_DESIGN)).toBe(false);
+    expect(isUpToDate(toggled(STANDARD_DESIGN, part))).toBe(true);
+  },
+);
 
 describe('a part that returns', () => {
   it.each(['map', 'score', 'date', 'venue'])(

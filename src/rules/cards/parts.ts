@@ -15,6 +15,7 @@ import { clubGround, groundBeside, inkOn, NIGHT } from './colours';
 import { rectPath, type Drawing } from './drawing';
 import { shownMilestone, type CardFacts } from './facts';
 import { mapShapes, MINI_MAP } from './miniMap';
+import { DIMMING } from './readability';
 import { evenScoreboard, leadingScoreboard } from './scoreboard';
 import { stampDrawing } from './stamp';
 import { fitFigure, fitText, lineBox, type Fit } from './text';
@@ -60,7 +61,7 @@ function field(
   }: Fit & { heading: string; text: string; share: number },
   { theme, room, align }: PartProps,
 ): Drawing {
-  const top = theme.hasHeadings && room.h >= 9 ? 3 : 0;
+  const top = theme.hasHeadings && room.h >= 9 ? 3.6 : 0;
   const h = room.h - top;
   const w = room.w * 0.98;
   const rest = box(
@@ -74,7 +75,7 @@ function field(
   const most = h * share * (faint ? 0.82 : 1);
   const lines = fitText(text, rest, { ...fit, align, faint, most });
   const style = { face: 'figure', tracking: 0.14, faint: true, align } as const;
-  const above = top ? fitText(heading, { ...room, y: 0.6, h: 2.2 }, style) : [];
+  const above = top ? fitText(heading, { ...room, y: 0.7, h: 2.8 }, style) : [];
   return { lines: [...above, ...lines] };
 }
 
@@ -92,27 +93,37 @@ function date(props: PartProps): Drawing {
   return field({ heading: 'DATE', text: props.facts.date, ...style }, props);
 }
 
-function map({ facts, room, align, ground }: PartProps): Drawing {
+function map({ facts, theme, room, align, ground }: PartProps): Drawing {
   const { arenas, unit, ...places } = facts.map;
   const frame = fittedIn(MINI_MAP, room, align);
   // The count lies in the empty Pacific.
   const w = frame.w * 0.66;
   const h = 2.4 + frame.h * 0.075;
   const corner = box(frame.x + frame.w - w, frame.y + frame.h - h, w, h);
-  return {
-    shapes: mapShapes(frame, {
-      ...places,
-      colour: facts[facts.lead].colour,
-      ground,
-    }),
-    lines:
-      arenas > 0
-        ? fitFigure(`${arenas}`, unit, corner, {
-            align: 'right',
-            unitScale: 0.42,
-          })
-        : [],
-  };
+  const colour = facts[facts.lead].colour;
+  const shapes = mapShapes(frame, { ...places, colour, ground });
+  if (arenas === 0) {
+    return { shapes };
+  }
+  const style = { align: 'right', unitScale: 0.42 } as const;
+  const lines = fitFigure(`${arenas}`, unit, corner, style);
+  if (ground !== null || !theme.backdrop) {
+    return { shapes, lines };
+  }
+  // On a photo it has a see-through tag, since so little writing is not worth a shade.
+  const white = lines.map(line => ({
+    ...line,
+    x: line.x - 1.2,
+    y: line.y - 0.5,
+    colour: palette.white,
+  }));
+  const { x, y } = boundsOf(white.map(lineBox));
+  const tag = boundsOf([
+    { x: Math.max(x - 1, 0), y: y - 0.8 },
+    { x: frame.x + frame.w, y: frame.y + frame.h },
+  ]);
+  const glass = { d: rectPath(tag, 1.1), fill: '#000000', opacity: DIMMING };
+  return { shapes: [glass, ...shapes], lines: white };
 }
 
 function stamp({ facts, theme, room, align }: PartProps): Drawing {

@@ -2,55 +2,39 @@ import { palette } from '@/style/palette';
 import { groupBy } from '@/utils/collections';
 import type { Point } from '@/utils/geometry';
 
-import { boundsOf, contains, withinBox, type Box } from './box';
-import { faintInkOn, inkOn } from './colours';
-import type { Drawing, Shade } from './drawing';
+import { clamp, contains, rotated, withinBox, type Box } from './box';
+import { faintInkOn, inkOn, NIGHT } from './colours';
 import { lineBox, type Line } from './text';
-import type { Backdrop, PhotoOverlay } from './themes/theme';
+import type { Backdrop, Wedge } from './themes/theme';
 
-/** What lies at one spot. On a picture, `colour` is null and `dimmed` is how far the theme has darkened it. */
-type Ground = { colour: string | null; dimmed: number };
+/** The colour at one spot; null on a picture. */
+type Ground = string | null;
 
-export type GroundAt = (spot: Point) => Ground;
+type GroundAt = (spot: Point) => Ground;
 
-export type PhotoArea = { frame: Box; turn: number; overlay: PhotoOverlay };
+/** What lies under a part. */
+export type Beneath = {
+  backdrop: Backdrop;
+  photo?: { frame: Box; turn: number; wedge?: Wedge };
+};
 
-/** How far a picture is darkened under white type, which has a shadow as well. Small type needs more. */
-const dimmingFor = ({ size }: Line) => (size < 2.5 ? 0.62 : 0.45);
-const FAINT_ON_PICTURE = '#d4d4d4';
-
-const solid = (colour: string): Ground => ({
-  colour,
-  dimmed: inkOn(colour) === palette.white ? 1 : 0,
-});
-
-function opacityAt(offset: number, stops: PhotoOverlay['gradient'] = []) {
-  const next = stops.findIndex(stop => stop.offset > offset);
-  const [from, to] = [stops[next - 1], stops[next]];
-  if (!from || !to) {
-    return stops.at(next)?.opacity ?? 0;
-  }
-  const share = (offset - from.offset) / (to.offset - from.offset);
-  return from.opacity + (to.opacity - from.opacity) * share;
-}
+/** A gradient of black down the photo. `offset` is a fraction of its height. */
+type Shade = { offset: number; opacity: number }[];
 
 export function groundOnCard(
   spot: Point,
-  backdrop: Backdrop,
-  photo: PhotoArea | undefined,
+  { backdrop, photo }: Beneath,
 ): Ground {
+  'worklet';
   if (photo && contains(photo.frame, spot, photo.turn)) {
-    const { frame, turn, overlay } = photo;
+    const { frame, turn, wedge } = photo;
     const { x, y } = withinBox(spot, frame, turn);
-    const { wedge, gradient } = overlay;
     return wedge && y / frame.h > 1 - (wedge.rise * x) / frame.w
-      ? solid(wedge.colour)
-      : { colour: null, dimmed: opacityAt(y / frame.h, gradient) };
+      ? wedge.colour
+      : null;
   }
   const panels = backdrop.panels?.filter(panel => contains(panel, spot));
-  const colour = panels?.at(-1)?.colour ?? backdrop.colour;
-  // A transparent card gets no shade, which would stain the video under it.
-  return colour ? solid(colour) : { colour: null, dimmed: 1 };
+  return panels?.pop()?.colour ?? backdrop.colour;
 }
 
 const groundsUnder = ({ x, y, w, h }: Box, groundAt: GroundAt) =>
@@ -59,57 +43,88 @@ const groundsUnder = ({ x, y, w, h }: Box, groundAt: GroundAt) =>
   );
 
 const commonest = (grounds: Ground[]) =>
-  [...groupBy(grounds, ({ colour }) => colour)].reduce((most, group) =>
+  [...groupBy(grounds, ground => ground)].reduce((most, group) =>
     group[1].length > most[1].length ? group : most,
   )[0];
 
-/** The colour under most of a box; null on a picture. */
-export const mainGround = (area: Box, groundAt: GroundAt): string | null =>
+/** What lies under most of a box. */
+export const mainGround = (area: Box, groundAt: GroundAt): Ground =>
   commonest(groundsUnder(area, groundAt));
 
-function inked(line: Line, groundAt: GroundAt): { line: Line; shade?: Shade } {
+const inkFor = (ground: Ground): string =>
+  ground ? inkOn(ground) : palette.white;
+
+/** Those of a card's grounds that take dark ink. */
+export const paleGrounds = ({ backdrop }: Beneath): Ground[] =>
+  [backdrop, ...(backdrop.panels ?? [])]
+    .map(({ colour }) => colour)
+    .filter(ground => inkFor(ground) !== palette.white);
+
+const FAINT_ON_PICTURE = '#d9d9d9';
+
+/** React Native cannot stroke text, so copies of the line are laid in a ring. */
+function outlineOf(line: Line, colour: string): Line[] {
+  const beside = { x: line.x + clamp(line.size * 0.1, 0.3, 0.6), y: line.y };
+  return Array.from({ length: 12 }, (_, at) => ({
+    ...line,
+    ...rotated(beside, at * 30, line),
+    colour,
+  }));
+}
+
+/** A line in the colour for what lies under it, with an outline where no one colour would do. */
+export function inked(line: Line, groundAt: GroundAt) {
   if (line.colour) {
-    return { line };
+    return { line, outline: [] };
   }
-  const area = lineBox(line);
-  const grounds = groundsUnder(area, groundAt);
+  const grounds = groundsUnder(lineBox(line), groundAt);
   const ground = commonest(grounds);
-  if (ground === null) {
-    const least = Math.min(...grounds.map(({ dimmed }) => dimmed));
-    const opacity = 1 - (1 - dimmingFor(line)) / (1 - least);
-    const colour = line.faint ? FAINT_ON_PICTURE : palette.white;
-    return {
-      line: { ...line, colour, shadow: true },
-      ...(opacity > 0.1 && { shade: { ...area, colour: '#000000', opacity } }),
-    };
-  }
-  const ink = inkOn(ground);
-  if (grounds.every(({ colour }) => colour === ground)) {
-    return { line: { ...line, colour: line.faint ? faintInkOn(ground) : ink } };
-  }
-  const suitsAll = grounds.every(
-    ({ colour }) => colour && inkOn(colour) === ink,
-  );
+  const ink = inkFor(ground);
+  const isFaint = line.faint && grounds.every(one => one === ground);
+  const faintInk = ground ? faintInkOn(ground) : FAINT_ON_PICTURE;
   return {
-    line: { ...line, colour: ink },
-    ...(!suitsAll && { shade: { ...area, colour: ground, opacity: 0.85 } }),
+    line: { ...line, colour: isFaint ? faintInk : ink, shadow: !ground },
+    outline: grounds.every(one => inkFor(one) === ink)
+      ? []
+      : outlineOf(line, ground ?? NIGHT),
+    needsShade: ink === palette.white && grounds.includes(null),
   };
 }
 
-/** Gives each line a colour for what lies under it, and a soft shade where no one colour would do. */
-export function madeReadable(drawing: Drawing, groundAt: GroundAt): Drawing {
-  const written = (drawing.lines ?? []).map(line => inked(line, groundAt));
-  const wanted = written.flatMap(({ shade }) => shade ?? []);
-  return {
-    ...drawing,
-    lines: written.map(({ line }) => line),
-    // One for all the lines, since shades that overlap would add up to blotches.
-    shades: [...groupBy(wanted, ({ colour }) => colour)].map(
-      ([colour, shades]) => ({
-        ...boundsOf(shades),
-        colour,
-        opacity: Math.max(...shades.map(({ opacity }) => opacity)),
-      }),
-    ),
-  };
+/** Under this much black, white type reaches 4.5:1 even on a white photo. */
+export const DIMMING = 0.55;
+/** How far a shade takes to fade out. */
+const FADE = 26;
+const STEP = 2.5;
+/** Writing this near to the top or the bottom is shaded all the way there. */
+const NEAR_EDGE = 26;
+
+/** From 1 beside the writing to 0, by the smallest of these gaps. */
+function fadeAfter(gaps: number[]): number {
+  const away = clamp((Math.min(...gaps) - STEP / 2) / FADE, 0, 1);
+  return (1 + Math.cos(Math.PI * away)) / 2;
+}
+
+/** Darkens the whole width of a photo behind each box of writing. A patch under the letters alone looks like a stain. */
+export function shadeBehind(writing: Box[], height: number): Shade {
+  const near = Math.min(NEAR_EDGE, height / 5);
+  const bands = writing.map(({ y, h }) => ({
+    top: y < near ? 0 : y,
+    bottom: y + h > height - near ? height : y + h,
+  }));
+  const count = Math.ceil(height / STEP);
+  return Array.from({ length: count + 1 }, (_, at) => {
+    const y = (height * at) / count;
+    // The fades from above and below add up, so that no bright streak is left between two bands.
+    const above = bands.filter(({ top }) => top <= y);
+    const below = bands.filter(({ top }) => top > y);
+    const strength =
+      fadeAfter(above.map(({ bottom }) => y - bottom)) +
+      fadeAfter(below.map(({ top }) => top - y));
+    const opacity = DIMMING * Math.min(strength, 1);
+    return { offset: at / count, opacity };
+  }).filter(({ opacity }, at, stops) =>
+    // An even stretch needs only its ends.
+    [at - 1, at + 1].some(next => (stops[next]?.opacity ?? 0) !== opacity),
+  );
 }

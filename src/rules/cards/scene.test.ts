@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { gameTitle } from '@/rules/schedule/gameTitle';
-import { contrast } from '@/style/contrast';
+import { contrast, mixed } from '@/style/contrast';
 import {
   CARD_PARTS,
   layoutSchema,
@@ -14,11 +14,13 @@ import { contentOf } from '../../../test/content';
 import {
   boundsOf,
   centreOf,
+  cornersOf,
   overlapArea,
   placementOf,
   rotated,
   safeArea,
 } from './box';
+import { collageCells } from './crop';
 import { rearranged, restyled, withCaption } from './design';
 import { moved, withPlacement } from './edits';
 import { STANDARD_DESIGN, startingLayout } from './layouts';
@@ -76,43 +78,50 @@ async function anyFacts() {
     });
 }
 
+/** The hardest photo for white type is a white one. */
+function whitePhotoAt({ y }, frame, shade) {
+  const offset = (y - frame.y) / frame.h;
+  const from = shade.findLast(stop => stop.offset <= offset);
+  const to = shade.find(stop => stop.offset >= offset);
+  const share = (offset - from?.offset) / (to?.offset - from?.offset) || 0;
+  const opacity =
+    from && to ? from.opacity + (to.opacity - from.opacity) * share : 0;
+  return mixed('#ffffff', '#000000', opacity);
+}
+
 /** Every line of a scene, with the corners of its letters on the card and the ground under each. */
 function linesOf({ backdrop, parts, photoOverlay }) {
-  const photo = parts.find(({ placement }) => placement.part === 'photo');
-  const area = photo && { frame: photo.frame, turn: 0, overlay: photoOverlay };
   const printed = {
     frame: { x: 0, y: 0, w: 0, h: 0 },
     placement: { turn: 0 },
+    beneath: { backdrop },
     drawing: backdrop,
   };
-  return [printed, ...parts].flatMap(({ frame, placement, drawing, shades }) =>
+  return [printed, ...parts].flatMap(({ frame, placement, drawing, beneath }) =>
     (drawing.lines ?? []).map(line => {
-      const { x, y, w, h } = lineBox(line);
-      const corners = [
-        [x, y],
-        [x + w, y],
-        [x, y + h],
-        [x + w, y + h],
-      ].map(([left, top]) =>
+      const corners = cornersOf(lineBox(line)).map(({ x, y }) =>
         rotated(
-          { x: frame.x + left, y: frame.y + top },
+          { x: frame.x + x, y: frame.y + y },
           placement.turn,
           centreOf(frame),
         ),
       );
+      // The stamp, the milestone and a count on a photo bring their own ground.
+      const tag = placement.part && drawing.shapes?.[0];
       const own =
-        /stamp|milestone/.test(placement.part) && drawing.shapes?.[0].fill;
+        tag && !tag.transform && mixed('#ffffff', tag.fill, tag.opacity ?? 1);
+      const groundAt = corner =>
+        own ||
+        groundOnCard(corner, beneath) ||
+        (beneath.photo &&
+          whitePhotoAt(corner, beneath.photo.frame, photoOverlay.shade));
       return {
         ...line,
         part: placement.part,
         level: lineBox(line),
-        box: boundsOf(corners.map(corner => ({ ...corner, w: 0, h: 0 }))),
-        grounds: new Set(
-          corners.map(
-            corner => own || groundOnCard(corner, backdrop, area).colour,
-          ),
-        ),
-        isShaded: shades?.length > 0,
+        box: boundsOf(corners),
+        grounds: new Set(corners.map(groundAt)),
+        isOutlined: drawing.outlines?.some(({ text }) => text === line.text),
       };
     }),
   );
@@ -120,7 +129,8 @@ function linesOf({ backdrop, parts, photoOverlay }) {
 
 const isUnreadable = ({ colour, grounds, shadow }) =>
   [...grounds].some(ground =>
-    ground ? contrast(colour, ground) < 4.5 : !shadow,
+    // On a picture, grey type has its shadow to make up the difference.
+    ground ? contrast(shadow ? '#ffffff' : colour, ground) < 4.5 : !shadow,
   );
 
 function faultsOf(facts, design) {
@@ -230,7 +240,7 @@ it('keeps writing readable wherever it is dragged', async () => {
           line => line.part === part,
         );
         expect(
-          lines.filter(line => isUnreadable(line) && !line.isShaded),
+          lines.filter(line => isUnreadable(line) && !line.isOutlined),
         ).toEqual([]);
       },
     ),
@@ -238,18 +248,29 @@ it('keeps writing readable wherever it is dragged', async () => {
   );
 });
 
-it('writes in white on a see-through shade where a part lies on the photo', () => {
-  const design = rearranged(STANDARD_DESIGN, true, layout =>
-    withPlacement(
-      layout,
-      moved(placementOf(layout, 'date'), { x: 0.1, y: -0.5 }),
-    ),
-  );
-  const { drawing, shades } = sceneOf(someFacts(), design).parts.find(
-    ({ placement }) => placement.part === 'date',
-  );
-  expect({ ...drawing, shades }).toMatchObject({
-    lines: [{ colour: '#ffffff', shadow: true }],
-    shades: [{ colour: '#000000', opacity: expect.closeTo(0.45) }],
-  });
+it('shades a photo only around the height of the writing on it', () => {
+  const shadeOf = design => sceneOf(someFacts(), design).photoOverlay.shade;
+  expect(shadeOf(STANDARD_DESIGN)).toEqual([]);
+  expect(shadeOf(restyled(STANDARD_DESIGN, { theme: 'club' }))).toEqual([]);
+
+  const story = restyled(STANDARD_DESIGN, { theme: 'photo', size: 'story' });
+  const frame = { y: 0, h: 1 };
+  expect(
+    [0.1, 0.45, 0.8, 1].map(y => whitePhotoAt({ y }, frame, shadeOf(story))),
+  ).toEqual(['#ffffff', '#ffffff', '#737373', '#737373']);
 });
+
+it.each(LOOKS.filter(({ theme }) => theme !== 'sticker'))(
+  'cuts no photo of a collage to a thin strip in $theme $size',
+  look => {
+    const [{ frame }] = sceneOf(
+      someFacts(),
+      restyled(STANDARD_DESIGN, look),
+    ).parts;
+    const limit = Math.max(2.1, frame.w / frame.h + 0.1);
+    const thin = [3, 4, 5]
+      .flatMap(count => collageCells(count, frame))
+      .filter(({ w, h }) => Math.max(w / h, h / w) > limit);
+    expect(thin).toEqual([]);
+  },
+);

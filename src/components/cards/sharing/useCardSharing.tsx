@@ -1,4 +1,8 @@
+import { useMemo } from 'react';
+
 import { RecordCard } from '@/components/cards/RecordCard';
+import { useCardFacts } from '@/components/cards/useCardFacts';
+import type { CardFacts } from '@/rules/cards/facts';
 import { designOf, switchedOn } from '@/rules/cards/layouts';
 import { snapshotOf } from '@/rules/cards/snapshot';
 import { THEMES } from '@/rules/cards/themes';
@@ -10,7 +14,7 @@ import { useCardLink } from './useCardLink';
 import { useImageSharing } from './useImageSharing';
 
 /** The card once every edit so far has been stored. */
-async function storedCard(recordId: string) {
+async function storedCard(recordId: string, facts: CardFacts) {
   const { records, cards } = await settledLogbook();
   const record = records.get(recordId);
   if (!record) {
@@ -22,17 +26,22 @@ async function storedCard(recordId: string) {
     transparent: !THEMES[theme].backdrop,
     draw: (width: number) => <RecordCard {...{ record, theme, size, width }} />,
     record,
-    snapshot: snapshotOf(record, cards),
+    snapshot: snapshotOf(record, cards, facts),
     showsDate: switchedOn(layout).includes('date'),
   };
 }
 
 /** The ways for a record's card to leave the app. Render `stage` beside the buttons. */
 export function useCardSharing(record: GameRecord) {
+  const facts = useCardFacts(record);
   const { run, withImage, ...sharing } = useImageSharing(() =>
-    storedCard(record.id),
+    storedCard(record.id, facts),
   );
-  const snapshot = useLogbook(({ cards }) => snapshotOf(record, cards));
+  const cards = useLogbook(logbook => logbook.cards);
+  const snapshot = useMemo(
+    () => snapshotOf(record, cards, facts),
+    [record, cards, facts],
+  );
   const { linkAction, shareAsLink } = useCardLink(record.id, snapshot);
   return {
     ...sharing,

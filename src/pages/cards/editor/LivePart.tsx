@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Platform,
@@ -16,16 +16,18 @@ import { Artwork } from '@/components/cards/Artwork';
 import { useCardUnit } from '@/components/cards/CardFrame';
 import {
   cardSize,
+  centreOf,
   fittedIn,
   onCard,
   placementOf,
   type Box,
   type BoxSize,
 } from '@/rules/cards/box';
-import { NIGHT } from '@/rules/cards/colours';
 import { PART_ACTIONS, type PartAction } from '@/rules/cards/nudge';
+import { groundOnCard, inked, paleGrounds } from '@/rules/cards/readability';
 import type { ScenePart } from '@/rules/cards/scene';
 import type { Touch } from '@/rules/cards/touch';
+import { palette } from '@/style/palette';
 import type { CardPart, CardSize, Placement } from '@/type/card';
 
 export type Live = {
@@ -87,7 +89,7 @@ export function LivePart({
   ...props
 }: Props) {
   const { t } = useTranslation();
-  const { placement, spoken, shades, layer } = props.part;
+  const { placement, spoken } = props.part;
   const { part } = placement;
   const { now, card } = useLivePlacement(props);
   const frame = useAnimatedStyle(() => frameStyle(now.get(), card));
@@ -118,50 +120,33 @@ export function LivePart({
   };
 
   return (
-    <>
-      {shades.length > 0 && !faded && <LiveShades {...props} />}
-      <Animated.View
-        testID={`card-part-${part}`}
-        accessible
-        role="img"
-        aria-label={`${t(`cards.parts.${part}`)} ${spoken}`.trim()}
-        {...editable}
-        style={[
-          styles.corner,
-          faded && styles.faded,
-          { zIndex: layer },
-          frame,
-        ]}>
-        <View
-          aria-hidden
-          testID={part === 'stamp' ? 'card-stamp' : undefined}
-          style={styles.content}>
-          {children ?? (
-            // Writing that is laid out anew must not show for a frame at the old scale.
-            <LiveDrawing key={`${placement.w} ${placement.h}`} {...props} />
-          )}
-        </View>
-      </Animated.View>
-    </>
-  );
-}
-
-function LiveShades(props: Live) {
-  const { frame, shades, layer } = props.part;
-  const { now, card } = useLivePlacement(props);
-  const placed = useAnimatedStyle(() => frameStyle(now.get(), card));
-  return (
-    <Animated.View style={[styles.corner, { zIndex: layer - 1 }, placed]}>
-      <Artwork drawing={{ shades }} size={frame} unit={useCardUnit()} />
+    <Animated.View
+      testID={`card-part-${part}`}
+      accessible
+      role="img"
+      aria-label={`${t(`cards.parts.${part}`)} ${spoken}`.trim()}
+      {...editable}
+      style={[styles.corner, faded && styles.faded, frame]}>
+      <View
+        aria-hidden
+        testID={part === 'stamp' ? 'card-stamp' : undefined}
+        style={styles.content}>
+        {children ?? (
+          // Writing that is laid out anew must not show for a frame at the old scale, or in the wrong ink.
+          <LiveDrawing
+            key={JSON.stringify(placement)}
+            movable={onAction !== undefined}
+            {...props}
+          />
+        )}
+      </View>
     </Animated.View>
   );
 }
 
-/** Scaled while its part is resized. It is broken into lines and coloured again on release. */
-function LiveDrawing(props: Live) {
-  const { live } = props;
-  const { frame, ground, drawing } = props.part;
-  const { part } = props.part.placement;
+/** Scaled while its part is resized, and broken into lines again on release. */
+function LiveDrawing({ movable, ...props }: Live & { movable: boolean }) {
+  const { frame, beneath, drawing, plainLines } = props.part;
   const { now, card } = useLivePlacement(props);
   const unit = useCardUnit();
   const fixed = { w: frame.w * unit, h: frame.h * unit };
@@ -171,20 +156,41 @@ function LiveDrawing(props: Live) {
       fixed,
     ),
   );
-  // In the hand, a part carries the ground that its colours were chosen for.
-  const strength = ground ? 0.85 : 0.45;
-  const carried = useAnimatedStyle(() => ({
-    opacity: live.get().dragging && live.get().held === part ? strength : 0,
+
+  // Dragged between a pale ground and a dark one, the writing changes to a copy in the other ink.
+  const units = cardSize(props.size);
+  const pale = paleGrounds(beneath);
+  const wasPale = pale.includes(groundOnCard(centreOf(frame), beneath));
+  const hasCrossed = useDerivedValue(() => {
+    const middle = centreOf(onCard(now.get(), units));
+    return pale.includes(groundOnCard(middle, beneath)) !== wasPale;
+  });
+  const ownInk = useAnimatedStyle(() => ({
+    opacity: hasCrossed.get() ? 0 : 1,
   }));
-  const plate = { backgroundColor: ground ?? NIGHT };
+  const otherInk = useAnimatedStyle(() => ({
+    opacity: hasCrossed.get() ? 1 : 0,
+  }));
+  const [picture, writing, copy] = useMemo(() => {
+    const { shapes, ...rest } = drawing;
+    const otherGround = () => (wasPale ? null : palette.paper);
+    const lines = plainLines.map(line => inked(line, otherGround).line);
+    return [{ shapes }, rest, { lines }];
+  }, [drawing, plainLines, wasPale]);
+
   return (
-    <>
-      <Animated.View style={[StyleSheet.absoluteFill, plate, carried]} />
-      <Animated.View
-        style={[styles.corner, { width: fixed.w, height: fixed.h }, placed]}>
-        <Artwork drawing={drawing} size={frame} unit={unit} />
+    <Animated.View
+      style={[styles.corner, { width: fixed.w, height: fixed.h }, placed]}>
+      <Artwork drawing={picture} size={frame} unit={unit} />
+      <Animated.View style={[StyleSheet.absoluteFill, ownInk]}>
+        <Artwork drawing={writing} size={frame} unit={unit} />
       </Animated.View>
-    </>
+      {movable && (
+        <Animated.View style={[StyleSheet.absoluteFill, otherInk]}>
+          <Artwork drawing={copy} size={frame} unit={unit} />
+        </Animated.View>
+      )}
+    </Animated.View>
   );
 }
 

@@ -2,14 +2,7 @@ import { box, cardSize, safeArea } from '@/rules/cards/box';
 import { groundBeside } from '@/rules/cards/colours';
 import { LEAD_SHARE } from '@/rules/cards/scoreboard';
 
-import {
-  centreCircle,
-  column,
-  heightOf,
-  shownRows,
-  topShade,
-  type Theme,
-} from './theme';
+import { centreCircle, column, heightOf, shownRows, type Theme } from './theme';
 
 /** Where the strip with the opponent starts, the score's height, and how far the photo's edge rises. */
 const MEASURES = {
@@ -37,14 +30,9 @@ export const club: Theme = {
     };
   },
 
-  photoOverlay: ({ size, club: colour, hasCaption }, height) => ({
-    gradient: topShade(safeArea(size).y + 22, hasCaption).map(
-      ([y, opacity]) => ({
-        offset: y / Math.max(height, MEASURES[size].strip * 0.7),
-        opacity,
-      }),
-    ),
-    wedge: { rise: Math.min(MEASURES[size].rise / height, 0.3), colour },
+  wedge: ({ size, club: colour }, height) => ({
+    rise: Math.min(MEASURES[size].rise / height, 0.3),
+    colour,
   }),
 
   plan(size, shows) {

@@ -8,8 +8,37 @@ import {
   heightOf,
   shownRows,
   stampAt,
+  type Plan,
+  type Shows,
   type Theme,
 } from './theme';
+
+/** Version 1.0 stored these places, which leave the stamp no row of its own. */
+function feedWithoutPhoto(shows: Shows): Plan {
+  const plan = centredPlan('feed', part => part !== 'stamp' && shows(part), {
+    milestone: 7,
+    score: 30,
+    stamp: 0,
+    map: 55,
+    caption: 9,
+    venue: 10,
+    date: 7,
+    gap: 2,
+    margin: 5,
+  });
+  const { map } = plan;
+  const top = (plan.milestone ?? plan.score)?.y ?? 21;
+  return {
+    ...plan,
+    stamp: map
+      ? {
+          ...stampAt(Math.min(map.x + map.w, 74), map.y + map.h * 0.42),
+          w: 21,
+          h: 11,
+        }
+      : stampAt(38, top - 16.5),
+  };
+}
 
 /** An instant photo, with the game written on its lower margin. */
 export const paper: Theme = {
@@ -26,13 +55,15 @@ export const paper: Theme = {
 
   plan(size, shows) {
     if (!shows('photo')) {
-      return centredPlan(size, shows);
+      return size === 'feed'
+        ? feedWithoutPhoto(shows)
+        : centredPlan(size, shows);
     }
     const safe = safeArea(size);
     const isSquare = size === 'square';
     const rows = shownRows(
       shows,
-      ['score', { feed: 21, story: 26, square: 18 }[size]],
+      ['score', { feed: 21, story: 23, square: 18 }[size]],
       ['venue', isSquare ? 7 : 8],
       ['date', isSquare ? 5 : 5.5],
     );
@@ -42,8 +73,13 @@ export const paper: Theme = {
     const writingTop = top - (shows('caption') ? 9.5 : 0);
     const photoBottom = writingTop - (writingTop < bottom ? 2.5 : 1);
     return {
-      photo: box(5, 5, 90, photoBottom - 5),
-      milestone: box(8, Math.max(safe.y + 1, 8), 66, 7),
+      // A story's top can hold no writing, so the photo has all of it.
+      photo:
+        size === 'story'
+          ? box(0, 0, 100, photoBottom)
+          : box(5, 5, 90, photoBottom - 5),
+      milestone:
+        size === 'story' ? box(5, safe.y + 1, 80, 7) : box(8, 8, 80, 7),
       stamp: stampAt(68.5, photoBottom - 16.5),
       caption: box(5, writingTop, 90, 8.5),
       map: {

@@ -8,32 +8,14 @@ import {
   heightOf,
   shownRows,
   stampAt,
-  topShade,
   type Theme,
 } from './theme';
 
-/** The photo from edge to edge, darkened towards both ends so that white type can lie on it. */
+/** The photo from edge to edge, with white type on it. */
 export const photo: Theme = {
   handwritten: ['caption'],
 
   backdrop: ({ club }) => ({ colour: mixed(NIGHT, club, 0.07) }),
-
-  photoOverlay({ size, hasCaption }) {
-    const { y, h } = safeArea(size);
-    const stops: [y: number, opacity: number][] = [
-      ...topShade(y + 23, hasCaption).filter(([down]) => down < y + h - 60),
-      ...(size === 'square' ? [] : [[y + h - 72, 0] as [number, number]]),
-      [y + h - 59, 0.12],
-      [y + h - 44, 0.52],
-      [y + h, 0.84],
-    ];
-    return {
-      gradient: stops.map(([down, opacity]) => ({
-        offset: down / cardSize(size).h,
-        opacity,
-      })),
-    };
-  },
 
   plan(size, shows) {
     if (!shows('photo')) {
@@ -52,7 +34,7 @@ export const photo: Theme = {
     const w = shows('map') || shows('stamp') ? 63 : 89;
     return {
       photo: { x: 0, y: 0, ...cardSize(size) },
-      milestone: box(5.5, top, 66, 7),
+      milestone: box(5.5, top, 89, 7),
       caption: {
         ...box(5.5, top + (shows('milestone') ? 10 : 3), 89, 10),
         turn: -3,

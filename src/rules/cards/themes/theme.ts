@@ -1,4 +1,4 @@
-import { box, safeArea, type Box } from '@/rules/cards/box';
+import { safeArea, type Box } from '@/rules/cards/box';
 import { circlePath, type Drawing, type Shape } from '@/rules/cards/drawing';
 import { inkOn } from '@/rules/cards/colours';
 import { STAMP_SIZE, STAMP_TURN } from '@/rules/cards/stamp';
@@ -20,20 +20,14 @@ export type Backdrop = Drawing & {
   panels?: (Box & { colour: string; radius?: number })[];
 };
 
-/** What a theme lays over the photo, in fractions of the photo's height. */
-export type PhotoOverlay = {
-  /** A gradient of black from top to bottom. */
-  gradient?: { offset: number; opacity: number }[];
-  /** A triangle that makes the lower edge rise to the right. */
-  wedge?: { rise: number; colour: string };
-};
+/** A triangle that makes the photo's lower edge rise to the right, by a fraction of its height. */
+export type Wedge = { rise: number; colour: string };
 
 type ThemeProps = {
   size: CardSize;
   /** The club's colour, fit to carry text. */
   club: string;
   gameNumber: number;
-  hasCaption: boolean;
 };
 
 export type Theme = {
@@ -41,7 +35,7 @@ export type Theme = {
   plan: (size: CardSize, shows: Shows) => Plan;
   /** Without one, the card is transparent. */
   backdrop?: (props: ThemeProps) => Backdrop;
-  photoOverlay?: (props: ThemeProps, photoHeight: number) => PhotoOverlay;
+  wedge?: (props: ThemeProps, photoHeight: number) => Wedge;
   handwritten: CardPart[];
   /** Parts that it never draws. */
   without?: CardPart[];
@@ -51,7 +45,7 @@ export type Theme = {
   hasHeadings?: boolean;
 };
 
-export type Row = [part: CardPart, height: number];
+type Row = [part: CardPart, height: number];
 
 export const heightOf = (rows: Row[], gap = 0): number =>
   rows.reduce((sum, [, h], at) => sum + h + (at > 0 ? gap : 0), 0);
@@ -85,52 +79,59 @@ export const centreCircle = (y: number, ground: string): Shape => ({
   opacity: 0.3,
 });
 
-/** Darkens the top of a photo: lightly for a tag, and down to `captionEnd` for a caption. */
-export const topShade = (
-  captionEnd: number,
-  hasCaption: boolean,
-): [y: number, opacity: number][] =>
-  hasCaption
-    ? [
-        [0, 0.55],
-        [captionEnd, 0.42],
-        [captionEnd + 12, 0.12],
-        [captionEnd + 22, 0],
-      ]
-    : [
-        [0, 0.36],
-        [captionEnd + 4, 0.07],
-        [captionEnd + 16, 0],
-      ];
+/** The heights of a column's rows, the gap between them, and the room left at each end. */
+type Measures = Record<Exclude<CardPart, 'photo'> | 'gap' | 'margin', number>;
+
+const COLUMN = { milestone: 7, stamp: 10.5, caption: 8, venue: 8, date: 5.5 };
+
+const CENTRED: Record<CardSize, Measures> = {
+  feed: { ...COLUMN, score: 28, map: 55, gap: 1.2, margin: 5 },
+  story: { ...COLUMN, score: 31, map: 70, gap: 1.2, margin: 1 },
+  square: { ...COLUMN, score: 21, stamp: 9, map: 55, gap: 0.8, margin: 4 },
+};
 
 /** A card without its photo: the other parts down the middle, with the map as large as they allow. */
-export function centredPlan(size: CardSize, shows: Shows): Plan {
+export function centredPlan(
+  size: CardSize,
+  shows: Shows,
+  { gap, margin, ...heights } = CENTRED[size],
+): Plan {
   const area = safeArea(size);
-  const isTight = size === 'square';
-  const gap = isTight ? 1 : 2;
-  const rowsWith = (mapHeight: number) =>
-    shownRows(
-      shows,
-      ['milestone', 7],
-      ['score', isTight ? 25 : 30],
-      ['map', mapHeight],
-      ['caption', isTight ? 8 : 9],
-      ['venue', isTight ? 8 : 10],
-      ['date', isTight ? 6 : 7],
-    );
-  const spare = area.h - 10 - heightOf(rowsWith(0), gap);
-  const rows = rowsWith(Math.min(spare, shows('score') ? 55 : 88));
+  const rowsWith = (map: number) =>
+    (
+      [
+        'milestone',
+        'score',
+        'stamp',
+        'map',
+        'caption',
+        'venue',
+        'date',
+      ] as const
+    )
+      .filter(shows)
+      .map((part): Row => [part, { ...heights, map }[part]]);
+  const spare = area.h - 2 * margin - heightOf(rowsWith(0), gap);
+  const rows = rowsWith(Math.min(spare, shows('score') ? heights.map : 88));
   const y = area.y + (area.h - heightOf(rows, gap)) / 2;
-  const plan = column(rows, { x: 5, y, w: 90, align: 'center' }, gap);
-  if (plan.map) {
-    const w = shows('score') ? Math.min(48, plan.map.h * 0.9) : 80;
-    plan.map = { ...plan.map, x: 50 - w / 2, w };
-    plan.stamp = {
-      ...stampAt(0, 0),
-      ...box(Math.min(50 + w / 2, 74), plan.map.y + plan.map.h * 0.42, 21, 11),
-    };
-  } else {
-    plan.stamp = stampAt(38, y - 16.5);
-  }
-  return plan;
+  const { map, stamp, ...plan } = column(
+    rows,
+    { x: 5, y, w: 90, align: 'center' },
+    gap,
+  );
+  const narrowed = (place: Place, w: number) => ({
+    ...place,
+    x: 50 - w / 2,
+    w,
+  });
+  return {
+    ...plan,
+    stamp: stamp && { ...narrowed(stamp, 21), turn: STAMP_TURN },
+    map:
+      map &&
+      narrowed(
+        map,
+        shows('score') ? Math.min(heights.map - 7, map.h * 0.9) : 80,
+      ),
+  };
 }

@@ -74,7 +74,7 @@ export const ticket: Theme = {
   plan(size, shows) {
     const { top, tear, bottom, score } = MEASURES[size];
     const stub = box(12, tear + 1.5, 76, bottom - tear - 3);
-    const rows = shownRows(shows, ['date', 9.5], ['venue', 10.5]);
+    const rows = shownRows(shows, ['date', 10], ['venue', 11]);
     const mapOnStub = shows('map') && shows('photo');
     // The score takes a stub that would be empty.
     const scoreOnStub = rows.length === 0 && !mapOnStub;
@@ -85,7 +85,7 @@ export const ticket: Theme = {
     const captionTop = captionBottom - (shows('caption') ? 8.5 : 0);
     // A hair wider than the ticket, so that rounding leaves no white edge.
     const picture = box(6.9, top + HEADER, 86.2, captionTop - 2 - top - HEADER);
-    const tag = box(10, picture.y + 3, 66, 7);
+    const tag = box(10, picture.y + 3, 80, 7);
     // Without a photo the map takes its room: under the tag, or beside it where that is too low.
     const isLow = !shows('photo') && picture.h <= 36;
     const mapTop = picture.y + (shows('milestone') && !isLow ? 11 : 2);
