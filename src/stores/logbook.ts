@@ -114,12 +114,7 @@ async function store(changeOf: ChangeOf) {
   );
   const applied: AppliedChange = {
     before,
-    ...withBadges(
-      withNames(wanted, before, catalog),
-      before,
-      catalog,
-      new Date().toISOString(),
-    ),
+    ...withBadges(withNames(wanted, before, catalog), before, catalog),
   };
   const files = fileChangeOf(applied);
   if (!isEmptyChange(applied.change)) {

@@ -61,7 +61,9 @@ function expectWhole(stores: Stores, { tables, settings, photos }) {
   const logbook = stores.useLogbook.getState();
   expect([...logbook.damage.values()]).toEqual([]);
   expectKept(stores.useSettings.getState(), settings);
-  for (const [name, rows] of Object.entries(tables)) {
+  // The release dated a badge by its day of entry, which is not kept.
+  const badges = tables.badges.map(({ id, arenaIds }) => ({ id, arenaIds }));
+  for (const [name, rows] of Object.entries({ ...tables, badges })) {
     expectKept([...logbook[name].values()], rows);
   }
   for (const [name, bytes] of Object.entries(photos)) {
@@ -86,6 +88,7 @@ test('all of it survives an export by this version, with the records that the ed
   installReleased();
   network.setOnline(false);
   const upgraded = await launchStores();
+  await upgraded.updateFromContent();
   const before = everythingIn(upgraded);
   const zip = await exportZip(upgraded);
   const stores = await installed();
@@ -117,13 +120,16 @@ describe('an unsaved edit, which the release stored without a base,', () => {
   });
 });
 
-test('its records and its moved card show', async () => {
+test('its records and its moved card show, and its badges take the day of their game', async () => {
   const { tables } = installReleased();
   const app = await launchApp();
   await app.tapId(`record-row-${tables.cards[0].id}`);
   await app.screen.findByText(/初めての秋田遠征/);
   await app.tap('Make card');
   expect(await app.screen.findByTestId('card-editor')).toBeTruthy();
+  expect(app.logbook().badges.get('region-tohoku').unlockedAt).toBe(
+    '2024-11-03T00:00:00.000Z',
+  );
 });
 
 test.each([released('export.zip'), VERSION_1_EXPORT])(
