@@ -39,7 +39,10 @@ import { Schedule } from '@/pages/schedule/Schedule';
 import { Credits } from '@/pages/settings/about/Credits';
 import { Privacy } from '@/pages/settings/about/Privacy';
 import { Settings } from '@/pages/settings/Settings';
+import { CollectionCard } from '@/pages/stats/recap/CollectionCard';
+import { Recap } from '@/pages/stats/recap/Recap';
 import { Stats } from '@/pages/stats/Stats';
+import { StatsGames } from '@/pages/stats/StatsGames';
 import { Paywall } from '@/pages/subscription/Paywall';
 import { Terms } from '@/pages/subscription/Terms';
 import { palette } from '@/style/palette';
@@ -68,6 +71,10 @@ const LINKING: LinkingOptions<RootRoutes> = {
       },
       Paywall: 'subscribe',
       Stats: 'stats',
+      // A row can name a companion, and a reload would send the address to the server.
+      StatsGames: { path: 'stats/games', stringify: { row: () => '' } },
+      Recap: 'recap',
+      CollectionCard: 'map/card',
       NewRecord: 'records/new',
       EditRecord: 'records/:id/edit',
       CardEditor: 'records/:id/card',
@@ -146,6 +153,12 @@ export function Router() {
           options={PAYWALL_OPTIONS}
         />
         <Stack.Screen name="Stats" getComponent={() => Stats} />
+        <Stack.Screen name="StatsGames" getComponent={() => StatsGames} />
+        <Stack.Screen name="Recap" getComponent={() => Recap} />
+        <Stack.Screen
+          name="CollectionCard"
+          getComponent={() => CollectionCard}
+        />
         <Stack.Screen name="NewRecord" getComponent={() => NewRecord} />
         <Stack.Screen name="EditRecord" getComponent={() => EditRecord} />
         <Stack.Screen

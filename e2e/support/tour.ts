@@ -100,6 +100,12 @@ export async function tour(
   await stop('records', byId('draft-row-draft'));
   await tap(words.stats.title);
   await stop('stats', byId('stats-travel'));
+  await byId('stats-travel').click();
+  await stop('games of a row', byId('stats-games'));
+  await back();
+  await byId('stats-recap').click();
+  await stop('recap', byId('recap-card'));
+  await back();
   await back();
   await tap(words.review.title);
   await stop('card review', byId('review-carousel'));
@@ -178,6 +184,9 @@ export async function tour(
   await stop('map', byId('visited-akita-city-gymnasium'));
   await byId('map-counter').click();
   await stop('progress', byId('progress'));
+  await byId('progress-collection-card').click();
+  await stop('collection card', byId('collection-card'));
+  await back();
   await byId('region-kyushu').click();
   await stop('arenas to visit', byId('arena-row-okinawa-arena'));
   await back();

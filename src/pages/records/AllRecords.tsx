@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { NearestNote } from '@/components/pickers/NearestNote';
 import { RecordList } from '@/components/records/RecordList';
+import { RecapOffer } from '@/components/stats/RecapOffer';
 import { Button } from '@/components/ui/Button';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Text } from '@/components/ui/Text';
@@ -51,6 +52,7 @@ export function AllRecords() {
           {!isSearching && (
             <>
               <GameDay />
+              <RecapOffer />
               <Counts />
               <Drafts />
             </>
