@@ -5,6 +5,7 @@ import type { TempFile } from '@/device/files/tempFiles';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useNames } from '@/hooks/useNames';
 import { liveLinksOf, type LiveLink } from '@/rules/cards/links';
+import { isSameSnapshot } from '@/rules/cards/snapshot';
 import { checkLink, createLink, useCardStatuses } from '@/stores/links';
 import { useLogbook } from '@/stores/logbook';
 import { showToast } from '@/stores/toast';
@@ -50,7 +51,7 @@ export function useCardLink(recordId: string, snapshot: string) {
   const dates = useDateFormat();
   const link = useLogbook(({ links }) => liveLinksOf(links, recordId).at(0));
   const otherLanguage = useOtherLanguage(link);
-  const upToDate = link?.snapshot === snapshot && !otherLanguage;
+  const upToDate = isSameSnapshot(link?.snapshot, snapshot) && !otherLanguage;
 
   /** `current` is the link that the fan may go on using instead. */
   async function publish(card: DrawnCard, note?: string, current?: LiveLink) {
