@@ -108,9 +108,16 @@ test('one fan, from a first launch offline to a new phone', async ({
       const first = page.getByRole('checkbox', { disabled: false }).first();
       await ((await all.isVisible()) ? all : first).click();
     }
-    const selected = parseInt(await byId('record-selected').innerText(), 10);
-    expect(selected).toBeGreaterThan(REAL_FOLDERS ? 180 : 5);
+    let selected = parseInt(await byId('record-selected').innerText(), 10);
     await byId('record-selected').click();
+    // A real cup game lists no arena, and is left out.
+    const rest = button(page.getByRole('dialog'), /^\d+試合を記録$/);
+    await rest.or(byId('batch-summary')).waitFor();
+    if (await rest.isVisible()) {
+      selected = parseInt(await rest.innerText(), 10);
+      await rest.click();
+    }
+    expect(selected).toBeGreaterThan(REAL_FOLDERS ? 180 : 5);
     await expect(byId('batch-summary')).toContainText(
       `${selected}試合を記録しました`,
     );

@@ -8,11 +8,14 @@ import { aPhoto, aRecord } from '../../test/builders';
 import { jpegPhoto } from '../../test/photos';
 import { loseDatabase } from './damage';
 import { addPhotos, button, goOffline, goOnline, openTab } from './fan';
-import { chooseBackup, confirmImport } from './seed';
+import { chooseBackup, confirmImport, seedLogbook } from './seed';
 import { buy } from './subscription';
 
 const LOGBOOK = {
-  settings: { favouriteTeamId: 'chiba-jets' },
+  settings: {
+    favouriteTeamId: 'chiba-jets',
+    home: { label: '北海道', lat: 43.4, lon: 142.6 },
+  },
   records: [
     aRecord({
       photos: [aPhoto(), aPhoto({ id: 'second' }), aPhoto({ id: 'third' })],
@@ -37,12 +40,10 @@ const GAME_DAY_PHOTO = jpegPhoto({
   location: { lat: 26.33278, lon: 127.78357 },
 });
 
-/** Walks a new profile through every screen and sheet, and calls `inspect` on each. */
-export async function tour(
-  page: Page,
-  language: 'ja' | 'en',
-  inspect: (stop: string) => Promise<void>,
-) {
+type Inspect = (stop: string) => Promise<void>;
+type Steps = ReturnType<typeof stepsOn>;
+
+export function stepsOn(page: Page, language: 'ja' | 'en', inspect: Inspect) {
   const words = { en, ja }[language];
   const byId = (id: string) => page.getByTestId(id);
   const text = (shown: string) => page.getByText(shown);
@@ -60,7 +61,19 @@ export async function tour(
     await button(byId('dialog'), label).click();
     await expect(byId('dialog')).toHaveCount(0);
   }
+  return { page, words, byId, text, tap, tab, back, stop, dismiss };
+}
 
+async function firstLaunch({
+  page,
+  words,
+  byId,
+  text,
+  tap,
+  tab,
+  back,
+  stop,
+}: Steps) {
   await goOffline(page);
   await page.goto('/records');
   await stop('no records', text(words.records.empty.title));
@@ -95,21 +108,19 @@ export async function tour(
   await stop('home pin', byId('home-pin-name'));
   await back();
   await byId('home-option-北海道').click();
+}
 
-  await tab('Records');
-  await stop('records', byId('draft-row-draft'));
-  await tap(words.stats.title);
-  await stop('stats', byId('stats-travel'));
-  await byId('stats-travel').click();
-  await stop('games of a row', byId('stats-games'));
-  await back();
-  await byId('stats-recap').click();
-  await stop('recap', byId('recap-card'));
-  await back();
-  await back();
-  await tap(words.review.title);
-  await stop('card review', byId('review-carousel'));
-  await back();
+async function loggingGames({
+  page,
+  words,
+  byId,
+  text,
+  tap,
+  back,
+  stop,
+  dismiss,
+}: Steps) {
+  await seedLogbook(page, LOGBOOK);
   await tap(words.discovery.title);
   await stop('discovery', text(words.discovery.intro.title));
   const folder = test.info().outputPath('photos');
@@ -148,6 +159,81 @@ export async function tour(
   await page.getByTestId(/^outing-/).click();
   await stop('plan', byId('plan-detail'));
 
+  await page.goto('/schedule?view=finished&team=utsunomiya-brex');
+  await stop('play-off and called-off games', byId('game-row-t-playoff'));
+  await page.goto('/schedule?view=finished&month=2024-11');
+  await stop('finished games', byId('game-row-t-home'));
+  await byId('filter-month').click();
+  await stop('month filter', text(words.schedule.all.month));
+  await back();
+  await tap(words.schedule.showCalendar);
+  await stop('calendar', byId('day-2024-11-03'));
+  await tap(words.schedule.showList);
+  await tap(words.schedule.select.start);
+  await byId('game-row-t-home').click();
+  await byId('game-row-t-no-arena').click();
+  await stop('selecting games', byId('record-selected'));
+  await byId('record-selected').click();
+  await stop('missing arenas', byId('missing-arenas'));
+  await byId('missing-arenas').getByRole('button').last().click();
+  await stop('batch summary', byId('batch-summary'));
+}
+
+async function statsAndMap({
+  page,
+  words,
+  byId,
+  text,
+  tap,
+  tab,
+  back,
+  stop,
+}: Steps) {
+  await seedLogbook(page, LOGBOOK);
+  await stop('records', byId('draft-row-draft'));
+  await tap(words.stats.title);
+  await stop('stats', byId('stats-travel'));
+  await byId('stats-travel').click();
+  await stop('games of a row', byId('stats-games'));
+  await back();
+  await byId('stats-recap').click();
+  await stop('recap', byId('recap-card'));
+  await back();
+  await back();
+  await tap(words.review.title);
+  await stop('card review', byId('review-carousel'));
+  await back();
+
+  await tab('Map');
+  await stop('map', byId('visited-akita-city-gymnasium'));
+  await byId('map-counter').click();
+  await stop('progress', byId('progress'));
+  await byId('progress-collection-card').click();
+  await stop('collection card', byId('collection-card'));
+  await back();
+  await byId('region-kyushu').click();
+  await stop('arenas to visit', byId('arena-row-okinawa-arena'));
+  await back();
+  await back();
+  await byId('visited-akita-city-gymnasium').click();
+  await stop('arena', byId('arena-access'));
+  await back();
+  await tab('Arenas');
+  await stop('arenas', text(words.arenas.regions.hokkaido));
+}
+
+async function cardsAndSettings({
+  page,
+  words,
+  byId,
+  text,
+  tap,
+  tab,
+  back,
+  stop,
+  dismiss,
+}: Steps) {
+  await seedLogbook(page, LOGBOOK);
   await page.goto('/records/typed');
   await stop('record with a typed arena', byId('record-detail'));
   await page.goto('/records/record');
@@ -180,42 +266,6 @@ export async function tour(
   await back();
   await back();
 
-  await tab('Map');
-  await stop('map', byId('visited-akita-city-gymnasium'));
-  await byId('map-counter').click();
-  await stop('progress', byId('progress'));
-  await byId('progress-collection-card').click();
-  await stop('collection card', byId('collection-card'));
-  await back();
-  await byId('region-kyushu').click();
-  await stop('arenas to visit', byId('arena-row-okinawa-arena'));
-  await back();
-  await back();
-  await byId('visited-akita-city-gymnasium').click();
-  await stop('arena', byId('arena-access'));
-  await back();
-  await tab('Arenas');
-  await stop('arenas', text(words.arenas.regions.hokkaido));
-
-  await page.goto('/schedule?view=finished&team=utsunomiya-brex');
-  await stop('play-off and called-off games', byId('game-row-t-playoff'));
-  await page.goto('/schedule?view=finished&month=2024-11');
-  await stop('finished games', byId('game-row-t-home'));
-  await byId('filter-month').click();
-  await stop('month filter', text(words.schedule.all.month));
-  await back();
-  await tap(words.schedule.showCalendar);
-  await stop('calendar', byId('day-2024-11-03'));
-  await tap(words.schedule.showList);
-  await tap(words.schedule.select.start);
-  await byId('game-row-t-home').click();
-  await byId('game-row-t-no-arena').click();
-  await stop('selecting games', byId('record-selected'));
-  await byId('record-selected').click();
-  await stop('missing arenas', byId('missing-arenas'));
-  await byId('missing-arenas').getByRole('button').last().click();
-  await stop('batch summary', byId('batch-summary'));
-
   await tab('Settings');
   await byId('test-store').click();
   await stop('settings', byId('shared-link'));
@@ -231,6 +281,16 @@ export async function tour(
   await stop('damaged data', button(page, words.backup.damage.savePhotos));
   await page.goto('/settings/privacy');
   await stop('privacy', byId('privacy'));
+  await page.goto('/settings/terms');
+  await stop('terms', byId('terms'));
   await page.goto('/settings/credits');
   await stop('credits', byId('credits'));
 }
+
+/** Between them, these walk new profiles through every screen and sheet, and `stop` at each. */
+export const TOURS = {
+  'first launch': firstLaunch,
+  'logging games': loggingGames,
+  'stats and the map': statsAndMap,
+  'cards and settings': cardsAndSettings,
+};

@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
   page: { alignItems: 'center', gap: space.md },
   pageBeside: { flexDirection: 'row' },
   textBelow: { textAlign: 'center' },
-  textBeside: { flex: 1 },
+  textBeside: { minWidth: 0, flex: 1 },
   url: {
     padding: space.md,
     borderRadius: radius.button,
