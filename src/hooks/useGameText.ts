@@ -47,13 +47,11 @@ export function useGameText() {
           ...(officialScore(game) ?? { homeScore: null, awayScore: null }),
         }),
       /** `14:05 · CNA Arena Akita`. */
-      whenAndWhere: (game: Game) => {
+      whenAndWhere: (game: Game, arenaId = game.arenaId) => {
         const off = calledOff(game);
         return [
           off ? t(`game.${off}`) : tipoffClock(game, catalog),
-          game.arenaId
-            ? names.arena(game.arenaId, game.date)
-            : t('game.noArena'),
+          arenaId ? names.arena(arenaId, game.date) : t('game.noArena'),
         ]
           .filter(Boolean)
           .join(' · ');

@@ -40,6 +40,8 @@ export const en = {
     postponed: 'This game is postponed, but it still counts as a visit.',
     cancelled: 'This game is cancelled, but it still counts as a visit.',
     offer: 'A plan keeps your memo and photos, and is not counted.',
+    offerWithoutScore:
+      'A plan is not counted. It keeps your memo and photos, but not the score that you typed.',
     accept: 'Make it a plan',
     done: 'It is now a plan.',
   },
@@ -85,6 +87,8 @@ export const ja: Translation<typeof en> = {
     postponed: '延期になった試合ですが、観戦数に入っています。',
     cancelled: '中止になった試合ですが、観戦数に入っています。',
     offer: '予定にすると、メモや写真はそのままで、観戦数から外れます。',
+    offerWithoutScore:
+      '予定にすると、観戦数から外れます。メモや写真は残り、入力したスコアは消えます。',
     accept: '予定に変える',
     done: '予定に変えました',
   },

@@ -115,6 +115,27 @@ test('past plans are asked about in turn, and one with no arena opens the editor
   ]);
 });
 
+test('the panel follows midnight in Japan while the app stays open', async () => {
+  const app = await launchAsFan();
+  await app.screen.findByText('Today');
+  jest.setSystemTime(Date.parse('2027-01-06T23:59:59.500+09:00'));
+  network.setOnline(false);
+  await app.comeBack();
+  await app.screen.findByText('Yesterday');
+  await app.screen.findByText('Next game · 37 days to go');
+});
+
+test('a plan is not asked about before the stored schedule has said that its game is postponed', async () => {
+  const app = await launchAsFan({ 't-postponed': {} });
+  await app.tap(/Postponed/);
+  await app.screen.findByTestId('plan-detail');
+  const { useContent } = require('@/stores/content');
+  await app.act(async () => useContent.setState(useContent.getInitialState()));
+  expect(
+    app.screen.queryAllByText('I went', { includeHiddenElements: true }).length,
+  ).toBe(0);
+});
+
 test('the welcome works offline, asks for the club once online and leads to its past games', async () => {
   network.setOnline(false);
   const app = await launchApp();

@@ -85,3 +85,18 @@ test.each([
   expect(stores.useLogbook.getState()).toEqual(before);
   expect(phone.files.documents()).toHaveLength(2);
 });
+
+test("a score typed in a plan is kept once the game's day has come, and not before", async () => {
+  const stores = await launchWithPlan();
+  const [{ form }] = rowsOf(stores, 'plans');
+  const scored = {
+    ...form,
+    homeScore: '40',
+    awayScore: '38',
+    scoreTyped: true,
+  };
+  await stores.savePlan('plan', scored);
+  expect(rowsOf(stores, 'plans')).toMatchObject([{ form: scored }]);
+  await stores.savePlan('plan', { ...scored, gameDate: '2999-01-01' });
+  expect(rowsOf(stores, 'plans')).toMatchObject([{ form: { homeScore: '' } }]);
+});

@@ -165,7 +165,7 @@ test('leaving an edited form asks first, and a killed app offers the draft again
   expect(phone.files.documents()).toHaveLength(2);
 });
 
-test('a record saved at half-time gets its result at the first return after six hours', async () => {
+test('a record saved hours before tip-off waits the usual six hours for a refresh', async () => {
   const app = await launchApp();
   await openGame(app, '2027-01-06', 'chiba-jets');
   await saveAndShow(app);
@@ -238,6 +238,33 @@ test("a later day's game becomes a plan, which opens again and can be saved as a
     expect(savedRecords(app)).toMatchObject([{ id, memo: 'Book flights' }]),
   );
   expect(app.logbook().plans.size).toBe(0);
+});
+
+test('a postponed game can be planned, and asks for no score', async () => {
+  const app = await launchApp();
+  await openGame(app, '2024-12-07', 'chiba-jets');
+  expect(app.screen.queryAllByTestId('field-home-score').length).toBe(0);
+  await app.tapId('plan-to-go');
+  await app.screen.findByText('Going · Postponed');
+});
+
+test('a game that lists no arena is offered at the one where its photo was taken', async () => {
+  const app = await launchApp();
+  await app.contentLoaded();
+  await app.tap('Add manually');
+  const location = { lat: 34.9877, lon: 138.4286 };
+  phone.picker.willPick(
+    jpegPhoto({ takenAt: '2024:11:03 14:30:00', location }),
+  );
+  await app.tapId('add-photo');
+  expect(await app.screen.findByTestId('game-suggestion')).toHaveTextContent(
+    /Konohana Arena.*where the photo was taken/,
+  );
+  await app.tap('Yes');
+  await saveAndShow(app);
+  expect(savedRecords(app)).toMatchObject([
+    { scheduleGameId: 't-no-arena', arenaId: 'konohana-arena' },
+  ]);
 });
 
 describe('Save waits for a slow photo', () => {

@@ -1,9 +1,12 @@
+import { buildCatalog } from '@/rules/content/catalog';
+import { keyOfGame } from '@/rules/records/records';
+
 import { aMovedCard, filePathsOf, jpegNamed } from '../backups';
 import { aPhoto, aRecord } from '../builders';
 import { phone } from '../fakes/phone';
 import { jpegPhoto } from '../photos';
-import { launchApp } from './app';
-import { savedRecords } from './editor';
+import { fixtureContent, launchApp } from './app';
+import { saveAndShow, savedRecords } from './editor';
 
 async function launchWith(put) {
   const app = await launchApp();
@@ -60,6 +63,7 @@ test('a record of a game that has not been played says so, takes a photo and bec
   phone.picker.willPick(jpegPhoto());
   await app.tapId('record-add-photo');
   await app.screen.findByText('Photo added.');
+  expect(app.screen.getByText(/score that you typed/)).toBeOnTheScreen();
   await app.tap('Make it a plan');
   expect(await app.screen.findByTestId('plan-detail')).toHaveTextContent(
     /38 days to go/,
@@ -71,6 +75,25 @@ test('a record of a game that has not been played says so, takes a photo and bec
     photos: [{}],
   });
   expect(phone.files.documents()).toHaveLength(2);
+});
+
+test('a title outlives its withdrawn game and an edit, but not a change of day', async () => {
+  const content = await fixtureContent;
+  const game = content.games.find(({ id }) => id === 't-playoff');
+  const app = await launchWith({ records: [aRecord(keyOfGame(game))] });
+  await require('@/stores/logbook').updateFromContent();
+  require('@/stores/content').useContent.setState({
+    catalog: buildCatalog({ ...content, games: [] }),
+  });
+
+  await app.tapId('record-row-record');
+  await app.tap('Edit');
+  await app.type('field-memo', 'Overtime');
+  expect(await saveAndShow(app)).toHaveTextContent(/Play-offs.*Overtime/);
+
+  await app.tap('Edit');
+  await app.type('field-date', '2025-01-10');
+  expect(await saveAndShow(app)).not.toHaveTextContent(/Play-offs/);
 });
 
 test("a search puts the fan's own words first and says why, within the filters", async () => {

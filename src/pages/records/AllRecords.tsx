@@ -35,7 +35,14 @@ export function AllRecords() {
     [records, filters],
   );
   const { own, others, nearest } = useMemo(
-    () => findRecords(filtered, query, catalog, directory),
+    () =>
+      query
+        ? findRecords(filtered, query, catalog, directory)
+        : {
+            own: [],
+            others: filtered.map(record => ({ record })),
+            nearest: [],
+          },
     [filtered, query, catalog, directory],
   );
   const keyboardIsUp = useKeyboardState(state => state.isVisible);
@@ -68,7 +75,7 @@ export function AllRecords() {
               filters={filters}
               onChange={setFilters}
             />
-            <NearestNote names={nearest} />
+            {query !== '' && <NearestNote names={nearest} />}
           </View>
         </View>
       }

@@ -24,7 +24,7 @@ import { deleteDraft } from '@/stores/records';
 import { trySaveWithUndo } from '@/stores/undoOffer';
 import { palette } from '@/style/palette';
 import { radius, space } from '@/style/tokens';
-import type { Draft } from '@/type/logbook';
+import type { Draft, Logbook } from '@/type/logbook';
 import { compareText } from '@/utils/collections';
 import { parseDay } from '@/utils/dates';
 
@@ -32,7 +32,6 @@ const PAGE = 3;
 
 /** Unsaved edits and confirmed discoveries, latest first. */
 export function Drafts() {
-  const { t } = useTranslation();
   const focused = useIsFocused();
   // The open editor's own draft would come and go behind it.
   const current = useLogbook(logbook => focused && logbook.drafts);
@@ -40,11 +39,13 @@ export function Drafts() {
   if (current && drafts !== current) {
     setDrafts(current);
   }
+  return drafts.size > 0 && <DraftList drafts={drafts} />;
+}
+
+function DraftList({ drafts }: Pick<Logbook, 'drafts'>) {
+  const { t } = useTranslation();
   const [shown, setShown] = useState(PAGE);
   const complete = useCompleteDraftCount(drafts);
-  if (drafts.size === 0) {
-    return null;
-  }
   return (
     <View style={styles.drafts}>
       {[...drafts.values()]

@@ -32,16 +32,18 @@ export function NoRecords({ onRestore }: { onRestore: () => void }) {
         icon={NotebookPen}
         title={t('records.empty.title')}
         message={t('records.empty.message')}>
-        <Button
-          kind={welcome.isOpen ? 'quiet' : 'primary'}
-          label={t('records.empty.fromSchedule')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Schedule' })}
-        />
-        <Button
-          kind="outline"
-          label={t('records.empty.manually')}
-          onPress={() => navigation.navigate('NewRecord')}
-        />
+        <View style={styles.ways}>
+          <Button
+            kind={welcome.isOpen ? 'quiet' : 'primary'}
+            label={t('records.empty.fromSchedule')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Schedule' })}
+          />
+          <Button
+            kind="outline"
+            label={t('records.empty.manually')}
+            onPress={() => navigation.navigate('NewRecord')}
+          />
+        </View>
         {discoveryEnabled && (
           <Button
             kind="text"
@@ -58,5 +60,7 @@ export function NoRecords({ onRestore }: { onRestore: () => void }) {
 const styles = StyleSheet.create({
   // The last button scrolls clear of the + button.
   page: { flexGrow: 1, paddingBottom: 40 },
+  // Narrow enough to pass beside the + button.
+  ways: { alignSelf: 'center', minWidth: '64%', gap: space.sm },
   top: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.sm },
 });

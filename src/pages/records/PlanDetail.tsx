@@ -23,17 +23,23 @@ export function PlanDetail({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const catalog = useContent(state => state.catalog);
+  const isLoading = useContent(state => state.status === 'loading');
   const outing = outingOfPlan(plan, catalog);
   const { waitingAs, isToday } = useOutingText(outing);
   const { edit, record, remove } = useOutingActions(outing);
   const { photos } = outing.form;
   const removeAndLeave = () => remove(navigation.goBack);
+  const title = t('records.gameDay.planTitle');
+  // Only the schedule knows whether the game has been moved or called off.
+  if (isLoading) {
+    return <Screen title={title}>{null}</Screen>;
+  }
 
   return (
     <Screen
       scroll
       testID="plan-detail"
-      title={t('records.gameDay.planTitle')}
+      title={title}
       actions={
         <>
           <IconButton icon={Pencil} label={t('records.edit')} onPress={edit} />

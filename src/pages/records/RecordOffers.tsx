@@ -95,7 +95,8 @@ function PlanOffer({ record }: { record: GameRecord }) {
   const reason = notPlayed(record, catalog, useToday());
   return (
     reason && (
-      <Notice message={`${t(reason)}\n${t('offer')}`}>
+      <Notice
+        message={`${t(reason)}\n${t(record.scoreTyped ? 'offerWithoutScore' : 'offer')}`}>
         <Button
           compact
           kind="outline"

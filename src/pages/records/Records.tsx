@@ -41,7 +41,7 @@ export function Records() {
         icon={Plus}
         label={t('records.add')}
         onPress={() => navigation.navigate('NewRecord')}
-        style={styles.add}
+        style={[styles.add, !hasRecords && styles.quiet]}
       />
       {restoring && <ImportSheet onClose={() => setRestoring(false)} />}
     </Page>
@@ -93,4 +93,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.green,
     boxShadow: shadow.paper,
   },
+  // The empty state has its own green button.
+  quiet: { backgroundColor: palette.white },
 });

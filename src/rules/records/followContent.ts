@@ -5,6 +5,7 @@ import type { Game } from '@contract/content';
 import type { Catalog } from '@/rules/content/catalog';
 import { isLocalId, localName } from '@/rules/content/directory';
 import { officialScore, samePairing, type Score } from '@/rules/schedule/games';
+import { gameTitle } from '@/rules/schedule/gameTitle';
 import { onlyOneNamed, type Named } from '@/rules/search/search';
 import type {
   GameRecord,
@@ -60,8 +61,12 @@ function alignedWith<Entry extends GameRecord | RecordForm>(
 /** Links a record to a game, keeping a score that the fan typed. */
 function linkedTo(record: GameRecord, game: Game): GameRecord {
   const keepsScore = record.scoreTyped && record.homeScore !== null;
+  const ja = gameTitle(game, 'ja');
   return {
     ...alignedWith(record, game),
+    ...((ja || record.listedTitle) && {
+      listedTitle: { gameId: game.id, ja, en: gameTitle(game, 'en') },
+    }),
     ...(!keepsScore && {
       ...(officialScore(game) ?? NO_SCORE),
       scoreTyped: false,

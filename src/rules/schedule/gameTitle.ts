@@ -47,14 +47,19 @@ export const gameTitle = (game: Game, language: Language): string =>
     .filter(Boolean)
     .join(' ');
 
-export type Titled = Pick<GameRecord, 'title' | 'scheduleGameId'>;
+export type Titled = Pick<
+  GameRecord,
+  'title' | 'listedTitle' | 'scheduleGameId'
+>;
 
-/** The title that the fan typed, or else that of the linked game. */
+/** The title that the fan typed, or else that of the linked game, also once it is withdrawn. */
 export function recordTitle(
-  { title, scheduleGameId }: Titled,
+  { title, listedTitle, scheduleGameId }: Titled,
   catalog: Catalog,
   language: Language,
 ): string {
   const game = catalog.games.get(scheduleGameId ?? '');
-  return title.trim() || (game ? gameTitle(game, language) : '');
+  const kept =
+    listedTitle?.gameId === scheduleGameId ? listedTitle[language] : '';
+  return title.trim() || (game ? gameTitle(game, language) : kept);
 }

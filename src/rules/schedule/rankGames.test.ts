@@ -8,7 +8,7 @@ import {
   REAL_FOLDERS,
 } from '../../../test/content';
 import { calledOff, tipoffClock } from './games';
-import { suggestGames } from './rankGames';
+import { arenaOfPhotos, suggestGames } from './rankGames';
 
 let catalog;
 beforeAll(async () => {
@@ -50,6 +50,20 @@ test("a game with no arena leads at its club's home and near it, and far games c
   const order = ['t-no-arena', 't-sunday', 't-okinawa'];
   expect(suggested(eveningAt('konohana-arena'), JETS_FAN)).toEqual(order);
   expect(suggested(eveningAt('hamamatsu-arena'), JETS_FAN)).toEqual(order);
+});
+
+test("a photo gives an arena only to a game without one, on its day and at one of its club's", () => {
+  const arenaOf = (arenaId, change = {}) =>
+    arenaOfPhotos(
+      { ...catalog.games.get('t-no-arena'), ...change },
+      eveningAt(arenaId).photos,
+      catalog,
+    )?.id;
+  expect(arenaOf('konohana-arena')).toBe('konohana-arena');
+  expect(arenaOf('konohana-arena', { date: '2024-11-02' })).toBeUndefined();
+  expect(arenaOf('saga-arena', { arenaId: 'saga-arena' })).toBeUndefined();
+  expect(arenaOf('okinawa-arena')).toBeUndefined();
+  expect(arenaOf(undefined)).toBeUndefined();
 });
 
 test('an entered arena leads to its game, or else to one with no arena listed', () => {

@@ -49,6 +49,22 @@ function nearestArena(game: Game, places: Position[], catalog: Catalog) {
   return { km, doubt };
 }
 
+/** For a game that lists no arena, the one of its club's at which a photo of its day was taken. */
+export function arenaOfPhotos(
+  game: Game,
+  photos: Photo[],
+  catalog: Catalog,
+): Arena | undefined {
+  const places = photos
+    .filter(photo => dayTaken(photo) === game.date)
+    .filter(hasPosition);
+  const kmTo = (arena: Arena) =>
+    Math.min(...places.map(place => haversineKm(place, arena)));
+  return possibleArenas(game, catalog)
+    .filter(arena => game.arenaId === null && kmTo(arena) <= AT_ARENA_KM)
+    .sort((first, second) => kmTo(first) - kmTo(second))[0];
+}
+
 const minutesOf = (clock: string) =>
   Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3, 5));
 

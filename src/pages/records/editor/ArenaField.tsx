@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useNames } from '@/hooks/useNames';
 import { withArena } from '@/rules/records/recordForm';
 import { usualArenaIds } from '@/rules/schedule/games';
+import { arenaOfPhotos } from '@/rules/schedule/rankGames';
 import { useContent } from '@/stores/content';
 import { parseDay } from '@/utils/dates';
 
@@ -68,7 +69,7 @@ export function useArenaChoice({ form, change }: GameFieldProps) {
   };
 }
 
-/** Asks where a game with no listed arena was, offering its club's usual ones. */
+/** Asks where a game with no listed arena was, offering where its photo was taken and then its club's usual ones. */
 export function UsualArenas({ form, change }: GameFieldProps) {
   const { t } = useTranslation();
   const names = useNames();
@@ -77,19 +78,20 @@ export function UsualArenas({ form, change }: GameFieldProps) {
   if (!game || form.arenaId) {
     return null;
   }
+  const photographed = arenaOfPhotos(game, form.photos, catalog);
+  const usual = usualArenaIds(catalog, game.homeTeamId, game.season);
+  const offered = new Set(photographed ? [photographed.id, ...usual] : usual);
   return (
     <View>
       <Text variant="secondary">{t('editor.whichArena')}</Text>
       <ChipRow>
-        {usualArenaIds(catalog, game.homeTeamId, game.season)
-          .slice(0, SHOWN_ARENAS)
-          .map(id => (
-            <Chip
-              key={id}
-              label={names.arena(id, game.date)}
-              onPress={() => change(current => withArena(current, id))}
-            />
-          ))}
+        {[...offered].slice(0, SHOWN_ARENAS).map(id => (
+          <Chip
+            key={id}
+            label={names.arena(id, game.date)}
+            onPress={() => change(current => withArena(current, id))}
+          />
+        ))}
       </ChipRow>
     </View>
   );

@@ -1,20 +1,21 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
-import { Sheet } from '@/components/ui/Sheet';
 import { dayTaken, withDate } from '@/rules/records/recordForm';
-import { space } from '@/style/tokens';
+import { radius, shadow, space } from '@/style/tokens';
 import { addDays, monthOf, parseDay, todayInJapan } from '@/utils/dates';
 
 import { Field, type GameFieldProps } from './Field';
 
-export function DateField(props: GameFieldProps) {
+type Props = GameFieldProps & { onCalendarShown: () => void };
+
+export function DateField({ onCalendarShown, ...props }: Props) {
   const { form, change, errors } = props;
   const { t } = useTranslation();
   const [shownMonth, setShownMonth] = useState<string | null>(null);
@@ -23,6 +24,11 @@ export function DateField(props: GameFieldProps) {
   const setDate = (text: string) => change(current => withDate(current, text));
   const fromPhoto =
     day !== null && form.photos.some(photo => dayTaken(photo) === day);
+
+  function toggleCalendar() {
+    Keyboard.dismiss();
+    setShownMonth(shownMonth ? null : monthOf(day ?? today));
+  }
 
   return (
     <Field
@@ -35,36 +41,33 @@ export function DateField(props: GameFieldProps) {
         <IconButton
           icon={CalendarDays}
           label={t('editor.calendar')}
-          onPress={() => setShownMonth(monthOf(day ?? today))}
+          aria-expanded={shownMonth !== null}
+          onPress={toggleCalendar}
           style={styles.opener}
         />
       </View>
-      {form.gameDate === '' && (
-        <ChipRow>
-          <Chip label={t('editor.today')} onPress={() => setDate(today)} />
-          <Chip
-            label={t('editor.yesterday')}
-            onPress={() => setDate(addDays(today, -1))}
+      {shownMonth ? (
+        <View onLayout={onCalendarShown} style={styles.calendar}>
+          <MonthCalendar
+            month={shownMonth}
+            onMonthChange={setShownMonth}
+            selectedDay={day}
+            onDayPress={picked => {
+              setDate(picked);
+              setShownMonth(null);
+            }}
           />
-        </ChipRow>
-      )}
-      {shownMonth && (
-        <Sheet
-          scroll
-          title={t('editor.date')}
-          onClose={() => setShownMonth(null)}>
-          <View style={styles.calendar}>
-            <MonthCalendar
-              month={shownMonth}
-              onMonthChange={setShownMonth}
-              selectedDay={day}
-              onDayPress={picked => {
-                setDate(picked);
-                setShownMonth(null);
-              }}
+        </View>
+      ) : (
+        form.gameDate === '' && (
+          <ChipRow>
+            <Chip label={t('editor.today')} onPress={() => setDate(today)} />
+            <Chip
+              label={t('editor.yesterday')}
+              onPress={() => setDate(addDays(today, -1))}
             />
-          </View>
-        </Sheet>
+          </ChipRow>
+        )
       )}
     </Field>
   );
@@ -98,5 +101,10 @@ export function DateInput({
 const styles = StyleSheet.create({
   opener: { position: 'absolute', top: 0, right: space.xs, bottom: 0 },
   // Seven 44-point days need nearly all of a small phone's width.
-  calendar: { marginHorizontal: -10 },
+  calendar: {
+    marginHorizontal: -10,
+    marginTop: space.xs,
+    borderRadius: radius.panel,
+    boxShadow: shadow.panel,
+  },
 });

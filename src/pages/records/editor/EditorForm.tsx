@@ -62,6 +62,7 @@ export function EditorForm({ id, form, base, notice }: Props) {
           <GameSection
             handle={handle}
             photoField={<PhotoField handle={handle} actions={photos} />}
+            onCalendarShown={() => reveal(['gameDate'])}
             onPicked={() => scroller.current?.scrollTo({ y: 0 })}
           />
           <CompanionsField handle={handle} />

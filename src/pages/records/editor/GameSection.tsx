@@ -6,7 +6,7 @@ import type { Game } from '@contract/content';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { gameFieldsOf, withGame } from '@/rules/records/recordForm';
+import { gameFieldsOf, withArena, withGame } from '@/rules/records/recordForm';
 import { useSettings } from '@/stores/settings';
 
 import { ArenaField, UsualArenas } from './ArenaField';
@@ -23,11 +23,17 @@ type Props = {
   handle: FormHandle;
   /** Leads until a game is picked, since a photo can find the game. */
   photoField: ReactNode;
+  onCalendarShown: () => void;
   onPicked: () => void;
 };
 
 /** Which game it was: one scoreboard once it is picked, and a field for each fact otherwise. */
-export function GameSection({ handle, photoField, onPicked }: Props) {
+export function GameSection({
+  handle,
+  photoField,
+  onCalendarShown,
+  onPicked,
+}: Props) {
   const { t } = useTranslation();
   const favouriteId = useSettings(settings => settings.favouriteTeamId);
   const form = useFormState(handle, state => gameFieldsOf(state.form));
@@ -43,8 +49,11 @@ export function GameSection({ handle, photoField, onPicked }: Props) {
     setCorrecting(true);
   }
 
-  function pick(game: Game) {
-    handle.change(current => withGame(current, game, favouriteId));
+  function pick(game: Game, arenaId?: string) {
+    handle.change(current => {
+      const picked = withGame(current, game, favouriteId);
+      return arenaId ? withArena(picked, arenaId) : picked;
+    });
     setWasLinked(true);
     setCorrecting(false);
     setPicking(false);
@@ -81,7 +90,7 @@ export function GameSection({ handle, photoField, onPicked }: Props) {
             label={t('editor.pickFromSchedule')}
             onPress={() => setPicking(true)}
           />
-          <DateField {...fieldProps} />
+          <DateField {...fieldProps} onCalendarShown={onCalendarShown} />
           <ArenaField {...fieldProps} />
           <TeamField side="home" {...fieldProps} />
           <TeamField side="away" {...fieldProps} />

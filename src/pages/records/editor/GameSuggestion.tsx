@@ -14,13 +14,17 @@ import { useGameText } from '@/hooks/useGameText';
 import { useToday } from '@/hooks/useToday';
 import { dayTaken, type GameFields } from '@/rules/records/recordForm';
 import { recordsByArena } from '@/rules/records/records';
-import { suggestGames } from '@/rules/schedule/rankGames';
+import { arenaOfPhotos, suggestGames } from '@/rules/schedule/rankGames';
 import { useContent } from '@/stores/content';
 import { useLogbook } from '@/stores/logbook';
 import { useSettings } from '@/stores/settings';
 import { space, TOUCH_TARGET } from '@/style/tokens';
 
-type Props = { form: GameFields; onPick: (game: Game) => void };
+type Props = {
+  form: GameFields;
+  /** With the arena that was offered for a game that lists none. */
+  onPick: (game: Game, arenaId?: string) => void;
+};
 
 /** Offers the likeliest game of the form's day, or of today while it has none. It never picks for the fan. */
 export function GameSuggestion({ form, onPick }: Props) {
@@ -47,15 +51,21 @@ export function GameSuggestion({ form, onPick }: Props) {
     photo => dayTaken(photo) === likeliest.date,
   );
 
+  const photographedAt = (game: Game) =>
+    form.arenaChosen
+      ? undefined
+      : arenaOfPhotos(game, form.photos, catalog)?.id;
+  const arenaId = photographedAt(likeliest);
+
   const rowOf = (game: Game, style?: ViewStyle) => (
     <View key={game.id} testID={`game-row-${game.id}`}>
       <ListRow
         testID={`suggested-${game.id}`}
         label={words.ofGame(game)}
-        detail={words.whenAndWhere(game)}
+        detail={words.whenAndWhere(game, photographedAt(game))}
         onPress={() => {
           setListing(false);
-          onPick(game);
+          onPick(game, photographedAt(game));
         }}
         style={style}
       />
@@ -80,12 +90,17 @@ export function GameSuggestion({ form, onPick }: Props) {
         <View style={styles.row}>
           <View style={styles.game}>
             <Text variant="strong">{words.ofGame(likeliest)}</Text>
-            <Text variant="secondary">{words.whenAndWhere(likeliest)}</Text>
+            <Text variant="secondary">
+              {words.whenAndWhere(likeliest, arenaId)}
+            </Text>
+            {arenaId && (
+              <Text variant="caption">{t('discovery.arenaFromPhoto')}</Text>
+            )}
           </View>
           <Button
             kind="outline"
             label={t('editor.suggest.yes')}
-            onPress={() => onPick(likeliest)}
+            onPress={() => onPick(likeliest, arenaId)}
             style={styles.yes}
           />
         </View>

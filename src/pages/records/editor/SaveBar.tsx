@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
+import { notPlayed } from '@/rules/records/plans';
+import { useContent } from '@/stores/content';
 import { space, TIGHT_TEXT_SCALE } from '@/style/tokens';
 import { parseDay } from '@/utils/dates';
 
@@ -16,13 +18,16 @@ type Props = {
   plan: () => Promise<void>;
 };
 
-/** A later day's game is normally a plan, since a record counts as a visit at once. */
+/** A game that has not been played is normally a plan, since a record counts as a visit at once. */
 export function SaveBar({ handle, isPlan, save, plan }: Props) {
   const { t } = useTranslation();
   const today = useToday();
-  const gameDate = useFormState(handle, ({ form }) => form.gameDate);
-  const isLater = (parseDay(gameDate) ?? '') > today;
-  const offersPlan = isLater || isPlan;
+  const catalog = useContent(state => state.catalog);
+  const isUnplayed = useFormState(handle, ({ form }) => {
+    const gameDate = parseDay(form.gameDate) ?? '';
+    return notPlayed({ ...form, gameDate }, catalog, today) !== null;
+  });
+  const offersPlan = isUnplayed || isPlan;
   return (
     <View style={styles.bar}>
       {offersPlan && (
@@ -32,7 +37,7 @@ export function SaveBar({ handle, isPlan, save, plan }: Props) {
       )}
       <View style={styles.buttons}>
         <Button
-          kind={isLater ? 'outline' : 'primary'}
+          kind={isUnplayed ? 'outline' : 'primary'}
           label={t('common.save')}
           onPress={save}
           style={styles.button}
@@ -40,7 +45,7 @@ export function SaveBar({ handle, isPlan, save, plan }: Props) {
         {offersPlan && (
           <Button
             testID="plan-to-go"
-            kind={isLater ? 'primary' : 'outline'}
+            kind={isUnplayed ? 'primary' : 'outline'}
             label={t(isPlan ? 'editor.plan.update' : 'editor.plan.make')}
             onPress={plan}
             style={styles.button}

@@ -50,8 +50,10 @@ export function Scoreboard({
   const day = parseDay(form.gameDate);
   const occasion = names.recordTitle({ ...form, title });
   const hasScore = form.homeScore + form.awayScore !== '';
-  const takesScore = hasScore || (day ?? game?.date ?? '') <= today;
-  const clock = game && !hasScore && tipoffClock(game, catalog);
+  const off = game && calledOff(game);
+  const takesScore =
+    hasScore || form.scoreTyped || (!off && (day ?? game?.date ?? '') <= today);
+  const clock = game && !off && tipoffClock(game, catalog);
   const pending = game && game.date < today ? 'noResult' : 'later';
   const { memo, companionText, ...ownErrors } = errors;
 
@@ -146,7 +148,7 @@ export function Scoreboard({
       ))}
       {game && !hasScore && game.status !== 'final' && (
         <Text variant="secondary">
-          {t(`editor.scoreHint.${calledOff(game) ?? pending}`)}
+          {t(`editor.scoreHint.${off ?? pending}`)}
         </Text>
       )}
       {arena.picker}
@@ -181,10 +183,10 @@ function TeamColumn({
         <ScoreInput
           {...props}
           maxFontSizeMultiplier={1}
+          placeholder="– –"
           style={[
-            score !== '' && !errors[`${side}Score`] && styles.bare,
-            styles.scoreBox,
-            score !== '' && styles.score,
+            !errors[`${side}Score`] && (score ? styles.bare : styles.blank),
+            styles.score,
             lost && styles.lost,
           ]}
         />
@@ -229,14 +231,18 @@ const styles = StyleSheet.create({
   side: { flex: 1, alignItems: 'center' },
   middle: { justifyContent: 'center', height: TOUCH_TARGET },
   team: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  scoreBox: {
+  score: {
     width: 104,
     height: 64,
     paddingHorizontal: 0,
     paddingVertical: 0,
+    borderRadius: radius.panel,
+    fontFamily: font.score,
+    fontSize: 54,
+    includeFontPadding: false,
     textAlign: 'center',
   },
-  score: { fontFamily: font.score, fontSize: 54, includeFontPadding: false },
+  blank: { borderColor: 'transparent' },
   lost: { color: palette.muted },
   foot: {
     flexDirection: 'row',

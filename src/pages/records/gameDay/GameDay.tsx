@@ -13,13 +13,15 @@ import { space } from '@/style/tokens';
 import { OutingPanel } from './OutingPanel';
 import { OutingRow } from './OutingRow';
 
-const GAMES_SHOWN = 2;
+/** As many as take the panel's room. */
+const ROWS_WITHOUT_PANEL = 2;
 
 /** The top of Records: the game of the day, then the fan's plans and the club's next game. */
 export function GameDay() {
   const { t } = useTranslation();
   const today = useToday();
   const catalog = useContent(state => state.catalog);
+  const isLoading = useContent(state => state.status === 'loading');
   const records = useLogbook(logbook => logbook.records);
   const plans = useLogbook(logbook => logbook.plans);
   const clubId = useSettings(settings => settings.favouriteTeamId);
@@ -28,12 +30,15 @@ export function GameDay() {
     () => gameDayOf({ records, plans }, catalog, clubId, today),
     [records, plans, catalog, clubId, today],
   );
-  if (!lead && others.length === 0) {
+  // Until the stored schedule is read, a postponed or moved plan would be offered for recording.
+  if (isLoading || (!lead && others.length === 0)) {
     return null;
   }
-  const rowsShown = lead ? GAMES_SHOWN - 1 : GAMES_SHOWN;
+  // Under the panel, later days give way to the records.
+  const rowsUnderPanel = others[0] && others[0].form.gameDate <= today ? 1 : 0;
+  const rowsShown = lead ? rowsUnderPanel : ROWS_WITHOUT_PANEL;
   const count = others.length - rowsShown;
-  // A button that hid one row would save no room.
+  // A button that hid one row would save little room.
   const folds = count > 1;
   return (
     <View testID="game-day" style={styles.games}>

@@ -7,6 +7,7 @@ import { useToday } from '@/hooks/useToday';
 import type { Outing } from '@/rules/records/gameDay';
 import { notPlayed } from '@/rules/records/plans';
 import { teamOn } from '@/rules/records/result';
+import { parseScore } from '@/rules/records/validateRecord';
 import { tipoffClock } from '@/rules/schedule/games';
 import { useContent } from '@/stores/content';
 import { readableOnWhite } from '@/style/contrast';
@@ -52,8 +53,8 @@ export function useOutingText({ kind, form }: Outing) {
       gameDate,
       homeTeamId: form.homeTeamId ?? '',
       awayTeamId: form.awayTeamId ?? '',
-      homeScore: homeScore ? Number(homeScore) : null,
-      awayScore: awayScore ? Number(awayScore) : null,
+      homeScore: parseScore(homeScore),
+      awayScore: parseScore(awayScore),
     }),
     colour: readableOnWhite(
       names.team(teamOn(form, form.favouriteSide ?? 'home') ?? '').colour,
