@@ -28,7 +28,7 @@ function savingChange(
   const record = edited({ ...fields, id, createdAt });
   // A save that changes nothing is no edit, so it must not win a merge.
   const isUnchanged =
-    saved && dequal(saved, { ...record, updatedAt: saved.updatedAt });
+    saved && dequal(record, { ...edited(saved), updatedAt: record.updatedAt });
   const records = isUnchanged ? [] : [record];
   return {
     put: {

@@ -68,6 +68,10 @@ const recordFieldsSchema = z.object({
   scheduleGameId: id.nullable(),
   /** The fan's own name for the game, such as a cup round. */
   title: z.string().default(''),
+  /** The schedule's title for that game, kept in case the game is withdrawn. */
+  listedTitle: z
+    .object({ gameId: id, ja: z.string(), en: z.string() })
+    .optional(),
   companions: z.array(z.string()),
   memo: z.string(),
   favouriteSide: sideSchema.nullable(),
@@ -91,6 +95,7 @@ export const recordFormSchema = recordFieldsSchema
     arenaChosen: true,
     scheduleGameId: true,
     title: true,
+    listedTitle: true,
     companions: true,
     memo: true,
     favouriteSide: true,

@@ -19,10 +19,10 @@ import { Medal } from './Medal';
 import { VisitedStar } from './VisitedStar';
 
 const SHOWN_MS = 4000;
-/** Clears the tab bar, the schedule's Undo above it, and a screen's bottom buttons. */
-const LIFT = 140;
+/** Clears the tab bar, a screen's bottom buttons and a toast with Undo. */
+const LIFT = 200;
 
-/** Announces first visits and new badges. Toasts keep the top of the screen, and taps pass through. */
+/** Announces first visits and new badges. Taps pass through it. */
 export function BadgeCelebration() {
   const [celebration, setCelebration] = useState<Celebration | null>(null);
 

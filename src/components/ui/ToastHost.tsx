@@ -18,6 +18,8 @@ import { Text } from './Text';
 
 /** Toasts sit under the header, so that they never cover its buttons. */
 const HEADER_HEIGHT = 56;
+/** One with an action sits within the thumb's reach, above the tab bar and the + button. */
+const ACTION_LIFT = 132;
 
 /** The toast moves to whichever window is on top, so that its Undo stays in reach. */
 export function ToastHost({ sheetId }: { sheetId?: string }) {
@@ -29,14 +31,21 @@ function TopToast({ kind, message, action, hideAt }: CurrentToast) {
   useEffect(() => {
     Toast.show({
       type: kind,
+      position: action ? 'bottom' : 'top',
       text1: message,
       props: { action },
       visibilityTime: hideAt - Date.now(),
       onHide: hideToast,
     });
   }, [kind, message, action, hideAt]);
-  const { top } = useSafeAreaInsets();
-  return <Toast config={LOOKS} topOffset={top + HEADER_HEIGHT} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={LOOKS}
+      topOffset={top + HEADER_HEIGHT}
+      bottomOffset={bottom + ACTION_LIFT}
+    />
+  );
 }
 
 type Params = ToastConfigParams<{ action?: ToastAction }>;

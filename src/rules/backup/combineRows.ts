@@ -54,6 +54,7 @@ export function combineRecords(own: GameRecord, other: GameRecord): GameRecord {
     samePairing(newer, older) &&
     (sameGame || older.scoreTyped);
   return {
+    ...older,
     ...newer,
     ...combineNotes(own, other),
     ...(takesScore && scoreFrom(older, newer)),

@@ -34,7 +34,7 @@ type FormContext = {
 };
 
 /** Null when blank, NaN when it is not a score. Full-width digits count. */
-function parseScore(text: string): number | null {
+export function parseScore(text: string): number | null {
   const digits = text.normalize('NFKC').trim();
   if (digits === '') {
     return null;
