@@ -8,8 +8,27 @@ async function doubleTap(control: Locator, gapMs: number, across = 0.5) {
   await control.tap({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
   const page = control.page();
-  const tap = () => page.touchscreen.tap(x + width * across, y + height / 2);
-  await Promise.all([tap(), page.waitForTimeout(gapMs).then(tap)]);
+  const session = await page.context().newCDPSession(page);
+  const start = Date.now();
+  // Each touch carries its own time, so that a busy machine cannot stretch the gap.
+  async function tap(after: number) {
+    await page.waitForTimeout(after);
+    const timestamp = (start + after) / 1000;
+    const touchPoints = [{ x: x + width * across, y: y + height / 2 }];
+    await Promise.all([
+      session.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints,
+        timestamp,
+      }),
+      session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp,
+      }),
+    ]);
+  }
+  await Promise.all([tap(0), tap(gapMs)]);
 }
 
 test('a double tap repeats on a control that stays, and never reaches one that replaces it', async ({
