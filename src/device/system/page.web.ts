@@ -28,22 +28,24 @@ export const coverIfReplaced: typeof Phone.coverIfReplaced = (
   cover.style.cssText = `position: fixed; z-index: 10000; inset: 0; clip-path: circle(${radius}px at ${x}px ${y}px)`;
   // Keeps the focus where the first tap left it.
   cover.onmousedown = event => event.preventDefault();
-  const changes = new MutationObserver(() => {
+  function check() {
     const stayed =
       control.ariaLabel === ariaLabel &&
       control.contains(document.elementFromPoint(x, y));
-    if (!stayed) {
-      changes.disconnect();
+    if (!stayed && !cover.isConnected) {
       document.body.append(cover);
     }
-  });
+  }
+  const changes = new MutationObserver(check);
   changes.observe(document.body, {
     subtree: true,
     childList: true,
     attributes: true,
   });
+  document.addEventListener('scroll', check, true);
   setTimeout(() => {
     changes.disconnect();
+    document.removeEventListener('scroll', check, true);
     cover.remove();
   }, ms);
 };
