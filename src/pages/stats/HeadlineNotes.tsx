@@ -40,9 +40,8 @@ export function HeadlineNotes({ stats }: { stats: Stats }) {
         remark={
           !travel
             ? hasHome && t('stats.noPositions')
-            : laps > 0
-              ? t('stats.laps', { laps })
-              : t('stats.trips', { count: travel.trips })
+            : t('stats.trips', { count: travel.trips }) +
+              (laps > 0 ? `\n${t('stats.laps', { laps })}` : '')
         }>
         {travel && <Figure value={kmText(travel.km)} unit="km" />}
         {!hasHome && (
