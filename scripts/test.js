@@ -20,7 +20,7 @@ installBrowser();
 
 const STAGES = {
   browser: 'npm run build:web && npx playwright test',
-  jest: 'npx jest --maxWorkers=50%',
+  jest: 'npx jest --maxWorkers=75%',
   checks: 'npm run types && npm run lint && npm run check:phone',
 };
 

@@ -159,7 +159,9 @@ async function loggingGames({
   await page.getByTestId(/^outing-/).click();
   await stop('plan', byId('plan-detail'));
 
-  await page.goto('/schedule?view=finished&team=utsunomiya-brex');
+  await page.goto(
+    '/schedule?view=finished&team=utsunomiya-brex&competition=league',
+  );
   await stop('play-off and called-off games', byId('game-row-t-playoff'));
   await page.goto('/schedule?view=finished&month=2024-11');
   await stop('finished games', byId('game-row-t-home'));
