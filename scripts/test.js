@@ -18,13 +18,21 @@ function installBrowser() {
 installPackages();
 installBrowser();
 
-const STAGES = {
-  browser: 'npm run build:web && npx playwright test',
-  jest: 'npx jest --maxWorkers=75%',
-  checks: 'npm run types && npm run lint && npm run check:phone',
-};
+const sideBySide = stages =>
+  require('concurrently')(
+    Object.entries(stages).map(([name, command]) => ({ name, command })),
+    { cwd: path.join(__dirname, '..'), timings: true },
+  ).result;
 
-require('concurrently')(
-  Object.entries(STAGES).map(([name, command]) => ({ name, command })),
-  { cwd: path.join(__dirname, '..'), timings: true },
-).result.catch(() => process.exit(1));
+// Jest and the browser each fill a machine, so each runs beside lighter work.
+sideBySide({
+  jest: 'npx jest',
+  checks: 'npm run types && npm run lint && npm run build:web',
+})
+  .then(() =>
+    sideBySide({
+      browser: 'npx playwright test',
+      phone: 'npm run check:phone',
+    }),
+  )
+  .catch(() => process.exit(1));

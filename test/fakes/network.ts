@@ -8,6 +8,7 @@ type Reply = { status: number; data?: unknown; headers?: object };
 const state = phonePart('network', () => ({
   online: true,
   snapshot: null,
+  everyReply: null as Reply | null,
   nextReplies: [] as (Reply | 'never')[],
   requests: [],
   lostReplies: [] as ('error' | 'silence')[],
@@ -53,7 +54,7 @@ export async function transport(config) {
   if (!state.online) {
     throw new AxiosError('Network Error', 'ERR_NETWORK', config);
   }
-  const reply = state.nextReplies.shift() ?? serve(config);
+  const reply = state.nextReplies.shift() ?? state.everyReply ?? serve(config);
   const loss = state.lostReplies.shift();
   if (loss === 'error') {
     throw new AxiosError('Network Error', 'ERR_NETWORK', config);
@@ -75,6 +76,10 @@ export const network = {
   },
   publish(content) {
     state.snapshot = nextSnapshot(state.snapshot, content, Date.now());
+  },
+  /** Answers every request in the server's place, until it is given null. */
+  alwaysReply(reply: Reply | null) {
+    state.everyReply = reply;
   },
   /** Answers the next request in the server's place. */
   willReply: (reply: Reply | 'never') => state.nextReplies.push(reply),

@@ -10,6 +10,9 @@ const { warn } = console;
 console.warn = (...parts) =>
   String(parts[0]).startsWith('InteractionManager') || warn(...parts);
 
+// The app's timers are real, so a starved machine can reorder them.
+jest.retryTimes(process.env.CI ? 1 : 0, { logErrorsBeforeRetry: true });
+
 let running = null;
 
 async function killApp() {

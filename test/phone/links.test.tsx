@@ -119,11 +119,12 @@ test('check 9: Settings revokes a link, and lists it as public until the server 
 
   // A Wi-Fi sign-in page.
   network.setOnline(true);
-  network.willReply({ status: 200, data: '<html>' });
+  network.alwaysReply({ status: 200, data: '<html>' });
   await app.tap(/^Try again/);
   await app.screen.findByText(/^Still public/);
   expect(publicUrls()).toEqual([url]);
 
+  network.alwaysReply(null);
   app = await launchApp();
   await allRevoked(app);
   await app.tap(/Settings/, 'tab');
